@@ -1,0 +1,16 @@
+packages:
+  - apps/*
+  - packages/*
+
+nodeLinker: hoisted
+
+allowBuilds:
+  "@parcel/watcher": false
+  bun: true
+  unrs-resolver: false
+
+overrides:
+  "@react-native/metro-config": 0.88.1
+
+minimumReleaseAgeExclude:
+  - zod@4.7.3
