@@ -1,0 +1,91 @@
+import { nameKey } from "../input/text";
+import type { Match, MatchType } from "../records/match";
+import { type Result, resultOf } from "./result";
+import { seasonOfDay, type TeamCalendar, toWallTime, type WallTime } from "./time";
+
+/** A match with everything that lists and statistics ask of it, worked out once. */
+export interface LoggedMatch extends WallTime {
+  match: Match;
+  season: number;
+  opponentKey: string;
+  result: Result | null;
+}
+
+export interface MatchFilter {
+  type?: MatchType | undefined;
+  /** In any spelling. */
+  opponent?: string | undefined;
+  /** The season's starting year. */
+  year?: number | undefined;
+}
+
+function descending(a: string, b: string): number {
+  if (a === b) return 0;
+  return a < b ? 1 : -1;
+}
+
+export function newestFirst(a: Match, b: Match): number {
+  return descending(a.startsAt, b.startsAt) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
+}
+
+/**
+ * Makes a function that turns a team's matches into its log, newest first.
+ * It remembers each match object, so after a save only the saved match is worked out again.
+ */
+export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[]) => LoggedMatch[] {
+  const logged = new WeakMap<Match, LoggedMatch>();
+  const opponentKeys = new Map<string, string>();
+
+  function log(match: Match): LoggedMatch {
+    const { day, time } = toWallTime(match.startsAt, calendar.timeZone);
+    const opponentKey = opponentKeys.get(match.opponent) ?? nameKey(match.opponent);
+    opponentKeys.set(match.opponent, opponentKey);
+    const season = seasonOfDay(day, calendar.seasonStartMonth);
+    const entry = { match, day, time, season, opponentKey, result: resultOf(match) };
+    logged.set(match, entry);
+    return entry;
+  }
+
+  return (matches) =>
+    matches.map((match) => logged.get(match) ?? log(match)).sort((a, b) => newestFirst(a.match, b.match));
+}
+
+export function filterLog(log: readonly LoggedMatch[], { type, opponent, year }: MatchFilter): LoggedMatch[] {
+  const opponentKey = opponent === undefined ? undefined : nameKey(opponent);
+  return log.filter(
+    (entry) =>
+      (type === undefined || entry.match.type === type) &&
+      (year === undefined || entry.season === year) &&
+      (opponentKey === undefined || entry.opponentKey === opponentKey),
+  );
+}
+
+/** Groups keep the order in which the list first meets them. */
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The seasons that have a match, newest first. */
+export function seasonsIn(log: readonly LoggedMatch[]): number[] {
+  return [...new Set(log.map((entry) => entry.season))];
+}
+
+/** Each opponent's most used spelling (on a tie, the latest) by its key, most recently met first. */
+export function opponentNames(log: readonly LoggedMatch[]): Map<string, string> {
+  const names = new Map<string, string>();
+  const mostUses = new Map<string, number>();
+  for (const [spelling, uses] of groupBy(log, (entry) => entry.match.opponent)) {
+    const key = uses[0]?.opponentKey ?? "";
+    if (uses.length <= (mostUses.get(key) ?? 0)) continue;
+    mostUses.set(key, uses.length);
+    names.set(key, spelling);
+  }
+  return names;
+}

@@ -1,0 +1,23 @@
+/** Lengths are in code points. */
+export const inputLimits = {
+  name: 100,
+  address: 300,
+  memo: 2000,
+  link: 2048,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 128,
+  score: 99,
+  shirtNumber: 99,
+  periodMinutes: 60,
+  firstYear: 1900,
+  lastYear: 2100,
+  kicks: 200,
+  returnsPerPeriod: 20,
+  videosPerMatch: 10,
+  photosPerMatch: 20,
+  members: 200,
+  jsonBytes: 1024 * 1024,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 50_000_000,
+} as const;

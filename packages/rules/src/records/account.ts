@@ -1,0 +1,40 @@
+import * as z from "zod";
+import { name, say } from "../input/fields";
+import { inputLimits } from "../input/limits";
+
+export interface User {
+  id: string;
+  /** Null for an Apple account that shared none. */
+  email: string | null;
+  displayName: string;
+  hasPassword: boolean;
+}
+
+export interface Session {
+  token: string;
+  user: User;
+}
+
+const email = z
+  .string(say("required"))
+  .max(2 * inputLimits.email, { ...say("emailInvalid"), abort: true })
+  .normalize("NFKC")
+  .trim()
+  .toLowerCase()
+  .min(1, say("required"))
+  .pipe(z.email(say("emailInvalid")).max(inputLimits.email, say("emailInvalid")));
+
+const typedPassword = z
+  .string(say("required"))
+  .min(1, say("required"))
+  .max(inputLimits.passwordMax, say("passwordLength"));
+const newPassword = typedPassword.min(inputLimits.passwordMin, say("passwordLength"));
+
+export const signInSchema = z.object({ email, password: typedPassword });
+export const registrationSchema = z.object({ email, password: newPassword, displayName: name });
+export const displayNameSchema = z.object({ displayName: name });
+export const passwordChangeSchema = z.object({ currentPassword: typedPassword, newPassword });
+export const passwordResetSchema = z.object({ token: z.string(say("required")), newPassword });
+
+export type SignIn = z.output<typeof signInSchema>;
+export type Registration = z.output<typeof registrationSchema>;

@@ -1,0 +1,116 @@
+import * as z from "zod";
+import { countScored, totalGoals } from "../football/result";
+import * as field from "../input/fields";
+import { type Report, reportTo, say } from "../input/fields";
+import { inputLimits } from "../input/limits";
+import type { Stored } from "./stored";
+
+export const matchTypes = ["official", "subOfficial", "practice"] as const;
+export const matchFormats = ["halves", "single"] as const;
+
+const flag = z
+  .boolean(say("invalid"))
+  .nullish()
+  .transform((value) => value ?? false);
+
+const kickSchema = z.object({
+  side: z.enum(["for", "against"], say("invalid")),
+  scored: z.boolean(say("invalid")),
+  /** Our taker, if named. */
+  playerId: field.optionalId,
+});
+
+const resultSchema = z.object({
+  recordResult: z.boolean(say("invalid")).default(true),
+  goalsFor: field.optionalCount,
+  goalsAgainst: field.optionalCount,
+  hasExtraTime: flag,
+  etFor: field.optionalCount,
+  etAgainst: field.optionalCount,
+  hasPk: flag,
+  pkFor: field.optionalCount,
+  pkAgainst: field.optionalCount,
+  kicks: z
+    .array(kickSchema, say("invalid"))
+    .max(inputLimits.kicks, say("tooManyKicks"))
+    .nullish()
+    .transform((kicks) => kicks ?? []),
+});
+
+/** These only make sense together, so an edit to one carries them all. */
+export const resultFieldNames = resultSchema.keyof().options;
+
+/** Each field alone. `matchSchema` adds the rules between them. */
+export const matchFieldsSchema = z.object({
+  type: z.enum(matchTypes, say("invalid")),
+  opponent: field.name,
+  startsAt: field.instant,
+  venueId: field.optionalId,
+  format: z.enum(matchFormats, say("invalid")),
+  periodMinutes: field.integer(1, inputLimits.periodMinutes, "periodRange"),
+  ...resultSchema.shape,
+  memo: field.memo,
+});
+
+export type MatchType = (typeof matchTypes)[number];
+export type MatchFormat = (typeof matchFormats)[number];
+export type Kick = z.output<typeof kickSchema>;
+export type ResultFields = z.output<typeof resultSchema>;
+export type MatchFields = z.output<typeof matchFieldsSchema>;
+
+export interface Match extends MatchFields, Stored {
+  createdBy: string | null;
+}
+
+const scoreFields = {
+  regulation: ["goalsFor", "goalsAgainst"],
+  extraTime: ["etFor", "etAgainst"],
+  shootOut: ["pkFor", "pkAgainst"],
+} as const;
+type ScorePair = (typeof scoreFields)[keyof typeof scoreFields];
+
+function checkResult(match: MatchFields, report: Report): void {
+  const entered = (pair: ScorePair): ScorePair[number][] => pair.filter((side) => match[side] !== null);
+  const requireBoth = (pair: ScorePair): void => {
+    for (const side of pair) if (match[side] === null) report("bothScores", side);
+  };
+  const hasScore = entered(scoreFields.regulation).length > 0;
+
+  if (!match.recordResult && match.type !== "practice") report("resultRequired", "recordResult");
+  if (!match.recordResult && hasScore) report("scoreWithoutResult", "goalsFor");
+  if (hasScore) requireBoth(scoreFields.regulation);
+  else if (match.hasExtraTime || match.hasPk) report("regulationFirst", "goalsFor");
+
+  if (match.hasExtraTime) requireBoth(scoreFields.extraTime);
+  else for (const side of entered(scoreFields.extraTime)) report("extraTimeOff", side);
+
+  if (match.hasPk) {
+    requireBoth(scoreFields.shootOut);
+    checkShootOut(match, report);
+  } else {
+    for (const side of entered(scoreFields.shootOut)) report("shootOutOff", side);
+    if (match.kicks.length > 0) report("shootOutOff", "kicks");
+  }
+}
+
+function checkShootOut(match: MatchFields, report: Report): void {
+  const total = totalGoals(match);
+  if (total && total.for !== total.against) report("shootOutNotLevel", "pkFor");
+  if (match.pkFor !== null && match.pkFor === match.pkAgainst) report("shootOutLevel", "pkFor");
+  if (match.kicks.length === 0) return;
+  const scored = countScored(match.kicks);
+  if (scored.for !== match.pkFor || scored.against !== match.pkAgainst) report("kicksMismatch", "pkFor");
+  if (match.kicks.some((kick) => kick.side === "against" && kick.playerId)) report("invalid", "kicks");
+}
+
+export const matchSchema = matchFieldsSchema.superRefine((match, context) =>
+  checkResult(match, reportTo(context)),
+);
+
+/** Only a practice can go without a result, so changing to another type turns the result on. */
+export function withImpliedChanges<Changes extends { type?: unknown; recordResult?: unknown }>(
+  changes: Changes,
+): Changes {
+  const leavesPractice = changes.type !== undefined && changes.type !== "practice";
+  return leavesPractice ? { recordResult: true, ...changes } : changes;
+}

@@ -1,0 +1,39 @@
+import type { Problem } from "../input/problems";
+import type { PlanLimit } from "../records/plan";
+import type { Team } from "../records/team";
+import type { Kind, Records } from "./kinds";
+
+/** One record as it now stands. Each changed record takes the team's next revision, so there are no gaps. */
+export type Change =
+  | { [K in Kind]: { type: `${K}.updated`; revision: number; record: Records[K] } }[Kind]
+  | { type: `${Kind}.deleted`; revision: number; id: string }
+  | { type: "team.updated"; revision: number; record: Team };
+
+export interface ChangePage {
+  /** Changes when the server is restored from a backup, after which revisions mean something else. */
+  epoch: string;
+  /** What to ask `since` next. */
+  revision: number;
+  /** The team's newest revision. More pages follow while `revision` is below it. */
+  latest: number;
+  /** The last change of each record, oldest first. */
+  changes: Change[];
+}
+
+export type SocketMessage = Change | { type: "ready" | "pong"; epoch: string; revision: number };
+
+export const socketCloseCodes = { signedOut: 4401, notMember: 4404 } as const;
+
+export interface ErrorBody {
+  error: {
+    /** `team_not_found` means that the account is not in the team, and `not_found` that a record is gone. */
+    code: string;
+    message: string;
+    /** English text by dotted field path. */
+    fields?: Record<string, string>;
+    /** The same as keys, for the app to translate. */
+    problems?: Record<string, Problem>;
+    /** With 402. */
+    limit?: PlanLimit;
+  };
+}
