@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { Tappable } from "../controls/Tappable";
+import { Card } from "../layout/Card";
+import { Column } from "../layout/stacks";
+import type { ColorName } from "../theme/palette";
+import { Text } from "./Text";
+
+interface StatTileProps {
+  value: string | number;
+  label: string;
+  color?: ColorName;
+  onNavy?: boolean;
+  onPress?: () => void;
+}
+
+const tile = {
+  flexGrow: 1,
+  flexBasis: 0,
+  minWidth: 64,
+  alignItems: "center",
+  justifyContent: "flex-start",
+  gap: 2,
+  paddingHorizontal: 2,
+  paddingVertical: "sm",
+} as const;
+
+/** Read as "label: value", which is also how tests find it. */
+export function StatTile({ value, label, color, onNavy = false, onPress }: StatTileProps): ReactNode {
+  const name = `${label}: ${value}`;
+  const content = (
+    <>
+      <Text variant="figure" tabular color={color ?? (onNavy ? "on-navy" : "color")}>
+        {value}
+      </Text>
+      <Text variant="caption" color={onNavy ? "on-navy-muted" : "muted"} textAlign="center" maxWidth="100%">
+        {label}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Tappable {...tile} aria-label={name} onPress={onPress} borderRadius="md">
+      {content}
+    </Tappable>
+  ) : (
+    <Column {...tile} role="group" aria-label={name}>
+      {content}
+    </Column>
+  );
+}
+
+/** Three or four StatTiles side by side. */
+export function StatStrip({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card flexDirection="row" flexWrap="wrap" gap={0} padding={6}>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { styled } from "@tamagui/core";
+import { Tappable } from "../controls/Tappable";
+import { Column } from "./stacks";
+
+const frame = {
+  gap: "md",
+  padding: "lg",
+  borderRadius: "md",
+  borderWidth: 1,
+  borderColor: "border",
+  backgroundColor: "surface",
+} as const;
+
+const variants = {
+  variant: {
+    outline: { backgroundColor: "transparent" },
+    /** Text on it takes the colours "on-navy" and "on-navy-muted". */
+    navy: {
+      backgroundColor: "navy",
+      borderWidth: 0,
+      borderRadius: "lg",
+      boxShadow: "0 2px 6px rgba(20,30,50,0.18)",
+    },
+  },
+} as const;
+
+export const Card = styled(Column, { ...frame, variants });
+
+export const PressableCard = styled(Tappable, {
+  ...frame,
+  scale: "1 press:0.98",
+  opacity: "1 press:0.92",
+  variants,
+});

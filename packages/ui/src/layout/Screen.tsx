@@ -1,0 +1,134 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ComponentRef, ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../controls/IconButton";
+import { Heading, Text } from "../display/Text";
+import { COLUMN_WIDTH, space } from "../theme/config";
+import { useLabels } from "../theme/context";
+import { Column, Row } from "./stacks";
+
+const FAB_CLEARANCE = 92;
+const fill: ViewStyle = { flex: 1 };
+const grow: ViewStyle = { flexGrow: 1 };
+const centred = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
+
+/** The `contentContainerStyle` of a list that fills a Screen; its last row clears the add button. */
+export const listPadding = { paddingHorizontal: space.lg, paddingBottom: FAB_CLEARANCE };
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Icon buttons at the right of the title. */
+  actions?: ReactNode;
+}
+
+export interface ScreenProps extends HeaderProps {
+  children?: ReactNode;
+  /** Stays under the header while the content scrolls, such as filters. */
+  toolbar?: ReactNode;
+  /** Stays above the keyboard and the home bar: the screen's main action. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  /** Turn off when the child is a list that scrolls by itself; it then gets no padding. */
+  scroll?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+}
+
+function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactNode {
+  const labels = useLabels();
+  return (
+    <Row
+      {...centred}
+      minHeight={64}
+      gap="xs"
+      paddingVertical="sm"
+      paddingLeft={onBack ? 6 : "lg"}
+      paddingRight="lg"
+    >
+      {onBack && <IconButton icon={ArrowLeft} label={labels.back} onPress={onBack} />}
+      <Column flex={1}>
+        {title !== undefined && (
+          <Heading
+            level={1}
+            variant={onBack ? "heading" : "title"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Heading>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="note" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <Row gap="sm">{actions}</Row>
+    </Row>
+  );
+}
+
+export function Screen({
+  children,
+  toolbar,
+  footer,
+  fab,
+  scroll = true,
+  scrollRef,
+  ...header
+}: ScreenProps): ReactNode {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <Column
+      role="main"
+      flex={1}
+      backgroundColor="background"
+      paddingTop={top}
+      paddingBottom={bottom}
+      paddingLeft={left}
+      paddingRight={right}
+    >
+      <KeyboardAvoidingView behavior="padding" style={fill}>
+        {(header.title !== undefined || header.onBack) && <Header {...header} />}
+        {toolbar ? (
+          <Column {...centred} gap="sm" paddingHorizontal="lg" paddingBottom="md">
+            {toolbar}
+          </Column>
+        ) : null}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            style={fill}
+            contentContainerStyle={grow}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Column
+              {...centred}
+              flexGrow={1}
+              gap="lg"
+              paddingHorizontal="lg"
+              paddingTop="xs"
+              paddingBottom={fab ? FAB_CLEARANCE : "xl"}
+            >
+              {children}
+            </Column>
+          </ScrollView>
+        ) : (
+          <Column {...centred} flex={1}>
+            {children}
+          </Column>
+        )}
+        {fab ? <Column {...centred}>{fab}</Column> : null}
+        {footer ? (
+          <Column borderTopWidth={1} borderColor="border">
+            <Column {...centred} gap="sm" paddingHorizontal="lg" paddingVertical="md">
+              {footer}
+            </Column>
+          </Column>
+        ) : null}
+      </KeyboardAvoidingView>
+    </Column>
+  );
+}

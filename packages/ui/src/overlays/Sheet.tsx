@@ -1,0 +1,69 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../controls/IconButton";
+import { Heading } from "../display/Text";
+import { Column, Row } from "../layout/stacks";
+import { COLUMN_WIDTH } from "../theme/config";
+import { useLabels } from "../theme/context";
+import { Overlay, type OverlayProps } from "./Overlay";
+import { Prompts } from "./Prompts";
+
+interface SheetProps extends OverlayProps {
+  open: boolean;
+  /** Stays above the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays below it: the main action. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ open, title, onClose, toolbar, footer, children }: SheetProps): ReactNode {
+  const labels = useLabels();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!open) return null;
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <Prompts />
+      <Column
+        flex={1}
+        justifyContent="flex-end"
+        alignItems="center"
+        pointerEvents="box-none"
+        paddingTop={top + 44}
+      >
+        <Column
+          width="100%"
+          maxWidth={COLUMN_WIDTH}
+          flexShrink={1}
+          paddingBottom={bottom}
+          borderTopLeftRadius="lg"
+          borderTopRightRadius="lg"
+          borderTopWidth={1}
+          borderColor="border"
+          backgroundColor="background"
+        >
+          <Row gap="sm" paddingLeft="lg" paddingRight="sm" paddingVertical="sm">
+            <Heading flex={1}>{title}</Heading>
+            <IconButton icon={X} label={labels.close} onPress={onClose} />
+          </Row>
+          {toolbar ? (
+            <Column paddingHorizontal="lg" paddingBottom="sm">
+              {toolbar}
+            </Column>
+          ) : null}
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Column gap="lg" padding="lg" paddingTop="xs">
+              {children}
+            </Column>
+          </ScrollView>
+          {footer ? (
+            <Column gap="sm" padding="lg" paddingTop={0}>
+              {footer}
+            </Column>
+          ) : null}
+        </Column>
+      </Column>
+    </Overlay>
+  );
+}

@@ -1,0 +1,45 @@
+import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
+import type { NoticeTone } from "../display/states";
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export interface ToastOptions {
+  tone?: NoticeTone;
+  action?: { label: string; onPress: () => void };
+}
+
+interface PromptState {
+  questions: (Question & { answer: (yes: boolean) => void })[];
+  toast: (ToastOptions & { message: string }) | null;
+  /** Open dialogs and sheets, the topmost last. */
+  layers: string[];
+}
+
+export const usePrompts = create<PromptState>(() => ({ questions: [], toast: null, layers: [] }));
+
+/** Asks in a dialog. Dismissing it counts as no. */
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const asked = {
+      ...question,
+      answer(yes: boolean): void {
+        usePrompts.setState(({ questions }) => ({ questions: questions.filter((other) => other !== asked) }));
+        resolve(yes);
+      },
+    };
+    usePrompts.setState(({ questions }) => ({ questions: [...questions, asked] }));
+  });
+}
+
+/** A short message at the top of the screen; it replaces the one before. */
+export function toast(message: string, options: ToastOptions = {}): void {
+  usePrompts.setState({ toast: { message, ...options } });
+  AccessibilityInfo.announceForAccessibility(message);
+}

@@ -1,0 +1,56 @@
+const light = {
+  background: "#FDFDFC",
+  surface: "#F7F6F3",
+  track: "#EDEBE6",
+  raised: "#FDFDFC",
+  border: "#E2DFD7",
+  outline: "#938C76",
+  color: "#211F18",
+  muted: "#655F4E",
+  accent: "#0D74CE",
+  "accent-text": "#0B66B6",
+  "accent-tint": "#E6F2FD",
+  "on-accent": "#FFFFFF",
+  navy: "#486284",
+  "navy-tint": "#364B68",
+  "on-navy": "#FFFFFF",
+  "on-navy-muted": "#E6ECF4",
+  success: "#17633F",
+  "success-tint": "#D6F1DF",
+  danger: "#A81F25",
+  "danger-tint": "#FFDBDC",
+  warning: "#6F4C00",
+  "warning-tint": "#FFF394",
+  scrim: "rgba(15,14,11,0.5)",
+};
+
+export type ColorName = keyof typeof light;
+export type Palette = Record<ColorName, string>;
+
+const dark: Palette = {
+  background: "#0F0E0B",
+  surface: "#1B1A15",
+  track: "#29271F",
+  raised: "#433F32",
+  border: "#353228",
+  outline: "#78715A",
+  color: "#F0EFEA",
+  muted: "#B8B2A1",
+  accent: "#3B9EFF",
+  "accent-text": "#70B8FF",
+  "accent-tint": "#0D2847",
+  "on-accent": "#0F0E0B",
+  navy: "#5D7289",
+  "navy-tint": "#44566B",
+  "on-navy": "#FFFFFF",
+  "on-navy-muted": "#F6F8FB",
+  success: "#7FE0AA",
+  "success-tint": "#113B29",
+  danger: "#FFA8A5",
+  "danger-tint": "#500F1C",
+  warning: "#F5E147",
+  "warning-tint": "#3D3200",
+  scrim: "rgba(0,0,0,0.7)",
+};
+
+export const palettes = { light, dark };
