@@ -1,1 +1,16 @@
-export {};
+export type { Account } from "./account/account";
+export { Client, type SessionState } from "./account/client";
+export { unsentVersion } from "./copy/overlay";
+export type { TableView } from "./copy/table";
+export * from "./hooks/queue";
+export * from "./hooks/records";
+export * from "./hooks/session";
+export { useEditor, useOpenTeam, usePlan, useSyncStatus, useTeam } from "./hooks/team";
+export type { Api } from "./http/api";
+export { ApiError } from "./http/api-error";
+export type { PhotoFiles, Platform, SecretStore } from "./platform";
+export type { Editor, Save } from "./queue/editor";
+export { PlanLimitError } from "./queue/plan-guard";
+export { fieldsAfter, type Notice, parentOf, type PhotoFile, type Refusal, type Write } from "./queue/write";
+export type { DeviceStore } from "./storage/device-store";
+export type { OpenTeam, SyncStatus } from "./sync/open-team";

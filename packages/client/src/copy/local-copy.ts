@@ -1,0 +1,104 @@
+import { type ChangePage, groupBy, type Kind, kindNames, type RecordOf, type Team } from "@ysr/rules";
+import type { Write } from "../queue/write";
+import type { DeviceStore } from "../storage/device-store";
+import type { TeamLayout } from "../storage/layout";
+import { type Author, layOver } from "./overlay";
+import { type Cursor, cursorAfter, readJson, storePage, subjectOf } from "./stored-copy";
+import { Table } from "./table";
+
+// Small enough that reading a page never holds up a tap.
+const loadPageSize = 1000;
+
+/** A team on this device: the records that the change feed confirmed, with the queue laid over them. */
+export class LocalCopy {
+  team: Team | undefined;
+  cursor: Cursor | undefined;
+  private readonly tables = new Map<Kind, Table<Kind>>(kindNames.map((kind) => [kind, new Table(kind)]));
+  private queued = new Map<string, Write[]>();
+
+  constructor(
+    private readonly store: DeviceStore,
+    private readonly layout: TeamLayout,
+    private readonly author: Author,
+  ) {}
+
+  table<K extends Kind>(kind: K): Table<K> {
+    return this.tables.get(kind) as Table<K>;
+  }
+
+  /** Calls back after each kind, so that the list of matches need not wait for years of player stats. */
+  async load(onProgress: () => void): Promise<void> {
+    // The cursor is read first: the feed replays harmlessly whatever another tab stores meanwhile.
+    this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
+    this.team = await readJson<Team>(this.store, this.layout.team);
+    for (const kind of kindNames) {
+      await this.loadKind(kind);
+      this.table(kind).markLoaded();
+      onProgress();
+    }
+  }
+
+  /** Only the feed confirms records, so an answer that arrives late can never undo or revive one. */
+  async follow(since: number, page: ChangePage): Promise<void> {
+    await storePage(this.store, this.layout, since, page);
+    if (this.cursor?.epoch !== page.epoch) this.forgetConfirmed();
+    for (const change of page.changes) {
+      const { kind, id } = subjectOf(change);
+      const record = "record" in change ? change.record : undefined;
+      if (kind === "team") this.team = record as Team;
+      else this.confirm(kind, id, record as RecordOf<Kind> | undefined);
+    }
+    this.cursor = cursorAfter(page, this.cursor);
+  }
+
+  showQueue(writes: readonly Write[], touched: readonly Write[]): void {
+    this.queued = groupBy(writes, (write) => write.recordId);
+    for (const { kind, recordId } of touched) this.refresh(kind, recordId);
+  }
+
+  /** The confirmed record with those of the user's own writes that come before this one. */
+  recordBefore<K extends Kind>(write: Write<K>): RecordOf<K> | undefined {
+    const confirmed = this.table(write.kind).confirmed.get(write.recordId);
+    const earlier = this.writesTo(write.kind, write.recordId).filter(
+      ({ position }) => position < write.position,
+    );
+    return confirmed && layOver(confirmed, earlier, this.author);
+  }
+
+  private async loadKind(kind: Kind): Promise<void> {
+    for (let after: string | undefined; ;) {
+      const entries = await this.store.list(this.layout.records(kind), { after, limit: loadPageSize });
+      for (const [, json] of entries) {
+        const record = JSON.parse(json) as RecordOf<Kind>;
+        this.confirm(kind, record.id, record);
+      }
+      if (entries.length < loadPageSize) return;
+      after = entries.at(-1)?.[0];
+    }
+  }
+
+  private forgetConfirmed(): void {
+    for (const [kind, table] of this.tables)
+      for (const id of table.confirmed.keys()) this.confirm(kind, id, undefined);
+  }
+
+  private confirm(kind: Kind, id: string, record: RecordOf<Kind> | undefined): void {
+    const { confirmed } = this.table(kind);
+    if (record) confirmed.set(id, record);
+    else confirmed.delete(id);
+    this.refresh(kind, id);
+  }
+
+  private refresh(kind: Kind, id: string): void {
+    const table = this.table(kind);
+    const confirmed = table.confirmed.get(id);
+    table.show(
+      id,
+      this.queued.has(id) ? layOver(confirmed, this.writesTo(kind, id), this.author) : confirmed,
+    );
+  }
+
+  private writesTo<K extends Kind>(kind: K, id: string): Write<K>[] {
+    return (this.queued.get(id) ?? []).filter((write): write is Write<K> => write.kind === kind);
+  }
+}

@@ -1,0 +1,38 @@
+import type { ErrorBody, PlanLimit, Problem } from "@ysr/rules";
+import { type AxiosResponse, isAxiosError } from "axios";
+
+/** A refusal by the server, or (with no `status`) a call that never got its answer: "offline" or "timeout". */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly problems: Record<string, Problem>;
+  readonly limit: PlanLimit | null;
+
+  constructor(
+    readonly status: number | null,
+    error: ErrorBody["error"],
+    readonly retryAfterSeconds = 0,
+  ) {
+    super(error.message);
+    this.code = error.code;
+    this.problems = error.problems ?? {};
+    this.limit = error.limit ?? null;
+  }
+}
+
+export function unanswered(code: "offline" | "timeout"): ApiError {
+  return new ApiError(null, { code, message: "The server did not answer" });
+}
+
+function fromResponse({ status, data, headers }: AxiosResponse<Partial<ErrorBody> | null>): ApiError {
+  if (data?.error?.code) return new ApiError(status, data.error, Number(headers["retry-after"]) || 0);
+  if (status === 413)
+    return new ApiError(status, { code: "too_large", message: "This is too large to send" });
+  // A proxy or a Wi-Fi login page wrote this, and its 401 or 404 says nothing about our records.
+  return unanswered("offline");
+}
+
+export function toApiError(error: unknown): unknown {
+  if (!isAxiosError<Partial<ErrorBody> | null>(error)) return error;
+  if (error.response) return fromResponse(error.response);
+  return unanswered(error.code === "ETIMEDOUT" ? "timeout" : "offline");
+}

@@ -1,0 +1,44 @@
+import axios, { type AxiosRequestConfig } from "axios";
+import type { Platform } from "../platform";
+import { ApiError, toApiError, unanswered } from "./api-error";
+
+const timeoutMs = 15_000;
+
+type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
+/** Calls a path under `/api`. Rejects with an `ApiError`. */
+export type Api = <Answer>(
+  method: Method,
+  path: string,
+  body?: unknown,
+  options?: Pick<AxiosRequestConfig, "headers" | "timeout">,
+) => Promise<Answer>;
+
+export interface Credentials {
+  token: string;
+  onRejected(): void;
+}
+
+/** An `Api` is bound to one token for life, so no account's write can leave under another's name. */
+export function createApi(platform: Platform, credentials?: Credentials): Api {
+  const http = axios.create({
+    baseURL: `${platform.serverUrl}/api`,
+    timeout: timeoutMs,
+    transitional: { clarifyTimeoutError: true },
+    headers: credentials ? { Authorization: `Bearer ${credentials.token}` } : {},
+    ...(platform.adapter && { adapter: platform.adapter }),
+  });
+
+  return async <Answer>(...[method, url, data, options]: Parameters<Api>): Promise<Answer> => {
+    try {
+      const response = await http.request<Answer>({ method, url, data, ...options });
+      // A Wi-Fi login page answers 200 to anything, which must not pass for "saved".
+      if (response.status !== 204 && typeof response.data !== "object") throw unanswered("offline");
+      return response.data;
+    } catch (cause) {
+      const error = toApiError(cause);
+      if (error instanceof ApiError && error.code === "signed_out") credentials?.onRejected();
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,152 @@
+import {
+  blankStat,
+  changedFields,
+  type ConfirmedCuts,
+  fieldNames,
+  type Fields,
+  type Kind,
+  kinds,
+  pickFields,
+  type RecordOf,
+  statId,
+} from "@ysr/rules";
+import type { LocalCopy } from "../copy/local-copy";
+import { guardPlan } from "./plan-guard";
+import type { Queue } from "./queue";
+import { fieldsAfter, isWithin, type PhotoFile, untried, type Write } from "./write";
+
+export interface Save<K extends Kind = Kind> {
+  kind: K;
+  /** The record as it was when the user began to edit; left out for a new one. Only what differs is sent. */
+  from?: RecordOf<K> | undefined;
+  to: Fields[K];
+  confirmedCuts?: ConfirmedCuts | undefined;
+  file?: PhotoFile;
+}
+
+type Essentials<K extends Kind> = Omit<Write<K>, "id" | "position" | "queuedAt">;
+
+function writableFields<K extends Kind>(kind: K, record: Fields[K]): Fields[K] {
+  return pickFields(record, fieldNames(kind)) as Fields[K];
+}
+
+/** Everything that a user can do to a team's records. Each call resolves once the device has it on disk. */
+export class Editor {
+  constructor(
+    private readonly queue: Queue,
+    private readonly copy: LocalCopy,
+    private readonly newId: () => string,
+    private readonly onQueued: () => void,
+  ) {}
+
+  /** Resolves to the record's id. Rejects with a `PlanLimitError` past a limit of the free plan. */
+  async save<K extends Kind>(save: Save<K>): Promise<string> {
+    const write = this.writeFor(save);
+    await this.enqueue([write]);
+    return write.recordId;
+  }
+
+  /** All or none. */
+  async saveAll<K extends Kind>(saves: readonly Save<K>[]): Promise<void> {
+    await this.enqueue(saves.map((save) => this.writeFor(save)));
+  }
+
+  async remove<K extends Kind>(kind: K, record: RecordOf<K>): Promise<void> {
+    const seen = writableFields(kind, record);
+    const write = this.stamp({
+      kind,
+      recordId: record.id,
+      action: "delete",
+      seen,
+      seenVersion: null,
+      changes: {},
+    });
+    await this.queue.change({ add: [write] });
+    this.onQueued();
+  }
+
+  async retry(refused: readonly Write[]): Promise<void> {
+    await this.queue.change({ remove: refused, add: refused.map(untried) });
+    this.onQueued();
+  }
+
+  /** The writes that `discard` would drop: a record that never reached the server takes its contents along. */
+  discardedWith(refused: Write): Write[] {
+    const wholly = refused.action === "create";
+    return this.queue.writes.filter(
+      (write) => write.id === refused.id || (wholly && isWithin(write, refused.recordId)),
+    );
+  }
+
+  async discard(refused: Write): Promise<void> {
+    await this.queue.change({ remove: this.discardedWith(refused) });
+    this.onQueued();
+  }
+
+  /** Makes a new match of the unsent edits to a deleted one, with its unsent links, stats and photos. */
+  async saveAsNewMatch(matchId: string): Promise<string> {
+    const unsent = this.queue.writes.filter((write) => isWithin(write, matchId));
+    const recordId = this.newId();
+    const revived = new Map<string, Write>();
+    for (const write of unsent) {
+      if (write.action === "delete") {
+        revived.delete(write.recordId);
+        continue;
+      }
+      const earlier = revived.get(write.recordId);
+      const fields = fieldsAfter({ ...write, seen: (earlier ?? write).seen });
+      const seen = "matchId" in fields ? { ...fields, matchId: recordId } : fields;
+      const id = write.kind === "match" ? recordId : this.idFor(seen);
+      const { kind, file } = write;
+      revived.set(
+        write.recordId,
+        this.stamp({ kind, recordId: id, action: "create", seen, seenVersion: null, changes: seen, file }),
+      );
+    }
+    await this.queue.change({ remove: unsent, add: [...revived.values()] });
+    this.onQueued();
+    return recordId;
+  }
+
+  private async enqueue(writes: readonly Write[]): Promise<void> {
+    const effective = writes.filter((write) => Object.keys(write.changes).length > 0);
+    guardPlan(effective, this.copy);
+    await this.queue.change({ add: effective });
+    this.onQueued();
+  }
+
+  private writeFor<K extends Kind>({ kind, from, to, confirmedCuts, file }: Save<K>): Write<K> {
+    const after = kinds[kind].schema.parse(to);
+    const start = from ? writableFields(kind, from) : this.blankFor(after);
+    return this.stamp({
+      kind,
+      recordId: from?.id ?? this.idFor(after),
+      action: from ? "edit" : "create",
+      seen: start ?? after,
+      seenVersion: from?.updatedAt || null,
+      changes: start ? pickFields(after, changedFields(kind, start, after)) : after,
+      confirmedCuts,
+      file,
+    });
+  }
+
+  /** Two people may each start the same stats row, so even a new one sends only what was entered. */
+  private blankFor<K extends Kind>(fields: Fields[K]): Fields[K] | undefined {
+    if (!("periods" in fields)) return undefined;
+    const match = this.copy.table("match").view().get(fields.matchId);
+    return match && { ...fields, ...blankStat(match, fields.playerId) };
+  }
+
+  private idFor(fields: Fields[Kind]): string {
+    return "periods" in fields ? statId(fields) : this.newId();
+  }
+
+  private stamp<K extends Kind>(essentials: Essentials<K>): Write<K> {
+    return {
+      id: this.newId(),
+      position: this.queue.nextPosition(),
+      queuedAt: new Date().toISOString(),
+      ...essentials,
+    };
+  }
+}

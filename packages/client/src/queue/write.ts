@@ -1,0 +1,81 @@
+import { type ConfirmedCuts, type Fields, type Kind, kinds, type PlanLimit, type Problem } from "@ysr/rules";
+
+/** A resized photo that waits in `PhotoFiles`. */
+export interface PhotoFile {
+  name: string;
+  width: number;
+  height: number;
+}
+
+/** Someone else's edit that came between what the user saw and their save. */
+export interface Notice<K extends Kind = Kind> {
+  kind: K;
+  recordId: string;
+  by: string | null;
+  at: string;
+  seen: Fields[K];
+  theirs: Fields[K];
+  /** The fields that the other person changed. */
+  changed: string[];
+  /** Those among them that the user's save then replaced. */
+  replaced: string[];
+}
+
+/** Fixed before a write first leaves and kept until a 409, so that every repeat is the same request. */
+export interface Attempt {
+  /** Null while the record is not known to exist. */
+  basedOn: string | null;
+  notice: Notice | null;
+}
+
+export interface Refusal {
+  /** The server's error code: `not_found` when the record or its parent was deleted. */
+  code: string;
+  message: string;
+  problems: Record<string, Problem>;
+  limit: PlanLimit | null;
+}
+
+/** One queued save or deletion. */
+export interface Write<K extends Kind = Kind> {
+  /** Also its Idempotency-Key. */
+  id: string;
+  position: number;
+  queuedAt: string;
+  kind: K;
+  recordId: string;
+  action: "create" | "edit" | "delete";
+  /** The record as the user saw it, and its `updatedAt` if the server had issued one. */
+  seen: Fields[K];
+  seenVersion: string | null;
+  changes: Partial<Fields[K]>;
+  confirmedCuts?: ConfirmedCuts;
+  file?: PhotoFile;
+  attempt?: Attempt;
+  refusal?: Refusal;
+}
+
+/** The record as the user left it. */
+export function fieldsAfter<K extends Kind>(write: Write<K>): Fields[K] {
+  return { ...write.seen, ...write.changes };
+}
+
+export function parentOf<K extends Kind>(write: Write<K>): string | null {
+  return kinds[write.kind].parentId?.(write.seen) ?? null;
+}
+
+/** The records that must reach the server before this write can. */
+export function needsOf<K extends Kind>(write: Write<K>): (string | null)[] {
+  if (write.action === "delete") return [];
+  return [parentOf(write), ...(kinds[write.kind].needs?.(fieldsAfter(write)) ?? [])];
+}
+
+/** Whether the write is to this record or to something under it. */
+export function isWithin(write: Write, recordId: string): boolean {
+  return write.recordId === recordId || parentOf(write) === recordId;
+}
+
+/** The write as it was before any try to send it. */
+export function untried({ attempt: _attempt, refusal: _refusal, ...write }: Write): Write {
+  return write;
+}

@@ -1,0 +1,48 @@
+import { type DBSchema, openDB } from "idb";
+import { type DeviceStore, endOfPrefix, type Entry } from "./device-store";
+
+interface Schema extends DBSchema {
+  entries: { key: string; value: Entry };
+}
+
+function keysUnder(prefix: string, after?: string): IDBKeyRange {
+  return IDBKeyRange.bound(after ?? prefix, endOfPrefix(prefix), after !== undefined);
+}
+
+export function indexedDbStore(name: string): DeviceStore {
+  const opening = openDB<Schema>(name, 1, {
+    upgrade: (database) => void database.createObjectStore("entries"),
+  });
+  const otherTabs = new BroadcastChannel(name);
+
+  return {
+    get: async (key) => (await (await opening).get("entries", key))?.[1],
+
+    list: async (prefix, page) =>
+      (await opening).getAll("entries", keysUnder(prefix, page?.after), page?.limit),
+
+    async commit({ expect = [], deletePrefixes = [], delete: deleted = [], put = [], announce }) {
+      const transaction = (await opening).transaction("entries", "readwrite", { durability: "strict" });
+      const apply = async (): Promise<boolean> => {
+        const { store } = transaction;
+        const found = await Promise.all(expect.map(([key]) => store.get(key)));
+        if (expect.some(([, value], index) => found[index]?.[1] !== value)) return false;
+        await Promise.all([
+          ...deletePrefixes.map((prefix) => store.delete(keysUnder(prefix))),
+          ...deleted.map((key) => store.delete(key)),
+          ...put.map((entry) => store.put(entry, entry[0])),
+        ]);
+        return true;
+      };
+      const [applied] = await Promise.all([apply(), transaction.done]);
+      if (applied && announce) otherTabs.postMessage(announce);
+      return applied;
+    },
+
+    watch(listener) {
+      const relay = (event: MessageEvent<string>): void => listener(event.data);
+      otherTabs.addEventListener("message", relay);
+      return () => otherTabs.removeEventListener("message", relay);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { Kind } from "@ysr/rules";
+
+/** Where an account's things lie in the device store. Nothing lies outside its prefix, so one delete wipes it. */
+export interface AccountLayout {
+  all: string;
+  teams: string;
+  selectedTeam: string;
+  queues: string;
+}
+
+export interface TeamLayout {
+  /** Everything that the server can send again. */
+  copy: string;
+  cursor: string;
+  team: string;
+  records: (kind: Kind) => string;
+  queue: string;
+  notices: string;
+  drafts: string;
+}
+
+export function accountLayout(userId: string): AccountLayout {
+  const all = `${userId}/`;
+  return { all, teams: `${all}teams`, selectedTeam: `${all}selected-team`, queues: `${all}queue/` };
+}
+
+export function teamLayout(userId: string, teamId: string): TeamLayout {
+  const area = (name: string): string => `${userId}/${name}/${teamId}/`;
+  const copy = area("copy");
+  return {
+    copy,
+    cursor: `${copy}cursor`,
+    team: `${copy}team`,
+    records: (kind) => `${copy}${kind}/`,
+    queue: area("queue"),
+    notices: area("notices"),
+    drafts: area("drafts"),
+  };
+}

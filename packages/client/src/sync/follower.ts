@@ -1,0 +1,139 @@
+import type { Change, ChangePage, SocketMessage } from "@ysr/rules";
+import type { LocalCopy } from "../copy/local-copy";
+import type { Api } from "../http/api";
+import { ApiError } from "../http/api-error";
+import type { Platform } from "../platform";
+import { TeamSocket } from "./socket";
+import { sharedRuns } from "./turns";
+
+const pollMs = 3000;
+
+export interface FollowerParts {
+  platform: Platform;
+  api: Api;
+  token: string;
+  teamId: string;
+  copy: LocalCopy;
+  onChange(): void;
+  onReconnected(): void;
+  onRemoved(): void;
+}
+
+/** Keeps the local copy level with the server. The socket is a shortcut; the change feed is the truth. */
+export class Follower {
+  /** Why the last catch-up failed; null after one that worked. */
+  failure: unknown = null;
+  /** The team's newest revision as last heard. */
+  latest = 0;
+  private readonly socket: TeamSocket;
+  private socketEpoch: string | undefined;
+  private pushed: Change[] = [];
+  private mustAsk = false;
+  private stopped = false;
+  private poll: ReturnType<typeof setTimeout> | undefined;
+  private readonly run = sharedRuns(() => this.follow());
+
+  constructor(private readonly parts: FollowerParts) {
+    this.socket = new TeamSocket(parts.platform, parts.teamId, parts.token, {
+      onMessage: (message) => this.receive(message),
+      // The feed tells a lost signal from a lost session or membership.
+      onDropped: () => this.catchUpQuietly(),
+    });
+  }
+
+  /** Resolves once the copy holds everything that the server had when this was called. */
+  catchUp(): Promise<void> {
+    this.mustAsk = true;
+    return this.run();
+  }
+
+  wake(): void {
+    this.catchUpQuietly();
+    this.socket.wake();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    clearTimeout(this.poll);
+    this.socket.close();
+  }
+
+  private catchUpQuietly(): void {
+    this.catchUp().catch(keptAsFailure);
+  }
+
+  private receive(message: SocketMessage): void {
+    if (!("epoch" in message)) {
+      this.pushed.push(message);
+      this.run().catch(keptAsFailure);
+      return;
+    }
+    const { cursor } = this.parts.copy;
+    this.socketEpoch = message.epoch;
+    if (message.epoch !== cursor?.epoch || message.revision !== cursor.revision) this.catchUpQuietly();
+  }
+
+  private async follow(): Promise<void> {
+    if (this.stopped) return;
+    const { mustAsk } = this;
+    this.mustAsk = false;
+    try {
+      if (!(await this.followPushed()) || mustAsk) await this.followFeed();
+    } catch (error) {
+      this.failure = error;
+      if (error instanceof ApiError && error.code === "team_not_found") this.parts.onRemoved();
+      throw error;
+    } finally {
+      this.parts.onChange();
+      this.schedulePoll();
+    }
+  }
+
+  /** False when the socket's changes do not join on to the copy. */
+  private async followPushed(): Promise<boolean> {
+    const { cursor } = this.parts.copy;
+    const pushed = this.pushed.splice(0);
+    if (pushed.length === 0) return true;
+    if (!cursor?.complete || cursor.epoch !== this.socketEpoch) return false;
+    const changes = pushed.filter((change) => change.revision > cursor.revision);
+    if (changes.some((change, index) => change.revision !== cursor.revision + index + 1)) return false;
+    const revision = cursor.revision + changes.length;
+    await this.parts.copy.follow(cursor.revision, {
+      epoch: cursor.epoch,
+      revision,
+      latest: revision,
+      changes,
+    });
+    this.parts.onChange();
+    return true;
+  }
+
+  private async followFeed(): Promise<void> {
+    const { api, copy, teamId } = this.parts;
+    for (let since = copy.cursor?.revision ?? 0; ;) {
+      const page = await api<ChangePage>("GET", `/teams/${teamId}/changes?since=${since}`);
+      if (this.stopped) return;
+      if (since > 0 && page.epoch !== copy.cursor?.epoch) {
+        since = 0;
+        continue;
+      }
+      await copy.follow(since, page);
+      this.latest = page.latest;
+      if (page.revision >= page.latest) break;
+      since = page.revision;
+      this.parts.onChange();
+    }
+    const wasFailing = this.failure !== null;
+    this.failure = null;
+    if (wasFailing) this.parts.onReconnected();
+  }
+
+  private schedulePoll(): void {
+    clearTimeout(this.poll);
+    if (this.stopped || (this.socket.isLive && !this.failure)) return;
+    this.poll = setTimeout(() => this.catchUpQuietly(), pollMs);
+  }
+}
+
+/** `follow` has already put the error in `failure`, where screens read it, and set the next try. */
+function keptAsFailure(): void {}

@@ -1,0 +1,183 @@
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import { kindNames, planAt, sameValue } from "@ysr/rules";
+import { LocalCopy } from "../copy/local-copy";
+import { keys } from "../hooks/keys";
+import type { Api } from "../http/api";
+import type { Platform } from "../platform";
+import { Editor } from "../queue/editor";
+import { Queue } from "../queue/queue";
+import { request } from "../queue/request";
+import type { Notice, Write } from "../queue/write";
+import { teamLayout } from "../storage/layout";
+import { Shelf } from "../storage/shelf";
+import { Follower } from "./follower";
+import { Sender } from "./sender";
+
+export interface SyncStatus {
+  /** "opening" while the device's store is read, "firstSync" until the copy is whole. */
+  stage: "opening" | "firstSync" | "ready";
+  /** From 0 to 1, during the first sync. */
+  progress: number;
+  /** Why the server could not be followed; null when it can. */
+  failure: unknown;
+  isRetryingUploads: boolean;
+}
+
+export interface TeamContext {
+  platform: Platform;
+  queryClient: QueryClient;
+  api: Api;
+  token: string;
+  userId: string;
+  onRemoved(teamId: string): void;
+}
+
+/** One team at work on this device: its copy, its queue, and the sync between them and the server. */
+export class OpenTeam {
+  readonly copy: LocalCopy;
+  readonly queue: Queue;
+  readonly editor: Editor;
+  readonly notices: Shelf<Notice>;
+  /** Half-filled forms, by a name of the form's choosing. */
+  readonly drafts: Shelf<unknown>;
+  private readonly follower: Follower;
+  private readonly sender: Sender;
+  private readonly opened: Promise<void>;
+  private readonly stopWatching: () => void;
+  private closed = false;
+  private wasFamily = false;
+
+  constructor(
+    readonly id: string,
+    private readonly context: TeamContext,
+  ) {
+    const { platform, api, userId, token } = context;
+    const { store } = platform;
+    const layout = teamLayout(userId, id);
+    const onChange = (): void => this.publish();
+    const send = (): void => this.whenOpen(() => this.sender.send());
+
+    this.copy = new LocalCopy(store, layout, { teamId: id, userId });
+    this.queue = new Queue(store, layout.queue, (touched) => this.showQueue(touched));
+    this.editor = new Editor(this.queue, this.copy, platform.newId, send);
+    this.notices = new Shelf(store, layout.notices, onChange);
+    this.drafts = new Shelf(store, layout.drafts);
+    const { copy, queue, notices } = this;
+    const onRemoved = (): void => context.onRemoved(id);
+    this.follower = new Follower({
+      platform,
+      api,
+      token,
+      teamId: id,
+      copy,
+      onChange,
+      onReconnected: send,
+      onRemoved,
+    });
+    this.sender = new Sender({
+      userId,
+      queue,
+      copy,
+      notices,
+      request: (write) => request(api, id, write, platform.photoFiles),
+      catchUp: () => this.follower.catchUp(),
+      onChange,
+    });
+
+    this.stopWatching = store.watch((prefix) => {
+      if (prefix === layout.queue) void queue.load().then(send);
+      if (prefix === layout.notices) void notices.load();
+    });
+    this.opened = this.load();
+    this.publish();
+    this.wake();
+  }
+
+  /** Catches up and sends without waiting for the next scheduled try. */
+  wake(): void {
+    this.whenOpen(() => {
+      this.follower.wake();
+      return this.sender.send();
+    });
+  }
+
+  /** Resolves when the queue has had its turn and the copy is level. Rejects when the server is out of reach. */
+  async sync(): Promise<void> {
+    await this.opened;
+    await this.sender.send();
+    await this.follower.catchUp();
+  }
+
+  close(): void {
+    this.closed = true;
+    this.stopWatching();
+    this.follower.stop();
+    this.sender.stop();
+    this.context.queryClient.removeQueries({ queryKey: keys.localTeam(this.id) });
+  }
+
+  private async load(): Promise<void> {
+    await Promise.all([this.queue.load(), this.notices.load(), this.drafts.load()]);
+    await this.copy.load(() => this.publish());
+  }
+
+  private whenOpen(action: () => Promise<void>): void {
+    this.opened.then(
+      () => (this.closed ? undefined : action()),
+      (error: unknown) => {
+        this.follower.failure = error;
+        this.publish();
+      },
+    );
+  }
+
+  private showQueue(touched: readonly Write[]): void {
+    this.copy.showQueue(this.queue.writes, touched);
+    for (const { file } of touched) {
+      const isDone =
+        file && !this.closed && !this.queue.writes.some((write) => write.file?.name === file.name);
+      if (isDone) void this.context.platform.photoFiles?.remove(file.name);
+    }
+    this.publish();
+  }
+
+  private status(): SyncStatus {
+    const { cursor } = this.copy;
+    const { failure, latest } = this.follower;
+    const isRead = kindNames.every((kind) => kind === "stat" || this.copy.table(kind).view().loaded);
+    const syncStage = cursor?.complete ? "ready" : "firstSync";
+    return {
+      stage: isRead ? syncStage : "opening",
+      progress: cursor?.complete ? 1 : Math.min(1, (cursor?.revision ?? 0) / (latest || Infinity)),
+      failure,
+      isRetryingUploads: this.sender.isRetryingUploads,
+    };
+  }
+
+  private publish(): void {
+    if (this.closed) return;
+    const { queryClient } = this.context;
+    const set = (
+      key: QueryKey,
+      value: unknown,
+      isSame: (a: unknown, b: unknown) => boolean = Object.is,
+    ): void => {
+      if (!isSame(queryClient.getQueryData(key), value)) queryClient.setQueryData(key, value);
+    };
+    set(keys.details(this.id), this.copy.team);
+    for (const kind of kindNames) set(keys.table(this.id, kind), this.copy.table(kind).view());
+    set(keys.writes(this.id), this.queue.writes);
+    set(keys.notices(this.id), this.notices.all(), sameValue);
+    set(keys.status(this.id), this.status(), sameValue);
+    this.retryAfterUpgrade();
+  }
+
+  private retryAfterUpgrade(): void {
+    const { team } = this.copy;
+    const isFamily = team !== undefined && planAt(team.entitlement, Date.now()) === "family";
+    const isUpgrade = isFamily && !this.wasFamily;
+    this.wasFamily = isFamily;
+    const overLimit = isUpgrade ? this.queue.writes.filter((write) => write.refusal?.limit) : [];
+    if (overLimit.length > 0) this.whenOpen(() => this.editor.retry(overLimit));
+  }
+}
