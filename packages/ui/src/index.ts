@@ -10,6 +10,7 @@ export { EmptyState, ErrorCard, Loading, Notice } from "./display/states";
 export { StatStrip, StatTile } from "./display/StatTile";
 export { Heading, Text, type TextProps } from "./display/Text";
 export { DateField, TimeField } from "./fields/DateField";
+export { FieldRow } from "./fields/FieldRow";
 export { Field, type FieldProps } from "./fields/Field";
 export { type ChoiceProps, type Option, SegmentedControl } from "./fields/SegmentedControl";
 export { Select, type SelectProps } from "./fields/Select";

@@ -1,3 +1,4 @@
+import { isWeb } from "@tamagui/core";
 import type { ReactNode } from "react";
 import { Tappable } from "../controls/Tappable";
 import { Card } from "../layout/Card";
@@ -15,12 +16,13 @@ interface StatTileProps {
 
 const tile = {
   flexGrow: 1,
-  flexBasis: 0,
-  minWidth: 64,
+  flexBasis: isWeb ? 0 : "auto",
+  minWidth: isWeb ? "min-content" : 56,
   alignItems: "center",
-  justifyContent: "flex-start",
+  flexDirection: "column-reverse",
+  justifyContent: "flex-end",
   gap: 2,
-  paddingHorizontal: 2,
+  paddingHorizontal: "xs",
   paddingVertical: "sm",
 } as const;
 
@@ -29,11 +31,11 @@ export function StatTile({ value, label, color, onNavy = false, onPress }: StatT
   const name = `${label}: ${value}`;
   const content = (
     <>
-      <Text variant="figure" tabular color={color ?? (onNavy ? "on-navy" : "color")}>
-        {value}
-      </Text>
       <Text variant="caption" color={onNavy ? "on-navy-muted" : "muted"} textAlign="center" maxWidth="100%">
         {label}
+      </Text>
+      <Text variant="figure" tabular color={color ?? (onNavy ? "on-navy" : "color")}>
+        {value}
       </Text>
     </>
   );

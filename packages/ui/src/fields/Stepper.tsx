@@ -32,7 +32,7 @@ export function Stepper({
   max = 99,
   step = 1,
   size = "compact",
-  placeholder = "–",
+  placeholder,
   "aria-label": ariaLabel,
   ref,
   ...field

@@ -1,5 +1,5 @@
 import { styled } from "@tamagui/core";
-import { Tappable } from "../controls/Tappable";
+import { TappableFrame } from "../controls/Tappable";
 import { Column } from "./stacks";
 
 const frame = {
@@ -26,7 +26,7 @@ const variants = {
 
 export const Card = styled(Column, { ...frame, variants });
 
-export const PressableCard = styled(Tappable, {
+export const PressableCard = styled(TappableFrame, {
   ...frame,
   scale: "1 press:0.98",
   opacity: "1 press:0.92",

@@ -1,9 +1,10 @@
 import { type GetProps, isWeb, styled } from "@tamagui/core";
+import type { ReactNode } from "react";
 import { Column } from "../layout/stacks";
 import { TOUCH_SIZE } from "../theme/config";
 
 /** The base of everything that can be pressed: a real button on the web, one accessible element on phones. */
-export const Tappable = styled(Column, {
+export const TappableFrame = styled(Column, {
   render: "button",
   role: "button",
   ...(isWeb ? {} : { accessible: true }),
@@ -13,4 +14,9 @@ export const Tappable = styled(Column, {
   opacity: "1 press:0.7 disabled:0.45",
 });
 
-export type TappableProps = GetProps<typeof Tappable>;
+export type TappableProps = GetProps<typeof TappableFrame>;
+
+export function Tappable(props: TappableProps): ReactNode {
+  // Tamagui does not tell a phone's screen reader about `disabled`.
+  return <TappableFrame aria-disabled={props.disabled} {...props} />;
+}

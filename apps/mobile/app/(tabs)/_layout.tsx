@@ -1,0 +1,45 @@
+import { TabBar } from "@ysr/ui";
+import { router } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Shield from "lucide-react-native/icons/shield";
+import Shirt from "lucide-react-native/icons/shirt";
+import Trophy from "lucide-react-native/icons/trophy";
+import { type ReactNode, useMemo } from "react";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/locales";
+
+/** The tab bar already clears the home bar, so the screens above it must not. */
+function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const remaining = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>;
+}
+
+export default function TabsLayout(): ReactNode {
+  const tabs = [
+    { key: "index", label: t("common.tabs.matches"), icon: Trophy },
+    { key: "calendar", label: t("common.tabs.calendar"), icon: CalendarDays },
+    { key: "stats", label: t("common.tabs.stats"), icon: ChartColumn },
+    { key: "players", label: t("common.tabs.players"), icon: Shirt },
+    { key: "team", label: t("common.tabs.team"), icon: Shield },
+  ];
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+      tabBar={({ state }) => (
+        <TabBar
+          tabs={tabs}
+          active={state.routes[state.index]?.name}
+          onSelect={(key) => router.navigate(key === "index" ? "/" : `/${key}`)}
+        />
+      )}
+    >
+      {tabs.map(({ key }) => (
+        <Tabs.Screen key={key} name={key} />
+      ))}
+    </Tabs>
+  );
+}

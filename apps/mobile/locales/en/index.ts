@@ -1,0 +1,31 @@
+import { problems } from "@ysr/rules";
+import { account } from "./account";
+import { auth } from "./auth";
+import { calendar } from "./calendar";
+import { common } from "./common";
+import { matches } from "./matches";
+import { photos } from "./photos";
+import { plan } from "./plan";
+import { players } from "./players";
+import { stats } from "./stats";
+import { sync } from "./sync";
+import { team } from "./team";
+import { teams } from "./teams";
+import { videos } from "./videos";
+
+export const en = {
+  account,
+  auth,
+  calendar,
+  common,
+  matches,
+  photos,
+  plan,
+  players,
+  problems,
+  stats,
+  sync,
+  team,
+  teams,
+  videos,
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const account: Translation<"account"> = {
+  title: "アカウント",
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const calendar: Translation<"calendar"> = {
+  title: "カレンダー",
+};

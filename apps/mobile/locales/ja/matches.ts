@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const matches: Translation<"matches"> = {
+  title: "試合",
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const photos: Translation<"photos"> = {
+  title: "写真",
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const plan: Translation<"plan"> = {
+  title: "プラン",
+};

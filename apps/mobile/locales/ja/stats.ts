@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const stats: Translation<"stats"> = {
+  title: "成績",
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const sync: Translation<"sync"> = {
+  title: "同期",
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const team: Translation<"team"> = {
+  title: "チーム",
+};

@@ -1,0 +1,5 @@
+import type { Translation } from "../translation";
+
+export const videos: Translation<"videos"> = {
+  title: "動画",
+};

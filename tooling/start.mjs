@@ -1,0 +1,6 @@
+import { install, localBilling, run, serverArgs } from "./run.mjs";
+import { buildWeb } from "./web-build.mjs";
+
+await install();
+await buildWeb();
+await run("bun", serverArgs, { env: localBilling() });
