@@ -1,5 +1,5 @@
 import { describe, expect, test } from "bun:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { matchSchema, resultOf, withImpliedChanges } from "../src";
 import { anyScore, fixture, match, problemsOf, seeded } from "./support";
 

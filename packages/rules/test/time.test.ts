@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, test } from "bun:test";
 import { formatInTimeZone } from "date-fns-tz";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { seasonBounds, seasonLabel, seasonOf, toInstant, toWallTime } from "../src";
 import { anyCalendar, seeded } from "./support";
 
