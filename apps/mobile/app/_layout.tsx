@@ -1,12 +1,23 @@
+import { ClientProvider } from "@ysr/client";
 import { Stack } from "expo-router";
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { AppProviders } from "@/features/shell/AppProviders";
-import { loadFonts } from "@/platform/fonts";
-void loadFonts();
+import { RouteGate } from "@/features/shell/RouteGate";
+import { useStartup } from "@/features/shell/useStartup";
+
+export { CrashScreen as ErrorBoundary } from "@/features/shell/CrashScreen";
+
 export default function RootLayout(): ReactNode {
+  const client = useStartup();
+  if (!client) return null;
   return (
-    <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppProviders>
+    <ClientProvider client={client}>
+      <AppProviders>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
+        />
+      </AppProviders>
+    </ClientProvider>
   );
 }

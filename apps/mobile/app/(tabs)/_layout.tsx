@@ -6,9 +6,10 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import Shield from "lucide-react-native/icons/shield";
 import Shirt from "lucide-react-native/icons/shirt";
 import Trophy from "lucide-react-native/icons/trophy";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
+import { preloadOtherScreens } from "@/platform/preload-screens";
 
 /** The tab bar already clears the home bar, so the screens above it must not. */
 function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
@@ -18,6 +19,7 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
 }
 
 export default function TabsLayout(): ReactNode {
+  useEffect(() => preloadOtherScreens(), []);
   const tabs = [
     { key: "index", label: t("common.tabs.matches"), icon: Trophy },
     { key: "calendar", label: t("common.tabs.calendar"), icon: CalendarDays },

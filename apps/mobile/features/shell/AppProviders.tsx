@@ -1,7 +1,7 @@
 import { type KitLabels, KitProvider, useColors } from "@ysr/ui";
-import { DefaultTheme, ThemeProvider } from "expo-router";
+import { DefaultTheme, SplashScreen, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { t } from "@/locales";
 
 function kitLabels(): KitLabels {
@@ -23,6 +23,7 @@ function NavigationTheme({ children }: { children: ReactNode }): ReactNode {
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const labels = useMemo(() => kitLabels(), []);
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <KitProvider labels={labels}>
       <StatusBar style="auto" />

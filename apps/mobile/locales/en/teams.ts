@@ -18,7 +18,7 @@ export const teams = {
   members_one: "{{count}} member",
   members_other: "{{count}} members",
   opening: "Loading your team…",
-  progress_one: "Loading your team… {{count}} record so far",
-  progress_other: "Loading your team… {{count}} records so far",
+  progress: "Loading your team… {{percent}}%",
+  removed: "You are no longer in {{name}}. Its records were removed from this device.",
   chooseAnother: "Choose another team",
 };

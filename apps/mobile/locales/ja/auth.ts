@@ -9,6 +9,9 @@ export const auth: Translation<"auth"> = {
   displayNameHint: "チームのメンバーに表示されます",
   signIn: "ログイン",
   signOut: "ログアウト",
+  unsentTitle: "未送信の編集を破棄してログアウトしますか？",
+  unsent_other:
+    "{{count}}件の編集がまだサーバーに届いていません。ログアウトすると、この端末から削除されます。",
   register: "アカウントを作成",
   newHere: "はじめての方",
   wrongCredentials: "メールアドレスまたはパスワードが違います",

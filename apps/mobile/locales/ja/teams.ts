@@ -19,6 +19,7 @@ export const teams: Translation<"teams"> = {
   member: "メンバー",
   members_other: "メンバー{{count}}人",
   opening: "チームを読み込み中…",
-  progress_other: "チームを読み込み中…（{{count}}件）",
+  progress: "チームを読み込み中… {{percent}}%",
+  removed: "{{name}}のメンバーではなくなったため、この端末から記録を削除しました。",
   chooseAnother: "別のチームを選ぶ",
 };

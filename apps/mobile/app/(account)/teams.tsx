@@ -1,0 +1,1 @@
+export { TeamSelectScreen as default } from "@/features/teams/TeamSelectScreen";

@@ -1,0 +1,58 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useClient, useSession } from "@ysr/client";
+import { signInSchema } from "@ysr/rules";
+import { Button, Notice, Row, Screen, Text } from "@ysr/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { t } from "@/locales";
+import { showWorded } from "../common/errors";
+import { FormText } from "../common/fields";
+import { useSubmit } from "../common/useSubmit";
+import { emailInput } from "./credentials";
+import { Welcome } from "./Welcome";
+
+export function SignInScreen(): ReactNode {
+  const client = useClient();
+  const session = useSession();
+  const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: "", password: "" } });
+  const { submit, busy, failure } = useSubmit(
+    form,
+    (credentials) => client.signIn(credentials),
+    ({ status }) => status === 401 && showWorded(form, "password", t("auth.wrongCredentials")),
+  );
+  return (
+    <Screen>
+      <Welcome />
+      {session.status === "signedOut" && session.expired && <Notice>{t("common.errors.signedOut")}</Notice>}
+      <FormText
+        control={form.control}
+        name="email"
+        label={t("auth.email")}
+        {...emailInput}
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormText
+        control={form.control}
+        name="password"
+        label={t("auth.password")}
+        password
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {failure}
+      <Button loading={busy} onPress={submit}>
+        {t("auth.signIn")}
+      </Button>
+      <Row justifyContent="center" flexWrap="wrap">
+        <Text variant="small" color="muted">
+          {t("auth.newHere")}
+        </Text>
+        <Button variant="ghost" compact onPress={() => router.push("/register")}>
+          {t("auth.register")}
+        </Button>
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { Button, Sheet } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { confirmDiscard } from "./useLeaveGuard";
+import type { Submission } from "./useSubmit";
+
+interface FormSheetProps {
+  title: string;
+  submitLabel: string;
+  submission: Submission;
+  dirty: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet, which asks before it drops what was typed. */
+export function FormSheet({
+  title,
+  submitLabel,
+  submission,
+  dirty,
+  onClose,
+  children,
+}: FormSheetProps): ReactNode {
+  async function close(): Promise<void> {
+    if (!dirty || (await confirmDiscard())) onClose();
+  }
+  const button = (
+    <Button loading={submission.busy} onPress={submission.submit}>
+      {submitLabel}
+    </Button>
+  );
+  return (
+    <Sheet open title={title} onClose={close} footer={button}>
+      {children}
+      {submission.failure}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useAccountState, useSession } from "@ysr/client";
+import { type Href, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
+import { startAt } from "../common/navigation";
+import { FirstSync } from "./FirstSync";
+
+function LeaveFor({ href }: { href: Href }): ReactNode {
+  useFocusEffect(useCallback(() => startAt(href), [href]));
+  return null;
+}
+
+function TeamGate({ children }: { children: ReactNode }): ReactNode {
+  const { selected } = useAccountState();
+  if (!selected) return <LeaveFor href="/teams" />;
+  // The key drops whatever a screen held of the team before.
+  return <FirstSync key={selected.id}>{children}</FirstSync>;
+}
+
+/**
+ * A route's folder says who may see it: anyone in (public), the signed-out in (auth), the signed-in in
+ * (account). Every other route gets a selected team whose local copy is ready.
+ */
+export function RouteGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
+  const signedIn = useSession().status === "signedIn";
+  if (route.startsWith("(public)") || route === "+not-found") return children;
+  if (route.startsWith("(auth)")) return signedIn ? <LeaveFor href="/" /> : children;
+  if (!signedIn) return <LeaveFor href="/sign-in" />;
+  return route.startsWith("(account)") ? children : <TeamGate>{children}</TeamGate>;
+}

@@ -1,0 +1,49 @@
+import { useAccountState, useUser } from "@ysr/client";
+import { Button, IconButton, Notice, Screen } from "@ysr/ui";
+import KeyRound from "lucide-react-native/icons/key-round";
+import LogOut from "lucide-react-native/icons/log-out";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { t } from "@/locales";
+import { useSignOut } from "../auth/useSignOut";
+import { goBack, startAt } from "../common/navigation";
+import { CreateTeamSheet } from "./CreateTeamSheet";
+import { JoinTeamSheet } from "./JoinTeamSheet";
+import { TeamList } from "./TeamList";
+
+export function TeamSelectScreen(): ReactNode {
+  const user = useUser();
+  const signOut = useSignOut();
+  const { selected, removedFrom } = useAccountState();
+  const [sheet, setSheet] = useState<"create" | "join" | null>(null);
+  const close = (): void => setSheet(null);
+
+  function enter(): void {
+    close();
+    startAt("/");
+  }
+
+  return (
+    <Screen
+      title={t("teams.title")}
+      subtitle={user.email ?? user.displayName}
+      onBack={selected ? () => goBack() : undefined}
+      actions={<IconButton icon={LogOut} variant="filled" label={t("auth.signOut")} onPress={signOut} />}
+      footer={
+        <>
+          <Button icon={Plus} onPress={() => setSheet("create")}>
+            {t("teams.create")}
+          </Button>
+          <Button icon={KeyRound} variant="secondary" onPress={() => setSheet("join")}>
+            {t("teams.join")}
+          </Button>
+        </>
+      }
+    >
+      {removedFrom !== null && <Notice tone="warning">{t("teams.removed", { name: removedFrom })}</Notice>}
+      <TeamList onEntered={enter} />
+      {sheet === "create" && <CreateTeamSheet onClose={close} onEntered={enter} />}
+      {sheet === "join" && <JoinTeamSheet onClose={close} onEntered={enter} />}
+    </Screen>
+  );
+}

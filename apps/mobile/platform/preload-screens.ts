@@ -1,0 +1,5 @@
+// A phone's bundle already holds every screen.
+
+export function preloadFirstScreen(): void {}
+
+export function preloadOtherScreens(): void {}

@@ -1,0 +1,18 @@
+import { ctx as routes } from "expo-router/_ctx";
+
+const FIRST_SCREEN_MS = 1000;
+
+/** A screen that fails to arrive now is asked for again when it is opened. */
+async function preload(files: string[]): Promise<void> {
+  await Promise.allSettled(files.map((file) => routes(file)));
+}
+
+/** Fetches the Matches tab while the device's store is being read, and not after. */
+export function preloadFirstScreen(): void {
+  void preload(["./(tabs)/_layout.tsx", "./(tabs)/index.tsx"]);
+}
+
+/** Fetches the rest, so that they open at once and still open when the signal goes. */
+export function preloadOtherScreens(): void {
+  setTimeout(() => void preload(routes.keys()), FIRST_SCREEN_MS);
+}

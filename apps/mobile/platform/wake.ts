@@ -1,0 +1,23 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { addNetworkStateListener } from "expo-network";
+import { AppState } from "react-native";
+
+// React Query watches a browser by itself, but has to be told about a phone.
+onlineManager.setEventListener((setOnline) => {
+  const watch = addNetworkStateListener(({ isConnected }) => setOnline(isConnected !== false));
+  return () => watch.remove();
+});
+
+focusManager.setEventListener((setFocused) => {
+  const watch = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  return () => watch.remove();
+});
+
+export function onWake(listener: () => void): () => void {
+  const network = addNetworkStateListener(listener);
+  const stopFocus = focusManager.subscribe((focused) => focused && listener());
+  return () => {
+    network.remove();
+    stopFocus();
+  };
+}

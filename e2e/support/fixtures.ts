@@ -1,0 +1,59 @@
+import { test as base, type BrowserContext, expect, type Page } from "@playwright/test";
+import { type Account, createAccount, createTeam, type Team } from "./api";
+
+export { expect };
+export { expectAccessible, saveScreenshots } from "./looks";
+
+/** Opens the app signed in, with the team selected and synced, and then goes to `path`. */
+export async function openApp(page: Page, account: Account, team: Team, path = "/") {
+  await page.goto("/api/health");
+  await page.evaluate((session) => localStorage.setItem("session", JSON.stringify(session)), {
+    token: account.token,
+    user: account.user,
+  });
+  await page.goto("/teams");
+  await page.getByRole("button", { name: team.name }).click();
+  await expect(page.getByRole("tab", { name: "Matches" })).toBeVisible();
+  if (path !== "/") await page.goto(path);
+}
+
+interface Fixtures {
+  owner: Account;
+  /** "Blue U10", on the free plan, in UTC, with seasons from April. */
+  team: Team;
+  /** Opens the app as the owner. */
+  open: (path?: string) => Promise<void>;
+  /** Joins a new account to the team and opens the app on its own device. */
+  openAsMember: (path?: string) => Promise<{ page: Page; account: Account }>;
+  noCrashes: void;
+}
+
+export const test = base.extend<Fixtures>({
+  owner: async ({ request }, provide) => provide(await createAccount(request, "Coach")),
+  team: async ({ owner }, provide) => provide(await createTeam(owner)),
+  open: ({ page, owner, team }, provide) => provide((path) => openApp(page, owner, team, path)),
+
+  async openAsMember({ browser, request, team }, provide) {
+    const devices: BrowserContext[] = [];
+    await provide(async (path) => {
+      const account = await createAccount(request, "Parent");
+      await account.post("/teams/join", { code: team.shareCode });
+      const device = await browser.newContext();
+      devices.push(device);
+      const page = await device.newPage();
+      await openApp(page, account, team, path);
+      return { page, account };
+    });
+    await Promise.all(devices.map((device) => device.close()));
+  },
+
+  noCrashes: [
+    async ({ context }, provide) => {
+      const crashes: string[] = [];
+      context.on("weberror", (crash) => crashes.push(String(crash.error().stack)));
+      await provide();
+      expect(crashes).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
