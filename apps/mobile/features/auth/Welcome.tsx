@@ -18,7 +18,7 @@ export function Welcome(): ReactNode {
     >
       <Column position="absolute" inset={0} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 354 196" preserveAspectRatio="xMaxYMid slice">
-          <Path {...line} d="M270 0v196M0 30h70v136H0M0 68h28v60H0M70 72a36 36 0 0 1 0 52" />
+          <Path {...line} d="M270 0v196" />
           <Circle {...line} cx={270} cy={98} r={48} />
           <Circle {...line} cx={270} cy={98} r={2} />
         </Svg>
