@@ -1,0 +1,61 @@
+import type { Entitlement, Kind, Records, TeamFields } from "@ysr/rules";
+import type { Kysely } from "kysely";
+
+/** Booleans are 0 or 1, lists are JSON and times are ISO text, so that both databases take one set of queries. */
+export type Row<Value> = {
+  [Field in keyof Value]: Value[Field] extends boolean
+    ? number
+    : Value[Field] extends unknown[]
+      ? string
+      : Value[Field];
+};
+
+export interface TeamRow extends TeamFields, Row<Omit<Entitlement, "teamId">> {
+  id: string;
+  shareCode: string;
+  ownerId: string;
+  revision: number;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** The last change of a record or a team. It outlives both, so that no id is used twice. */
+export interface ChangeRow {
+  id: string;
+  teamId: string;
+  kind: Kind | "team";
+  revision: number;
+  deleted: number;
+}
+
+export interface Tables {
+  users: { id: string; name: string; email: string; createdAt: string; updatedAt: string };
+  sessions: { id: string; userId: string; token: string; expiresAt: string };
+  accounts: { id: string; userId: string; providerId: string; accountId: string; password: string | null };
+  verifications: { id: string; identifier: string; value: string; expiresAt: string };
+  idempotencyKeys: { userId: string; key: string; recordId: string };
+  serverState: { epoch: string; billing: string | null };
+  discardedFiles: { path: string };
+
+  teams: TeamRow;
+  memberships: { teamId: string; userId: string; joinedAt: string };
+  /** Removed by the owner since the share code last changed. */
+  removedMembers: { teamId: string; userId: string };
+  changes: ChangeRow;
+
+  matches: Row<Records["match"]>;
+  venues: Row<Records["venue"]>;
+  players: Row<Records["player"]>;
+  videos: Row<Records["video"]>;
+  photos: Row<Records["photo"]>;
+  clubHistory: Row<Records["clubHistory"]>;
+  trainingCentres: Row<Records["trainingCentre"]>;
+  stats: Row<Records["stat"]>;
+}
+
+export type Db = Kysely<Tables>;
+
+/** Runs several reads against one state of the database. */
+export function inSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(read);
+}

@@ -1,0 +1,59 @@
+import type { MiddlewareHandler } from "hono";
+import { notFound, signedOut, teamNotFound } from "../errors";
+import type { Parts } from "../parts";
+import { findSession } from "../services/accounts/sessions";
+import { findRepeat } from "../services/idempotency";
+import { isMember } from "../services/teams/read";
+import { type AppEnv, callerOf, idParam } from "./context";
+
+/** Every other call needs a session. */
+const publicCalls = [
+  /^(GET|HEAD) \/api\/health$/,
+  /^POST \/api\/auth\/(register|login|reset-password)$/,
+  // The address carries a signature.
+  /^(GET|HEAD) \/api\/photo-files\//,
+  // The socket's first message carries the token.
+  /^GET \/api\/teams\/[^/]+\/events$/,
+];
+
+export function requireSession(parts: Parts): MiddlewareHandler<AppEnv> {
+  return async (c, next) => {
+    const call = `${c.req.method} ${c.req.path}`;
+    if (publicCalls.some((pattern) => pattern.test(call))) return next();
+    const token = /^Bearer +(\S+)$/i.exec(c.req.header("authorization") ?? "")?.[1];
+    const session = token && (await findSession(parts, token));
+    if (!session) throw signedOut();
+    c.set("session", session);
+    return next();
+  };
+}
+
+export function requireMembership({ db }: Parts): MiddlewareHandler<AppEnv> {
+  return async (c, next) => {
+    const teamId = idParam(c, "teamId");
+    if (await isMember(db, teamId, c.get("session").userId)) {
+      c.set("teamId", teamId);
+      return next();
+    }
+    // Leaving or deleting a team ends the membership, and its repeat must still succeed.
+    if (c.req.method === "DELETE" && (await findRepeat(db, callerOf(c))) !== undefined)
+      return c.body(null, 204);
+    throw teamNotFound();
+  };
+}
+
+/** For paths that name a record but not its team. A deleted record passes, so that a repeated write succeeds. */
+export function requireTeamOfRecord({ db }: Parts): MiddlewareHandler<AppEnv> {
+  return async (c, next) => {
+    const record = await db
+      .selectFrom("changes")
+      .innerJoin("memberships", "memberships.teamId", "changes.teamId")
+      .select("changes.teamId")
+      .where("id", "=", idParam(c, "id"))
+      .where("userId", "=", c.get("session").userId)
+      .executeTakeFirst();
+    if (!record) throw notFound();
+    c.set("teamId", record.teamId);
+    return next();
+  };
+}

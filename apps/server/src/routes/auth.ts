@@ -1,0 +1,19 @@
+import { Hono } from "hono";
+import { readJson } from "../middleware/body";
+import { type AppEnv, clientAddress, idempotencyKey, type Routes } from "../middleware/context";
+import type { Parts } from "../parts";
+import { endSession } from "../services/accounts/sessions";
+import { register, signIn } from "../services/accounts/sign-in";
+
+export function authRoutes(parts: Parts): Routes {
+  const { settings } = parts;
+  return new Hono<AppEnv>()
+    .post("/register", async (c) =>
+      c.json(await register(parts, clientAddress(c, settings), idempotencyKey(c), await readJson(c)), 201),
+    )
+    .post("/login", async (c) => c.json(await signIn(parts, clientAddress(c, settings), await readJson(c))))
+    .post("/logout", async (c) => {
+      await endSession(parts, c.get("session"));
+      return c.body(null, 204);
+    });
+}

@@ -1,0 +1,52 @@
+import { type Kind, kindNames, kinds, matchTypes, yearSchema } from "@ysr/rules";
+import { Hono } from "hono";
+import * as z from "zod";
+import { listRecords } from "../database/records";
+import { readJson } from "../middleware/body";
+import { answer, type AppEnv, idParam, memberOf, type Routes } from "../middleware/context";
+import type { Parts } from "../parts";
+import { readChanges } from "../services/feed";
+import { createRecord, editRecord, removeRecord, requireRecord } from "../services/records/write";
+import { readStatistics } from "../services/statistics";
+import { readQuery, wholeNumber } from "./query";
+
+const paging = z.object({ limit: wholeNumber.optional(), offset: wholeNumber.optional() });
+const feedPosition = z.object({ since: wholeNumber.default(0) });
+const matchFilter = z.object({
+  type: z.enum(matchTypes).optional(),
+  opponent: z.string().optional(),
+  year: yearSchema.optional(),
+});
+
+/** Stats are written through their match, and photos are made by upload and never edited. */
+function kindRoutes(parts: Parts, kind: Kind): Routes {
+  const { db } = parts;
+  const reading = new Hono<AppEnv>()
+    .get("/", async (c) =>
+      c.json(await listRecords(db, kind, { teamId: c.get("teamId") }, readQuery(c, paging))),
+    )
+    .get("/:id", async (c) => c.json(await requireRecord(db, kind, c.get("teamId"), idParam(c, "id"))));
+  if (kind === "stat") return reading;
+  const deleting = reading.delete("/:id", async (c) =>
+    answer(c, await removeRecord(parts, memberOf(c), kind, idParam(c, "id"))),
+  );
+  if (kind === "photo") return deleting;
+  return deleting
+    .post("/", async (c) => answer(c, await createRecord(parts, memberOf(c), kind, await readJson(c)), 201))
+    .patch("/:id", async (c) =>
+      answer(c, await editRecord(parts, memberOf(c), kind, idParam(c, "id"), await readJson(c))),
+    );
+}
+
+/** Under /teams/:teamId. */
+export function recordRoutes(parts: Parts): Routes {
+  const routes = new Hono<AppEnv>()
+    .get("/changes", async (c) =>
+      c.json(await readChanges(parts, c.get("teamId"), readQuery(c, feedPosition).since)),
+    )
+    .get("/statistics", async (c) =>
+      c.json(await readStatistics(parts, c.get("teamId"), readQuery(c, matchFilter))),
+    );
+  for (const kind of kindNames) routes.route(`/${kinds[kind].path}`, kindRoutes(parts, kind));
+  return routes;
+}

@@ -1,0 +1,70 @@
+import type { Session, User } from "@ysr/rules";
+import type { Db } from "../../database/tables";
+import { signedOut } from "../../errors";
+import type { Parts } from "../../parts";
+import { isSigned, sign } from "../../secret";
+import { dayMs, sessionMs } from "./auth";
+
+export interface ActiveSession {
+  id: string;
+  userId: string;
+}
+
+export async function readUser(db: Db, userId: string): Promise<User> {
+  const user = await db
+    .selectFrom("users")
+    .leftJoin("accounts", (join) => join.onRef("userId", "=", "users.id").on("providerId", "=", "credential"))
+    .select(["email", "name", "accounts.id as passwordAccount"])
+    .where("users.id", "=", userId)
+    .executeTakeFirst();
+  if (!user) throw signedOut();
+  return {
+    id: userId,
+    email: user.email,
+    displayName: user.name,
+    hasPassword: user.passwordAccount !== null,
+  };
+}
+
+/** better-auth stores its token as it is, so ours adds a signature: a copy of the database signs nobody in. */
+export async function issueSession(
+  { db, secret }: Parts,
+  userId: string,
+  storedToken: string,
+): Promise<Session> {
+  return {
+    token: `${storedToken}.${sign(secret, "session", storedToken)}`,
+    user: await readUser(db, userId),
+  };
+}
+
+/** One indexed lookup. A session in use is extended, at most once a day. */
+export async function findSession(
+  { db, secret, clock, log }: Parts,
+  token: string,
+): Promise<ActiveSession | undefined> {
+  const [storedToken = "", signature = ""] = token.split(".");
+  if (!isSigned(secret, "session", storedToken, signature)) return undefined;
+  const session = await db
+    .selectFrom("sessions")
+    .select(["id", "userId", "expiresAt"])
+    .where("token", "=", storedToken)
+    .executeTakeFirst();
+  const leftMs = session ? Date.parse(session.expiresAt) - clock() : 0;
+  if (!session || leftMs <= 0) return undefined;
+  if (leftMs < sessionMs - dayMs) {
+    await db
+      .updateTable("sessions")
+      .set({ expiresAt: new Date(clock() + sessionMs).toISOString() })
+      .where("id", "=", session.id)
+      .execute()
+      // Reading must go on while the disk is full.
+      .catch((err: unknown) => log.warn({ err }, "Could not extend a session"));
+  }
+  return session;
+}
+
+export async function endSession({ db, events }: Parts, { id, userId }: ActiveSession): Promise<void> {
+  await db.deleteFrom("sessions").where("id", "=", id).execute();
+  events.emit("sessionsEnded", userId);
+}

@@ -1,0 +1,68 @@
+import { registrationSchema, type Session, signInSchema } from "@ysr/rules";
+import { isAPIError } from "better-auth/api";
+import type { Db } from "../../database/tables";
+import { parse, Refusal, refusal } from "../../errors";
+import type { Parts } from "../../parts";
+import { claimKey, findRepeat } from "../idempotency";
+import { limitGuesses, spend } from "../rate-limits";
+import { issueSession } from "./sessions";
+
+const signUpGraceMs = 60_000;
+
+export async function findUserId(db: Db, email: string): Promise<string | undefined> {
+  const user = await db.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst();
+  return user?.id;
+}
+
+export async function signIn(parts: Parts, address: string, input: unknown): Promise<Session> {
+  const body = parse(signInSchema, input);
+  const signedIn = await limitGuesses([parts.rateLimits.failedSignIns(`${body.email} ${address}`)], () =>
+    parts.auth.api.signInEmail({ body }).catch((error: unknown) => {
+      if (isAPIError(error) && error.body?.code === "INVALID_EMAIL_OR_PASSWORD") return undefined;
+      throw error;
+    }),
+  );
+  if (!signedIn) throw refusal(401, "wrong_credentials", "Wrong email or password");
+  return issueSession(parts, signedIn.user.id, signedIn.token);
+}
+
+/** Sign-up is two writes. One that was cut off between them must not hold its email address for good. */
+async function clearUnfinishedSignUp(db: Db, email: string): Promise<void> {
+  await db
+    .deleteFrom("users")
+    .where("email", "=", email)
+    .where("createdAt", "<", new Date(Date.now() - signUpGraceMs).toISOString())
+    .where((user) =>
+      user.not(user.exists(user.selectFrom("accounts").select("userId").whereRef("userId", "=", "users.id"))),
+    )
+    .execute();
+}
+
+export async function register(
+  parts: Parts,
+  address: string,
+  key: string | undefined,
+  input: unknown,
+): Promise<Session> {
+  const { db, auth, rateLimits } = parts;
+  const { email, password, displayName } = parse(registrationSchema, input);
+  await spend(rateLimits.registrations(address));
+  await clearUnfinishedSignUp(db, email);
+  const created = await auth.api
+    .signUpEmail({ body: { email, password, name: displayName } })
+    .catch((error: unknown) => {
+      // It reports a taken address and a failed write alike.
+      if (isAPIError(error) && error.status === "UNPROCESSABLE_ENTITY") return undefined;
+      throw error;
+    });
+  if (created?.token) {
+    await claimKey(db, { userId: created.user.id, key });
+    return issueSession(parts, created.user.id, created.token);
+  }
+
+  const userId = await findUserId(db, email);
+  if (!userId) throw refusal(503, "storage_failed", "The server could not save the account. Try again later");
+  if ((await findRepeat(db, { userId, key })) !== undefined) return signIn(parts, address, input);
+  const message = "An account with this email already exists";
+  throw new Refusal(409, { error: { code: "email_taken", message, fields: { email: message } } });
+}

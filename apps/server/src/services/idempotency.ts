@@ -1,0 +1,33 @@
+import type { Db } from "../database/tables";
+
+/** The account behind a request, and the request's Idempotency-Key. */
+export interface Caller {
+  userId: string;
+  key?: string | undefined;
+}
+
+/** The id of the record that an earlier request with this key wrote. Undefined if there was none. */
+export async function findRepeat(db: Db, { userId, key }: Caller): Promise<string | undefined> {
+  if (key === undefined) return undefined;
+  const earlier = await db
+    .selectFrom("idempotencyKeys")
+    .select("recordId")
+    .where("userId", "=", userId)
+    .where("key", "=", key)
+    .executeTakeFirst();
+  return earlier?.recordId;
+}
+
+/**
+ * Answers as `findRepeat` does, and remembers a new key. Called inside the write's transaction, so a refused
+ * write forgets its key, and a repeat that arrives meanwhile waits for the outcome.
+ */
+export async function claimKey(trx: Db, caller: Caller, recordId = ""): Promise<string | undefined> {
+  if (caller.key === undefined) return undefined;
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto("idempotencyKeys")
+    .values({ userId: caller.userId, key: caller.key, recordId })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows ? undefined : findRepeat(trx, caller);
+}

@@ -1,0 +1,73 @@
+import { mkdir, open, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import type { Photo } from "@ysr/rules";
+import { listRecords } from "../../database/records";
+import type { Parts } from "../../parts";
+import type { TeamWrite } from "../team-write";
+
+/** `path` is a photo's `storagePath`, its thumbnail's, or a team's id for its whole folder. */
+export function photoFile({ settings }: Parts, path: string): string {
+  return join(settings.dataDir, "photos", path);
+}
+
+export function thumbnailPath(storagePath: string): string {
+  return storagePath.replace(/\.jpg$/, "-thumbnail.jpg");
+}
+
+/** On the disk for good before the record that names it is committed. */
+export async function storeFiles(
+  parts: Parts,
+  storagePath: string,
+  full: Buffer,
+  thumbnail: Buffer,
+): Promise<void> {
+  const folder = dirname(photoFile(parts, storagePath));
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await writeFile(photoFile(parts, storagePath), full, { mode: 0o600, flush: true });
+  await writeFile(photoFile(parts, thumbnailPath(storagePath)), thumbnail, { mode: 0o600, flush: true });
+  // Windows cannot flush a folder.
+  if (process.platform === "win32") return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function removeFiles(parts: Parts, path: string): Promise<void> {
+  for (const file of new Set([path, thumbnailPath(path)])) {
+    await rm(photoFile(parts, file), { recursive: true, force: true });
+  }
+}
+
+/** Runs after each commit that discards files, and at start for what a crash left. */
+export async function removeDiscardedFiles(parts: Parts): Promise<void> {
+  try {
+    for (const { path } of await parts.db.selectFrom("discardedFiles").select("path").execute()) {
+      await removeFiles(parts, path);
+      await parts.db.deleteFrom("discardedFiles").where("path", "=", path).execute();
+    }
+  } catch (err) {
+    parts.log.error({ err }, "Could not remove the files of deleted photos");
+  }
+}
+
+/** A file cannot be rolled back, so the transaction only notes it. */
+export async function discardFiles(
+  write: TeamWrite,
+  { storagePath }: Pick<Photo, "storagePath">,
+): Promise<void> {
+  await write.trx.insertInto("discardedFiles").values({ path: storagePath }).execute();
+  write.afterCommit.add(removeDiscardedFiles);
+}
+
+export function discardTeamFiles(write: TeamWrite): Promise<void> {
+  return discardFiles(write, { storagePath: write.team.id });
+}
+
+export async function deletePhotos(
+  write: TeamWrite,
+  of: { matchId: string } | { playerId: string },
+): Promise<void> {
+  for (const photo of await listRecords(write.trx, "photo", of)) {
+    await discardFiles(write, photo);
+    await write.delete("photo", photo.id);
+  }
+}

@@ -1,0 +1,23 @@
+import type { Fields, Kind, RecordOf } from "@ysr/rules";
+import type { TeamWrite } from "../team-write";
+import type { Input } from "./draft";
+
+export interface Saving<K extends Kind> {
+  id: string;
+  fields: Fields[K];
+  /** Undefined in a create. */
+  before: RecordOf<K> | undefined;
+  input: Input;
+}
+
+/** What a kind of record adds to the shared create, edit and delete. */
+export interface Behaviour<K extends Kind> {
+  /** The kind that it is listed under, and the field that names that record. */
+  parent?: { kind: Kind; field: "matchId" | "playerId" };
+  /** Fills in what the request implies, before it is validated. */
+  complete?: (write: TeamWrite, input: Input, before: RecordOf<K> | undefined) => Promise<Input> | Input;
+  /** Checks it against other records, changes those that follow from it, and answers what to store. */
+  settle?: (write: TeamWrite, saving: Saving<K>) => Promise<Fields[K]>;
+  /** Deals with what depends on it. Answering a record keeps it in place of deleting it. */
+  release?: (write: TeamWrite, record: RecordOf<K>) => Promise<RecordOf<K> | void>;
+}

@@ -1,0 +1,29 @@
+import { fieldNames, type Fields, type Kind, kinds, problemsByField } from "@ysr/rules";
+import type * as z from "zod";
+import { invalid } from "../../errors";
+
+export type Input = Record<string, unknown>;
+
+/** Input read by its kind's schema. A missing parent and a plan limit outrank invalid fields, so those wait. */
+export interface Draft<K extends Kind> {
+  /** Each field that is valid by itself. */
+  readable: Partial<Fields[K]>;
+  /** Throws 400 unless the whole is valid. */
+  requireValid: () => Fields[K];
+}
+
+export function readDraft<K extends Kind>(kind: K, input: Input): Draft<K> {
+  const { schema } = kinds[kind];
+  const whole = schema.safeParse(input);
+  if (whole.success) return { readable: whole.data, requireValid: () => whole.data };
+  const fields = fieldNames(kind).map((name) => [
+    name,
+    (schema.shape[name] as z.ZodType).safeParse(input[name]).data,
+  ]);
+  return {
+    readable: Object.fromEntries(fields),
+    requireValid: () => {
+      throw invalid(problemsByField(whole.error));
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import type { Change, Fields, Kind, RecordOf, Stored, Team } from "@ysr/rules";
+import { deleteRecord, insertRecord, listRecords, updateRecord, type Where } from "../database/records";
+import type { ChangeRow, Db, TeamRow } from "../database/tables";
+import type { Parts } from "../parts";
+import { describeTeam } from "./teams/read";
+
+const changesPerStatement = 1000;
+
+function toChangeRow(teamId: string, change: Change): ChangeRow {
+  const kind = change.type.split(".")[0] as ChangeRow["kind"];
+  const id = "record" in change ? change.record.id : change.id;
+  return { id, teamId, kind, revision: change.revision, deleted: "record" in change ? 0 : 1 };
+}
+
+/** A locked team inside a transaction. Whatever is saved through it takes the team's next revision. */
+export class TeamWrite {
+  readonly changes: Change[] = [];
+  /** Run once the transaction has committed. They must not throw. */
+  readonly afterCommit = new Set<(parts: Parts) => Promise<void>>();
+  readonly now: number;
+
+  /** `team.revision` has been raised by one already, which is what locks it. `userId` is null for the server. */
+  constructor(
+    readonly parts: Parts,
+    readonly trx: Db,
+    public team: TeamRow,
+    readonly userId: string | null,
+  ) {
+    this.now = parts.clock();
+  }
+
+  private get nextRevision(): number {
+    return this.team.revision + this.changes.length;
+  }
+
+  /** Later than the last, also when the clock stands still or goes back. */
+  private stampAfter(previous: string): string {
+    return new Date(Math.max(this.now, Date.parse(previous) + 1)).toISOString();
+  }
+
+  private noteSaved<K extends Kind>(kind: K, record: RecordOf<K>): RecordOf<K> {
+    this.changes.push({ type: `${kind}.updated`, revision: this.nextRevision, record } as Change);
+    return record;
+  }
+
+  async insert<K extends Kind>(kind: K, id: string, fields: Fields[K]): Promise<RecordOf<K>> {
+    const at = new Date(this.now).toISOString();
+    const stored: Stored = { id, teamId: this.team.id, createdAt: at, updatedAt: at, updatedBy: this.userId };
+    const record = { ...stored, ...fields } as RecordOf<K>;
+    await insertRecord(this.trx, kind, record);
+    return this.noteSaved(kind, record);
+  }
+
+  async update<K extends Kind>(
+    kind: K,
+    before: RecordOf<K>,
+    fields: Partial<Fields[K]>,
+  ): Promise<RecordOf<K>> {
+    const record = {
+      ...before,
+      ...fields,
+      updatedAt: this.stampAfter(before.updatedAt),
+      updatedBy: this.userId,
+    };
+    await updateRecord(this.trx, kind, before, record);
+    return this.noteSaved(kind, record);
+  }
+
+  async delete(kind: Kind, id: string): Promise<void> {
+    await deleteRecord(this.trx, kind, id);
+    this.changes.push({ type: `${kind}.deleted`, revision: this.nextRevision, id });
+  }
+
+  async deleteAll(kind: Kind, where: Where): Promise<void> {
+    for (const { id } of await listRecords(this.trx, kind, where)) await this.delete(kind, id);
+  }
+
+  /** Call it last, with no columns if only the members changed. */
+  async updateTeam(columns: Partial<Omit<TeamRow, "id" | "revision">> = {}): Promise<Team> {
+    const changed = { ...columns, updatedAt: this.stampAfter(this.team.updatedAt) };
+    await this.trx.updateTable("teams").set(changed).where("id", "=", this.team.id).execute();
+    this.team = { ...this.team, ...changed };
+    const record = await this.describeTeam();
+    this.changes.push({ type: "team.updated", revision: this.nextRevision, record });
+    return record;
+  }
+
+  describeTeam(): Promise<Team> {
+    return describeTeam(this.parts, this.trx, this.team);
+  }
+
+  /** Puts the changes into the feed. */
+  async finish(): Promise<void> {
+    const { trx, team, changes } = this;
+    if (changes.length !== 1) {
+      await trx
+        .updateTable("teams")
+        .set({ revision: this.nextRevision - 1 })
+        .where("id", "=", team.id)
+        .execute();
+    }
+    for (let start = 0; start < changes.length; start += changesPerStatement) {
+      await trx
+        .insertInto("changes")
+        .values(
+          changes.slice(start, start + changesPerStatement).map((change) => toChangeRow(team.id, change)),
+        )
+        .onConflict((conflict) =>
+          conflict.column("id").doUpdateSet((row) => ({
+            revision: row.ref("excluded.revision"),
+            deleted: row.ref("excluded.deleted"),
+          })),
+        )
+        .execute();
+    }
+  }
+}

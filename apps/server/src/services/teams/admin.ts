@@ -1,0 +1,84 @@
+import { type Team, teamSchema } from "@ysr/rules";
+import { idTaken, parse, refusal, stale } from "../../errors";
+import type { Parts } from "../../parts";
+import { type Caller, claimKey } from "../idempotency";
+import { discardTeamFiles } from "../photos/files";
+import { NewId } from "../records/new-id";
+import type { TeamWrite } from "../team-write";
+import { type TeamCaller, transact, writeAsMember } from "../write-path";
+import { describeTeam, isMember, noPlan, readTeamRow } from "./read";
+import { unusedShareCode } from "./share-code";
+
+type Input = Record<string, unknown>;
+
+export function requireOwner({ team, userId }: TeamWrite): void {
+  if (team.ownerId !== userId) throw refusal(403, "owner_only", "Only the team's owner can do this");
+}
+
+/** A write whose answer, also to a repeat, is the team. */
+export function changeTeam(
+  parts: Parts,
+  caller: TeamCaller,
+  apply: (write: TeamWrite) => Promise<Team>,
+): Promise<Team> {
+  return writeAsMember(parts, caller, { apply, repeat: (write) => write.describeTeam() });
+}
+
+/** Undefined for a repeat when the account is no longer in the team. */
+export function createTeam(parts: Parts, caller: Caller, input: Input): Promise<Team | undefined> {
+  const { userId } = caller;
+  const newId = new NewId(input.id);
+  const id = newId.value;
+  return transact(parts, async (trx, lockTeam) => {
+    const ownTeam = async (teamId: string): Promise<Team | undefined> =>
+      (await isMember(trx, teamId, userId))
+        ? describeTeam(parts, trx, await readTeamRow(trx, teamId))
+        : undefined;
+
+    const earlier = await claimKey(trx, caller, id);
+    if (earlier !== undefined) return ownTeam(earlier);
+    const holder = await newId.findHolder(trx, id);
+    const fields = parse(teamSchema, input);
+    newId.requireReadable();
+    if (holder) {
+      const current = await ownTeam(id);
+      throw current ? stale(current) : idTaken();
+    }
+
+    const at = new Date(parts.clock()).toISOString();
+    const shareCode = await unusedShareCode(trx);
+    const team = { ...fields, ...noPlan, inTrial: 0, renews: 0, id, shareCode, ownerId: userId, revision: 0 };
+    await trx
+      .insertInto("teams")
+      .values({ ...team, createdAt: at, updatedAt: at })
+      .execute();
+    await trx.insertInto("memberships").values({ teamId: id, userId, joinedAt: at }).execute();
+    return (await lockTeam(id, userId))?.updateTeam();
+  });
+}
+
+/** `updatedAt` is optional here, since a team also changes whenever someone joins. */
+export function editTeam(parts: Parts, caller: TeamCaller, input: Input): Promise<Team> {
+  return changeTeam(parts, caller, async (write) => {
+    const fields = parse(teamSchema, { ...write.team, ...input });
+    if ((input.updatedAt ?? write.team.updatedAt) !== write.team.updatedAt)
+      throw stale(await write.describeTeam());
+    return write.updateTeam(fields);
+  });
+}
+
+export function regenerateCode(parts: Parts, caller: TeamCaller): Promise<Team> {
+  return changeTeam(parts, caller, async (write) => {
+    requireOwner(write);
+    await write.trx.deleteFrom("removedMembers").where("teamId", "=", caller.teamId).execute();
+    return write.updateTeam({ shareCode: await unusedShareCode(write.trx) });
+  });
+}
+
+export async function eraseTeam(write: TeamWrite): Promise<void> {
+  const { trx, team } = write;
+  requireOwner(write);
+  await discardTeamFiles(write);
+  await trx.updateTable("changes").set({ deleted: 1 }).where("teamId", "=", team.id).execute();
+  await trx.deleteFrom("teams").where("id", "=", team.id).execute();
+}

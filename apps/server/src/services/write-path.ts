@@ -1,0 +1,65 @@
+import { sql } from "kysely";
+import type { Db } from "../database/tables";
+import { teamNotFound } from "../errors";
+import type { Parts } from "../parts";
+import { type Caller, claimKey } from "./idempotency";
+import { TeamWrite } from "./team-write";
+import { isMember } from "./teams/read";
+
+export interface TeamCaller extends Caller {
+  teamId: string;
+}
+
+/** Undefined if there is no such team. Lock several in the order of their ids. */
+export type LockTeam = (teamId: string, userId: string | null) => Promise<TeamWrite | undefined>;
+
+/**
+ * The one way to write to teams. Raising a team's revision comes first, which puts its writes in single file
+ * on either database, so that plan limits cannot race and the feed is in commit order.
+ */
+export async function transact<Result>(
+  parts: Parts,
+  work: (trx: Db, lockTeam: LockTeam) => Promise<Result>,
+): Promise<Result> {
+  const writes: TeamWrite[] = [];
+  const result = await parts.db.transaction().execute(async (trx) => {
+    const outcome = await work(trx, async (teamId, userId) => {
+      const team = await trx
+        .updateTable("teams")
+        .set({ revision: sql`revision + 1` })
+        .where("id", "=", teamId)
+        .returningAll()
+        .executeTakeFirst();
+      const write = team && new TeamWrite(parts, trx, team, userId);
+      if (write) writes.push(write);
+      return write;
+    });
+    for (const write of writes) await write.finish();
+    return outcome;
+  });
+  for (const { team, changes } of writes) parts.events.emit("teamWritten", team.id, changes);
+  for (const task of new Set(writes.flatMap((write) => [...write.afterCommit]))) await task(parts);
+  return result;
+}
+
+interface MemberWrite<Result> {
+  /** Remembered with the key, so that a repeated create finds its record. */
+  recordId?: string;
+  apply: (write: TeamWrite) => Promise<Result>;
+  /** The answer to a repeat, which changes nothing. */
+  repeat: (write: TeamWrite, recordId: string) => Promise<Result>;
+}
+
+export function writeAsMember<Result>(
+  parts: Parts,
+  caller: TeamCaller,
+  { recordId, apply, repeat }: MemberWrite<Result>,
+): Promise<Result> {
+  return transact(parts, async (trx, lockTeam) => {
+    const write = await lockTeam(caller.teamId, caller.userId);
+    // Asked under the lock, since the member may have been removed while the request was on its way.
+    if (!write || !(await isMember(trx, caller.teamId, caller.userId))) throw teamNotFound();
+    const earlier = await claimKey(trx, caller, recordId);
+    return earlier === undefined ? apply(write) : repeat(write, earlier);
+  });
+}

@@ -1,0 +1,70 @@
+import { resolve } from "node:path";
+import * as z from "zod";
+
+const rate = (fallback: number): z.ZodType<number> => z.coerce.number().int().min(1).default(fallback);
+
+const variables = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  DATA_DIR: z.string().default("./data"),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" }).optional(),
+  BILLING: z.enum(["local", "stores"]).default("stores"),
+  WEB_DIR: z.string().default(resolve(import.meta.dir, "../../mobile/dist")),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  CLIENT_ADDRESS_HEADER: z
+    .string()
+    .regex(/^[\w-]+$/, "must be a header's name, such as X-Forwarded-For")
+    .optional(),
+  CORS_ORIGINS: z.string().optional(),
+  FAILED_SIGN_INS_PER_15_MINUTES: rate(10),
+  WRONG_CODES_PER_ACCOUNT_HOUR: rate(10),
+  WRONG_CODES_PER_ADDRESS_HOUR: rate(100),
+  REGISTRATIONS_PER_ADDRESS_HOUR: rate(500),
+});
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  /** Keeps the database in memory and the files in a temporary folder, in place of `dataDir`. */
+  inMemory: boolean;
+  billing: "local" | "stores";
+  webDir: string;
+  logLevel: z.output<typeof variables>["LOG_LEVEL"];
+  /** Set only behind a proxy, since any client can send such a header. */
+  clientAddressHeader: string | undefined;
+  corsOrigins: string[];
+  failedSignIns: number;
+  wrongCodesPerAccount: number;
+  wrongCodesPerAddress: number;
+  registrations: number;
+  /** How long a socket may go without its token, and then without a ping. */
+  socketTokenMs: number;
+  socketSilenceMs: number;
+}
+
+/** An empty variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data: set, error } = variables.safeParse(Object.fromEntries(given));
+  if (error) throw new Error(`Some settings are not valid:\n${z.prettifyError(error)}`);
+  return {
+    port: set.PORT,
+    host: set.HOST,
+    dataDir: resolve(set.DATA_DIR),
+    databaseUrl: set.DATABASE_URL,
+    inMemory: false,
+    billing: set.BILLING,
+    webDir: resolve(set.WEB_DIR),
+    logLevel: set.LOG_LEVEL,
+    clientAddressHeader: set.CLIENT_ADDRESS_HEADER,
+    corsOrigins: set.CORS_ORIGINS?.split(/[\s,]+/) ?? [],
+    failedSignIns: set.FAILED_SIGN_INS_PER_15_MINUTES,
+    wrongCodesPerAccount: set.WRONG_CODES_PER_ACCOUNT_HOUR,
+    wrongCodesPerAddress: set.WRONG_CODES_PER_ADDRESS_HOUR,
+    registrations: set.REGISTRATIONS_PER_ADDRESS_HOUR,
+    socketTokenMs: 10_000,
+    socketSilenceMs: 90_000,
+  };
+}
