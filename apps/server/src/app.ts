@@ -4,9 +4,13 @@ import { notFound } from "./errors";
 import { requireMembership, requireSession, requireTeamOfRecord } from "./middleware/access";
 import type { AppEnv, Routes } from "./middleware/context";
 import { answerFailure } from "./middleware/failures";
+import { apiHeaders } from "./middleware/headers";
 import type { Parts } from "./parts";
+import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
+import { openEvents } from "./routes/events";
 import { matchRoutes } from "./routes/matches";
+import { facePhotoRoutes, photoFileRoutes, photoRoutes } from "./routes/photos";
 import { recordRoutes } from "./routes/records";
 import { teamListRoutes, teamRoutes } from "./routes/teams";
 import { webRoutes } from "./routes/web";
@@ -14,17 +18,25 @@ import { webRoutes } from "./routes/web";
 /** A route is guarded by the middleware above it. */
 function apiRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
-    .use(requireSession(parts))
+    .use(apiHeaders(parts), requireSession(parts))
     .get("/health", (c) => c.json({ status: "ok", billing: parts.settings.billing }))
     .route("/auth", authRoutes(parts))
+    .route("/account", accountRoutes(parts))
+    .route("/photo-files", photoFileRoutes(parts))
     .route("/teams", teamListRoutes(parts))
+    .get("/teams/:teamId/events", openEvents)
 
     .use("/teams/:teamId/*", requireMembership(parts))
     .route("/teams/:teamId", teamRoutes(parts))
     .route("/teams/:teamId", recordRoutes(parts))
+    .route("/teams/:teamId", facePhotoRoutes(parts))
 
     .use("/matches/:id/*", requireTeamOfRecord(parts))
     .route("/matches/:id", matchRoutes(parts))
+    .route("/matches/:id", photoRoutes(parts, "match"))
+
+    .use("/players/:id/*", requireTeamOfRecord(parts))
+    .route("/players/:id", photoRoutes(parts, "player"))
 
     .all("*", () => {
       throw notFound();

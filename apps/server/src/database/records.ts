@@ -53,11 +53,11 @@ function toRecords<K extends Kind>(kind: K, rows: AnyRow[]): RecordOf<K>[] {
 }
 
 /** A record's own id or the id of one that it points to. */
-export type Where = Partial<Record<"id" | "teamId" | "matchId" | "playerId" | "venueId", string>>;
+export type Where = Partial<Record<"id" | "teamId" | "matchId" | "playerId" | "venueId", string | null>>;
 
 function select(db: Db, kind: Kind, where: Where): SelectQueryBuilder<AnyTables, string, AnyRow> {
   let query = anyTable(db).selectFrom<string>(storage[kind].table).selectAll();
-  for (const [column, id] of Object.entries(where)) query = query.where(column, "=", id);
+  for (const [column, id] of Object.entries(where)) query = query.where(column, id === null ? "is" : "=", id);
   return query;
 }
 

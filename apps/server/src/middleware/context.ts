@@ -7,7 +7,7 @@ import type { TeamCaller } from "../services/write-path";
 import type { Settings } from "../settings";
 
 export interface AppEnv {
-  Bindings: Server<unknown>;
+  Bindings: Server<{ teamId: string }>;
   Variables: {
     /** Set on every route that is not public. */
     session: ActiveSession;

@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import { readJson } from "../middleware/body";
 import { type AppEnv, clientAddress, idempotencyKey, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
+import { resetPassword } from "../services/accounts/password";
 import { endSession } from "../services/accounts/sessions";
 import { register, signIn } from "../services/accounts/sign-in";
 
@@ -12,6 +13,10 @@ export function authRoutes(parts: Parts): Routes {
       c.json(await register(parts, clientAddress(c, settings), idempotencyKey(c), await readJson(c)), 201),
     )
     .post("/login", async (c) => c.json(await signIn(parts, clientAddress(c, settings), await readJson(c))))
+    .post("/reset-password", async (c) => {
+      await resetPassword(parts, await readJson(c));
+      return c.body(null, 204);
+    })
     .post("/logout", async (c) => {
       await endSession(parts, c.get("session"));
       return c.body(null, 204);

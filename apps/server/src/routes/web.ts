@@ -1,6 +1,7 @@
 import { serveStatic } from "@hono/bun";
 import { Hono, type MiddlewareHandler } from "hono";
 import type { AppEnv, Routes } from "../middleware/context";
+import { webHeaders } from "../middleware/headers";
 import type { Settings } from "../settings";
 
 /** Expo puts a hash of the content into the name of every script, font and picture. */
@@ -18,6 +19,7 @@ export function webRoutes({ webDir }: Settings): Routes {
     });
 
   return new Hono<AppEnv>()
+    .use(webHeaders)
     .get("*", files())
     .get("*", async (c, next) => (/\.\w+$/.test(c.req.path) ? c.text("Not found", 404) : next()))
     .get("*", files("index.html"))
