@@ -2,9 +2,8 @@ import type { MiddlewareHandler } from "hono";
 import { notFound, signedOut, teamNotFound } from "../errors";
 import type { Parts } from "../parts";
 import { findSession } from "../services/accounts/sessions";
-import { findRepeat } from "../services/idempotency";
 import { isMember } from "../services/teams/read";
-import { type AppEnv, callerOf, idParam } from "./context";
+import { type AppEnv, idParam } from "./context";
 
 /** Every other call needs a session. */
 const publicCalls = [
@@ -31,14 +30,9 @@ export function requireSession(parts: Parts): MiddlewareHandler<AppEnv> {
 export function requireMembership({ db }: Parts): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     const teamId = idParam(c, "teamId");
-    if (await isMember(db, teamId, c.get("session").userId)) {
-      c.set("teamId", teamId);
-      return next();
-    }
-    // Leaving or deleting a team ends the membership, and its repeat must still succeed.
-    if (c.req.method === "DELETE" && (await findRepeat(db, callerOf(c))) !== undefined)
-      return c.body(null, 204);
-    throw teamNotFound();
+    if (!(await isMember(db, teamId, c.get("session").userId))) throw teamNotFound();
+    c.set("teamId", teamId);
+    return next();
   };
 }
 

@@ -14,13 +14,21 @@ import type { Parts } from "../parts";
 import { simulateBilling } from "../services/billing/local";
 import type { TeamWrite } from "../services/team-write";
 import { changeTeam, createTeam, editTeam, eraseTeam, regenerateCode } from "../services/teams/admin";
-import { handOver, joinTeam, removeMember } from "../services/teams/members";
+import { endMembership, handOver, joinTeam, removeMember } from "../services/teams/members";
 import { listTeams, readTeam } from "../services/teams/read";
-import { writeAsMember } from "../services/write-path";
 
-/** Under /teams: the calls that need no membership. */
+/** Under /teams: the calls that begin or end a membership, whose services check it themselves. */
 export function teamListRoutes(parts: Parts): Routes {
+  async function remove(c: Call, apply: (write: TeamWrite) => Promise<void>): Promise<Response> {
+    await endMembership(parts, { ...callerOf(c), teamId: idParam(c, "teamId") }, apply);
+    return c.body(null, 204);
+  }
+
   return new Hono<AppEnv>()
+    .delete("/:teamId", (c) => remove(c, eraseTeam))
+    .delete("/:teamId/members/:userId", (c) =>
+      remove(c, (write) => removeMember(write, idParam(c, "userId"))),
+    )
     .get("/", async (c) => c.json(await listTeams(parts, c.get("session").userId)))
     .post("/", async (c) => answer(c, await createTeam(parts, callerOf(c), await readJson(c)), 201))
     .post("/join", async (c) =>
@@ -30,16 +38,9 @@ export function teamListRoutes(parts: Parts): Routes {
 
 /** Under /teams/:teamId. */
 export function teamRoutes(parts: Parts): Routes {
-  async function remove(c: Call, apply: (write: TeamWrite) => Promise<void>): Promise<Response> {
-    await writeAsMember(parts, memberOf(c), { apply, repeat: async () => {} });
-    return c.body(null, 204);
-  }
-
   return new Hono<AppEnv>()
     .get("/", async (c) => c.json(await readTeam(parts, c.get("teamId"))))
     .patch("/", async (c) => c.json(await editTeam(parts, memberOf(c), await readJson(c))))
-    .delete("/", (c) => remove(c, eraseTeam))
-    .delete("/members/:userId", (c) => remove(c, (write) => removeMember(write, idParam(c, "userId"))))
     .post("/regenerate-code", async (c) => c.json(await regenerateCode(parts, memberOf(c))))
     .post("/owner", async (c) => {
       const { userId } = await readJson(c);

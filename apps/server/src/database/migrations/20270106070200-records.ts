@@ -8,7 +8,7 @@ const indexes = [
   ["players", "teamId"],
   ["videos", "teamId"],
   ["videos", "matchId"],
-  ["photos", "teamId"],
+  ["photos", "teamId", "matchId"],
   ["photos", "matchId"],
   ["photos", "playerId"],
   ["clubHistory", "teamId"],

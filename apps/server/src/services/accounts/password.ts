@@ -80,7 +80,8 @@ export async function resetPassword({ auth, events }: Parts, input: unknown): Pr
     "This link has expired or was already used. Ask for a new one",
   );
   const { internalAdapter } = await auth.$context;
-  const link = await internalAdapter.findVerificationValue(resetIdentifier(body.token));
+  const link =
+    /^[\w-]+$/.test(body.token) && (await internalAdapter.findVerificationValue(resetIdentifier(body.token)));
   if (!link) throw linkSpent;
   await auth.api.resetPassword({ body }).catch((error: unknown) => {
     throw isAPIError(error) && error.body?.code === "INVALID_TOKEN" ? linkSpent : error;

@@ -5,7 +5,7 @@ import type { Parts } from "../../parts";
 import { type Caller, claimKey, findRepeat } from "../idempotency";
 import { limitGuesses } from "../rate-limits";
 import type { TeamWrite } from "../team-write";
-import { transact } from "../write-path";
+import { type TeamCaller, transact, writeAsMember } from "../write-path";
 import { requireOwner } from "./admin";
 import { isMember, readTeam } from "./read";
 
@@ -56,6 +56,19 @@ export async function joinTeam(
       .execute();
     return write.updateTeam();
   });
+}
+
+/** A write that may end the caller's own membership, and whose repeat must succeed all the same. */
+export async function endMembership(
+  parts: Parts,
+  caller: TeamCaller,
+  apply: (write: TeamWrite) => Promise<void>,
+): Promise<void> {
+  try {
+    await writeAsMember(parts, caller, { apply, repeat: async () => {} });
+  } catch (error) {
+    if ((await findRepeat(parts.db, caller)) === undefined) throw error;
+  }
 }
 
 export async function dropMembership({ trx, team }: TeamWrite, userId: string): Promise<void> {

@@ -1,0 +1,149 @@
+import { beforeAll, expect, test } from "bun:test";
+import { createApp } from "../src/app";
+import { createResetLink } from "../src";
+import { clientOf, newTeam, photoForm, samples, signInAgain, signUp, uuid } from "./support/client";
+import { serverForFile } from "./support/server";
+
+const server = serverForFile();
+
+/** What a signed-out caller, a stranger, a member and the owner get. 200 stands for any success. */
+const anyone = [200, 200, 200, 200];
+const signedIn = [401, 200, 200, 200];
+const members = [401, 404, 200, 200];
+const ownerOnly = [401, 404, 403, 200];
+
+const team = "/teams/:teamId";
+const editable = Object.keys(samples);
+
+async function resetToken() {
+  const link = await createResetLink(server.parts, people.bystander.login.email);
+  return link.split("=")[1];
+}
+
+/** Route → who may call it, and a body that is right for them. */
+const table = {
+  "GET /health": [anyone],
+  "POST /auth/register": [
+    anyone,
+    () => ({ email: `${uuid()}@example.test`, password: uuid(), displayName: "New" }),
+  ],
+  "POST /auth/login": [anyone, () => people.owner.login],
+  "POST /auth/reset-password": [anyone, async () => ({ token: await resetToken(), newPassword: uuid() })],
+  "POST /auth/logout": [signedIn],
+  "GET /account": [signedIn],
+  "PATCH /account": [signedIn, () => ({ displayName: "Renamed" })],
+  "POST /account/password": [
+    signedIn,
+    ({ caller }) => ({ currentPassword: caller.login?.password, newPassword: caller.login?.password }),
+  ],
+  "DELETE /account": [signedIn, ({ id }) => ({ teams: { [id]: { delete: true } } })],
+  "GET /photo-files/:folder/:name": [[404, 404, 404, 404]],
+  "GET /teams": [signedIn],
+  "POST /teams": [signedIn, () => ({ name: "Another" })],
+  "POST /teams/join": [signedIn, ({ shareCode }) => ({ code: shareCode })],
+  [`GET ${team}/events`]: [[426, 426, 426, 426]],
+  [`GET ${team}`]: [members],
+  [`PATCH ${team}`]: [members, () => ({ name: "Renamed" })],
+  [`DELETE ${team}`]: [ownerOnly],
+  [`DELETE ${team}/members/:userId`]: [ownerOnly],
+  [`POST ${team}/regenerate-code`]: [ownerOnly],
+  [`POST ${team}/owner`]: [ownerOnly, () => ({ userId: people.bystander.id })],
+  [`POST ${team}/billing/local`]: [ownerOnly, () => ({ action: "purchase" })],
+  [`GET ${team}/changes`]: [members],
+  [`GET ${team}/statistics`]: [members],
+  [`GET ${team}/face-photos`]: [members],
+  [`DELETE ${team}/photos/:id`]: [members],
+  "GET /matches/:id/videos": [members],
+  "POST /matches/:id/videos": [members, () => ({ url: "https://vimeo.com/1234" })],
+  "GET /matches/:id/stats": [members],
+  "PUT /matches/:id/stats": [members, () => ({ rows: [] })],
+  "GET /matches/:id/photos": [members],
+  "POST /matches/:id/photos": [members, () => photoForm()],
+  "GET /players/:id/photos": [members],
+  "POST /players/:id/photos": [members, () => photoForm()],
+};
+for (const path of [...editable, "photos", "stats"]) {
+  table[`GET ${team}/${path}`] = [members];
+  table[`GET ${team}/${path}/:id`] = [members];
+}
+for (const path of editable) {
+  table[`POST ${team}/${path}`] = [
+    members,
+    ({ parents }) => ({ ...samples[path], ...parents, url: "https://vimeo.com/99" }),
+  ];
+  table[`PATCH ${team}/${path}/:id`] = [members, ({ record }) => ({ updatedAt: record.updatedAt })];
+  table[`DELETE ${team}/${path}/:id`] = [members];
+}
+
+let people;
+
+async function newPeople() {
+  const [stranger, member, owner, bystander] = await Promise.all([1, 2, 3, 4].map(() => signUp(server)));
+  return { stranger, member, owner, bystander };
+}
+
+beforeAll(async () => (people = await newPeople()));
+
+/** A fresh team with a record of the kind that the route names. */
+async function stage(route, { member, owner, bystander }) {
+  const made = await newTeam(server, { owner, paid: true });
+  for (const joiner of [member, bystander]) await joiner.ok("POST", "/teams/join", { code: made.shareCode });
+  const [match, player] = [await made.add("matches"), await made.add("players")];
+  const parents = { matchId: match.id, playerId: player.id };
+  const path = /([\w-]+)\/:id/.exec(route)?.[1];
+  let record = path === "players" ? player : match;
+  if (path === "photos") record = (await made.upload("matches", match)).body;
+  else if (path === "stats") [record] = (await made.putStats(match, [{ playerId: player.id }])).body;
+  else if (path) record = await made.add(path, parents);
+  return { ...made, parents, record };
+}
+
+test("the table has every route of the server", () => {
+  const routes = createApp(server.parts).routes.filter(
+    ({ method, path }) => method !== "ALL" && path.startsWith("/api"),
+  );
+  const served = new Set(routes.map(({ method, path }) => `${method} ${path.slice("/api".length)}`));
+  expect([...served].sort()).toEqual(Object.keys(table).sort());
+});
+
+test.each(Object.keys(table))("%s", async (route) => {
+  const [expected, makeBody] = table[route];
+  const [method, pattern] = route.split(" ");
+  const statuses = [];
+  for (const role of ["nobody", "stranger", "member", "owner"]) {
+    const cast = route === "DELETE /account" ? await newPeople() : people;
+    const scene = await stage(route, cast);
+    const caller = cast[role] ?? clientOf(server);
+    const api = route === "POST /auth/logout" && caller.login ? await signInAgain(server, caller) : caller;
+    const path = pattern
+      .replace(":teamId", scene.id)
+      .replace(":id", scene.record.id)
+      .replace(":userId", cast.bystander.id);
+    const { status } = await api.send(method, path, await makeBody?.({ ...scene, caller }));
+    statuses.push(status < 300 ? 200 : status);
+    // A reset signs the bystander out.
+    if (route === "POST /auth/reset-password") people.bystander = await signUp(server);
+  }
+  expect(statuses).toEqual(expected);
+});
+
+test("a path that does not exist says so only to someone signed in", async () => {
+  expect((await clientOf(server).send("GET", "/nothing")).error.code).toBe("signed_out");
+  expect((await people.owner.send("GET", "/nothing")).error.code).toBe("not_found");
+});
+
+test("another team's record is not found through one's own team", async () => {
+  const mine = await newTeam(server, { owner: people.stranger, paid: true });
+  for (const path of editable) {
+    const theirs = await stage(`${path}/:id`, people);
+    const answers = [
+      await mine.api.send("GET", `${mine.at}/${path}/${theirs.record.id}`),
+      await mine.edit(path, theirs.record, {}),
+      await mine.remove(path, theirs.record),
+    ];
+    if (theirs.record.matchId ?? theirs.record.playerId)
+      answers.push(await mine.tryAdd(path, theirs.parents));
+    expect(new Set(answers.map(({ error }) => error?.code))).toEqual(new Set(["not_found"]));
+    expect((await mine.api.send("GET", `${theirs.at}/${path}`)).error.code).toBe("team_not_found");
+  }
+});
