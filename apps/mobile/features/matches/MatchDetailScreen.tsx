@@ -1,0 +1,39 @@
+import { useMatchLog } from "@ysr/client";
+import { IconButton, Screen } from "@ysr/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { goBack } from "../common/navigation";
+import { LastEdited } from "../sync/LastEdited";
+import { DeleteMatch } from "./detail/DeleteMatch";
+import { MatchFacts } from "./detail/MatchFacts";
+import { ScoreBreakdown } from "./detail/ScoreBreakdown";
+import { Scoreboard } from "./detail/Scoreboard";
+import { MatchGone } from "./MatchGone";
+
+export function MatchDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useMatchLog().find(({ match }) => match.id === id);
+  if (!entry) return <MatchGone />;
+  const { match } = entry;
+  const actions = (
+    <>
+      <DeleteMatch match={match} />
+      <IconButton
+        variant="accent"
+        icon={Pencil}
+        label={t("matches.detail.edit")}
+        onPress={() => router.push(`/match/${id}/edit`)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t("matches.detail.title")} onBack={() => goBack()} actions={actions}>
+      <Scoreboard entry={entry} />
+      <ScoreBreakdown entry={entry} />
+      <MatchFacts entry={entry} />
+      <LastEdited record={match} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useEditor } from "@ysr/client";
+import type { Match } from "@ysr/rules";
+import { confirm, IconButton, toast } from "@ysr/ui";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { toastError } from "../../common/errors";
+import { goBack } from "../../common/navigation";
+
+export function DeleteMatch({ match }: { match: Match }): ReactNode {
+  const editor = useEditor();
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: t("matches.detail.deleteTitle"),
+      message: t("matches.detail.deleteMessage", { opponent: match.opponent }),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (!agreed) return;
+    await editor.remove("match", match);
+    goBack();
+    toast(t("matches.detail.deleted"));
+  }
+  return (
+    <IconButton
+      variant="filled"
+      icon={Trash}
+      label={t("matches.detail.delete")}
+      onPress={() => remove().catch(toastError)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useRecord, useTeam } from "@ysr/client";
+import type { LoggedMatch } from "@ysr/rules";
+import { List, ListRow } from "@ysr/ui";
+import Calendar from "lucide-react-native/icons/calendar";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Timer from "lucide-react-native/icons/timer";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { formatInstant } from "../../common/dates";
+import { zoneNote } from "../words";
+
+export function MatchFacts({ entry: { match } }: { entry: LoggedMatch }): ReactNode {
+  const team = useTeam();
+  const venue = useRecord("venue", match.venueId);
+  return (
+    <List>
+      <ListRow
+        icon={Calendar}
+        title={formatInstant(match.startsAt, team.timeZone)}
+        subtitle={zoneNote(team)}
+      />
+      <ListRow icon={Timer} title={t(`matches.detail.${match.format}`, { minutes: match.periodMinutes })} />
+      {venue && <ListRow icon={MapPin} title={venue.name} subtitle={venue.address} />}
+    </List>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTeam } from "@ysr/client";
+import type { LoggedMatch } from "@ysr/rules";
+import { Badge, Button, Card, Heading, Row, Text } from "@ysr/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { useNow } from "../useNow";
+import { awaitsScore, noScoreLabel, outcomeTones, resultInWords, resultName, typeName } from "../words";
+
+function Goals({ goals }: { goals: number | undefined }): ReactNode {
+  return (
+    <Text variant="display" color="on-navy" tabular>
+      {goals ?? "–"}
+    </Text>
+  );
+}
+
+export function Scoreboard({ entry: { match, result } }: { entry: LoggedMatch }): ReactNode {
+  const team = useTeam();
+  const now = useNow();
+  return (
+    <Card variant="navy" gap="sm">
+      <Row gap="sm" justifyContent="space-between" flexWrap="wrap">
+        <Badge tone="navy">{typeName(match.type)}</Badge>
+        {result ? (
+          <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>
+        ) : (
+          <Badge>{noScoreLabel(match, now)}</Badge>
+        )}
+      </Row>
+      <Row gap="md">
+        <Text variant="figure" color="on-navy" flex={1}>
+          {team.name}
+        </Text>
+        <Goals goals={result?.goals.for} />
+      </Row>
+      <Row gap="md">
+        <Heading variant="figure" color="on-navy" flex={1}>
+          {match.opponent}
+        </Heading>
+        <Goals goals={result?.goals.against} />
+      </Row>
+      {awaitsScore(match) ? (
+        <Button variant="secondary" onPress={() => router.push(`/match/${match.id}/edit`)}>
+          {t("matches.enterScore")}
+        </Button>
+      ) : (
+        <Text variant="label" color="on-navy-muted">
+          {result ? resultInWords(result) : t("matches.detail.notCounted")}
+        </Text>
+      )}
+    </Card>
+  );
+}
