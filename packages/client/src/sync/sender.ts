@@ -114,13 +114,16 @@ export class Sender {
     if (this.isWorthRepeating(write, error)) throw error;
     // The feed explains a refusal: it brings the newer version, the deletion, the plan or the removal.
     await this.parts.catchUp();
+    if (this.stopped) return;
     const current = copy.recordBefore(write);
     const isStale = error instanceof ApiError && error.status === 409;
-    const canRebase = isStale && current !== undefined && current.updatedAt !== write.attempt?.basedOn;
-    await queue.replace(
-      write,
-      canRebase ? untried(write) : { ...untried(write), refusal: refusalFor(error) },
-    );
+    if (isStale && current && current.updatedAt !== write.attempt?.basedOn) {
+      await queue.replace(write, untried(write));
+      return;
+    }
+    // A record that was stale a moment ago and is not in the feed has been deleted since.
+    const refusal = { ...refusalFor(error), ...(isStale && !current && { code: "not_found" }) };
+    await queue.replace(write, { ...untried(write), refusal });
   }
 
   private isWorthRepeating(write: Write, error: unknown): boolean {
