@@ -17,6 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
+    serviceWorkers: "block",
     locale: "en-US",
     timezoneId: "UTC",
     actionTimeout: 20_000,

@@ -2,9 +2,17 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { appFolder, root, run } from "./run.mjs";
+import { precompress, writeServiceWorker } from "./web-assets.mjs";
 
-const stampFile = join(appFolder, "dist/.sources");
-const sources = ["apps/mobile", "packages", "pnpm-lock.yaml", "tooling/web-build.mjs"];
+const dist = join(appFolder, "dist");
+const stampFile = join(dist, ".sources");
+const sources = [
+  "apps/mobile",
+  "packages",
+  "pnpm-lock.yaml",
+  "tooling/web-build.mjs",
+  "tooling/web-assets.mjs",
+];
 const notSource = new Set(["node_modules", "dist", "test", "ios", "android", ".expo", ".turbo"]);
 
 function filesIn(path) {
@@ -31,5 +39,7 @@ export async function buildWeb({ quick = false } = {}) {
     cwd: appFolder,
     env: quick ? {} : { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" },
   });
+  await writeServiceWorker(dist);
+  if (!quick) await precompress(dist);
   writeFileSync(stampFile, stamp);
 }

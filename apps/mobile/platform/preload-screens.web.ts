@@ -7,6 +7,13 @@ async function preload(files: string[]): Promise<void> {
   await Promise.allSettled(files.map((file) => routes(file)));
 }
 
+/** Browsers offer service workers only over https and on localhost. */
+async function keepForOffline(): Promise<void> {
+  if (__DEV__ || !("serviceWorker" in navigator)) return;
+  // A failed registration is tried again at the next start. Persistence keeps unsent edits from eviction.
+  await Promise.allSettled([navigator.serviceWorker.register("/sw.js"), navigator.storage.persist()]);
+}
+
 /** Fetches the Matches tab while the device's store is being read, and not after. */
 export function preloadFirstScreen(): void {
   void preload(["./(tabs)/_layout.tsx", "./(tabs)/index.tsx"]);
@@ -14,5 +21,5 @@ export function preloadFirstScreen(): void {
 
 /** Fetches the rest, so that they open at once and still open when the signal goes. */
 export function preloadOtherScreens(): void {
-  setTimeout(() => void preload(routes.keys()), FIRST_SCREEN_MS);
+  setTimeout(() => void preload(routes.keys()).then(keepForOffline), FIRST_SCREEN_MS);
 }

@@ -1,0 +1,35 @@
+import { readdir, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+
+/** Lets the app open with no signal. It holds the app's own files, and never an answer of the API. */
+export async function writeServiceWorker(dist) {
+  // Imported here, because this file is read before the first install.
+  const { generateSW } = await import("workbox-build");
+  await generateSW({
+    globDirectory: dist,
+    globPatterns: ["**/*.{html,js,css,woff2,png,ico,webmanifest}"],
+    globIgnores: [],
+    swDest: join(dist, "sw.js"),
+    navigateFallback: "index.html",
+    navigateFallbackDenylist: [/^\/api\//],
+    dontCacheBustURLsMatching: /[\da-f]{32}/,
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
+export async function precompress(dist) {
+  const names = (await readdir(dist, { recursive: true })).filter((name) => /\.(js|css|html)$/.test(name));
+  await Promise.all(
+    names.map(async (name) => {
+      const file = join(dist, name);
+      const content = await readFile(file);
+      await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+    }),
+  );
+}
