@@ -1,23 +1,13 @@
 import { expect, test } from "bun:test";
-import sharp from "sharp";
 import { PlanLimitError } from "../src";
 import { clubForFile } from "./support/club";
-import { fixture, noAnswer, until } from "./support/device";
+import { addPhoto, fixture, noAnswer, until } from "./support/device";
 
 const club = clubForFile();
 
 async function fillVenues(device) {
   for (const name of "ABCDE") await device.create("venue", { name });
   await device.sync();
-}
-
-async function addPhoto(device, matchId) {
-  const jpeg = await sharp({ create: { width: 8, height: 6, channels: 3, background: "green" } })
-    .jpeg()
-    .toBuffer();
-  const name = `${crypto.randomUUID()}.jpg`;
-  device.hardware.files.set(name, new Blob([jpeg], { type: "image/jpeg" }));
-  return device.create("photo", { matchId }, { file: { name, width: 8, height: 6 } });
 }
 
 test("offline edits show at once, survive a restart and arrive in order", async () => {

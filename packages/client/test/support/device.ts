@@ -1,4 +1,5 @@
 import { AxiosError } from "axios";
+import sharp from "sharp";
 import { Client } from "../../src";
 import { openSqliteStore } from "./sqlite";
 
@@ -127,4 +128,13 @@ export class Device {
 
 export async function until(condition) {
   while (!condition()) await Bun.sleep(5);
+}
+
+export async function addPhoto(device, matchId) {
+  const jpeg = await sharp({ create: { width: 8, height: 6, channels: 3, background: "green" } })
+    .jpeg()
+    .toBuffer();
+  const name = `${crypto.randomUUID()}.jpg`;
+  device.hardware.files.set(name, new Blob([jpeg], { type: "image/jpeg" }));
+  return device.create("photo", { matchId }, { file: { name, width: 8, height: 6 } });
 }

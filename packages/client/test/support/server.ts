@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { fileURLToPath } from "node:url";
 import { startServer } from "@ysr/server";
 
 /** The real server on a database file, so that it can be restarted. */
@@ -12,11 +13,16 @@ export async function startTestServer() {
     get url() {
       return running.url;
     },
-    get parts() {
-      return running.parts;
+    /** Runs one of the operator's commands on this server's data, as a process of its own. */
+    async operate(...args) {
+      const main = fileURLToPath(new URL("main.ts", import.meta.resolve("@ysr/server")));
+      const env = { DATA_DIR: dataDir, LOG_LEVEL: "silent" };
+      const child = Bun.spawn([process.execPath, main, ...args], { env, stderr: "pipe" });
+      return { code: await child.exited, printed: (await child.stdout.text()) + (await child.stderr.text()) };
     },
-    async restart() {
+    async restart(whileStopped) {
       await running.stop();
+      await whileStopped?.(dataDir);
       running = await startServer({ ...settings, port: 0 });
     },
     async stop() {
