@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { AppProviders } from "@/features/shell/AppProviders";
 import { RouteGate } from "@/features/shell/RouteGate";
 import { useStartup } from "@/features/shell/useStartup";
+import { SyncFrame } from "@/features/sync/SyncFrame";
 
 export { CrashScreen as ErrorBoundary } from "@/features/shell/CrashScreen";
 
@@ -13,10 +14,12 @@ export default function RootLayout(): ReactNode {
   return (
     <ClientProvider client={client}>
       <AppProviders>
-        <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
-        />
+        <SyncFrame>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
+          />
+        </SyncFrame>
       </AppProviders>
     </ClientProvider>
   );

@@ -1,0 +1,69 @@
+import { useTable, useTeam } from "@ysr/client";
+import { type Fields, type Kind, minutesPlayed, resultOf } from "@ysr/rules";
+import { t } from "@/locales";
+import { sync } from "@/locales/en/sync";
+import { formatInstant } from "../common/dates";
+import { resultInWords, typeName } from "../matches/words";
+
+type ShownField = keyof typeof sync.fields;
+
+interface FieldValue {
+  name: ShownField;
+  field: string;
+  value: string;
+}
+
+interface RecordWords {
+  /** What a person would call the record. */
+  subjectOf: (fields: Fields[Kind]) => string;
+  /** The result's many fields come as one, under `goalsFor`. */
+  valuesOf: (fields: Fields[Kind], names: readonly string[]) => FieldValue[];
+}
+
+function isShown(name: string): name is ShownField {
+  return name in sync.fields;
+}
+
+function plainValue(value: unknown): string {
+  if (typeof value === "boolean") return t(value ? "sync.yes" : "sync.no");
+  return typeof value === "number" || typeof value === "string" ? String(value) : "";
+}
+
+export function useRecordWords(): RecordWords {
+  const { timeZone } = useTeam();
+  const matches = useTable("match");
+  const players = useTable("player");
+  const venues = useTable("venue");
+
+  function valueOf(fields: Fields[Kind], name: ShownField): string {
+    if ("opponent" in fields) {
+      const result = name === "goalsFor" && resultOf(fields);
+      if (result) return resultInWords(result);
+      if (name === "type") return typeName(fields.type);
+      if (name === "format") return t(`sync.formats.${fields.format}`);
+      if (name === "startsAt") return formatInstant(fields.startsAt, timeZone);
+      if (name === "venueId") return venues.get(fields.venueId ?? "")?.name ?? "";
+    }
+    if ("periods" in fields && name === "periods") {
+      const match = matches.get(fields.matchId);
+      return match ? t("sync.minutes", { total: minutesPlayed(fields.periods, match) }) : "";
+    }
+    return plainValue(Reflect.get(fields, name));
+  }
+
+  return {
+    subjectOf(fields) {
+      if ("opponent" in fields) return fields.opponent;
+      if ("name" in fields) return fields.name;
+      const player = "playerId" in fields && players.get(fields.playerId ?? "")?.name;
+      const opponent = "matchId" in fields && matches.get(fields.matchId ?? "")?.opponent;
+      return [player, opponent].filter(Boolean).join(" · ");
+    },
+    valuesOf: (fields, names) =>
+      names.filter(isShown).map((name) => ({
+        name,
+        field: t(`sync.fields.${name}`),
+        value: valueOf(fields, name) || t("sync.empty"),
+      })),
+  };
+}
