@@ -1,0 +1,109 @@
+import { type ColorName, Card, Column, Row, Text } from "@ysr/ui";
+import { lazy, type ReactNode, Suspense, useState } from "react";
+
+const Bars = lazy(() => import("./Bars"));
+
+const PLOT_HEIGHT = 130;
+const LABEL_WIDTH = 26;
+
+export interface Series {
+  label: string;
+  color: ColorName;
+}
+
+export interface Bar {
+  /** Short, under the bar. */
+  label: string;
+  /** The label in full, for screen readers. */
+  name?: string;
+  /** One for each series, stacked from the bottom. */
+  values: readonly number[];
+}
+
+interface BarChartProps {
+  label: string;
+  series: readonly Series[];
+  /** They share the width, so a dozen is about the most that a phone shows well. */
+  bars: readonly Bar[];
+}
+
+function inWords({ label, series, bars }: BarChartProps): string {
+  const sentences = bars
+    .filter((bar) => bar.values.some((value) => value > 0))
+    .map((bar) => {
+      const figures = series.map((one, index) => `${one.label} ${bar.values[index]}`);
+      return `${bar.name ?? bar.label}: ${figures.join(", ")}`;
+    });
+  return [label, ...sentences].join(". ");
+}
+
+function Legend({ series }: Pick<BarChartProps, "series">): ReactNode {
+  return (
+    <Row columnGap="md" justifyContent="center" flexWrap="wrap">
+      {series.map(({ label, color }) => (
+        <Row key={label} gap="xs">
+          <Column width={10} height={10} borderRadius={3} backgroundColor={color} />
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** Stacked bars, each under its total. A screen reader gets every figure in words. */
+export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  const slot = width / bars.length;
+  const totals = bars.map((bar) => bar.values.reduce((sum, value) => sum + value, 0));
+  const highest = Math.max(1, ...totals);
+  const labelEvery = Math.ceil(LABEL_WIDTH / slot);
+  const caption = {
+    fontSize: 11,
+    textAlign: "center",
+    maxFontSizeMultiplier: 1.1,
+    numberOfLines: 1,
+  } as const;
+
+  return (
+    <Card role="img" aria-label={inWords({ label, series, bars })} padding="md" gap="sm">
+      <Column
+        height={PLOT_HEIGHT + 42}
+        pointerEvents="none"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {slot > 0 && bars.length > 0 && (
+          <>
+            <Column position="absolute" top={18} width={width} height={PLOT_HEIGHT}>
+              <Suspense>
+                <Bars series={series} bars={bars} slot={slot} height={PLOT_HEIGHT} highest={highest} />
+              </Suspense>
+            </Column>
+            {bars.map((bar, index) => {
+              const total = totals[index] ?? 0;
+              const left = (index - 0.5) * slot;
+              return (
+                <Column
+                  key={bar.name ?? bar.label}
+                  position="absolute"
+                  left={left}
+                  width={2 * slot}
+                  bottom={0}
+                >
+                  <Text {...caption} fontWeight="600" marginBottom={(total / highest) * PLOT_HEIGHT + 8}>
+                    {total || ""}
+                  </Text>
+                  <Text {...caption} color="muted" height={17}>
+                    {index % labelEvery === 0 ? bar.label : ""}
+                  </Text>
+                </Column>
+              );
+            })}
+          </>
+        )}
+      </Column>
+      {series.length > 1 && <Legend series={series} />}
+    </Card>
+  );
+}
