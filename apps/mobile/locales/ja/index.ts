@@ -11,6 +11,7 @@ import { stats } from "./stats";
 import { sync } from "./sync";
 import { team } from "./team";
 import { teams } from "./teams";
+import { venues } from "./venues";
 import { videos } from "./videos";
 
 export const ja = {
@@ -27,5 +28,6 @@ export const ja = {
   sync,
   team,
   teams,
+  venues,
   videos,
 };

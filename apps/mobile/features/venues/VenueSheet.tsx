@@ -1,0 +1,75 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEditor } from "@ysr/client";
+import { type Venue, venueSchema } from "@ysr/rules";
+import { Button, confirm, FieldRow, Text } from "@ysr/ui";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { t } from "@/locales";
+import { toastError } from "../common/errors";
+import { FormText } from "../common/fields";
+import { FormSheet } from "../common/FormSheet";
+import { useSubmit } from "../common/useSubmit";
+
+interface VenueSheetProps {
+  /** Left out for a new venue. */
+  venue?: Venue | undefined;
+  /** The caller closes the sheet. */
+  onSaved: (id: string) => void;
+  onClose: () => void;
+}
+
+// A decimal keypad has no minus sign on iOS.
+const coordinateInput = { keyboardType: "numbers-and-punctuation", autoCorrect: false } as const;
+
+export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactNode {
+  const editor = useEditor();
+  const [from] = useState(venue);
+  const form = useForm({
+    resolver: zodResolver(venueSchema),
+    defaultValues: {
+      name: from?.name ?? "",
+      address: from?.address ?? "",
+      lat: String(from?.lat ?? ""),
+      lng: String(from?.lng ?? ""),
+      placeId: from?.placeId ?? null,
+    },
+  });
+  const submission = useSubmit(form, (to) => editor.save({ kind: "venue", from, to }).then(onSaved));
+  const field = { control: form.control, onSubmitEditing: submission.submit };
+
+  async function remove(saved: Venue): Promise<void> {
+    const agreed = await confirm({
+      title: t("venues.deleteTitle", { name: saved.name }),
+      message: t("venues.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (agreed) await editor.remove("venue", saved).then(onClose, toastError);
+  }
+
+  return (
+    <FormSheet
+      title={t(from ? "venues.edit" : "venues.new")}
+      submitLabel={t("venues.save")}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <FormText {...field} name="name" label={t("venues.name")} autoFocus={!from} />
+      <FormText {...field} name="address" label={t("venues.address")} hint={t("venues.addressHint")} />
+      <FieldRow least={120}>
+        <FormText {...field} {...coordinateInput} name="lat" label={t("venues.latitude")} />
+        <FormText {...field} {...coordinateInput} name="lng" label={t("venues.longitude")} />
+      </FieldRow>
+      <Text variant="note" color="muted">
+        {t("venues.coordinatesHint")}
+      </Text>
+      {from && (
+        <Button icon={Trash} variant="outline" onPress={() => remove(from)}>
+          {t("venues.delete")}
+        </Button>
+      )}
+    </FormSheet>
+  );
+}
