@@ -5,6 +5,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
+import { PhotoSection } from "../photos/PhotoSection";
 import { LastEdited } from "../sync/LastEdited";
 import { DeleteMatch } from "./detail/DeleteMatch";
 import { MatchFacts } from "./detail/MatchFacts";
@@ -33,6 +34,7 @@ export function MatchDetailScreen(): ReactNode {
       <Scoreboard entry={entry} />
       <ScoreBreakdown entry={entry} />
       <MatchFacts entry={entry} />
+      <PhotoSection matchId={match.id} />
       <LastEdited record={match} />
     </Screen>
   );

@@ -1,0 +1,70 @@
+import { useEditor, useOpenTeam, useSyncStatus, type Write } from "@ysr/client";
+import type { Photo } from "@ysr/rules";
+import { Badge, Column, Icon, Tappable } from "@ysr/ui";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import ImageOff from "lucide-react-native/icons/image-off";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import type { ReactNode } from "react";
+import { Image, StyleSheet } from "react-native";
+import { t } from "@/locales";
+import { toastError } from "../common/errors";
+import { usePicture, useUpload } from "./usePhotos";
+
+const SIZE = 132;
+
+function UploadBadge({ upload, label }: { upload: Write; label: string }): ReactNode {
+  const team = useOpenTeam();
+  const editor = useEditor();
+  const { isRetryingUploads, failure } = useSyncStatus();
+  if (!upload.refusal && !isRetryingUploads) {
+    return (
+      <Badge icon={CloudUpload} position="absolute" left="sm" bottom="sm" pointerEvents="none">
+        {t(failure ? "photos.waiting" : "photos.uploading")}
+      </Badge>
+    );
+  }
+  return (
+    <Tappable
+      aria-label={t("photos.retryUpload", { label })}
+      position="absolute"
+      left={0}
+      bottom={0}
+      padding="sm"
+      justifyContent="flex-end"
+      onPress={() => (upload.refusal ? editor.retry([upload]).catch(toastError) : team.wake())}
+    >
+      <Badge tone={upload.refusal ? "danger" : "warning"} icon={RotateCw}>
+        {t("common.retry")}
+      </Badge>
+    </Tappable>
+  );
+}
+
+interface PhotoTileProps {
+  photo: Photo;
+  label: string;
+  onPress: () => void;
+}
+
+export function PhotoTile({ photo, label, onPress }: PhotoTileProps): ReactNode {
+  const { uri, failed } = usePicture(photo, "thumbnailUrl");
+  const upload = useUpload(photo);
+  return (
+    <Column width={SIZE} position="relative">
+      <Tappable
+        aria-label={label}
+        onPress={onPress}
+        height={SIZE}
+        alignItems="center"
+        position="relative"
+        borderRadius="md"
+        overflow="hidden"
+        backgroundColor="track"
+      >
+        {uri ? <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} /> : null}
+        {failed && !uri ? <Icon icon={ImageOff} size={28} /> : null}
+      </Tappable>
+      {upload && !photo.storagePath ? <UploadBadge upload={upload} label={label} /> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,128 @@
+import { useEditor } from "@ysr/client";
+import type { Photo } from "@ysr/rules";
+import { Button, Column, Dialog, IconButton, Row, Text } from "@ysr/ui";
+import { StatusBar } from "expo-status-bar";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Trash from "lucide-react-native/icons/trash";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useRef, useState } from "react";
+import { Modal } from "react-native";
+import Gallery, { type GalleryRef } from "react-native-awesome-gallery";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/locales";
+import { toastError } from "../common/errors";
+import { FullPhoto } from "./FullPhoto";
+
+export interface PhotoViewerProps {
+  photos: readonly Photo[];
+  index: number;
+  labelAt: (index: number) => string;
+  onShow: (photo: Photo) => void;
+  onClose: () => void;
+}
+
+const bar = {
+  position: "absolute",
+  left: "md",
+  right: "md",
+  justifyContent: "space-between",
+  pointerEvents: "box-none",
+} as const;
+
+export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoViewerProps): ReactNode {
+  const editor = useEditor();
+  const insets = useSafeAreaInsets();
+  const gallery = useRef<GalleryRef>(null);
+  const [isDeleting, setDeleting] = useState(false);
+
+  function show(next: number): void {
+    const photo = photos[next];
+    if (photo) onShow(photo);
+  }
+
+  function step(by: number): void {
+    gallery.current?.setIndex(index + by, true);
+    show(index + by);
+  }
+
+  function remove(): void {
+    const photo = photos[index];
+    onClose();
+    if (photo) editor.remove("photo", photo).catch(toastError);
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t("photos.title")}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <Column flex={1} position="relative" overflow="hidden">
+        <Gallery
+          // It keeps its place by index, so it starts afresh when someone adds or deletes a photo.
+          key={photos.map(({ id }) => id).join()}
+          ref={gallery}
+          data={[...photos]}
+          keyExtractor={({ id }) => id}
+          initialIndex={index}
+          numToRender={3}
+          onIndexChange={show}
+          onSwipeToClose={onClose}
+          renderItem={(page) => (
+            <FullPhoto photo={page.item} label={labelAt(page.index)} onSize={page.setImageDimensions} />
+          )}
+        />
+        <Row {...bar} top={insets.top} paddingTop="md">
+          <IconButton icon={X} label={t("common.close")} variant="filled" onPress={onClose} />
+          <Column paddingHorizontal="md" paddingVertical="xs" borderRadius="full" backgroundColor="track">
+            <Text aria-live="polite">{labelAt(index)}</Text>
+          </Column>
+          <IconButton
+            icon={Trash}
+            label={t("photos.delete")}
+            variant="filled"
+            onPress={() => setDeleting(true)}
+          />
+        </Row>
+        {photos.length > 1 ? (
+          <Row {...bar} bottom={insets.bottom} paddingBottom="lg">
+            <IconButton
+              icon={ChevronLeft}
+              label={t("photos.previous")}
+              variant="filled"
+              disabled={index === 0}
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t("photos.next")}
+              variant="filled"
+              disabled={index === photos.length - 1}
+              onPress={() => step(1)}
+            />
+          </Row>
+        ) : null}
+      </Column>
+      <Dialog
+        open={isDeleting}
+        title={t("photos.deleteTitle")}
+        onClose={() => setDeleting(false)}
+        actions={
+          <>
+            <Button variant="ghost" onPress={() => setDeleting(false)}>
+              {t("common.cancel")}
+            </Button>
+            <Button variant="danger" onPress={remove}>
+              {t("common.delete")}
+            </Button>
+          </>
+        }
+      >
+        <Text>{t("photos.deleteMessage")}</Text>
+      </Dialog>
+    </Modal>
+  );
+}

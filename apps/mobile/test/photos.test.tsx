@@ -1,0 +1,97 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { ImageManipulator } from "expo-image-manipulator";
+import * as picker from "expo-image-picker";
+import { openSettings } from "expo-linking";
+import { photoFiles, waitingUri } from "@/platform/photo-files";
+import { aRecord, aTeam, openApp, press } from "./support/app";
+
+jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openSettings: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+const { File, Paths } = require("expo-file-system");
+const match = aRecord("match");
+const openMatch = (plan = "family") => openApp(`/match/${match.id}`, { team: aTeam(plan), records: [match] });
+const chosen = (...names) => ({
+  canceled: false,
+  assets: names.map((name) => ({ uri: `file:///picked/${name}` })),
+});
+
+async function saveAsync({ format }) {
+  const file = new File(Paths.cache, `resized.${format}`);
+  file.create({ overwrite: true });
+  return { uri: file.uri, width: 2048, height: 1536 };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  ImageManipulator.manipulate.mockImplementation((uri) => ({
+    release() {},
+    async renderAsync() {
+      if (uri.endsWith(".txt")) throw new Error("Not an image");
+      return { release() {}, saveAsync };
+    },
+  }));
+});
+
+test.each([
+  ["Add photo", "requestMediaLibraryPermissionsAsync", "No access to your photos"],
+  ["Take a picture", "requestCameraPermissionsAsync", "No access to the camera"],
+])("%s with access denied offers the settings", async (button, request, title) => {
+  picker[request].mockResolvedValue({ granted: false });
+  await openMatch();
+  await press(button);
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+  await press("Open settings");
+  await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
+  expect(picker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test("chosen photos are resized, kept outside the cache and queued; a bad file stops none", async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(chosen("a.heic", "b.txt", "c.png"));
+  const { queued } = await openMatch();
+  await press("Add photo");
+  expect(await screen.findByText(/could not be read as pictures. Not added: 1/)).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Retry upload: Photo 2 of 2" })).toBeOnTheScreen();
+  expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: ["images"],
+    allowsMultipleSelection: true,
+    selectionLimit: 20,
+  });
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith("file:///picked/a.heic", {
+    maxWidth: 2048,
+    maxHeight: 2048,
+  });
+
+  const { name } = queued()[0].file;
+  const uri = await waitingUri(name);
+  expect(uri.startsWith(Paths.document.uri)).toBe(true);
+  const form = { append: jest.fn() };
+  await photoFiles.attach(form, name);
+  expect(form.append).toHaveBeenCalledWith("photo", { uri, name, type: "image/jpeg" });
+  await photoFiles.remove(name);
+  await expect(photoFiles.attach(form, name)).rejects.toThrow("no longer on this device");
+});
+
+test("a cancelled camera adds nothing, and a picture taken is queued", async () => {
+  picker.launchCameraAsync
+    .mockResolvedValueOnce({ canceled: true, assets: null })
+    .mockResolvedValueOnce(chosen("a.jpg"));
+  const { queued } = await openMatch("free");
+  await press("Take a picture");
+  expect(queued()).toEqual([]);
+  await press("Take a picture");
+  expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
+  expect(queued()).toMatchObject([{ kind: "photo", changes: { matchId: match.id } }]);
+});
