@@ -14,10 +14,12 @@ interface Draft {
 /**
  * Keeps what was typed on the device, under an ASCII name such as "match/new". Only changed fields are kept,
  * so an old draft never brings back the old value of a field that someone else has edited since.
+ * A new record has no other editor, and is kept `whole` where its starting values depend on the moment.
  */
 export function useDraft<Values extends FieldValues, Output>(
   name: string,
   form: UseFormReturn<Values, unknown, Output>,
+  whole = false,
 ): Draft {
   const { drafts } = useOpenTeam();
   const [restored] = useState(() => drafts.get(name) !== undefined);
@@ -33,11 +35,11 @@ export function useDraft<Values extends FieldValues, Output>(
           ([field, value]) => !sameValue(value, defaultValues?.[field]),
         );
         const saving =
-          changed.length > 0 ? drafts.set(name, Object.fromEntries(changed)) : drafts.remove(name);
+          changed.length > 0 ? drafts.set(name, whole ? values : Object.fromEntries(changed)) : drafts.remove(name);
         saving.catch(toastError);
       },
     });
-  }, [drafts, name, reset, getValues, subscribe]);
+  }, [drafts, name, whole, reset, getValues, subscribe]);
 
   return { restored, clear: () => void drafts.remove(name).catch(toastError) };
 }

@@ -49,3 +49,11 @@ export function countScored(kicks: readonly Kick[]): Score {
   for (const kick of kicks) if (kick.scored) score[kick.side] += 1;
   return score;
 }
+
+/** Whose turn it is: the side that has taken fewer kicks or, when they are even, the one that began. */
+export function nextKicker(kicks: readonly Kick[]): Kick["side"] {
+  const ours = kicks.filter((kick) => kick.side === "for").length;
+  const theirs = kicks.length - ours;
+  if (ours === theirs) return kicks[0]?.side ?? "for";
+  return ours < theirs ? "for" : "against";
+}

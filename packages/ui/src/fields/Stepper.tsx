@@ -13,6 +13,8 @@ export interface StepperProps extends FieldProps {
   value: string;
   onChange: (text: string) => void;
   onBlur?: () => void;
+  /** Runs after a press of plus or minus, and not after typing. */
+  onStep?: () => void;
   min?: number;
   max?: number;
   step?: number;
@@ -28,6 +30,7 @@ export function Stepper({
   value,
   onChange,
   onBlur,
+  onStep,
   min = 0,
   max = 99,
   step = 1,
@@ -44,7 +47,10 @@ export function Stepper({
   const name = ariaLabel ?? field.label;
   const large = size === "large";
   const current = Number.parseInt(value.normalize("NFKC"), 10);
-  const move = (by: number): void => onChange(String(Math.min(max, Math.max(min, (current || 0) + by))));
+  function move(by: number): void {
+ onChange(String(Math.min(max, Math.max(min, (current || 0) + by))));
+ onStep?.();
+}
   const button = { borderRadius: 8, alignSelf: "stretch" } as const;
   return (
     <Field {...field} messageId={messageId}>

@@ -1,0 +1,1 @@
+export { EditMatchScreen as default } from "@/features/matches/EditMatchScreen";

@@ -1,0 +1,18 @@
+import { useMatchLog, useTeam } from "@ysr/client";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { MatchEditor } from "./form/MatchEditor";
+import { isDay } from "./form/reading";
+import { newValues } from "./form/values";
+
+/** `?day=2026-04-18` starts on that day. */
+export function NewMatchScreen(): ReactNode {
+  const { day } = useLocalSearchParams();
+  const log = useMatchLog();
+  const { timeZone } = useTeam();
+  const [{ start, saved }, setForm] = useState(() => ({
+    start: { ...newValues(log, Date.now(), timeZone), ...(isDay(day) && { day }) },
+    saved: 0,
+  }));
+  return <MatchEditor key={saved} start={start} onAnother={(next) => setForm({ start: next, saved: saved + 1 })} />;
+}

@@ -1,0 +1,108 @@
+import { useTeam } from "@ysr/client";
+import { type Match, type MatchFields, withImpliedChanges } from "@ysr/rules";
+import { Button, Notice, Row, Screen, toast } from "@ysr/ui";
+import { router } from "expo-router";
+import { type ReactNode, useEffect, useRef } from "react";
+import { useForm } from "react-hook-form";
+import { t } from "@/locales";
+import { FormSegments } from "../../common/fields";
+import { goBack } from "../../common/navigation";
+import { useDraft } from "../../common/useDraft";
+import { useLeaveGuard } from "../../common/useLeaveGuard";
+import { useSubmit } from "../../common/useSubmit";
+import { typeOptions } from "../filters";
+import { LiveResult, TwinWarning } from "./FormStatus";
+import { OpponentField } from "./OpponentField";
+import { matchResolver } from "./reading";
+import { ResultFields } from "./ResultFields";
+import { SettingFields } from "./SettingFields";
+import { useSaveMatch } from "./useSaveMatch";
+import { followingValues, type MatchForm, type MatchValues, setValues } from "./values";
+
+interface MatchEditorProps {
+  /** The match as it was when the form opened; left out for a new one. */
+  from?: Match;
+  start: MatchValues;
+  /** Opens a fresh form after "Save and add another". */
+  onAnother?: (start: MatchValues) => void;
+}
+
+/** One field can settle another's problem, so while any is shown every change checks them all. */
+function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm): void {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback() {
+          const names = Object.keys(getValues()) as (keyof MatchValues)[];
+          const marked = names.filter((name) => getFieldState(name).invalid);
+          if (marked.length > 0) void trigger(marked);
+        },
+      }),
+    [subscribe, trigger, getValues, getFieldState],
+  );
+}
+
+export function MatchEditor({ from, start, onAnother }: MatchEditorProps): ReactNode {
+  const { timeZone } = useTeam();
+  const form = useForm<MatchValues, unknown, MatchFields>({ resolver: matchResolver(timeZone, from), defaultValues: start });
+  const draft = useDraft(`match/${from?.id ?? "new"}`, form, !from);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty, draft.clear);
+  const saveMatch = useSaveMatch(form, from);
+  const addsAnother = useRef(false);
+  useRecheck(form);
+
+  const { submit, busy, failure } = useSubmit(form, async (fields) => {
+    const id = await saveMatch(fields);
+    if (!id) return;
+    draft.clear();
+    if (addsAnother.current) {
+      toast(t("matches.form.savedAgainst", { opponent: fields.opponent }));
+      return onAnother?.(followingValues(fields, timeZone));
+    }
+    allowLeaving();
+    if (from) router.dismissTo(`/match/${id}`);
+    else router.replace(`/match/${id}`);
+  });
+
+  function save(another: boolean): void {
+    addsAnother.current = another;
+    submit();
+  }
+  const footer = (
+    <>
+      {failure}
+      <LiveResult form={form} />
+      <Row gap="sm" alignItems="stretch">
+        {onAnother && (
+          <Button variant="secondary" compact flexShrink={1} onPress={() => save(true)}>
+            {t("matches.form.saveAndAdd")}
+          </Button>
+        )}
+        <Button flexGrow={1} minWidth={96} loading={busy} onPress={() => save(false)}>
+          {t("common.save")}
+        </Button>
+      </Row>
+    </>
+  );
+  return (
+    <Screen
+      title={t(from ? "matches.form.editTitle" : "matches.form.newTitle")}
+      onBack={() => goBack(from ? `/match/${from.id}` : "/")}
+      footer={footer}
+    >
+      {draft.restored && <Notice>{t("matches.form.restored")}</Notice>}
+      <FormSegments
+        control={form.control}
+        name="type"
+        label={t("matches.type")}
+        options={typeOptions()}
+        onChanged={(type) => setValues(form, withImpliedChanges({ type }))}
+      />
+      <OpponentField form={form} />
+      <TwinWarning form={form} from={from} />
+      <ResultFields form={form} />
+      <SettingFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTeam } from "@ysr/client";
+import { inputLimits, matchFormats } from "@ysr/rules";
+import { FieldRow, Section } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { FormDate, FormSegments, FormStepper, FormTime } from "../../common/fields";
+import { zoneNote } from "../words";
+import type { MatchForm } from "./values";
+import { VenueField } from "./VenueField";
+
+export function SettingFields({ form }: { form: MatchForm }): ReactNode {
+  const { control } = form;
+  const formats = matchFormats.map((value) => ({ value, label: t(`matches.form.formats.${value}`) }));
+  return (
+    <Section title={t("matches.form.whenAndWhere")} description={zoneNote(useTeam())}>
+      <FieldRow>
+        <FormDate control={control} name="day" label={t("matches.form.day")} />
+        <FormTime control={control} name="time" label={t("matches.form.time")} />
+      </FieldRow>
+      <VenueField form={form} />
+      <FormSegments control={control} name="format" label={t("matches.form.format")} options={formats} />
+      <FormStepper
+        control={control}
+        name="periodMinutes"
+        label={t("matches.form.periodMinutes")}
+        min={1}
+        max={inputLimits.periodMinutes}
+      />
+    </Section>
+  );
+}

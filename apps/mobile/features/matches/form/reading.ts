@@ -1,0 +1,98 @@
+import {
+  type Match,
+  type MatchFields,
+  matchFieldsSchema,
+  matchSchema,
+  type Problem,
+  problemsByField,
+  type Result,
+  resultOf,
+  sameValue,
+  type Score,
+  toInstant,
+  toWallTime,
+  type WallTime,
+} from "@ysr/rules";
+import type { Resolver } from "react-hook-form";
+import * as z from "zod";
+import { type MatchValues, noScore, type ResultValues } from "./values";
+
+const daySchema = z.iso.date();
+const timeSchema = z.iso.time({ precision: -1 });
+
+export function isDay(text: unknown): text is string {
+  return daySchema.safeParse(text).success;
+}
+
+export function kickOffOf({ day, time }: WallTime, timeZone: string): string | null {
+  return isDay(day) && timeSchema.safeParse(time).success ? toInstant({ day, time }, timeZone) : null;
+}
+
+function count(typed: string): number | null {
+  return matchFieldsSchema.shape.goalsFor.safeParse(typed).data ?? null;
+}
+
+export function typedScore(ours: string, theirs: string): Score | null {
+  const score = { for: count(ours), against: count(theirs) };
+  return score.for === null || score.against === null ? null : { for: score.for, against: score.against };
+}
+
+/** The result of what is typed so far, whether or not it is to be recorded. */
+export function typedResult(values: ResultValues): Result | null {
+  return resultOf({
+    ...values,
+    recordResult: true,
+    goalsFor: count(values.goalsFor),
+    goalsAgainst: count(values.goalsAgainst),
+    etFor: count(values.etFor),
+    etAgainst: count(values.etAgainst),
+    pkFor: count(values.pkFor),
+    pkAgainst: count(values.pkAgainst),
+  });
+}
+
+/** Null until every score that makes up the totals is entered. */
+export function totalsAreLevel(values: ResultValues): boolean | null {
+  const result = typedResult(values);
+  if (!result || (values.hasExtraTime && !result.extraTime)) return null;
+  return result.goals.for === result.goals.against;
+}
+
+/** Empties the stages that a save leaves out. `lossesOf` names them first. */
+function keptResult(values: MatchValues): ResultValues {
+  if (!values.recordResult) return { ...noScore, recordResult: false };
+  const keepsShootOut = values.hasPk && totalsAreLevel(values) !== false;
+  return {
+    ...values,
+    ...(!values.hasExtraTime && { etFor: "", etAgainst: "" }),
+    ...(!keepsShootOut && { hasPk: false, pkFor: "", pkAgainst: "", kicks: [] }),
+  };
+}
+
+function startsAtOf({ day, time }: WallTime, timeZone: string, from: Match | undefined): string | null {
+  // The form shows neither seconds nor which passing of a repeated hour, so an untouched time is kept as it is.
+  if (from && sameValue(toWallTime(from.startsAt, timeZone), { day, time })) return from.startsAt;
+  return kickOffOf({ day, time }, timeZone);
+}
+
+/** The match has one kick-off, where the form has a date and a time. */
+function kickOffProblem({ day, time }: WallTime, problem: Problem): Record<string, Problem> {
+  if (time === "") return { time: "required" };
+  return { day: isDay(day) ? problem : "dateInvalid" };
+}
+
+export function matchResolver(timeZone: string, from?: Match): Resolver<MatchValues, unknown, MatchFields> {
+  return (values) => {
+    const { data, error } = matchSchema.safeParse({
+      ...values,
+      ...keptResult(values),
+      startsAt: startsAtOf(values, timeZone, from),
+      memo: from?.memo,
+    });
+    if (!error) return { values: data, errors: {} };
+    const { startsAt, ...others } = problemsByField(error);
+    const problems = Object.entries({ ...others, ...(startsAt && kickOffProblem(values, startsAt)) });
+    const errors = Object.fromEntries(problems.map(([name, message]) => [name, { type: "validate", message }]));
+    return { values: {}, errors };
+  };
+}
