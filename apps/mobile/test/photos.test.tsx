@@ -45,10 +45,10 @@ beforeEach(() => {
 });
 
 test.each([
-  ["Add photo", "requestMediaLibraryPermissionsAsync", "No access to your photos"],
-  ["Take a picture", "requestCameraPermissionsAsync", "No access to the camera"],
+  ["Add photo", picker.requestMediaLibraryPermissionsAsync, "No access to your photos"],
+  ["Take a picture", picker.requestCameraPermissionsAsync, "No access to the camera"],
 ])("%s with access denied offers the settings", async (button, request, title) => {
-  picker[request].mockResolvedValue({ granted: false });
+  request.mockResolvedValue({ granted: false });
   await openMatch();
   await press(button);
   expect(await screen.findByText(title)).toBeOnTheScreen();
