@@ -1,3 +1,4 @@
+export * from "./football/breakdowns";
 export * from "./football/match-log";
 export * from "./football/player-totals";
 export * from "./football/playing-time";

@@ -1,7 +1,1 @@
-import { Screen } from "@ysr/ui";
-import type { ReactNode } from "react";
-import { t } from "@/locales";
-
-export default function StatsRoute(): ReactNode {
-  return <Screen title={t("stats.title")} />;
-}
+export { StatsScreen as default } from "@/features/stats/StatsScreen";

@@ -35,7 +35,9 @@ export function useDraft<Values extends FieldValues, Output>(
           ([field, value]) => !sameValue(value, defaultValues?.[field]),
         );
         const saving =
-          changed.length > 0 ? drafts.set(name, whole ? values : Object.fromEntries(changed)) : drafts.remove(name);
+          changed.length > 0
+            ? drafts.set(name, whole ? values : Object.fromEntries(changed))
+            : drafts.remove(name);
         saving.catch(toastError);
       },
     });

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
 import { PhotoSection } from "../photos/PhotoSection";
+import { HeadToHead } from "../stats/HeadToHead";
 import { LastEdited } from "../sync/LastEdited";
 import { DeleteMatch } from "./detail/DeleteMatch";
 import { MatchFacts } from "./detail/MatchFacts";
@@ -35,6 +36,7 @@ export function MatchDetailScreen(): ReactNode {
       <ScoreBreakdown entry={entry} />
       <MatchFacts entry={entry} />
       <PhotoSection matchId={match.id} />
+      <HeadToHead opponent={match.opponent} />
       <LastEdited record={match} />
     </Screen>
   );

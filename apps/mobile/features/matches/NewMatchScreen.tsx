@@ -14,5 +14,7 @@ export function NewMatchScreen(): ReactNode {
     start: { ...newValues(log, Date.now(), timeZone), ...(isDay(day) && { day }) },
     saved: 0,
   }));
-  return <MatchEditor key={saved} start={start} onAnother={(next) => setForm({ start: next, saved: saved + 1 })} />;
+  return (
+    <MatchEditor key={saved} start={start} onAnother={(next) => setForm({ start: next, saved: saved + 1 })} />
+  );
 }

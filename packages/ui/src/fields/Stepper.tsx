@@ -48,9 +48,9 @@ export function Stepper({
   const large = size === "large";
   const current = Number.parseInt(value.normalize("NFKC"), 10);
   function move(by: number): void {
- onChange(String(Math.min(max, Math.max(min, (current || 0) + by))));
- onStep?.();
-}
+    onChange(String(Math.min(max, Math.max(min, (current || 0) + by))));
+    onStep?.();
+  }
   const button = { borderRadius: 8, alignSelf: "stretch" } as const;
   return (
     <Field {...field} messageId={messageId}>

@@ -29,11 +29,18 @@ export function LiveResult({ form: { control } }: { form: MatchForm }): ReactNod
 }
 
 /** Two people at one match may both log it. Two games against one opponent in a day are no cause to warn. */
-export function TwinWarning({ form: { control }, from }: { form: MatchForm; from: Match | undefined }): ReactNode {
+export function TwinWarning({
+  form: { control },
+  from,
+}: {
+  form: MatchForm;
+  from: Match | undefined;
+}): ReactNode {
   const [opponent, day, time] = useWatch({ control, name: ["opponent", "day", "time"] });
   const key = nameKey(opponent);
   const twin = useMatchLog().find(
-    (entry) => entry.day === day && entry.time === time && entry.opponentKey === key && entry.match.id !== from?.id,
+    (entry) =>
+      entry.day === day && entry.time === time && entry.opponentKey === key && entry.match.id !== from?.id,
   );
   const { isSubmitting } = useFormState({ control });
   // A new match is in the log before its form has closed, and is not its own twin.

@@ -15,7 +15,9 @@ interface KicksProps {
 }
 
 function Takers({ kicks, onChange }: KicksProps): ReactNode {
-  const players = useAllPlayers().filter(({ id, archived }) => !archived || kicks.some((kick) => kick.playerId === id));
+  const players = useAllPlayers().filter(
+    ({ id, archived }) => !archived || kicks.some((kick) => kick.playerId === id),
+  );
   const ours = [...kicks.entries()].filter(([, kick]) => kick.side === "for");
   if (players.length === 0 || ours.length === 0) return null;
   const options = [
@@ -31,7 +33,9 @@ function Takers({ kicks, onChange }: KicksProps): ReactNode {
           options={options}
           placeholder={t("matches.kicks.noTaker")}
           value={kick.playerId}
-          onChange={(playerId) => onChange(kicks.map((other, index) => (index === at ? { ...kick, playerId } : other)))}
+          onChange={(playerId) =>
+            onChange(kicks.map((other, index) => (index === at ? { ...kick, playerId } : other)))
+          }
         />
       ))}
     </FieldRow>

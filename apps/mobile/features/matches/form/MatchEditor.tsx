@@ -45,7 +45,10 @@ function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm)
 
 export function MatchEditor({ from, start, onAnother }: MatchEditorProps): ReactNode {
   const { timeZone } = useTeam();
-  const form = useForm<MatchValues, unknown, MatchFields>({ resolver: matchResolver(timeZone, from), defaultValues: start });
+  const form = useForm<MatchValues, unknown, MatchFields>({
+    resolver: matchResolver(timeZone, from),
+    defaultValues: start,
+  });
   const draft = useDraft(`match/${from?.id ?? "new"}`, form, !from);
   const allowLeaving = useLeaveGuard(form.formState.isDirty, draft.clear);
   const saveMatch = useSaveMatch(form, from);

@@ -15,7 +15,10 @@ const looseKey = (name: string): string => searchKey(name).replaceAll(" ", "");
 export function OpponentField({ form }: { form: MatchForm }): ReactNode {
   const log = useMatchLog();
   const typed = useWatch({ control: form.control, name: "opponent" });
-  const known = useMemo(() => [...opponentNames(log).values()].map((name) => ({ name, key: looseKey(name) })), [log]);
+  const known = useMemo(
+    () => [...opponentNames(log).values()].map((name) => ({ name, key: looseKey(name) })),
+    [log],
+  );
   // The chips stay in place once one is chosen, so that the score does not move from under the thumb.
   const isRecent = known.slice(0, SUGGESTIONS).some(({ name }) => name === typed);
   const wanted = isRecent ? "" : looseKey(typed);

@@ -14,7 +14,9 @@ function ExtraTimeScore({ form, result }: { form: MatchForm; result: Result | nu
   return (
     <>
       <ScorePair form={form} stage="et" />
-      {result?.extraTime && <Text variant="label">{t("matches.form.total", { score: scoreText(result.goals) })}</Text>}
+      {result?.extraTime && (
+        <Text variant="label">{t("matches.form.total", { score: scoreText(result.goals) })}</Text>
+      )}
       {result && result.regulation.for !== result.regulation.against && (
         <Notice>{t("matches.form.extraTimeUnlevel")}</Notice>
       )}

@@ -36,11 +36,18 @@ export function VenueField({ form }: { form: MatchForm }): ReactNode {
     <Field label={t("matches.form.venue")}>
       <Row gap="sm" flexWrap="wrap">
         {shown.map(({ id, name }) => (
-          <Chip key={id} icon={MapPin} selected={id === chosen} onPress={() => setValues(form, { venueId: id === chosen ? null : id })}>
+          <Chip
+            key={id}
+            icon={MapPin}
+            selected={id === chosen}
+            onPress={() => setValues(form, { venueId: id === chosen ? null : id })}
+          >
             {name}
           </Chip>
         ))}
-        {shown.length < venues.length && <Chip onPress={() => setShowAll(true)}>{t("matches.form.allVenues")}</Chip>}
+        {shown.length < venues.length && (
+          <Chip onPress={() => setShowAll(true)}>{t("matches.form.allVenues")}</Chip>
+        )}
         <Chip icon={Plus} onPress={() => setAdding(true)}>
           {t("matches.form.newVenue")}
         </Chip>

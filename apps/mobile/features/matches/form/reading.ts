@@ -92,7 +92,9 @@ export function matchResolver(timeZone: string, from?: Match): Resolver<MatchVal
     if (!error) return { values: data, errors: {} };
     const { startsAt, ...others } = problemsByField(error);
     const problems = Object.entries({ ...others, ...(startsAt && kickOffProblem(values, startsAt)) });
-    const errors = Object.fromEntries(problems.map(([name, message]) => [name, { type: "validate", message }]));
+    const errors = Object.fromEntries(
+      problems.map(([name, message]) => [name, { type: "validate", message }]),
+    );
     return { values: {}, errors };
   };
 }

@@ -17,7 +17,10 @@ function confirmLosses(losses: readonly string[]): Promise<boolean> {
 }
 
 /** Saves after asking about anything that would be lost. Resolves to the match's id, or null if not saved. */
-export function useSaveMatch(form: MatchForm, from: Match | undefined): (to: MatchFields) => Promise<string | null> {
+export function useSaveMatch(
+  form: MatchForm,
+  from: Match | undefined,
+): (to: MatchFields) => Promise<string | null> {
   const editor = useEditor();
   const plan = usePlan();
   const players = useTable("player");
@@ -34,7 +37,8 @@ export function useSaveMatch(form: MatchForm, from: Match | undefined): (to: Mat
       ...(from ? cut.map((row) => cutInWords(row, players.get(row.playerId)?.name ?? "", from, to)) : []),
     ];
     if (losses.length > 0 && !(await confirmLosses(losses))) return null;
-    const confirmedCuts = cut.length > 0 ? cut.map(({ playerId, periods }) => ({ playerId, periods })) : undefined;
+    const confirmedCuts =
+      cut.length > 0 ? cut.map(({ playerId, periods }) => ({ playerId, periods })) : undefined;
     return editor.save({ kind: "match", from, to, confirmedCuts });
   };
 }

@@ -1,0 +1,25 @@
+import { filterLog, isPlayed, opponentRecords } from "@ysr/rules";
+import { Section } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { RecordTable } from "./RecordTable";
+import type { StatsPartProps } from "./useMatchesSheet";
+
+export function ByOpponent({
+  matches,
+  show,
+  names,
+}: StatsPartProps & { names: ReadonlyMap<string, string> }): ReactNode {
+  return (
+    <Section title={t("stats.byOpponent")}>
+      <RecordTable
+        label={t("stats.byOpponent")}
+        heading={t("stats.opponent")}
+        rows={opponentRecords(matches, names)}
+        nameOf={(row) => row.opponent}
+        initialSort={{ key: "played", descending: true }}
+        onRowPress={({ opponent }) => show(opponent, (all) => filterLog(all, { opponent }).filter(isPlayed))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { type LoggedMatch, recentForm } from "@ysr/rules";
+import { Badge, Row, Section, Tappable, Text } from "@ysr/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { formatDay } from "../common/dates";
+import { outcomeTones, resultLetter, resultName, scoreText } from "../matches/words";
+
+export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): ReactNode {
+  return (
+    <Section title={t("stats.form.title")} description={t("stats.form.order")}>
+      <Row>
+        {recentForm(matches).map(({ match, day, result }) => (
+          <Tappable
+            key={match.id}
+            aria-label={t("stats.form.result", {
+              result: resultName(result),
+              score: scoreText(result.goals),
+              opponent: match.opponent,
+              day: formatDay(day, "medium"),
+            })}
+            width="20%"
+            gap="xs"
+            paddingHorizontal={2}
+            onPress={() => router.push(`/match/${match.id}`)}
+          >
+            <Badge tone={outcomeTones[result.outcome]} minHeight={32} paddingHorizontal={2}>
+              {resultLetter(result)}
+            </Badge>
+            <Text variant="label" tabular textAlign="center">
+              {scoreText(result.goals)}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
+    </Section>
+  );
+}

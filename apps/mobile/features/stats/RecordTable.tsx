@@ -1,0 +1,48 @@
+import type { TeamRecord } from "@ysr/rules";
+import { Table, type TableColumn, type TableSort } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { figureText } from "./figures";
+
+const figures = ["played", "wins", "draws", "losses", "winRate", "goalDifference"] as const;
+
+const DIGIT_WIDTH = 9;
+
+interface RecordTableProps<Row> {
+  label: string;
+  /** The heading of the first column. */
+  heading: string;
+  rows: readonly Row[];
+  nameOf: (row: Row) => string;
+  onRowPress: (row: Row) => void;
+  /** Makes the columns sortable. */
+  initialSort?: TableSort;
+}
+
+/** A league table: one record a row. */
+export function RecordTable<Row extends TeamRecord>({
+  heading,
+  nameOf,
+  ...table
+}: RecordTableProps<Row>): ReactNode {
+  const widest = (figure: (typeof figures)[number]): number =>
+    table.rows.reduce((most, row) => Math.max(most, figureText(row, figure).length), 2);
+  const columns: TableColumn<Row>[] = [
+    {
+      key: "name",
+      title: heading,
+      width: 96,
+      render: nameOf,
+      compare: table.initialSort && ((a, b) => nameOf(a).localeCompare(nameOf(b))),
+    },
+    ...figures.map((figure): TableColumn<Row> => ({
+      key: figure,
+      title: t(`stats.short.${figure}`),
+      label: t(`stats.figures.${figure}`),
+      width: 6 + DIGIT_WIDTH * widest(figure),
+      render: (row) => figureText(row, figure),
+      compare: table.initialSort && ((a, b) => (a[figure] ?? 0) - (b[figure] ?? 0)),
+    })),
+  ];
+  return <Table {...table} columns={columns} rowKey={nameOf} pageSize={12} />;
+}

@@ -1,0 +1,96 @@
+import { useMatchLog, useTeam } from "@ysr/client";
+import { filterLog, isPlayed, type MatchFilter, nameKey, opponentNames, teamRecord } from "@ysr/rules";
+import { Button, EmptyState, IconButton, Screen } from "@ysr/ui";
+import { router } from "expo-router";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { t } from "@/locales";
+import { ByOpponent } from "./ByOpponent";
+import { ExportButton } from "./ExportButton";
+import { RecentForm } from "./RecentForm";
+import { Records } from "./Records";
+import { RenameOpponentSheet } from "./RenameOpponentSheet";
+import { ByMonth, BySeason, ByType } from "./Splits";
+import { StatsFilters } from "./StatsFilters";
+import { Summary } from "./Summary";
+import { type StatsPartProps, useMatchesSheet } from "./useMatchesSheet";
+
+const Breakdowns = memo(function Breakdowns({
+  names,
+  ...part
+}: StatsPartProps & { names: ReadonlyMap<string, string> }): ReactNode {
+  return (
+    <>
+      {part.matches.some(isPlayed) && (
+        <>
+          <RecentForm matches={part.matches} />
+          <ByMonth {...part} />
+          <Records {...part} />
+          <ByType {...part} />
+          <BySeason {...part} />
+          <ByOpponent {...part} names={names} />
+        </>
+      )}
+    </>
+  );
+});
+
+function NoResults({ filter, onClear }: { filter: MatchFilter; onClear: () => void }): ReactNode {
+  return Object.values(filter).some((value) => value !== undefined) ? (
+    <EmptyState icon={ChartColumn} title={t("stats.empty.filtered")}>
+      <Button variant="secondary" onPress={onClear}>
+        {t("stats.clearFilters")}
+      </Button>
+    </EmptyState>
+  ) : (
+    <EmptyState icon={ChartColumn} title={t("stats.empty.title")} message={t("stats.empty.message")}>
+      <Button onPress={() => router.push("/match/new")}>{t("stats.empty.add")}</Button>
+    </EmptyState>
+  );
+}
+
+export function StatsScreen(): ReactNode {
+  const log = useMatchLog();
+  const [filter, setFilter] = useState<MatchFilter>({});
+  const [renaming, setRenaming] = useState(false);
+  const names = useMemo(() => opponentNames(log), [log]);
+  const matches = useMemo(() => filterLog(log, filter), [log, filter]);
+  const record = useMemo(() => teamRecord(matches), [matches]);
+  const { show, sheet } = useMatchesSheet(matches);
+  // The headline figures answer a tap at once, and the tables under them follow.
+  const later = useDeferredValue(useMemo(() => ({ matches, names }), [matches, names]));
+
+  function followRename(opponent: string, name: string): void {
+    if (nameKey(filter.opponent ?? "") === nameKey(opponent)) setFilter({ ...filter, opponent: name });
+  }
+
+  return (
+    <Screen
+      title={t("stats.title")}
+      subtitle={useTeam().name}
+      actions={
+        log.length > 0 && (
+          <>
+            <IconButton icon={PencilLine} label={t("stats.rename.title")} onPress={() => setRenaming(true)} />
+            <ExportButton matches={matches} />
+          </>
+        )
+      }
+      toolbar={<StatsFilters filter={filter} names={names} onChange={setFilter} />}
+    >
+      <Summary record={record} show={show} />
+      {record.played === 0 && <NoResults filter={filter} onClear={() => setFilter({})} />}
+      <Breakdowns {...later} show={show} />
+      {sheet}
+      {renaming && (
+        <RenameOpponentSheet
+          names={names}
+          initial={filter.opponent}
+          onRenamed={followRename}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
