@@ -1,4 +1,5 @@
 import { Button, Sheet } from "@ysr/ui";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { confirmDiscard } from "./useLeaveGuard";
 import type { Submission } from "./useSubmit";
@@ -21,6 +22,8 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactNode {
+  // A sheet would cover a screen opened from it, such as the Paywall, so it steps aside until that closes.
+  const focused = useIsFocused();
   async function close(): Promise<void> {
     if (!dirty || (await confirmDiscard())) onClose();
   }
@@ -30,7 +33,7 @@ export function FormSheet({
     </Button>
   );
   return (
-    <Sheet open title={title} onClose={close} footer={button}>
+    <Sheet open={focused} title={title} onClose={close} footer={button}>
       {children}
       {submission.failure}
     </Sheet>

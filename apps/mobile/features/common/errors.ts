@@ -2,6 +2,7 @@ import { ApiError } from "@ysr/client";
 import { toast } from "@ysr/ui";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { t } from "@/locales";
+import { openPaywallFor } from "../plan/paywall";
 
 const byStatus = {
   401: "signedOut",
@@ -25,7 +26,7 @@ export function errorMessage(error: unknown): string {
 }
 
 export function toastError(error: unknown): void {
-  toast(errorMessage(error), { tone: "danger" });
+  if (!openPaywallFor(error)) toast(errorMessage(error), { tone: "danger" });
 }
 
 /** Puts the server's problems beside their fields. False when it named none of this form's. */

@@ -2,6 +2,7 @@ import { ApiError } from "@ysr/client";
 import { ErrorCard } from "@ysr/ui";
 import { type ReactNode, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { openPaywallFor } from "../plan/paywall";
 import { errorMessage, showProblems } from "./errors";
 
 export interface Submission {
@@ -30,6 +31,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     try {
       await form.handleSubmit(action)();
     } catch (error) {
+      if (openPaywallFor(error)) return;
       const shown = (error instanceof ApiError && onRefused?.(error)) || showProblems(form, error);
       if (!shown) setMessage(errorMessage(error));
     } finally {

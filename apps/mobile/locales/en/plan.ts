@@ -1,3 +1,52 @@
 export const plan = {
   title: "Plan",
+  names: { free: "Free plan", family: "Family plan" },
+  see: "See the family plan",
+  ad: "Ad",
+  banner: "Player stats and more photos with the family plan",
+  limits: {
+    matches: "The free plan holds {{most}} matches a season.",
+    players: "The free plan holds {{most}} players.",
+    venues: "The free plan holds {{most}} venues.",
+    photos: "The free plan holds {{most}} photo a match.",
+    playerStats: "Recording each player's goals, assists, blocks and minutes needs the family plan.",
+    profile: "Face photos, club history and training-centre history need the family plan.",
+  },
+  benefits: {
+    stats: "Goals, assists, blocks and minutes for every player",
+    photos: "Up to {{photos}} photos a match",
+    profiles: "Face photos, club and training-centre history",
+    unlimited: "Unlimited matches, players and venues",
+    everyone: "No ads, and one plan covers the whole team",
+  },
+  products: {
+    monthly: { name: "Monthly", terms: "Renews every month until you cancel.", buy: "Subscribe monthly" },
+    yearly: {
+      name: "Yearly",
+      terms:
+        "Free for {{days}} days, then renews every year until you cancel. Cancel during the trial to pay nothing.",
+      buy: "Start {{days}}-day free trial",
+    },
+  },
+  status: {
+    on: "Your team has the family plan",
+    active: "Active",
+    trial: "Free trial until {{date}}, then renews",
+    renews: "Renews on {{date}}",
+    ends: "Ends on {{date}}",
+  },
+  restore: "Restore purchases",
+  nothingToRestore: "No active purchase was found for this team.",
+  failed: "The payment did not go through. Your plan has not changed.",
+  unavailable: "Purchases are unavailable here.",
+  askOwner: "Ask the owner, {{name}}, to get the family plan. It covers everyone in the team.",
+  kept: "If the plan ends, nothing is deleted: what you recorded stays readable.",
+  test: {
+    title: "Test billing",
+    hint: "This server takes test purchases. Nobody is charged.",
+    price: "No charge (test)",
+    fail: "Simulate a failed payment",
+    cancel: "Simulate cancelling",
+    expire: "Simulate expiry",
+  },
 };

@@ -1,0 +1,60 @@
+import { usePlan, useTeam, useUser } from "@ysr/client";
+import { freeLimits, inputLimits, type PlanLimit } from "@ysr/rules";
+import { Button, Column, Icon, Notice, Row, Screen, Text } from "@ysr/ui";
+import { useLocalSearchParams } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { goBack } from "../common/navigation";
+import { Offers } from "./Offers";
+import { limitInWords, renewalInWords } from "./words";
+
+const benefits = ["stats", "photos", "profiles", "unlimited", "everyone"] as const;
+
+function isLimit(name: string | undefined): name is PlanLimit {
+  return name !== undefined && Object.hasOwn(freeLimits, name);
+}
+
+function Benefits(): ReactNode {
+  return (
+    <Column gap="sm">
+      {benefits.map((benefit) => (
+        <Row key={benefit} gap="sm" alignItems="flex-start">
+          <Icon icon={Check} color="success" />
+          <Text variant="small" flex={1}>
+            {t(`plan.benefits.${benefit}`, { photos: inputLimits.photosPerMatch })}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function PaywallScreen(): ReactNode {
+  const { limit } = useLocalSearchParams<{ limit?: string }>();
+  const team = useTeam();
+  const paid = usePlan() === "family";
+  const isOwner = useUser().id === team.ownerId;
+  const owner = team.members.find(({ userId }) => userId === team.ownerId);
+  return (
+    <Screen
+      title={t("plan.names.family")}
+      subtitle={team.name}
+      onBack={() => goBack()}
+      footer={paid ? <Button onPress={() => goBack()}>{t("common.done")}</Button> : undefined}
+    >
+      {paid && (
+        <Notice tone="success" title={t("plan.status.on")}>
+          {renewalInWords(team)}
+        </Notice>
+      )}
+      {!paid && isLimit(limit) && <Notice tone="warning">{limitInWords(limit)}</Notice>}
+      <Benefits />
+      {isOwner && <Offers />}
+      {!isOwner && !paid && <Notice>{t("plan.askOwner", { name: owner?.displayName })}</Notice>}
+      <Text variant="note" color="muted">
+        {t("plan.kept")}
+      </Text>
+    </Screen>
+  );
+}
