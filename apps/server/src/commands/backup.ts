@@ -12,7 +12,7 @@ function requireSqlite({ databaseUrl }: Settings): void {
   if (databaseUrl) throw new Error("This works on SQLite. For PostgreSQL, see docs/server.md.");
 }
 
-function requireComplete(folder: string): void {
+export function requireComplete(folder: string): void {
   if (existsSync(sqlitePath(folder)) && existsSync(join(folder, "secret"))) return;
   throw new Error(`${folder} does not hold a complete database.`);
 }

@@ -3,6 +3,7 @@ import { startServer } from "../server";
 import { createResetLink } from "../services/accounts/password";
 import type { Settings } from "../settings";
 import { backUp, markRestored, restore } from "./backup";
+import { moveToPostgres } from "./move-to-postgres";
 
 interface Command {
   argument?: string;
@@ -29,6 +30,7 @@ const commands = new Map<string, Command>([
   ["backup", { argument: "FOLDER", run: backUp }],
   ["restore", { argument: "FOLDER", run: restore }],
   ["mark-restored", { run: markRestored }],
+  ["move-to-postgres", { run: moveToPostgres }],
   ["reset-password", { argument: "EMAIL", run: printResetLink }],
 ]);
 

@@ -1,0 +1,64 @@
+import { Database } from "bun:sqlite";
+import { openDatabase, sqlitePath } from "../database/open";
+import type { Db, Tables } from "../database/tables";
+import { createLog } from "../log";
+import type { Settings } from "../settings";
+import { requireComplete } from "./backup";
+
+const rowsPerInsert = 500;
+
+/** Each after the tables that it refers to. The type fails when a table is left out. */
+const order: Record<keyof Tables, true> = {
+  users: true,
+  sessions: true,
+  accounts: true,
+  verifications: true,
+  idempotencyKeys: true,
+  serverState: true,
+  discardedFiles: true,
+  teams: true,
+  memberships: true,
+  removedMembers: true,
+  changes: true,
+  venues: true,
+  players: true,
+  matches: true,
+  videos: true,
+  photos: true,
+  clubHistory: true,
+  trainingCentres: true,
+  stats: true,
+};
+
+async function copyTable(source: Database, target: Db, table: keyof Tables): Promise<void> {
+  const rows: Tables[keyof Tables][] = [];
+  const flush = (): Promise<unknown> => target.insertInto(table).values(rows.splice(0)).execute();
+  for (const row of source.query<Tables[keyof Tables], []>(`select * from "${table}"`).iterate()) {
+    if (rows.push(row) === rowsPerInsert) await flush();
+  }
+  if (rows.length > 0) await flush();
+}
+
+/** All or nothing. The epoch, the revisions and the sessions come along, so devices notice nothing. */
+export async function moveToPostgres(settings: Settings): Promise<void> {
+  if (!settings.databaseUrl) throw new Error("Set DATABASE_URL to the empty PostgreSQL database.");
+  requireComplete(settings.dataDir);
+  const log = createLog(settings.logLevel, process.stdout);
+  // Opening migrates it, so that both sides have the same columns.
+  await (await openDatabase({ ...settings, databaseUrl: undefined }, log)).db.destroy();
+
+  using source = new Database(sqlitePath(settings.dataDir));
+  // Holding the write lock keeps a server that is still running from changing it halfway.
+  source.run("begin immediate");
+  const { db } = await openDatabase(settings, log);
+  await db
+    .transaction()
+    .execute(async (trx) => {
+      if (await trx.selectFrom("users").select("id").limit(1).executeTakeFirst()) {
+        throw new Error("The PostgreSQL database already has accounts. Nothing was changed.");
+      }
+      await trx.deleteFrom("serverState").execute();
+      for (const table of Object.keys(order) as (keyof Tables)[]) await copyTable(source, trx, table);
+    })
+    .finally(() => db.destroy());
+}
