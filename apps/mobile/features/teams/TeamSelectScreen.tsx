@@ -1,8 +1,10 @@
 import { useAccountState, useUser } from "@ysr/client";
 import { Button, IconButton, Notice, Screen } from "@ysr/ui";
+import { router } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import Plus from "lucide-react-native/icons/plus";
+import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { useSignOut } from "../auth/useSignOut";
@@ -28,7 +30,17 @@ export function TeamSelectScreen(): ReactNode {
       title={t("teams.title")}
       subtitle={user.email ?? user.displayName}
       onBack={selected ? () => goBack() : undefined}
-      actions={<IconButton icon={LogOut} variant="filled" label={t("auth.signOut")} onPress={signOut} />}
+      actions={
+        <>
+          <IconButton
+            icon={UserRound}
+            variant="filled"
+            label={t("account.title")}
+            onPress={() => router.push("/account")}
+          />
+          <IconButton icon={LogOut} variant="filled" label={t("auth.signOut")} onPress={signOut} />
+        </>
+      }
       footer={
         <>
           <Button icon={Plus} onPress={() => setSheet("create")}>

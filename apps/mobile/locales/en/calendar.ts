@@ -1,3 +1,13 @@
 export const calendar = {
   title: "Calendar",
+  previous: "Previous month",
+  next: "Next month",
+  today: "Today",
+  zone: "Days in {{zone}}",
+  matches_one: "{{count}} match",
+  matches_other: "{{count}} matches",
+  wholeMonth: "All matches of the month",
+  emptyMonth: "No matches in this month",
+  emptyDay: "No matches on this day",
+  emptyHint: "Add one on the Matches tab.",
 };

@@ -1,5 +1,6 @@
 export const venues = {
   title: "Venues",
+  none: "No venues yet",
   empty: "Save the grounds you often play at, then pick them in one tap for a match.",
   add: "Add venue",
   new: "New venue",

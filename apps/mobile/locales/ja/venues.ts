@@ -2,6 +2,7 @@ import type { Translation } from "../translation";
 
 export const venues: Translation<"venues"> = {
   title: "会場",
+  none: "会場はまだありません",
   empty: "よく使うグラウンドを保存すると、試合の登録時にワンタップで選べます。",
   add: "会場を追加",
   new: "新しい会場",

@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useAccount } from "@ysr/client";
+import { passwordChangeSchema } from "@ysr/rules";
+import { Text, toast } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { t } from "@/locales";
+import { showWorded } from "../common/errors";
+import { FormText } from "../common/fields";
+import { FormSheet } from "../common/FormSheet";
+import { useSubmit } from "../common/useSubmit";
+import { newPasswordInput } from "./new-password";
+
+export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { api } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: "", newPassword: "" },
+  });
+  const submission = useSubmit(
+    form,
+    async (passwords) => {
+      await api("POST", "/account/password", passwords);
+      onClose();
+      toast(t("account.password.changed"));
+    },
+    ({ code }) =>
+      code === "wrong_password" && showWorded(form, "currentPassword", t("account.password.wrong")),
+  );
+  return (
+    <FormSheet
+      title={t("account.password.change")}
+      submitLabel={t("common.save")}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <FormText
+        control={form.control}
+        name="currentPassword"
+        label={t("account.password.current")}
+        password
+        autoFocus
+        autoComplete="current-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("newPassword")}
+      />
+      <FormText
+        control={form.control}
+        name="newPassword"
+        {...newPasswordInput()}
+        onSubmitEditing={submission.submit}
+      />
+      <Text variant="note" color="muted">
+        {t("account.password.endsSessions")}
+      </Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { Column, Tappable, Text } from "@ysr/ui";
+import { memo, type ReactNode } from "react";
+import { t } from "@/locales";
+import { formatDay } from "../common/dates";
+
+interface DayCellProps {
+  day: string;
+  matches: number;
+  today: boolean;
+  selected: boolean;
+  onPress: (day: string) => void;
+}
+
+export const DayCell = memo(function DayCell({
+  day,
+  matches,
+  today,
+  selected,
+  onPress,
+}: DayCellProps): ReactNode {
+  const label = [
+    formatDay(day, "full"),
+    today && t("calendar.today"),
+    matches > 0 && t("calendar.matches", { count: matches }),
+  ];
+  return (
+    <Tappable
+      aria-label={label.filter(Boolean).join(", ")}
+      {...(process.env.EXPO_OS === "web" ? { "aria-pressed": selected } : { "aria-selected": selected })}
+      onPress={() => onPress(day)}
+      minHeight={48}
+      alignItems="center"
+      borderRadius="md"
+      borderWidth={2}
+      borderColor={today ? "accent" : "transparent"}
+      backgroundColor={selected ? "accent" : "transparent press:track"}
+    >
+      <Text
+        tabular
+        variant={matches > 0 ? "strong" : "body"}
+        color={selected ? "on-accent" : "color"}
+        maxFontSizeMultiplier={1.4}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {matches > 0 && (
+        <Column
+          testID="match-dot"
+          position="absolute"
+          bottom={4}
+          width={6}
+          height={6}
+          borderRadius={3}
+          backgroundColor={selected ? "on-accent" : "accent"}
+        />
+      )}
+    </Tappable>
+  );
+});

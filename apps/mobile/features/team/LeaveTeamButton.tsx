@@ -1,0 +1,45 @@
+import { useAccount, useOpenTeam, useTeam, useUser } from "@ysr/client";
+import { Button } from "@ysr/ui";
+import DoorOpen from "lucide-react-native/icons/door-open";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { useConfirmed } from "../common/useConfirmed";
+import { useIsOwner } from "./useIsOwner";
+
+/** A member leaves; the owner, who cannot, deletes the team. */
+export function LeaveTeamButton(): ReactNode {
+  const account = useAccount();
+  const user = useUser();
+  const { id, name } = useTeam();
+  const { queue } = useOpenTeam();
+  const isOwner = useIsOwner();
+  const { run, busy } = useConfirmed();
+  const words = isOwner ? "team.delete" : "team.leave";
+
+  async function end(): Promise<void> {
+    await account.api("DELETE", isOwner ? `/teams/${id}` : `/teams/${id}/members/${user.id}`);
+    await account.forgetTeam(id);
+  }
+
+  function ask(): void {
+    const count = isOwner ? 0 : queue.writes.length;
+    const unsent = count > 0 ? `\n\n${t("team.leave.unsent", { count })}` : "";
+    const message = t(`${words}.message`) + unsent;
+    void run(
+      {
+        title: t(`${words}.title`, { name }),
+        message,
+        confirmLabel: t(`${words}.confirm`),
+        destructive: true,
+      },
+      end,
+    );
+  }
+
+  return (
+    <Button icon={isOwner ? Trash : DoorOpen} variant="outline" loading={busy} onPress={ask}>
+      {t(`${words}.action`)}
+    </Button>
+  );
+}

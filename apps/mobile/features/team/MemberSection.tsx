@@ -1,0 +1,31 @@
+import { useTeam, useUser } from "@ysr/client";
+import type { Member } from "@ysr/rules";
+import { Avatar, Badge, List, ListRow, Section } from "@ysr/ui";
+import { type ReactNode, useState } from "react";
+import { t } from "@/locales";
+import { MemberSheet } from "./MemberSheet";
+import { useIsOwner } from "./useIsOwner";
+
+export function MemberSection(): ReactNode {
+  const { members } = useTeam();
+  const user = useUser();
+  const isOwner = useIsOwner();
+  const [managed, setManaged] = useState<Member | null>(null);
+  return (
+    <Section title={t("team.members.title")}>
+      <List>
+        {members.map((member) => (
+          <ListRow
+            key={member.userId}
+            title={member.displayName}
+            subtitle={member.userId === user.id ? t("team.members.you") : undefined}
+            leading={<Avatar text={Array.from(member.displayName)[0]?.toUpperCase()} />}
+            trailing={member.role === "owner" && <Badge tone="accent">{t("teams.owner")}</Badge>}
+            onPress={isOwner && member.userId !== user.id ? () => setManaged(member) : undefined}
+          />
+        ))}
+      </List>
+      {managed && <MemberSheet member={managed} onClose={() => setManaged(null)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTeam } from "@ysr/client";
+import type { Member } from "@ysr/rules";
+import { Button, Sheet, Text } from "@ysr/ui";
+import Crown from "lucide-react-native/icons/crown";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { formatInstant } from "../common/dates";
+import { useConfirmed } from "../common/useConfirmed";
+import { useNewCode } from "./useNewCode";
+import { useTeamCall } from "./useTeamCall";
+
+/** What the owner can do about another member. */
+export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactNode {
+  const { userId, displayName: name, joinedAt } = member;
+  const { timeZone } = useTeam();
+  const call = useTeamCall();
+  const handing = useConfirmed();
+  const removing = useConfirmed();
+  const newCode = useNewCode();
+
+  async function handOver(): Promise<void> {
+    const question = {
+      title: t("team.members.handOverTitle", { name }),
+      message: t("team.members.handOverMessage"),
+      confirmLabel: t("team.members.handOverConfirm"),
+    };
+    if (await handing.run(question, () => call("POST", "/owner", { userId }))) onClose();
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t("team.members.removeTitle", { name }),
+      message: t("team.members.removeMessage"),
+      confirmLabel: t("common.remove"),
+      destructive: true,
+    };
+    if (!(await removing.run(question, () => call("DELETE", `/members/${userId}`)))) return;
+    await newCode.offer(t("team.members.knowsCode", { name }));
+    onClose();
+  }
+
+  return (
+    <Sheet open title={name} onClose={onClose}>
+      <Text color="muted">{t("team.members.joined", { when: formatInstant(joinedAt, timeZone) })}</Text>
+      <Button icon={Crown} variant="secondary" loading={handing.busy} onPress={handOver}>
+        {t("team.members.handOver")}
+      </Button>
+      <Button icon={UserMinus} variant="danger" loading={removing.busy || newCode.busy} onPress={remove}>
+        {t("team.members.remove")}
+      </Button>
+    </Sheet>
+  );
+}

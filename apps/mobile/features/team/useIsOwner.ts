@@ -1,0 +1,5 @@
+import { useTeam, useUser } from "@ysr/client";
+
+export function useIsOwner(): boolean {
+  return useTeam().ownerId === useUser().id;
+}
