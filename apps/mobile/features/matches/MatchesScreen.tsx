@@ -1,0 +1,53 @@
+import { useMatchLog, useTeam } from "@ysr/client";
+import { filterLog } from "@ysr/rules";
+import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
+import { router } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import Trophy from "lucide-react-native/icons/trophy";
+import { type ReactNode, useMemo, useState } from "react";
+import { t } from "@/locales";
+import { useMatchSearch } from "../videos/search";
+import { everything, ListFilters } from "./list/ListFilters";
+import { MatchList } from "./list/MatchList";
+
+const addMatch = (): void => router.push("/match/new");
+
+function NoMatches(): ReactNode {
+  return (
+    <EmptyState icon={Trophy} title={t("matches.list.empty")} message={t("matches.list.emptyHint")}>
+      <Button onPress={addMatch}>{t("matches.list.addFirst")}</Button>
+    </EmptyState>
+  );
+}
+
+function NoneFound({ onClear }: { onClear: () => void }): ReactNode {
+  return (
+    <EmptyState icon={SearchX} title={t("matches.list.noneFound")} message={t("matches.list.noneFoundHint")}>
+      <Button variant="secondary" onPress={onClear}>
+        {t("matches.list.clearFilters")}
+      </Button>
+    </EmptyState>
+  );
+}
+
+export function MatchesScreen(): ReactNode {
+  const team = useTeam();
+  const log = useMatchLog();
+  const [criteria, setCriteria] = useState(everything);
+  const { type, year, query, onlyWithVideos } = criteria;
+  const filtered = useMemo(() => filterLog(log, { type, year }), [log, type, year]);
+  const { entries, lines } = useMatchSearch(filtered, query, onlyWithVideos);
+  return (
+    <Screen
+      title={t("matches.title")}
+      subtitle={team.name}
+      scroll={entries.length === 0}
+      toolbar={log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
+      fab={<Fab label={t("matches.add")} onPress={addMatch} />}
+    >
+      {log.length === 0 && <NoMatches />}
+      {log.length > 0 && entries.length === 0 && <NoneFound onClear={() => setCriteria(everything)} />}
+      {entries.length > 0 && <MatchList entries={entries} lines={lines} criteria={criteria} />}
+    </Screen>
+  );
+}
