@@ -16,9 +16,20 @@ async function saveAndReturn(page: Page) {
   await button(page, "Back").click();
 }
 
-test("check 3: a 2–1 against a known opponent takes six taps and shows a W", async ({ page, owner, team, open }) => {
+test("check 3: a 2–1 against a known opponent takes six taps and shows a W", async ({
+  page,
+  owner,
+  team,
+  open,
+}) => {
   const venue = await team.addVenue();
-  await team.addMatch({ goalsFor: 0, goalsAgainst: 3, format: "single", periodMinutes: 15, venueId: venue.id });
+  await team.addMatch({
+    goalsFor: 0,
+    goalsAgainst: 3,
+    format: "single",
+    periodMinutes: 15,
+    venueId: venue.id,
+  });
   await open();
   const taps = [
     button(page, "Add match"),
@@ -39,7 +50,12 @@ test("check 3: a 2–1 against a known opponent takes six taps and shows a W", a
   await expect.poll(() => owner.get(`/teams/${team.id}/stats`)).toMatchObject({ played: 2, wins: 1 });
 });
 
-test("check 4: 1–1, extra time 1–1 and 4–3 on penalties is a PK win with two goals each", async ({ page, owner, team, open }) => {
+test("check 4: 1–1, extra time 1–1 and 4–3 on penalties is a PK win with two goals each", async ({
+  page,
+  owner,
+  team,
+  open,
+}) => {
   await open("/match/new");
   await fill(page, { Opponent: "Minami", "Our goals": "１", "Their goals": "1" });
   await page.getByRole("switch", { name: "Extra time" }).click();
@@ -56,10 +72,17 @@ test("check 4: 1–1, extra time 1–1 and 4–3 on penalties is a PK win with t
   await expectAccessible(page);
   await button(page, "Back").click();
   await expect(card(page, "Minami")).toContainText(`2–2PK W${words}`);
-  await expect.poll(() => owner.get(`/teams/${team.id}/stats`)).toMatchObject({ wins: 1, goalsFor: 2, goalsAgainst: 2 });
+  await expect
+    .poll(() => owner.get(`/teams/${team.id}/stats`))
+    .toMatchObject({ wins: 1, goalsFor: 2, goalsAgainst: 2 });
 });
 
-test("check 5: a practice without a result is listed and not counted", async ({ page, owner, team, open }) => {
+test("check 5: a practice without a result is listed and not counted", async ({
+  page,
+  owner,
+  team,
+  open,
+}) => {
   await open();
   await expect(shown(page, "No matches yet")).toBeVisible();
   await button(page, "Add match").click();
@@ -68,11 +91,17 @@ test("check 5: a practice without a result is listed and not counted", async ({ 
   await fill(page, { Opponent: "Kita" });
   await saveAndReturn(page);
   await expect(card(page, "Kita")).toContainText("No result");
-  await expect.poll(async () => JSON.stringify(await owner.get(`/teams/${team.id}/matches`))).toContain('"recordResult":false');
+  await expect
+    .poll(async () => JSON.stringify(await owner.get(`/teams/${team.id}/matches`)))
+    .toContain('"recordResult":false');
   expect(await owner.get(`/teams/${team.id}/stats`)).toMatchObject({ played: 0 });
 });
 
-test("the list sets fixtures apart, filters, searches, and leads to entering a score and deleting", async ({ page, team, open }) => {
+test("the list sets fixtures apart, filters, searches, and leads to entering a score and deleting", async ({
+  page,
+  team,
+  open,
+}) => {
   await team.addMatch({ opponent: "Minami", goalsFor: 1, goalsAgainst: 0 });
   await team.addMatch({ opponent: "Kita", type: "practice", startsAt: "2025-06-01T10:00:00Z" });
   await team.addMatch({ opponent: "Nishi", startsAt: "2099-05-01T10:00:00Z" });
@@ -98,7 +127,10 @@ test("the list sets fixtures apart, filters, searches, and leads to entering a s
   await expect(shown(page, "No matches fit")).toBeVisible();
 });
 
-test("a festival: a new venue, Save and add another, and a draft that survives a reload", async ({ page, open }) => {
+test("a festival: a new venue, Save and add another, and a draft that survives a reload", async ({
+  page,
+  open,
+}) => {
   await open();
   await button(page, "Add match").click();
   await fill(page, { Opponent: "Minami" });
@@ -123,7 +155,11 @@ test("a festival: a new venue, Save and add another, and a draft that survives a
   await expect(card(page, "")).toHaveText([/9:50.*Kita/, /9:00.*Minami0–1L/]);
 });
 
-test("kicks fill in the shoot-out, and a corrected score asks before dropping it", async ({ page, team, open }) => {
+test("kicks fill in the shoot-out, and a corrected score asks before dropping it", async ({
+  page,
+  team,
+  open,
+}) => {
   await team.addPlayer();
   const match = await team.addMatch({ goalsFor: 0, goalsAgainst: 0 });
   await open(`/match/${match.id}`);
@@ -131,7 +167,8 @@ test("kicks fill in the shoot-out, and a corrected score asks before dropping it
   await page.getByRole("switch", { name: "Penalty shoot-out" }).click();
   await button(page, "Kick by kick").click();
   await page.getByRole("radio", { name: "Them" }).click();
-  for (const name of ["Scored", "Scored", "Scored", "Undo", "Missed", "Scored"]) await button(page, name).click();
+  for (const name of ["Scored", "Scored", "Scored", "Undo", "Missed", "Scored"])
+    await button(page, name).click();
   await button(page, /^Our kick 2/).click();
   await page.getByRole("radio", { name: "Aoi" }).click();
   await button(page, "Done").click();
@@ -159,5 +196,7 @@ test("a shorter match asks before it cuts a player's minutes", async ({ page, ow
   await button(page, "Save").click();
   await expect(page.getByRole("dialog")).toContainText(/Aoi.*35 min played becomes 20/);
   await button(page, "Remove and save").click();
-  await expect.poll(async () => JSON.stringify(await owner.get(`/matches/${match.id}/stats`))).toContain('"minutesPlayed":20');
+  await expect
+    .poll(async () => JSON.stringify(await owner.get(`/matches/${match.id}/stats`)))
+    .toContain('"minutesPlayed":20');
 });

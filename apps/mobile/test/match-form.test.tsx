@@ -79,7 +79,12 @@ test("the same opponent warns only at the same kick-off time", async () => {
 test("minutes that are read-only on the free plan are never cut", async () => {
   const [match, player] = [aRecord("match"), aRecord("player")];
   const periods = [{ start: "sub", onMin: 18 }, { start: "none" }];
-  const stat = aRecord("stat", { id: `${match.id}:${player.id}`, matchId: match.id, playerId: player.id, periods });
+  const stat = aRecord("stat", {
+    id: `${match.id}:${player.id}`,
+    matchId: match.id,
+    playerId: player.id,
+    periods,
+  });
   const app = await openApp(`/match/${match.id}/edit`, { records: [match, player, stat] });
   await type("Minutes per period", "15");
   await press("Save");

@@ -1,12 +1,13 @@
 import { useRecord, useTeam } from "@ysr/client";
 import type { LoggedMatch } from "@ysr/rules";
-import { List, ListRow } from "@ysr/ui";
+import { Column, List, ListRow } from "@ysr/ui";
 import Calendar from "lucide-react-native/icons/calendar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatInstant } from "../../common/dates";
+import { OpenInMap } from "../../venues/OpenInMap";
 import { zoneNote } from "../words";
 
 export function MatchFacts({ entry: { match } }: { entry: LoggedMatch }): ReactNode {
@@ -21,6 +22,11 @@ export function MatchFacts({ entry: { match } }: { entry: LoggedMatch }): ReactN
       />
       <ListRow icon={Timer} title={t(`matches.detail.${match.format}`, { minutes: match.periodMinutes })} />
       {venue && <ListRow icon={MapPin} title={venue.name} subtitle={venue.address} />}
+      {venue && (
+        <Column padding="md">
+          <OpenInMap venue={venue} />
+        </Column>
+      )}
     </List>
   );
 }

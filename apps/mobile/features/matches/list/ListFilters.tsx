@@ -14,17 +14,31 @@ export interface Criteria {
 
 export const everything: Criteria = { query: "", onlyWithVideos: false };
 
-export function ListFilters({ value, onChange }: { value: Criteria; onChange: (value: Criteria) => void }): ReactNode {
+export function ListFilters({
+  value,
+  onChange,
+}: {
+  value: Criteria;
+  onChange: (value: Criteria) => void;
+}): ReactNode {
   const change = (part: Partial<Criteria>): void => onChange({ ...value, ...part });
   return (
     <>
-      <SearchField label={t("matches.list.search")} value={value.query} onChange={(query) => change({ query })} />
+      <SearchField
+        label={t("matches.list.search")}
+        value={value.query}
+        onChange={(query) => change({ query })}
+      />
       <TypeFilter value={value.type} onChange={(type) => change({ type })} />
       <Row gap="sm">
         <Column flex={1}>
           <SeasonFilter value={value.year} onChange={(year) => change({ year })} />
         </Column>
-        <Chip icon={Video} selected={value.onlyWithVideos} onPress={() => change({ onlyWithVideos: !value.onlyWithVideos })}>
+        <Chip
+          icon={Video}
+          selected={value.onlyWithVideos}
+          onPress={() => change({ onlyWithVideos: !value.onlyWithVideos })}
+        >
           {t("matches.list.withVideos")}
         </Chip>
       </Row>

@@ -32,7 +32,14 @@ export function MatchList({ entries, lines, criteria }: MatchListProps): ReactNo
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.kind === "match") {
-      return <MatchRow entry={item.entry} upcoming={item.upcoming} mark={marks.get(item.key)} found={lines.get(item.key)} />;
+      return (
+        <MatchRow
+          entry={item.entry}
+          upcoming={item.upcoming}
+          mark={marks.get(item.key)}
+          found={lines.get(item.key)}
+        />
+      );
     }
     if (item.kind === "allUpcoming") {
       return (

@@ -14,7 +14,8 @@ function fixtureItems(soonestFirst: readonly LoggedMatch[], showAll: boolean): L
   const shown = showAll ? soonestFirst : soonestFirst.slice(0, FIXTURES_AT_FIRST);
   const items: ListItem[] = [{ kind: "upcoming", key: "upcoming" }];
   for (const entry of shown) items.push({ kind: "match", key: entry.match.id, entry, upcoming: true });
-  if (shown.length < soonestFirst.length) items.push({ kind: "allUpcoming", key: "all", count: soonestFirst.length });
+  if (shown.length < soonestFirst.length)
+    items.push({ kind: "allUpcoming", key: "all", count: soonestFirst.length });
   return items;
 }
 
