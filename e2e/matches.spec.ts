@@ -47,7 +47,7 @@ test("check 3: a 2–1 against a known opponent takes six taps and shows a W", a
   await expect(shown(page, "Won 2–1")).toBeVisible();
   await button(page, "Back").click();
   await expect(card(page, "Red FC").filter({ hasText: "2–1" }).getByText("W", { exact: true })).toBeVisible();
-  await expect.poll(() => owner.get(`/teams/${team.id}/stats`)).toMatchObject({ played: 2, wins: 1 });
+  await expect.poll(() => owner.get(`/teams/${team.id}/statistics`)).toMatchObject({ played: 2, wins: 1 });
 });
 
 test("check 4: 1–1, extra time 1–1 and 4–3 on penalties is a PK win with two goals each", async ({
@@ -73,7 +73,7 @@ test("check 4: 1–1, extra time 1–1 and 4–3 on penalties is a PK win with t
   await button(page, "Back").click();
   await expect(card(page, "Minami")).toContainText(`2–2PK W${words}`);
   await expect
-    .poll(() => owner.get(`/teams/${team.id}/stats`))
+    .poll(() => owner.get(`/teams/${team.id}/statistics`))
     .toMatchObject({ wins: 1, goalsFor: 2, goalsAgainst: 2 });
 });
 
@@ -94,7 +94,7 @@ test("check 5: a practice without a result is listed and not counted", async ({
   await expect
     .poll(async () => JSON.stringify(await owner.get(`/teams/${team.id}/matches`)))
     .toContain('"recordResult":false');
-  expect(await owner.get(`/teams/${team.id}/stats`)).toMatchObject({ played: 0 });
+  expect(await owner.get(`/teams/${team.id}/statistics`)).toMatchObject({ played: 0 });
 });
 
 test("the list sets fixtures apart, filters, searches, and leads to entering a score and deleting", async ({
