@@ -1,12 +1,11 @@
-import { useMatchLog, useTeam } from "@ysr/client";
-import { filterLog } from "@ysr/rules";
+import { useMatchLog, useTable, useTeam } from "@ysr/client";
+import { filterLog, searchKey } from "@ysr/rules";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
-import { useMatchSearch } from "../videos/search";
 import { everything, ListFilters } from "./list/ListFilters";
 import { MatchList } from "./list/MatchList";
 
@@ -36,7 +35,13 @@ export function MatchesScreen(): ReactNode {
   const [criteria, setCriteria] = useState(everything);
   const { type, year, query, onlyWithVideos } = criteria;
   const filtered = useMemo(() => filterLog(log, { type, year }), [log, type, year]);
-  const { entries, lines } = useMatchSearch(filtered, query, onlyWithVideos);
+  const videos = useTable("video");
+  const lines = new Map<string, string>();
+  const entries = filtered.filter(
+    ({ match }) =>
+      (!query || searchKey(match.opponent).includes(searchKey(query))) &&
+      (!onlyWithVideos || videos.under(match.id).length > 0),
+  );
   return (
     <Screen
       title={t("matches.title")}

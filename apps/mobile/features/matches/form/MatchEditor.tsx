@@ -63,6 +63,7 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
       toast(t("matches.form.savedAgainst", { opponent: fields.opponent }));
       return onAnother?.(followingValues(fields, timeZone));
     }
+    form.reset(form.getValues());
     allowLeaving();
     if (from) router.dismissTo(`/match/${id}`);
     else router.replace(`/match/${id}`);
