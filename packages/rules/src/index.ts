@@ -25,4 +25,7 @@ export * from "./sync/feed";
 export * from "./sync/kinds";
 export * from "./sync/plan-limits";
 export * from "./video/link";
+export * from "./video/memo-times";
+export * from "./video/order";
+export * from "./video/search";
 export type { VideoSite } from "./video/sites";

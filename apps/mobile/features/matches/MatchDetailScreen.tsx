@@ -8,6 +8,8 @@ import { goBack } from "../common/navigation";
 import { PhotoSection } from "../photos/PhotoSection";
 import { HeadToHead } from "../stats/HeadToHead";
 import { LastEdited } from "../sync/LastEdited";
+import { MemoSection } from "../videos/MemoSection";
+import { VideoSection } from "../videos/VideoSection";
 import { DeleteMatch } from "./detail/DeleteMatch";
 import { MatchFacts } from "./detail/MatchFacts";
 import { ScoreBreakdown } from "./detail/ScoreBreakdown";
@@ -36,6 +38,8 @@ export function MatchDetailScreen(): ReactNode {
       <ScoreBreakdown entry={entry} />
       <MatchFacts entry={entry} />
       <PhotoSection matchId={match.id} />
+      <VideoSection matchId={match.id} />
+      <MemoSection match={match} />
       <HeadToHead opponent={match.opponent} />
       <LastEdited record={match} />
     </Screen>

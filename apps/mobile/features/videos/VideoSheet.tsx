@@ -1,0 +1,100 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEditor } from "@ysr/client";
+import { inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
+import { Button, Column } from "@ysr/ui";
+import { getStringAsync } from "expo-clipboard";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { t } from "@/locales";
+import { showWorded } from "../common/errors";
+import { FormText } from "../common/fields";
+import { FormSheet } from "../common/FormSheet";
+import { useDraft } from "../common/useDraft";
+import { useSubmit } from "../common/useSubmit";
+import { linkInWords } from "./words";
+
+interface VideoSheetProps {
+  matchId: string;
+  /** The link as it was when the sheet opened; left out for a new one. */
+  video?: Video | undefined;
+  /** All of the match's links, in order. */
+  videos: readonly Video[];
+  onClose: () => void;
+}
+
+const formSchema = videoSchema.pick({ url: true, title: true, memo: true });
+
+export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps): ReactNode {
+  const editor = useEditor();
+  const others = videos.filter(({ id }) => id !== video?.id);
+  const form = useForm({
+    resolver: zodResolver(
+      formSchema
+        .refine(({ url }) => others.every((other) => other.url !== url), {
+          path: ["url"],
+          error: "linkAlreadyAdded",
+        })
+        .refine(() => video !== undefined || others.length < inputLimits.videosPerMatch, {
+          path: ["url"],
+          error: "tooManyLinks",
+        }),
+    ),
+    defaultValues: { url: video?.url ?? "", title: video?.title ?? "", memo: video?.memo ?? "" },
+  });
+  const { control } = form;
+  const draft = useDraft(`video/${video?.id ?? matchId}`, form);
+  const link = parseVideoLink(useWatch({ control, name: "url" }));
+
+  function close(): void {
+    draft.clear();
+    onClose();
+  }
+
+  const submission = useSubmit(form, async (typed) => {
+    const sortOrder = video?.sortOrder ?? (videos.at(-1)?.sortOrder ?? -1) + 1;
+    await editor.save({ kind: "video", from: video, to: { ...typed, matchId, sortOrder } });
+    close();
+  });
+
+  async function paste(): Promise<void> {
+    const text = await getStringAsync().catch(() => "");
+    if (text === "") showWorded(form, "url", t("videos.nothingToPaste"));
+    else form.setValue("url", parseVideoLink(text)?.url ?? text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <FormSheet
+      title={t(video ? "videos.edit" : "videos.add")}
+      submitLabel={t("common.save")}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={close}
+    >
+      <Column gap="sm">
+        <FormText
+          control={control}
+          name="url"
+          label={t("videos.link")}
+          hint={link ? linkInWords(link) : t("videos.sites")}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={submission.submit}
+        />
+        <Button compact variant="secondary" icon={ClipboardPaste} alignSelf="flex-start" onPress={paste}>
+          {t("videos.paste")}
+        </Button>
+      </Column>
+      <FormText control={control} name="title" label={t("videos.linkTitle")} />
+      <FormText
+        control={control}
+        name="memo"
+        label={t("videos.linkMemo")}
+        hint={t(link && !link.urlAt ? "videos.noTimesHint" : "videos.timesHint")}
+        multiline
+        counter={inputLimits.memo}
+      />
+    </FormSheet>
+  );
+}
