@@ -1,4 +1,4 @@
-import { useMatchLog, useTable, useTeam } from "@ysr/client";
+import { useMatchLog, usePlan, useTable, useTeam } from "@ysr/client";
 import { filterLog, searchKey } from "@ysr/rules";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
 import { router } from "expo-router";
@@ -6,6 +6,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
+import { PlanBanner } from "../plan/PlanBanner";
 import { everything, ListFilters } from "./list/ListFilters";
 import { MatchList } from "./list/MatchList";
 
@@ -31,6 +32,7 @@ function NoneFound({ onClear }: { onClear: () => void }): ReactNode {
 
 export function MatchesScreen(): ReactNode {
   const team = useTeam();
+  const plan = usePlan();
   const log = useMatchLog();
   const [criteria, setCriteria] = useState(everything);
   const { type, year, query, onlyWithVideos } = criteria;
@@ -49,6 +51,7 @@ export function MatchesScreen(): ReactNode {
       scroll={entries.length === 0}
       toolbar={log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
       fab={<Fab label={t("matches.add")} onPress={addMatch} />}
+      footer={plan === "free" ? <PlanBanner /> : undefined}
     >
       {log.length === 0 && <NoMatches />}
       {log.length > 0 && entries.length === 0 && <NoneFound onClear={() => setCriteria(everything)} />}

@@ -1,4 +1,3 @@
-import { usePlan } from "@ysr/client";
 import { Badge, Icon, Tappable, Text } from "@ysr/ui";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
@@ -7,7 +6,6 @@ import { openPaywall } from "./paywall";
 
 /** The free plan's only ad. It is the app's own, so nothing is fetched or tracked. */
 export function PlanBanner(): ReactNode {
-  if (usePlan() === "family") return null;
   return (
     <Tappable
       flexDirection="row"

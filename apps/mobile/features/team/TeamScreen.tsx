@@ -8,6 +8,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { useSignOut } from "../auth/useSignOut";
+import { PlanSection } from "../plan/PlanSection";
 import { VenueSection } from "../venues/VenueSection";
 import { LeaveTeamButton } from "./LeaveTeamButton";
 import { MemberSection } from "./MemberSection";
@@ -35,6 +36,7 @@ export function TeamScreen(): ReactNode {
       <ShareCodeCard />
       <MemberSection />
       <VenueSection />
+      <PlanSection />
       <List>
         <ListRow icon={ArrowLeftRight} title={t("team.switch")} onPress={() => router.push("/teams")} />
         <ListRow
