@@ -2,6 +2,7 @@ import { EventEmitter } from "node:events";
 import { mkdirSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { createRemoteJWKSet, type JWTVerifyGetKey } from "jose";
 import type { DestinationStream, Logger } from "pino";
 import { openDatabase } from "./database/open";
 import type { Db } from "./database/tables";
@@ -17,6 +18,8 @@ export interface Parts {
   settings: Settings;
   db: Db;
   auth: Auth;
+  /** Fetched at the first sign-in with Apple, then cached. */
+  appleKeys: JWTVerifyGetKey;
   secret: string;
   events: EventEmitter<ServerEvents>;
   rateLimits: RateLimits;
@@ -42,6 +45,7 @@ export async function openParts(given: Settings, { clock = Date.now, logTo }: St
     settings,
     db,
     auth: createAuth({ db, secret, log, clock }),
+    appleKeys: createRemoteJWKSet(new URL(settings.appleKeysUrl)),
     secret,
     events: new EventEmitter(),
     rateLimits: createRateLimits(settings, pool),

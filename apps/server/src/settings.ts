@@ -15,6 +15,7 @@ const variables = z.object({
     .string()
     .regex(/^[\w-]+$/, "must be a header's name, such as X-Forwarded-For")
     .optional(),
+  APP_ID: z.string().default("app.youthsoccerrecord"),
   CORS_ORIGINS: z.string().optional(),
   FAILED_SIGN_INS_PER_15_MINUTES: rate(10),
   WRONG_CODES_PER_ACCOUNT_HOUR: rate(10),
@@ -35,6 +36,9 @@ export interface Settings {
   /** Set only behind a proxy, since any client can send such a header. */
   clientAddressHeader: string | undefined;
   corsOrigins: string[];
+  /** The iOS bundle identifier, to which Apple addresses its tokens. */
+  appId: string;
+  appleKeysUrl: string;
   failedSignIns: number;
   wrongCodesPerAccount: number;
   wrongCodesPerAddress: number;
@@ -60,6 +64,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     logLevel: set.LOG_LEVEL,
     clientAddressHeader: set.CLIENT_ADDRESS_HEADER,
     corsOrigins: set.CORS_ORIGINS?.split(/[\s,]+/) ?? [],
+    appId: set.APP_ID,
+    appleKeysUrl: "https://appleid.apple.com/auth/keys",
     failedSignIns: set.FAILED_SIGN_INS_PER_15_MINUTES,
     wrongCodesPerAccount: set.WRONG_CODES_PER_ACCOUNT_HOUR,
     wrongCodesPerAddress: set.WRONG_CODES_PER_ADDRESS_HOUR,

@@ -1,10 +1,12 @@
 import { beforeAll, expect, test } from "bun:test";
 import { createApp } from "../src/app";
 import { createResetLink } from "../src";
+import { appleIdForFile } from "./support/apple-id";
 import { clientOf, newTeam, photoForm, samples, signInAgain, signUp, uuid } from "./support/client";
 import { serverForFile } from "./support/server";
 
-const server = serverForFile();
+const appleId = await appleIdForFile();
+const server = serverForFile({ appleKeysUrl: appleId.keysUrl });
 
 /** What a signed-out caller, a stranger, a member and the owner get. 200 stands for any success. */
 const anyone = [200, 200, 200, 200];
@@ -29,6 +31,8 @@ const table = {
   ],
   "POST /auth/login": [anyone, () => people.owner.login],
   "POST /auth/reset-password": [anyone, async () => ({ token: await resetToken(), newPassword: uuid() })],
+  "POST /auth/apple/nonce": [anyone],
+  "POST /auth/apple": [anyone, () => appleId.signInBody(server)],
   "POST /auth/logout": [signedIn],
   "GET /account": [signedIn],
   "PATCH /account": [signedIn, () => ({ displayName: "Renamed" })],

@@ -9,6 +9,7 @@ import { t } from "@/locales";
 import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
 import { useSubmit } from "../common/useSubmit";
+import { AppleSignIn } from "./AppleSignIn";
 import { emailInput } from "./credentials";
 import { Welcome } from "./Welcome";
 
@@ -45,6 +46,7 @@ export function SignInScreen(): ReactNode {
       <Button loading={busy} onPress={submit}>
         {t("auth.signIn")}
       </Button>
+      <AppleSignIn />
       <Row justifyContent="center" flexWrap="wrap">
         <Text variant="small" color="muted">
           {t("auth.newHere")}

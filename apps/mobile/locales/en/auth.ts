@@ -13,5 +13,7 @@ export const auth = {
   register: "Create account",
   newHere: "New here?",
   wrongCredentials: "Wrong email or password",
+  appleFailed: "Signing in with Apple did not work. Try again.",
+  unnamed: "Member",
   emailTaken: "An account with this email already exists",
 };

@@ -15,5 +15,7 @@ export const auth: Translation<"auth"> = {
   register: "アカウントを作成",
   newHere: "はじめての方",
   wrongCredentials: "メールアドレスまたはパスワードが違います",
+  appleFailed: "Appleでサインインできませんでした。もう一度お試しください。",
+  unnamed: "メンバー",
   emailTaken: "このメールアドレスはすでに登録されています",
 };

@@ -28,11 +28,17 @@ export interface ChangeRow {
   deleted: number;
 }
 
+interface AuthRow {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
 export interface Tables {
-  users: { id: string; name: string; email: string; createdAt: string; updatedAt: string };
+  users: AuthRow & { name: string; email: string | null; emailVerified: 0 | 1 };
   sessions: { id: string; userId: string; token: string; expiresAt: string };
-  accounts: { id: string; userId: string; providerId: string; accountId: string; password: string | null };
-  verifications: { id: string; identifier: string; value: string; expiresAt: string };
+  accounts: AuthRow & { userId: string; providerId: string; accountId: string; password: string | null };
+  verifications: AuthRow & { identifier: string; value: string; expiresAt: string };
   idempotencyKeys: { userId: string; key: string; recordId: string };
   serverState: { epoch: string; billing: string | null };
   discardedFiles: { path: string };

@@ -8,7 +8,7 @@ import { type AppEnv, idParam } from "./context";
 /** Every other call needs a session. */
 const publicCalls = [
   /^(GET|HEAD) \/api\/health$/,
-  /^POST \/api\/auth\/(register|login|reset-password)$/,
+  /^POST \/api\/auth\/(register|login|apple|apple\/nonce|reset-password)$/,
   // The address carries a signature.
   /^(GET|HEAD) \/api\/photo-files\//,
   // The socket's first message carries the token.

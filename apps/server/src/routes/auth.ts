@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import { readJson } from "../middleware/body";
 import { type AppEnv, clientAddress, idempotencyKey, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
+import { issueAppleNonce, signInWithApple } from "../services/accounts/apple";
 import { resetPassword } from "../services/accounts/password";
 import { endSession } from "../services/accounts/sessions";
 import { register, signIn } from "../services/accounts/sign-in";
@@ -13,6 +14,10 @@ export function authRoutes(parts: Parts): Routes {
       c.json(await register(parts, clientAddress(c, settings), idempotencyKey(c), await readJson(c)), 201),
     )
     .post("/login", async (c) => c.json(await signIn(parts, clientAddress(c, settings), await readJson(c))))
+    .post("/apple/nonce", (c) => c.json({ nonce: issueAppleNonce(parts) }))
+    .post("/apple", async (c) =>
+      c.json(await signInWithApple(parts, clientAddress(c, settings), await readJson(c))),
+    )
     .post("/reset-password", async (c) => {
       await resetPassword(parts, await readJson(c));
       return c.body(null, 204);

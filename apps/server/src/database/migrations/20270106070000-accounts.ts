@@ -12,7 +12,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   // These four have the columns that better-auth expects.
   await authTable("users")
     .addColumn("name", "text", required)
-    .addColumn("email", "text", unique)
+    .addColumn("email", "text", (column) => column.unique())
     .addColumn("emailVerified", "integer", required)
     .addColumn("image", "text")
     .execute();
