@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { aRecord, openApp, press } from "./support/app";
+import { matchResolver } from "@/features/matches/form/reading";
+import { followingValues, valuesOf } from "@/features/matches/form/values";
+import { aRecord, aTeam, openApp, press } from "./support/app";
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -90,4 +92,27 @@ test("minutes that are read-only on the free plan are never cut", async () => {
   await press("Save");
   await sees(/read-only without the family plan/);
   expect(await app.queued()).toEqual([]);
+});
+
+test("the kick-off is entered in the team's zone, which the form names", async () => {
+  const team = aTeam("free", { timeZone: "Pacific/Chatham" });
+  await openApp("/match/new", { team });
+  await sees("Times are in Pacific/Chatham");
+  const values = valuesOf(aRecord("match"), "UTC");
+  expect(matchResolver("Asia/Tokyo")(values).values.startsAt).toBe("2026-05-10T01:00:00.000Z");
+});
+
+test.each([
+  [{ day: "" }, { day: { message: "dateInvalid" } }],
+  [{ day: "0026-05-10" }, { day: { message: "yearRange" } }],
+  [{ day: "9999-12-31" }, { day: { message: "yearRange" } }],
+  [{ time: "" }, { time: { message: "required" } }],
+])("the kick-off %j is refused at its own field", (typed, errors) => {
+  const values = { ...valuesOf(aRecord("match"), "UTC"), ...typed };
+  expect(matchResolver("Asia/Tokyo")(values).errors).toMatchObject(errors);
+});
+
+test("another match late at night stays on the same day", () => {
+  const late = aRecord("match", { startsAt: "2026-05-10T23:30:00.000Z" });
+  expect(followingValues(late, "UTC")).toMatchObject({ day: "2026-05-10", time: "23:59", opponent: "" });
 });

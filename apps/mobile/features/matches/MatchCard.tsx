@@ -35,7 +35,7 @@ export function MatchCard({ entry, onOpen, shortDate, children }: MatchCardProps
         <Badge tone="navy">{typeName(match.type)}</Badge>
       </Row>
       <Row gap="sm">
-        <Text variant="heading" color="on-navy" flex={1} numberOfLines={2} textAlign="left">
+        <Text variant="heading" color="on-navy" flex={1} numberOfLines={4} textAlign="left">
           {match.opponent}
         </Text>
         {result ? (

@@ -6,23 +6,33 @@ import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { t } from "@/locales";
 import { FormText } from "../../common/fields";
+import { useNow } from "../useNow";
+import { isUpcoming } from "../words";
 import { type MatchForm, setValues } from "./values";
 
 const SUGGESTIONS = 5;
 
 const looseKey = (name: string): string => searchKey(name).replaceAll(" ", "");
 
-export function OpponentField({ form }: { form: MatchForm }): ReactNode {
+/** Those last played come first, so that a season of fixtures does not crowd them out. */
+function useKnownOpponents(): { name: string; key: string }[] {
   const log = useMatchLog();
+  const now = useNow();
+  return useMemo(() => {
+    const played = log.filter(({ match }) => !isUpcoming(match, now));
+    const names = opponentNames([...played, ...log.filter(({ match }) => isUpcoming(match, now)).reverse()]);
+    return [...names.values()].map((name) => ({ name, key: looseKey(name) }));
+  }, [log, now]);
+}
+
+export function OpponentField({ form }: { form: MatchForm }): ReactNode {
   const typed = useWatch({ control: form.control, name: "opponent" });
-  const known = useMemo(
-    () => [...opponentNames(log).values()].map((name) => ({ name, key: looseKey(name) })),
-    [log],
-  );
+  const known = useKnownOpponents();
   // The chips stay in place once one is chosen, so that the score does not move from under the thumb.
   const isRecent = known.slice(0, SUGGESTIONS).some(({ name }) => name === typed);
   const wanted = isRecent ? "" : looseKey(typed);
   const suggestions = known.filter(({ key }) => key.includes(wanted)).slice(0, SUGGESTIONS);
+  const isSaved = typed !== "" && typed === form.formState.defaultValues?.opponent;
 
   function choose(opponent: string): void {
     setValues(form, { opponent });
@@ -38,7 +48,7 @@ export function OpponentField({ form }: { form: MatchForm }): ReactNode {
         autoCorrect={false}
         autoComplete="off"
       />
-      {suggestions.length > 0 && (
+      {!isSaved && suggestions.length > 0 && (
         <Row gap="sm" flexWrap="wrap">
           {suggestions.map(({ name }) => (
             <Chip key={name} selected={name === typed} onPress={() => choose(name)}>

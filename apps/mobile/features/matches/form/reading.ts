@@ -24,7 +24,7 @@ export function isDay(text: unknown): text is string {
   return daySchema.safeParse(text).success;
 }
 
-export function kickOffOf({ day, time }: WallTime, timeZone: string): string | null {
+function kickOffOf({ day, time }: WallTime, timeZone: string): string | null {
   return isDay(day) && timeSchema.safeParse(time).success ? toInstant({ day, time }, timeZone) : null;
 }
 
@@ -76,9 +76,9 @@ function startsAtOf({ day, time }: WallTime, timeZone: string, from: Match | und
 }
 
 /** The match has one kick-off, where the form has a date and a time. */
-function kickOffProblem({ day, time }: WallTime, problem: Problem): Record<string, Problem> {
+function kickOffProblem({ day, time }: WallTime): Record<string, Problem> {
   if (time === "") return { time: "required" };
-  return { day: isDay(day) ? problem : "dateInvalid" };
+  return { day: isDay(day) ? "yearRange" : "dateInvalid" };
 }
 
 export function matchResolver(timeZone: string, from?: Match): Resolver<MatchValues, unknown, MatchFields> {
@@ -91,7 +91,7 @@ export function matchResolver(timeZone: string, from?: Match): Resolver<MatchVal
     });
     if (!error) return { values: data, errors: {} };
     const { startsAt, ...others } = problemsByField(error);
-    const problems = Object.entries({ ...others, ...(startsAt && kickOffProblem(values, startsAt)) });
+    const problems = Object.entries({ ...others, ...(startsAt && kickOffProblem(values)) });
     const errors = Object.fromEntries(
       problems.map(([name, message]) => [name, { type: "validate", message }]),
     );
