@@ -1,5 +1,5 @@
-import { useMatchLog, usePlan, useTable, useTeam } from "@ysr/client";
-import { filterLog, searchKey } from "@ysr/rules";
+import { useMatchLog, usePlan, useTeam } from "@ysr/client";
+import { filterLog } from "@ysr/rules";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -7,6 +7,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { PlanBanner } from "../plan/PlanBanner";
+import { useMatchSearch } from "../videos/search";
 import { everything, ListFilters } from "./list/ListFilters";
 import { MatchList } from "./list/MatchList";
 
@@ -37,13 +38,7 @@ export function MatchesScreen(): ReactNode {
   const [criteria, setCriteria] = useState(everything);
   const { type, year, query, onlyWithVideos } = criteria;
   const filtered = useMemo(() => filterLog(log, { type, year }), [log, type, year]);
-  const videos = useTable("video");
-  const lines = new Map<string, string>();
-  const entries = filtered.filter(
-    ({ match }) =>
-      (!query || searchKey(match.opponent).includes(searchKey(query))) &&
-      (!onlyWithVideos || videos.under(match.id).length > 0),
-  );
+  const { entries, lineOf } = useMatchSearch(filtered, query, onlyWithVideos);
   return (
     <Screen
       title={t("matches.title")}
@@ -55,7 +50,7 @@ export function MatchesScreen(): ReactNode {
     >
       {log.length === 0 && <NoMatches />}
       {log.length > 0 && entries.length === 0 && <NoneFound onClear={() => setCriteria(everything)} />}
-      {entries.length > 0 && <MatchList entries={entries} lines={lines} criteria={criteria} />}
+      {entries.length > 0 && <MatchList entries={entries} lineOf={lineOf} criteria={criteria} />}
     </Screen>
   );
 }

@@ -1,18 +1,15 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useSyncMarks } from "@ysr/client";
-import type { LoggedMatch } from "@ysr/rules";
 import { Button, Heading, listPadding } from "@ysr/ui";
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../../common/dates";
+import type { MatchSearch } from "../../videos/search";
 import { useNow } from "../useNow";
 import { MatchRow } from "./MatchRow";
 import { type ListItem, listItems } from "./rows";
 
-interface MatchListProps {
-  entries: readonly LoggedMatch[];
-  /** By match id, the text that a search found. */
-  lines: ReadonlyMap<string, string>;
+interface MatchListProps extends MatchSearch {
   /** The list returns to its top when this changes. */
   criteria: object;
 }
@@ -22,7 +19,7 @@ const kindOf = (item: ListItem): string => item.kind;
 // By default the list would hold still and leave a newly added match out of sight above it.
 const showsNewRows = { disabled: true };
 
-export function MatchList({ entries, lines, criteria }: MatchListProps): ReactNode {
+export function MatchList({ entries, lineOf, criteria }: MatchListProps): ReactNode {
   const now = useNow();
   const marks = useSyncMarks();
   const [allFixtures, setAllFixtures] = useState(false);
@@ -37,7 +34,7 @@ export function MatchList({ entries, lines, criteria }: MatchListProps): ReactNo
           entry={item.entry}
           upcoming={item.upcoming}
           mark={marks.get(item.key)}
-          found={lines.get(item.key)}
+          found={lineOf(item.entry)}
         />
       );
     }

@@ -15,7 +15,7 @@ interface MatchRowProps {
   upcoming: boolean;
   mark: SyncMark | undefined;
   /** The text that a search found in this match. */
-  found: string | undefined;
+  found: string | null;
 }
 
 export const MatchRow = memo(function MatchRow({ entry, upcoming, mark, found }: MatchRowProps): ReactNode {
