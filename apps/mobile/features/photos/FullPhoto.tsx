@@ -27,7 +27,8 @@ export function FullPhoto({ photo, label, onSize }: FullPhotoProps): ReactNode {
   return (
     <Image
       source={{ uri }}
-      alt={label}
+      accessible
+      accessibilityLabel={label}
       contentFit="contain"
       cachePolicy="none"
       allowDownscaling={false}
