@@ -37,7 +37,7 @@ export function ChangedNotice({ notice }: { notice: Overtaken }): ReactNode {
           title={t("sync.changed", { kind: t(`sync.kinds.${notice.kind}`) })}
           actions={dismiss}
         >
-          {[t("sync.changedBy", { name, subject: words.subjectOf(notice.theirs) }), ...lines].join("\n")}
+          {[t("sync.changedBy", { name, subject: words.subjectOf(notice.seen) }), ...lines].join("\n")}
         </Notice>
       </Column>
     </ScrollView>
