@@ -1,0 +1,41 @@
+import { expect, test } from "bun:test";
+import { cpSync, readdirSync, rmSync } from "node:fs";
+import { join } from "node:path";
+import { clubForFile } from "./support/club";
+import { newHardware } from "./support/device";
+import { openSqliteStore } from "./support/sqlite";
+
+const club = clubForFile();
+const fixtures = join(import.meta.dir, "fixtures");
+
+test.each(readdirSync(fixtures))(
+  "what version %s stored opens whole, and its unsent edits arrive",
+  async (version) => {
+    const { login, teamId, records } = await Bun.file(join(fixtures, version, "expected.json")).json();
+    let deviceFile;
+    await club.server.restart((dataDir) => {
+      rmSync(dataDir, { recursive: true });
+      cpSync(join(fixtures, version, "server"), dataDir, { recursive: true });
+      deviceFile = join(dataDir, "device.sqlite");
+      cpSync(join(fixtures, version, "device.sqlite"), deviceFile);
+    });
+
+    const fresh = await club.device();
+    await fresh.client.signIn(login);
+    await fresh.account.selectTeam(teamId);
+    await fresh.sync();
+    for (const { kind, record } of records) expect(fresh.view(kind).get(record.id)).toMatchObject(record);
+    const [photo] = await fresh.account.api("GET", `/matches/${fresh.view("match").all()[0].id}/photos`);
+    expect((await fetch(new URL(photo.url, club.server.url))).status).toBe(200);
+
+    const old = await club.device({ hardware: { ...newHardware(), store: openSqliteStore(deviceFile) } });
+    await old.client.signIn(login);
+    await old.sync();
+    for (const { kind, record } of records) expect(old.view(kind).get(record.id)).toBeDefined();
+    expect(old.team.drafts.get("match/new")).toEqual({ opponent: "Half typed" });
+    expect(await fresh.account.api("GET", `/teams/${teamId}/matches`)).toMatchObject([
+      { opponent: "Unsent FC" },
+      { memo: "Typed offline" },
+    ]);
+  },
+);
