@@ -1,7 +1,1 @@
-import { Screen } from "@ysr/ui";
-import type { ReactNode } from "react";
-import { t } from "@/locales";
-
-export default function PlayersRoute(): ReactNode {
-  return <Screen title={t("players.title")} />;
-}
+export { PlayersScreen as default } from "@/features/players/PlayersScreen";

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
 import { PhotoSection } from "../photos/PhotoSection";
+import { MatchPlayers } from "../players/MatchPlayers";
 import { HeadToHead } from "../stats/HeadToHead";
 import { LastEdited } from "../sync/LastEdited";
 import { MemoSection } from "../videos/MemoSection";
@@ -40,6 +41,7 @@ export function MatchDetailScreen(): ReactNode {
       <PhotoSection matchId={match.id} />
       <VideoSection matchId={match.id} />
       <MemoSection match={match} />
+      <MatchPlayers match={match} />
       <HeadToHead opponent={match.opponent} />
       <LastEdited record={match} />
     </Screen>

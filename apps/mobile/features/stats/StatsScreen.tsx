@@ -6,6 +6,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { t } from "@/locales";
+import { PlayerTotalsSection } from "../players/PlayerTotalsSection";
 import { ByOpponent } from "./ByOpponent";
 import { ExportButton } from "./ExportButton";
 import { RecentForm } from "./RecentForm";
@@ -32,6 +33,7 @@ const Breakdowns = memo(function Breakdowns({
           <ByOpponent {...part} names={names} />
         </>
       )}
+      <PlayerTotalsSection matches={part.matches} />
     </>
   );
 });

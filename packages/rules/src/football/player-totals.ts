@@ -1,6 +1,6 @@
 import type { StatFields } from "../records/stat";
 import type { LoggedMatch } from "./match-log";
-import { minutesPlayed } from "./playing-time";
+import { type MatchLength, minutesPlayed } from "./playing-time";
 
 export interface PlayerTotals {
   playerId: string;
@@ -27,6 +27,22 @@ export function noTotals(playerId: string): PlayerTotals {
   return { playerId, appearances: 0, starts: 0, goals: 0, assists: 0, blocks: 0, minutes: 0 };
 }
 
+function addAppearance(totals: PlayerTotals, row: StatFields, match: MatchLength): void {
+  totals.appearances += 1;
+  if (row.periods[0]?.start === "starter") totals.starts += 1;
+  totals.goals += row.goals;
+  totals.assists += row.assists;
+  totals.blocks += row.blocks;
+  totals.minutes += minutesPlayed(row.periods, match);
+}
+
+/** One row as figures, whether or not its match counts yet. */
+export function totalsInMatch(row: StatFields, match: MatchLength): PlayerTotals {
+  const totals = noTotals(row.playerId);
+  if (isAppearance(row)) addAppearance(totals, row, match);
+  return totals;
+}
+
 /** The totals of each player who appeared in the log. */
 export function playerTotals(log: readonly LoggedMatch[], rowsOf: RowsOfMatch): PlayerTotals[] {
   const byPlayer = new Map<string, PlayerTotals>();
@@ -39,12 +55,7 @@ export function playerTotals(log: readonly LoggedMatch[], rowsOf: RowsOfMatch): 
         totals = noTotals(row.playerId);
         byPlayer.set(row.playerId, totals);
       }
-      totals.appearances += 1;
-      if (row.periods[0]?.start === "starter") totals.starts += 1;
-      totals.goals += row.goals;
-      totals.assists += row.assists;
-      totals.blocks += row.blocks;
-      totals.minutes += minutesPlayed(row.periods, entry.match);
+      addAppearance(totals, row, entry.match);
     }
   }
   return [...byPlayer.values()];

@@ -1,0 +1,1 @@
+export { StatsEditorScreen as default } from "@/features/players/editor/StatsEditorScreen";

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { PlayerFormScreen } from "@/features/players/PlayerFormScreen";
+import { WithPlayer } from "@/features/players/WithPlayer";
+
+export default function EditPlayerRoute(): ReactNode {
+  return <WithPlayer screen={PlayerFormScreen} />;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { PlayerDetailScreen } from "@/features/players/PlayerDetailScreen";
+import { WithPlayer } from "@/features/players/WithPlayer";
+
+export default function PlayerRoute(): ReactNode {
+  return <WithPlayer screen={PlayerDetailScreen} />;
+}

@@ -1,0 +1,97 @@
+import { useEditor, useMatchLog, useTable } from "@ysr/client";
+import { kicksOf, type Player } from "@ysr/rules";
+import { Avatar, Button, Card, Column, confirm, IconButton, Notice, Screen, Text } from "@ysr/ui";
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import Shirt from "lucide-react-native/icons/shirt";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { toastError } from "../common/errors";
+import { goBack } from "../common/navigation";
+import { LastEdited } from "../sync/LastEdited";
+import { Career } from "./totals/Career";
+
+function DeleteButton({ player }: { player: Player }): ReactNode {
+  const editor = useEditor();
+  const log = useMatchLog();
+  const stats = useTable("stat");
+
+  async function remove(): Promise<void> {
+    const hasRecord =
+      stats.all().some((row) => row.playerId === player.id) || kicksOf(player.id, log).taken.length > 0;
+    const action = hasRecord ? "archive" : "delete";
+    const agreed = await confirm({
+      title: t(`players.${action}.title`, { name: player.name }),
+      message: t(`players.${action}.message`),
+      confirmLabel: t(`players.${action}.confirm`),
+      destructive: true,
+    });
+    if (!agreed) return;
+    if (hasRecord) await editor.save({ kind: "player", from: player, to: { ...player, archived: true } });
+    else await editor.remove("player", player);
+    goBack("/players");
+  }
+
+  return (
+    <IconButton
+      icon={Trash}
+      variant="danger"
+      label={t("players.delete.action")}
+      disabled={!stats.loaded}
+      onPress={() => remove().catch(toastError)}
+    />
+  );
+}
+
+function ArchivedNotice({ player }: { player: Player }): ReactNode {
+  const editor = useEditor();
+  const restore = (): Promise<unknown> =>
+    editor.save({ kind: "player", from: player, to: { ...player, archived: false } }).catch(toastError);
+  const button = (
+    <Button compact onPress={restore}>
+      {t("players.restore")}
+    </Button>
+  );
+  return (
+    <Notice title={t("players.archived")} actions={button}>
+      {t("players.archivedHint")}
+    </Notice>
+  );
+}
+
+export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
+  const actions = (
+    <>
+      <IconButton
+        icon={Pencil}
+        variant="filled"
+        label={t("players.edit")}
+        onPress={() => router.push(`/player/${player.id}/edit`)}
+      />
+      {!player.archived && <DeleteButton player={player} />}
+    </>
+  );
+  return (
+    <Screen title={t("players.player")} onBack={() => goBack("/players")} actions={actions}>
+      <Card variant="navy" flexDirection="row" alignItems="center">
+        <Avatar
+          size={56}
+          tone="navy"
+          {...(player.number === null ? { icon: Shirt } : { text: String(player.number) })}
+        />
+        <Column flex={1}>
+          <Text role="heading" aria-level={2} variant="title" color="on-navy">
+            {player.name}
+          </Text>
+          <Text variant="small" color="on-navy-muted">
+            {t(`players.positions.${player.position}`)}
+          </Text>
+        </Column>
+      </Card>
+      {player.archived && <ArchivedNotice player={player} />}
+      <Career player={player} />
+      <LastEdited record={player} />
+    </Screen>
+  );
+}

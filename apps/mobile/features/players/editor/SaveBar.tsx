@@ -1,0 +1,50 @@
+import { useEditor } from "@ysr/client";
+import type { Player } from "@ysr/rules";
+import { Button, toast } from "@ysr/ui";
+import { type ReactNode, useState } from "react";
+import { useStore } from "zustand";
+import { t } from "@/locales";
+import { toastError } from "../../common/errors";
+import { goBack } from "../../common/navigation";
+import { useLeaveGuard } from "../../common/useLeaveGuard";
+import { GoalTally } from "../GoalTally";
+import type { LineUp } from "./useLineUp";
+
+export function SaveBar({ lineUp, players }: { lineUp: LineUp; players: readonly Player[] }): ReactNode {
+  const editor = useEditor();
+  const [busy, setBusy] = useState(false);
+  const dirty = useStore(lineUp.edits, (edits) => Object.keys(edits).length > 0);
+  const entered = useStore(lineUp.edits, (edits) =>
+    players.reduce((sum, { id }) => sum + (lineUp.rowOf(id, edits).goals || 0), 0),
+  );
+  const allowLeaving = useLeaveGuard(dirty, lineUp.clear);
+
+  async function save(): Promise<void> {
+    const faulty = players.filter(({ id }) => Object.keys(lineUp.problemsOf(lineUp.rowOf(id))).length > 0);
+    if (faulty.length > 0) {
+      const names = faulty.map(({ name }) => name).join(", ");
+      toast(t("players.editor.fixFirst", { names }), { tone: "danger" });
+      return;
+    }
+    setBusy(true);
+    try {
+      // A draft can outlive a player who has been deleted since.
+      await editor.saveAll(lineUp.saves().filter(({ to }) => players.some(({ id }) => id === to.playerId)));
+      allowLeaving();
+      lineUp.clear();
+      goBack(`/match/${lineUp.match.id}`);
+    } catch (error) {
+      toastError(error);
+      setBusy(false);
+    }
+  }
+
+  return (
+    <>
+      <GoalTally match={lineUp.match} entered={entered} />
+      <Button loading={busy} onPress={save}>
+        {t("common.save")}
+      </Button>
+    </>
+  );
+}

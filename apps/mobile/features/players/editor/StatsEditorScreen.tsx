@@ -1,0 +1,73 @@
+import { usePlan, useRecord, useRecordsUnder, useTable } from "@ysr/client";
+import { isAppearance, type Match, resultOf } from "@ysr/rules";
+import { Column, EmptyState, Loading, Notice, Screen, Section } from "@ysr/ui";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useMemo } from "react";
+import { t } from "@/locales";
+import { goBack } from "../../common/navigation";
+import { UpsellCard } from "../../plan/UpsellCard";
+import { NoPlayers } from "../NoPlayers";
+import { useAllPlayers } from "../useRoster";
+import { PlayerRow } from "./PlayerRow";
+import { SaveBar } from "./SaveBar";
+import { ShortCuts } from "./ShortCuts";
+import { useLineUp } from "./useLineUp";
+
+function WhatCounts({ match }: { match: Match }): ReactNode {
+  if (!match.recordResult) return <Notice>{t("players.editor.practiceCounts")}</Notice>;
+  if (!resultOf(match)) return <Notice>{t("players.editor.fixtureCounts")}</Notice>;
+  return match.hasExtraTime && <Notice>{t("players.editor.extraTime")}</Notice>;
+}
+
+function StatsEditor({ match }: { match: Match }): ReactNode {
+  const lineUp = useLineUp(match);
+  const saved = useRecordsUnder("stat", match.id);
+  const everyone = useAllPlayers();
+  const players = useMemo(() => {
+    const appeared = saved.filter(isAppearance).map((row) => row.playerId);
+    const entered = new Set([...appeared, ...Object.keys(lineUp.edits.getState())]);
+    return everyone.filter((player) => !player.archived || entered.has(player.id));
+  }, [everyone, saved, lineUp]);
+
+  return (
+    <Screen
+      title={t("players.stats")}
+      subtitle={match.opponent}
+      onBack={() => goBack(`/match/${match.id}`)}
+      footer={players.length > 0 && <SaveBar lineUp={lineUp} players={players} />}
+    >
+      {players.length === 0 ? (
+        <NoPlayers />
+      ) : (
+        <>
+          <WhatCounts match={match} />
+          <ShortCuts lineUp={lineUp} players={players} />
+          <Section
+            title={t("players.title")}
+            description={t("players.editor.minutesHint", { length: match.periodMinutes })}
+          >
+            <Column gap="sm">
+              {players.map((player) => (
+                <PlayerRow key={player.id} player={player} lineUp={lineUp} />
+              ))}
+            </Column>
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function StatsEditorScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const match = useRecord("match", id);
+  const { loaded } = useTable("stat");
+  const isPaid = usePlan() === "family";
+  if (match && isPaid && loaded) return <StatsEditor key={id} match={match} />;
+  return (
+    <Screen title={t("players.stats")} onBack={() => goBack(match ? `/match/${id}` : "/")}>
+      {!match && <EmptyState title={t("common.errors.notFound")} />}
+      {match && (isPaid ? <Loading /> : <UpsellCard limit="playerStats" />)}
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { type Save, useOpenTeam, useRecordsUnder } from "@ysr/client";
+import {
+  blankStat,
+  changedFields,
+  fitPeriods,
+  type Match,
+  pickFields,
+  type Problem,
+  problemsByField,
+  type Stat,
+  type StatFields,
+  statSchemaFor,
+} from "@ysr/rules";
+import { useEffect, useMemo, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
+import { toastError } from "../../common/errors";
+
+interface Edit {
+  /** The record when its row was first touched; none for a new row. */
+  from: Stat | undefined;
+  changes: Partial<StatFields>;
+}
+
+/** By player. A row that is not here follows what the others save. */
+export type Edits = Partial<Record<string, Edit>>;
+
+export type Problems = Partial<Record<string, Problem>>;
+
+export interface LineUp {
+  match: Match;
+  /** Each part of the editor subscribes to its own piece, so a tap redraws one row. */
+  edits: StoreApi<Edits>;
+  rowOf: (playerId: string, edits?: Edits) => StatFields;
+  problemsOf: (row: StatFields) => Problems;
+  update: (rows: readonly StatFields[]) => void;
+  saves: () => Save<"stat">[];
+  clear: () => void;
+}
+
+function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>): LineUp {
+  const schema = statSchemaFor(match);
+  const records = new Map(saved.map((stat) => [stat.playerId, stat]));
+  const fitted = (stat: Stat): Stat => ({ ...stat, periods: fitPeriods(stat.periods, match) });
+  const editOf = (playerId: string, all: Edits): Edit =>
+    all[playerId] ?? { from: records.get(playerId), changes: {} };
+  const startOf = (playerId: string, from: Stat | undefined): StatFields =>
+    from ? fitted(from) : blankStat(match, playerId);
+
+  function rowOf(playerId: string, all = edits.getState()): StatFields {
+    const { from, changes } = editOf(playerId, all);
+    const start = startOf(playerId, from);
+    // The match's format may have changed since these periods were typed.
+    const periods = start.periods.map((period, index) => changes.periods?.[index] ?? period);
+    return { ...start, ...changes, periods };
+  }
+
+  function update(rows: readonly StatFields[]): void {
+    const next = { ...edits.getState() };
+    for (const row of rows) {
+      const { from } = editOf(row.playerId, next);
+      const changed = changedFields("stat", startOf(row.playerId, from), row);
+      if (changed.length > 0) next[row.playerId] = { from, changes: pickFields<"stat">(row, changed) };
+      else delete next[row.playerId];
+    }
+    edits.setState(next, true);
+  }
+
+  function problemsOf(row: StatFields): Problems {
+    const { error } = schema.safeParse(row);
+    return error ? problemsByField(error) : {};
+  }
+
+  const saves = (): Save<"stat">[] =>
+    Object.entries(edits.getState()).map(([playerId, edit]) => ({
+      kind: "stat",
+      from: edit?.from && fitted(edit.from),
+      to: rowOf(playerId),
+    }));
+
+  return { match, edits, rowOf, problemsOf, update, saves, clear: () => edits.setState({}, true) };
+}
+
+/** A match's rows with the user's unsaved entries over them. The entries survive a restart. */
+export function useLineUp(match: Match): LineUp {
+  const { drafts } = useOpenTeam();
+  const saved = useRecordsUnder("stat", match.id);
+  const draftName = `stats/${match.id}`;
+  const [edits] = useState(() =>
+    createStore<Edits>(() => (drafts.get(draftName) as Edits | undefined) ?? {}),
+  );
+
+  useEffect(
+    () =>
+      edits.subscribe((all) => {
+        const keeping = Object.keys(all).length > 0 ? drafts.set(draftName, all) : drafts.remove(draftName);
+        keeping.catch(toastError);
+      }),
+    [drafts, draftName, edits],
+  );
+
+  return useMemo(() => lineUpOf(match, saved, edits), [match, saved, edits]);
+}

@@ -1,0 +1,66 @@
+import { useMatchLog, usePlan, useTable } from "@ysr/client";
+import {
+  appearancesOf,
+  careerOf,
+  type LoggedMatch,
+  matchesWith,
+  type Player,
+  playerFigures,
+  sumOf,
+} from "@ysr/rules";
+import { Column, EmptyState, Loading, StatStrip, StatTile } from "@ysr/ui";
+import { type ReactNode, useMemo, useState } from "react";
+import { t } from "@/locales";
+import { UpsellCard } from "../../plan/UpsellCard";
+import { MatchesSheet } from "../../stats/MatchesSheet";
+import { Seasons } from "./Seasons";
+import { ShootOutRecord, type ShowMatches } from "./ShootOutRecord";
+
+const strips = [playerFigures.slice(0, 3), playerFigures.slice(3)];
+
+/** A player's totals. Each figure opens the matches behind it. */
+export function Career({ player }: { player: Player }): ReactNode {
+  const isPaid = usePlan() === "family";
+  const log = useMatchLog();
+  const { loaded, under } = useTable("stat");
+  const career = useMemo(() => careerOf(appearancesOf(player.id, log, under)), [player.id, log, under]);
+  const [behind, setBehind] = useState<{ title: string; matches: readonly LoggedMatch[] }>();
+  const show: ShowMatches = (title, matches) => setBehind({ title, matches });
+  const { all } = career.total;
+
+  if (!loaded) return <Loading />;
+  return (
+    <>
+      {all.length > 0 && (
+        <>
+          <Column gap="sm">
+            {strips.map((figures) => (
+              <StatStrip key={figures[0]}>
+                {figures.map((figure) => {
+                  const label = t(`players.figures.${figure}`);
+                  const value = sumOf(all, figure);
+                  const open = (): void => show(label, matchesWith(all, figure));
+                  return (
+                    <StatTile
+                      key={figure}
+                      label={label}
+                      value={value}
+                      onPress={value > 0 ? open : undefined}
+                    />
+                  );
+                })}
+              </StatStrip>
+            ))}
+          </Column>
+          <Seasons {...career} onShow={show} />
+        </>
+      )}
+      {all.length === 0 && isPaid && (
+        <EmptyState title={t("players.totals.none")} message={t("players.totals.noneHint")} />
+      )}
+      <ShootOutRecord player={player} onShow={show} />
+      {!isPaid && <UpsellCard limit="playerStats" />}
+      {behind && <MatchesSheet {...behind} onClose={() => setBehind(undefined)} />}
+    </>
+  );
+}

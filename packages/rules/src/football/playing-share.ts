@@ -1,0 +1,17 @@
+import type { LoggedMatch } from "./match-log";
+import { countsForPlayers, type RowsOfMatch } from "./player-totals";
+import { matchMinutes } from "./playing-time";
+
+/**
+ * What a player's minutes are a share of. A match without a line-up says nothing about who played,
+ * so it lowers nobody's share.
+ */
+export function minutesWithLineUp(log: readonly LoggedMatch[], rowsOf: RowsOfMatch): number {
+  let minutes = 0;
+  for (const entry of log) {
+    if (!countsForPlayers(entry)) continue;
+    const hasLineUp = rowsOf(entry.match.id).some((row) => row.periods.some(({ start }) => start !== "none"));
+    if (hasLineUp) minutes += matchMinutes(entry.match);
+  }
+  return minutes;
+}
