@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { goBack } from "../common/navigation";
+import { ProfileSection } from "../profile/ProfileSection";
 import { LastEdited } from "../sync/LastEdited";
 import { Career } from "./totals/Career";
 
@@ -91,6 +92,7 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
       </Card>
       {player.archived && <ArchivedNotice player={player} />}
       <Career player={player} />
+      <ProfileSection playerId={player.id} />
       <LastEdited record={player} />
     </Screen>
   );

@@ -1,18 +1,10 @@
 import { useMatchLog, usePlan, useTable } from "@ysr/client";
-import {
-  appearancesOf,
-  careerOf,
-  type LoggedMatch,
-  matchesWith,
-  type Player,
-  playerFigures,
-  sumOf,
-} from "@ysr/rules";
+import { appearancesOf, careerOf, matchesWith, type Player, playerFigures, sumOf } from "@ysr/rules";
 import { Column, EmptyState, Loading, StatStrip, StatTile } from "@ysr/ui";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
 import { UpsellCard } from "../../plan/UpsellCard";
-import { MatchesSheet } from "../../stats/MatchesSheet";
+import { useMatchesSheet } from "../../stats/useMatchesSheet";
 import { Seasons } from "./Seasons";
 import { ShootOutRecord, type ShowMatches } from "./ShootOutRecord";
 
@@ -24,8 +16,11 @@ export function Career({ player }: { player: Player }): ReactNode {
   const log = useMatchLog();
   const { loaded, under } = useTable("stat");
   const career = useMemo(() => careerOf(appearancesOf(player.id, log, under)), [player.id, log, under]);
-  const [behind, setBehind] = useState<{ title: string; matches: readonly LoggedMatch[] }>();
-  const show: ShowMatches = (title, matches) => setBehind({ title, matches });
+  const { show: showPicked, sheet } = useMatchesSheet(log);
+  const show: ShowMatches = (title, matches) => {
+    const ids = new Set(matches.map(({ match }) => match.id));
+    showPicked(title, (current) => current.filter(({ match }) => ids.has(match.id)));
+  };
   const { all } = career.total;
 
   if (!loaded) return <Loading />;
@@ -60,7 +55,7 @@ export function Career({ player }: { player: Player }): ReactNode {
       )}
       <ShootOutRecord player={player} onShow={show} />
       {!isPaid && <UpsellCard limit="playerStats" />}
-      {behind && <MatchesSheet {...behind} onClose={() => setBehind(undefined)} />}
+      {sheet}
     </>
   );
 }

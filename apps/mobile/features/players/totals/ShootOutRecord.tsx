@@ -18,7 +18,7 @@ export function ShootOutRecord({ player, onShow }: { player: Player; onShow: Sho
         {outcomes.map((outcome) => {
           const label = t(`players.kicks.${outcome}`);
           const matches = kicks[outcome];
-          const show = (): void => onShow(`${t("players.kicks.title")} · ${label}`, [...new Set(matches)]);
+          const show = (): void => onShow(`${t("players.kicks.title")} · ${label}`, matches);
           return (
             <StatTile
               key={outcome}
