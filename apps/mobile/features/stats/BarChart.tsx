@@ -67,10 +67,11 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
   } as const;
 
   return (
-    <Card role="img" aria-label={inWords({ label, series, bars })} padding="md" gap="sm">
+    <Card role="img" {...(process.env.EXPO_OS !== "web" && { accessible: true })} aria-label={inWords({ label, series, bars })} padding="md" gap="sm">
       <Column
         height={PLOT_HEIGHT + 42}
         pointerEvents="none"
+        testID="plot"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {slot > 0 && bars.length > 0 && (
