@@ -33,7 +33,8 @@ async function choose(page, field, option) {
   await page.getByRole("radio", { name: option, exact: true }).click();
 }
 
-const firstColumn = (page, table) => page.getByRole("table", { name: table }).getByRole("cell").getByRole("button");
+const firstColumn = (page, table) =>
+  page.getByRole("table", { name: table }).getByRole("cell").getByRole("button");
 
 test.beforeEach(async ({ team, open }) => {
   for (const match of twoSeasons) await team.addMatch(match);
@@ -86,7 +87,10 @@ test("a row lists its matches, and a match shows the head-to-head record", async
 
 test("the filtered matches export as CSV that a spreadsheet reads as typed", async ({ page }) => {
   await choose(page, "Opponent", "青葉SC");
-  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export as CSV").click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    button(page, "Export as CSV").click(),
+  ]);
   expect(download.suggestedFilename()).toBe("Blue-U10-matches.csv");
   const [headings, ...rows] = (await readFile(await download.path(), "utf8")).split("\r\n");
   expect(headings).toMatch(/^\uFEFFDate,Kick-off,/);
@@ -96,7 +100,11 @@ test("the filtered matches export as CSV that a spreadsheet reads as typed", asy
   ]);
 });
 
-test("renaming an opponent changes every spelling, and asks before a merge", async ({ page, owner, team }) => {
+test("renaming an opponent changes every spelling, and asks before a merge", async ({
+  page,
+  owner,
+  team,
+}) => {
   await choose(page, "Opponent", "Red FC");
   await choose(page, "Season", "2026/27");
   await button(page, "Rename an opponent").click();
@@ -107,6 +115,6 @@ test("renaming an opponent changes every spelling, and asks before a merge", asy
   await expect(page.getByText("Renamed in 4 matches")).toBeVisible();
   await expectFigures(page, { Opponent: "青葉SC", Played: 3 });
   await expect
-    .poll(async () => (await owner.get(`/teams/${team.id}/stats`)).opponents)
+    .poll(async () => (await owner.get(`/teams/${team.id}/statistics`)).opponents)
     .toMatchObject([{ opponent: "青葉SC", played: 5 }]);
 });

@@ -1,7 +1,8 @@
 import { type ColorName, Card, Column, Row, Text } from "@ysr/ui";
 import { lazy, type ReactNode, Suspense, useState } from "react";
 
-const Bars = lazy(() => import("./Bars"));
+// A browser that lost its signal before fetching the bars still shows the totals and the rest of the screen.
+const Bars = lazy(() => import("./Bars").catch(() => ({ default: (): ReactNode => null })));
 
 const PLOT_HEIGHT = 130;
 const LABEL_WIDTH = 26;
@@ -67,7 +68,13 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
   } as const;
 
   return (
-    <Card role="img" {...(process.env.EXPO_OS !== "web" && { accessible: true })} aria-label={inWords({ label, series, bars })} padding="md" gap="sm">
+    <Card
+      role="img"
+      {...(process.env.EXPO_OS !== "web" && { accessible: true })}
+      aria-label={inWords({ label, series, bars })}
+      padding="md"
+      gap="sm"
+    >
       <Column
         height={PLOT_HEIGHT + 42}
         pointerEvents="none"

@@ -1,4 +1,4 @@
-import { useColors } from "@ysr/ui";
+import { Column, useColors } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { BarChart } from "react-native-gifted-charts";
 import type { Bar, Series } from "./BarChart";
@@ -22,24 +22,26 @@ export default function Bars({ series, bars, slot, height, highest }: BarsProps)
     stacks: series.map(({ color }, index) => ({ value: values[index] ?? 0, color: colors[color] })),
   }));
   return (
-    <BarChart
-      stackData={stackData}
-      width={slot * bars.length}
-      height={height}
-      maxValue={highest}
-      noOfSections={1}
-      barWidth={barWidth}
-      spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
-      endSpacing={0}
-      yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisColor={colors.outline}
-      hideYAxisText
-      hideRules
-      disablePress
-      disableScroll
-    />
+    <Column marginLeft={(slot - barWidth) / 2}>
+      <BarChart
+        stackData={stackData}
+        width={slot * (bars.length - 1) + barWidth}
+        height={height}
+        maxValue={highest}
+        noOfSections={1}
+        barWidth={barWidth}
+        spacing={slot - barWidth}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisExtraHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisColor={colors.outline}
+        hideYAxisText
+        hideRules
+        disablePress
+        disableScroll
+      />
+    </Column>
   );
 }

@@ -14,6 +14,7 @@ export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): Re
           <Tappable
             key={match.id}
             aria-label={t("stats.form.result", {
+              letter: resultLetter(result),
               result: resultName(result),
               score: scoreText(result.goals),
               opponent: match.opponent,

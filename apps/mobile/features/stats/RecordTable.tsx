@@ -1,12 +1,15 @@
 import type { TeamRecord } from "@ysr/rules";
 import { Table, type TableColumn, type TableSort } from "@ysr/ui";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { t } from "@/locales";
 import { figureText } from "./figures";
 
 const figures = ["played", "wins", "draws", "losses", "winRate", "goalDifference"] as const;
 
 const DIGIT_WIDTH = 9;
+const NAME_WIDTH = 96;
+const SCREEN_MARGINS = 42;
 
 interface RecordTableProps<Row> {
   label: string;
@@ -25,13 +28,16 @@ export function RecordTable<Row extends TeamRecord>({
   nameOf,
   ...table
 }: RecordTableProps<Row>): ReactNode {
-  const widest = (figure: (typeof figures)[number]): number =>
-    table.rows.reduce((most, row) => Math.max(most, figureText(row, figure).length), 2);
+  const textWidth = (figure: (typeof figures)[number]): number =>
+    DIGIT_WIDTH * table.rows.reduce((most, row) => Math.max(most, figureText(row, figure).length), 2);
+  const needed = figures.reduce((sum, figure) => sum + textWidth(figure), NAME_WIDTH + SCREEN_MARGINS);
+  const spare = useWindowDimensions().width - needed;
+  const gap = Math.min(Math.max(spare / (figures.length + 2), 6), 28);
   const columns: TableColumn<Row>[] = [
     {
       key: "name",
       title: heading,
-      width: 96,
+      width: NAME_WIDTH,
       render: nameOf,
       compare: table.initialSort && ((a, b) => nameOf(a).localeCompare(nameOf(b))),
     },
@@ -39,7 +45,7 @@ export function RecordTable<Row extends TeamRecord>({
       key: figure,
       title: t(`stats.short.${figure}`),
       label: t(`stats.figures.${figure}`),
-      width: 6 + DIGIT_WIDTH * widest(figure),
+      width: textWidth(figure) + gap,
       render: (row) => figureText(row, figure),
       compare: table.initialSort && ((a, b) => (a[figure] ?? 0) - (b[figure] ?? 0)),
     })),

@@ -26,7 +26,11 @@ export const stats = {
     cleanSheets: "Clean sheets",
   },
   short: { played: "P", wins: "W", draws: "D", losses: "L", winRate: "Win %", goalDifference: "GD" },
-  form: { title: "Last five", order: "Oldest first", result: "{{result}} {{score}}, {{opponent}}, {{day}}" },
+  form: {
+    title: "Last five",
+    order: "Oldest first",
+    result: "{{letter}} {{score}}, {{result}}, {{opponent}}, {{day}}",
+  },
   records: "Records",
   runs: { winning: "Longest winning run", unbeaten: "Longest unbeaten run" },
   stages: {

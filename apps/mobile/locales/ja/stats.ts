@@ -26,7 +26,11 @@ export const stats: Translation<"stats"> = {
     cleanSheets: "無失点試合",
   },
   short: { played: "試", wins: "勝", draws: "分", losses: "負", winRate: "勝率", goalDifference: "差" },
-  form: { title: "直近5試合", order: "古い順", result: "{{result}} {{score}}、{{opponent}}、{{day}}" },
+  form: {
+    title: "直近5試合",
+    order: "古い順",
+    result: "{{letter}} {{score}}、{{result}}、{{opponent}}、{{day}}",
+  },
   records: "記録",
   runs: { winning: "最多連勝", unbeaten: "最長無敗" },
   stages: {
