@@ -1,9 +1,10 @@
-import { useTable } from "@ysr/client";
+import { useSyncMarks, useTable } from "@ysr/client";
 import type { Venue } from "@ysr/rules";
 import { Button, EmptyState, List, ListRow, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { locale, t } from "@/locales";
+import { SyncBadge } from "../sync/SyncBadge";
 import { OpenInMap } from "./OpenInMap";
 import { VenueSheet } from "./VenueSheet";
 
@@ -11,6 +12,7 @@ const { compare } = new Intl.Collator(locale, { numeric: true });
 
 export function VenueSection(): ReactNode {
   const venues = [...useTable("venue").all()].sort((a, b) => compare(a.name, b.name));
+  const marks = useSyncMarks();
   const [sheet, setSheet] = useState<{ venue?: Venue } | null>(null);
   const close = (): void => setSheet(null);
   return (
@@ -31,6 +33,7 @@ export function VenueSection(): ReactNode {
               key={venue.id}
               title={venue.name}
               subtitle={venue.address}
+              trailing={<SyncBadge mark={marks.get(venue.id)} />}
               onPress={() => setSheet({ venue })}
               actions={<OpenInMap venue={venue} iconOnly />}
             />
