@@ -8,18 +8,23 @@ import { apiHeaders } from "./middleware/headers";
 import type { Parts } from "./parts";
 import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
+import { notificationRoutes, receiptRoutes } from "./routes/billing";
 import { openEvents } from "./routes/events";
 import { matchRoutes } from "./routes/matches";
 import { facePhotoRoutes, photoFileRoutes, photoRoutes } from "./routes/photos";
 import { recordRoutes } from "./routes/records";
 import { teamListRoutes, teamRoutes } from "./routes/teams";
 import { webRoutes } from "./routes/web";
+import { storesOn } from "./services/billing/purchases";
 
 /** A route is guarded by the middleware above it. */
 function apiRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
     .use(apiHeaders(parts), requireSession(parts))
-    .get("/health", (c) => c.json({ status: "ok", billing: parts.settings.billing }))
+    .get("/health", (c) =>
+      c.json({ status: "ok", billing: parts.settings.billing, stores: storesOn(parts.settings) }),
+    )
+    .route("/billing", notificationRoutes(parts))
     .route("/auth", authRoutes(parts))
     .route("/account", accountRoutes(parts))
     .route("/photo-files", photoFileRoutes(parts))
@@ -28,6 +33,7 @@ function apiRoutes(parts: Parts): Routes {
 
     .use("/teams/:teamId/*", requireMembership(parts))
     .route("/teams/:teamId", teamRoutes(parts))
+    .route("/teams/:teamId", receiptRoutes(parts))
     .route("/teams/:teamId", recordRoutes(parts))
     .route("/teams/:teamId", facePhotoRoutes(parts))
 

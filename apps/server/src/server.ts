@@ -5,6 +5,7 @@ import { Relay } from "./live/relay";
 import { Sockets } from "./live/sockets";
 import { openParts, type Parts, type StandIns } from "./parts";
 import { announceBillingMode } from "./services/billing/entitlement";
+import { recheckEveryMs, recheckGooglePurchases } from "./services/billing/google";
 import { removeDiscardedFiles } from "./services/photos/files";
 import { readSettings, type Settings } from "./settings";
 
@@ -40,7 +41,10 @@ async function serve(parts: Parts): Promise<RunningServer> {
   const relay = settings.databaseUrl ? new Relay(parts, sockets) : undefined;
   await relay?.listen();
 
+  const rechecks = setInterval(() => void recheckGooglePurchases(parts), recheckEveryMs);
+
   async function stop(): Promise<void> {
+    clearInterval(rechecks);
     sockets.closeAll();
     await Promise.race([server.stop(), sleep(stopGraceMs, undefined, { ref: false })]);
     void server.stop(true);

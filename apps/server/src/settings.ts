@@ -16,6 +16,9 @@ const variables = z.object({
     .regex(/^[\w-]+$/, "must be a header's name, such as X-Forwarded-For")
     .optional(),
   APP_ID: z.string().default("app.youthsoccerrecord"),
+  APPLE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+  APPLE_ENVIRONMENT: z.enum(["Production", "Sandbox"]).default("Production"),
+  GOOGLE_SERVICE_ACCOUNT_FILE: z.string().optional(),
   CORS_ORIGINS: z.string().optional(),
   FAILED_SIGN_INS_PER_15_MINUTES: rate(10),
   WRONG_CODES_PER_ACCOUNT_HOUR: rate(10),
@@ -39,6 +42,11 @@ export interface Settings {
   /** The iOS bundle identifier, to which Apple addresses its tokens. */
   appId: string;
   appleKeysUrl: string;
+  /** Each store sells only when its file is set. */
+  appleRootFile: string | undefined;
+  appleEnvironment: "Production" | "Sandbox";
+  googleAccountFile: string | undefined;
+  googlePlayUrl: string;
   failedSignIns: number;
   wrongCodesPerAccount: number;
   wrongCodesPerAddress: number;
@@ -66,6 +74,10 @@ export function readSettings(environment: Record<string, string | undefined>): S
     corsOrigins: set.CORS_ORIGINS?.split(/[\s,]+/) ?? [],
     appId: set.APP_ID,
     appleKeysUrl: "https://appleid.apple.com/auth/keys",
+    appleRootFile: set.APPLE_ROOT_CERTIFICATE_FILE,
+    appleEnvironment: set.APPLE_ENVIRONMENT,
+    googleAccountFile: set.GOOGLE_SERVICE_ACCOUNT_FILE,
+    googlePlayUrl: "https://androidpublisher.googleapis.com",
     failedSignIns: set.FAILED_SIGN_INS_PER_15_MINUTES,
     wrongCodesPerAccount: set.WRONG_CODES_PER_ACCOUNT_HOUR,
     wrongCodesPerAddress: set.WRONG_CODES_PER_ADDRESS_HOUR,

@@ -53,6 +53,10 @@ const table = {
   [`POST ${team}/regenerate-code`]: [ownerOnly],
   [`POST ${team}/owner`]: [ownerOnly, () => ({ userId: people.bystander.id })],
   [`POST ${team}/billing/local`]: [ownerOnly, () => ({ action: "purchase" })],
+  // This server has no store set up; store-billing.test.ts has the purchases.
+  [`POST ${team}/billing/apple`]: [[401, 404, 403, 404], () => ({})],
+  [`POST ${team}/billing/google`]: [[401, 404, 403, 404], () => ({})],
+  "POST /billing/apple/notifications": [[404, 404, 404, 404], () => ({})],
   [`GET ${team}/changes`]: [members],
   [`GET ${team}/statistics`]: [members],
   [`GET ${team}/face-photos`]: [members],

@@ -20,6 +20,7 @@ const order: Record<keyof Tables, true> = {
   memberships: true,
   removedMembers: true,
   changes: true,
+  purchases: true,
   venues: true,
   players: true,
   matches: true,

@@ -2,6 +2,7 @@ import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator } from "kysely/migrat
 import * as accounts from "./migrations/20270106070000-accounts";
 import * as teams from "./migrations/20270106070100-teams";
 import * as records from "./migrations/20270106070200-records";
+import * as purchases from "./migrations/20270106092500-purchases";
 import type { Db } from "./tables";
 
 /** Listed here, not read from the folder, so that the server can be bundled into one file. */
@@ -9,6 +10,7 @@ const migrations: Record<string, Migration> = {
   "20270106070000-accounts": accounts,
   "20270106070100-teams": teams,
   "20270106070200-records": records,
+  "20270106092500-purchases": purchases,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -1,4 +1,4 @@
-import type { Entitlement, Kind, Records, TeamFields } from "@ysr/rules";
+import type { Entitlement, Kind, ProductId, Records, TeamFields } from "@ysr/rules";
 import type { Kysely } from "kysely";
 
 /** Booleans are 0 or 1, lists are JSON and times are ISO text, so that both databases take one set of queries. */
@@ -34,6 +34,22 @@ interface AuthRow {
   updatedAt: string;
 }
 
+/** A subscription in a store, bound to one team. `expiresAt` is when it stops granting the plan. */
+export interface PurchaseRow {
+  /** Apple's original transaction id, or Google's purchase token. */
+  id: string;
+  teamId: string;
+  source: "apple" | "google";
+  productId: ProductId;
+  expiresAt: string;
+  inTrial: number;
+  renews: number;
+  /** Sorts as text in the order in which the store's statements were made. */
+  asOf: string;
+  /** When to ask Google again. */
+  checkAt: string | null;
+}
+
 export interface Tables {
   users: AuthRow & { name: string; email: string | null; emailVerified: 0 | 1 };
   sessions: { id: string; userId: string; token: string; expiresAt: string };
@@ -48,6 +64,7 @@ export interface Tables {
   /** Removed by the owner since the share code last changed. */
   removedMembers: { teamId: string; userId: string };
   changes: ChangeRow;
+  purchases: PurchaseRow;
 
   matches: Row<Records["match"]>;
   venues: Row<Records["venue"]>;

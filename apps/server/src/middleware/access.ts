@@ -9,6 +9,8 @@ import { type AppEnv, idParam } from "./context";
 const publicCalls = [
   /^(GET|HEAD) \/api\/health$/,
   /^POST \/api\/auth\/(register|login|apple|apple\/nonce|reset-password)$/,
+  // The body carries Apple's signature.
+  /^POST \/api\/billing\/apple\/notifications$/,
   // The address carries a signature.
   /^(GET|HEAD) \/api\/photo-files\//,
   // The socket's first message carries the token.

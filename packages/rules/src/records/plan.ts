@@ -3,6 +3,12 @@ export type Plan = "free" | "family";
 export const productIds = ["monthly", "yearly"] as const;
 export type ProductId = (typeof productIds)[number];
 
+/** As they are named in App Store Connect and the Play Console. */
+export const storeProductIds: Record<ProductId, string> = {
+  monthly: "family.monthly",
+  yearly: "family.yearly",
+};
+
 export const trialDays: Record<ProductId, number> = { monthly: 0, yearly: 7 };
 
 export interface Entitlement {

@@ -11,7 +11,7 @@ import { unusedShareCode } from "./share-code";
 
 type Input = Record<string, unknown>;
 
-export function requireOwner({ team, userId }: TeamWrite): void {
+export function requireOwner({ team, userId }: Pick<TeamWrite, "team" | "userId">): void {
   if (team.ownerId !== userId) throw refusal(403, "owner_only", "Only the team's owner can do this");
 }
 
