@@ -5,11 +5,17 @@ import { Button, Card, ErrorCard, Heading, Loading, Notice, Row, Section, Text }
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
-import { type BillingService, findBilling, LocalBilling, PaymentError, type Product } from "./billing";
+import { type BillingService, LocalBilling, PaymentError, type Product } from "./billing";
+import { findBilling } from "./find-billing";
 
 interface Order {
   name: string;
   place: () => Promise<Entitlement>;
+}
+
+/** A store gives the trial once to each account. */
+function termsOf({ id, trialDays }: Product): Product["id"] | "yearlyWithoutTrial" {
+  return id === "yearly" && trialDays === 0 ? "yearlyWithoutTrial" : id;
 }
 
 function Offer({ product, children }: { product: Product; children: ReactNode }): ReactNode {
@@ -20,7 +26,7 @@ function Offer({ product, children }: { product: Product; children: ReactNode })
         <Text variant="label">{product.price}</Text>
       </Row>
       <Text variant="note" color="muted">
-        {t(`plan.products.${product.id}.terms`, { days: product.trialDays })}
+        {t(`plan.products.${termsOf(product)}.terms`, { days: product.trialDays })}
       </Text>
       {children}
     </Card>
@@ -55,12 +61,14 @@ function Shop({ billing, products }: { billing: BillingService; products: Produc
             variant={product.trialDays > 0 ? "primary" : "outline"}
             {...ordering({ name: product.id, place: () => billing.purchase(product.id) })}
           >
-            {t(`plan.products.${product.id}.buy`, { days: product.trialDays })}
+            {t(`plan.products.${termsOf(product)}.buy`, { days: product.trialDays })}
           </Button>
         </Offer>
       ))}
       {error && (
-        <ErrorCard message={error instanceof PaymentError ? t("plan.failed") : errorMessage(error)} />
+        <ErrorCard
+          message={error instanceof PaymentError ? t(`plan.${error.reason}`) : errorMessage(error)}
+        />
       )}
       {nothingRestored && <Notice>{t("plan.nothingToRestore")}</Notice>}
       {!paid && (

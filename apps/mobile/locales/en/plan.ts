@@ -21,6 +21,7 @@ export const plan = {
   },
   products: {
     monthly: { name: "Monthly", terms: "Renews every month until you cancel.", buy: "Subscribe monthly" },
+    yearlyWithoutTrial: { terms: "Renews every year until you cancel.", buy: "Subscribe yearly" },
     yearly: {
       name: "Yearly",
       terms:
@@ -38,6 +39,9 @@ export const plan = {
   restore: "Restore purchases",
   nothingToRestore: "No active purchase was found for this team.",
   failed: "The payment did not go through. Your plan has not changed.",
+  cancelled: "The purchase was cancelled. Your plan has not changed.",
+  pending: "The store is waiting for approval or payment. When it is through, tap Restore purchases.",
+  otherTeam: "Your store account already has this subscription, for another team.",
   unavailable: "Purchases are unavailable here.",
   askOwner: "Ask the owner, {{name}}, to get the family plan. It covers everyone in the team.",
   kept: "If the plan ends, nothing is deleted: what you recorded stays readable.",

@@ -23,6 +23,7 @@ export const plan: Translation<"plan"> = {
   },
   products: {
     monthly: { name: "月額", terms: "解約するまで毎月自動で更新されます。", buy: "月額で申し込む" },
+    yearlyWithoutTrial: { terms: "解約するまで毎年自動で更新されます。", buy: "年額で申し込む" },
     yearly: {
       name: "年額",
       terms:
@@ -40,6 +41,9 @@ export const plan: Translation<"plan"> = {
   restore: "購入を復元",
   nothingToRestore: "このチームに有効な購入は見つかりませんでした。",
   failed: "支払いが完了しませんでした。プランは変わっていません。",
+  cancelled: "購入をキャンセルしました。プランは変わっていません。",
+  pending: "ストアが承認または支払いを待っています。完了したら購入を復元してください。",
+  otherTeam: "このストアアカウントは、別のチームでこのプランを購入済みです。",
   unavailable: "ここでは購入できません。",
   askOwner: "オーナーの{{name}}さんにファミリープランの購入を依頼してください。チーム全員が使えます。",
   kept: "プランが終了してもデータは削除されず、記録した内容は引き続き閲覧できます。",
