@@ -64,13 +64,13 @@ function ArchivedNotice({ player }: { player: Player }): ReactNode {
 export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
   const actions = (
     <>
+      {!player.archived && <DeleteButton player={player} />}
       <IconButton
         icon={Pencil}
-        variant="filled"
+        variant="accent"
         label={t("players.edit")}
         onPress={() => router.push(`/player/${player.id}/edit`)}
       />
-      {!player.archived && <DeleteButton player={player} />}
     </>
   );
   return (
