@@ -1,4 +1,4 @@
-export type { Parts } from "./parts";
+export { openParts, type Parts } from "./parts";
 export { type RunningServer, type ServerOptions, startServer } from "./server";
 export { renewEpoch } from "./database/epoch";
 export { createResetLink } from "./services/accounts/password";
