@@ -97,7 +97,7 @@ export const players = {
     view: "View",
     table: "Totals",
     playingTime: "Playing time",
-    legend: "App: appearances · St: starts · G: goals · A: assists · B: blocks · Min: minutes",
+    legend: "Appearances, starts, goals, assists, blocks and minutes. Tap a heading to sort.",
     shareHint: "Each player's share of the {{available}} minutes in matches with a line-up, fewest first.",
     noLineUps: "None of these matches has a line-up.",
     export: "Export player totals",

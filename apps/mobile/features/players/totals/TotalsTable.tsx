@@ -2,6 +2,7 @@ import { type Player, type PlayerFigure, type PlayerTotals } from "@ysr/rules";
 import { Table, type TableColumn } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { t } from "@/locales";
 import { playerLabel, rosterOrder } from "../useRoster";
 
@@ -18,6 +19,11 @@ export function linesOf(players: readonly Player[], totals: readonly PlayerTotal
   });
 }
 
+const ROOMY_WIDTH = 370;
+
+/** All six figures fit the narrowest phone. */
+const tightWidths = { appearances: 34, starts: 30, goals: 30, assists: 30, blocks: 30, minutes: 48 };
+
 interface TotalsTableProps {
   label: string;
   lines: readonly PlayerLine[];
@@ -25,11 +31,12 @@ interface TotalsTableProps {
 }
 
 export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactNode {
+  const isTight = useWindowDimensions().width < ROOMY_WIDTH && figures.length > 4;
   const columns: TableColumn<PlayerLine>[] = [
     {
       key: "player",
       title: t("players.player"),
-      width: 88,
+      width: 72,
       render: ({ player }) => playerLabel(player),
       compare: (a, b) => rosterOrder(a.player, b.player),
     },
@@ -37,7 +44,7 @@ export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactN
       key: figure,
       title: t(`players.short.${figure}`),
       label: t(`players.figures.${figure}`),
-      width: figure === "minutes" ? 54 : 40,
+      width: isTight ? tightWidths[figure] : figure === "minutes" ? 54 : 40,
       render: (line) => line[figure],
       compare: (a, b) => a[figure] - b[figure],
     })),

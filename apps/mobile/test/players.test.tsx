@@ -1,0 +1,44 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { statId } from "@ysr/rules";
+import * as roster from "@/features/players/useRoster";
+import { aRecord, aTeam, openApp, press } from "./support/app";
+
+const match = aRecord("match", { goalsFor: 2, goalsAgainst: 0 });
+const aoi = aRecord("player", { name: "Aoi", number: 7 });
+const ben = aRecord("player", { name: "Ben", number: 9 });
+const ids = { matchId: match.id, playerId: aoi.id };
+const stat = aRecord("stat", { ...ids, id: statId(ids), periods: [{ start: "starter" }, { start: "none" }] });
+const records = [match, aoi, ben, stat];
+
+const openEditor = () => openApp(`/match/${match.id}/stats`, { team: aTeam("family"), records });
+
+test("a stepper tap redraws only its row, and only that figure is saved", async () => {
+  const { queued } = await openEditor();
+  await press(/Aoi.*20 min/);
+  const drawn = jest.spyOn(roster, "playerLabel");
+  await press("Increase Goals");
+  expect(new Set(drawn.mock.calls.map(([player]) => player.name))).toEqual(new Set(["Aoi"]));
+  expect(screen.getByText("Goals entered: 1 of 2")).toBeOnTheScreen();
+
+  await press("Save");
+  await waitFor(async () => expect((await queued()).map(({ changes }) => changes)).toEqual([{ goals: 1 }]));
+});
+
+test("a substitution at an impossible minute is flagged and changes neither row", async () => {
+  await openEditor();
+  await press("Add a substitution");
+  await press("7 Aoi", "radio");
+  await press("9 Ben", "radio");
+  await userEvent.type(screen.getByLabelText("Minute"), "21");
+  await press("Substitute");
+  expect(screen.getByText("Enter a minute within the period")).toBeOnTheScreen();
+  await press("Close");
+  expect(screen.getByRole("button", { name: /Aoi.*20 min/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /Ben.*Did not play/ })).toBeOnTheScreen();
+});
+
+test("after a downgrade a match's player stats show, and cannot be edited", async () => {
+  await openApp(`/match/${match.id}`, { records });
+  expect(await screen.findByText("7 Aoi")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Edit stats" })).toBeNull();
+});
