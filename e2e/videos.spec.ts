@@ -22,6 +22,9 @@ test("check 12: a non-video link shows Invalid link and saves nothing", async ({
   await addLink(page, "https://example.com/match-report");
   await expect(page.getByText("Invalid link")).toBeVisible();
   await expectAccessible(page);
+  await page.reload();
+  await button(page, "Add video link").click();
+  await expect(page.getByLabel("Link", { exact: true })).toHaveValue(/match-report/);
   await button(page, "Close").click();
   await button(page, "Discard").click();
   await expect(page.getByText("Link a video on")).toBeVisible();

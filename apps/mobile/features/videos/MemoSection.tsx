@@ -17,6 +17,15 @@ const formSchema = z.object({ memo: memoSchema });
 
 const draftName = (match: Match): string => `memo/${match.id}`;
 
+function SavedMemo({ memo }: { memo: string }): ReactNode {
+  if (memo === "") return null;
+  return (
+    <Card>
+      <Text>{memo}</Text>
+    </Card>
+  );
+}
+
 /** `from` is the match as it was when editing began. */
 function MemoEditor({ from, onClose }: { from: Match; onClose: () => void }): ReactNode {
   const editor = useEditor();
@@ -39,6 +48,8 @@ function MemoEditor({ from, onClose }: { from: Match; onClose: () => void }): Re
 
   return (
     <Section title={t("videos.memo.title")}>
+      {/* Someone may have changed the memo since the draft was typed, so both are in view. */}
+      {draft.restored && <SavedMemo memo={from.memo} />}
       <FormText
         control={form.control}
         name="memo"
@@ -77,11 +88,7 @@ export function MemoSection({ match }: { match: Match }): ReactNode {
       description={isEmpty ? t("videos.memo.empty") : undefined}
       action={edit}
     >
-      {!isEmpty && (
-        <Card>
-          <Text>{match.memo}</Text>
-        </Card>
-      )}
+      <SavedMemo memo={match.memo} />
     </Section>
   );
 }

@@ -16,7 +16,13 @@ function Part({ part: { text, seconds }, urlAt }: { part: MemoPart; urlAt: UrlAt
     );
   }
   return (
-    <Chip icon={Play} aria-label={t("videos.playFrom", { time: text })} onPress={() => play(urlAt(seconds))}>
+    <Chip
+      icon={Play}
+      borderColor="outline"
+      backgroundColor="background"
+      aria-label={t("videos.playFrom", { time: text })}
+      onPress={() => play(urlAt(seconds))}
+    >
       {text}
     </Chip>
   );
@@ -37,7 +43,7 @@ function Line({ line, urlAt }: { line: string; urlAt: UrlAt }): ReactNode {
 export function TimedMemo({ memo, urlAt }: { memo: string; urlAt: VideoLink["urlAt"] }): ReactNode {
   if (!urlAt) return <Text variant="small">{memo}</Text>;
   return (
-    <Column gap="xs">
+    <Column gap="sm" paddingTop="xs">
       {memo.split("\n").map((line, place) => (
         <Line key={`${place} ${line}`} line={line} urlAt={urlAt} />
       ))}
