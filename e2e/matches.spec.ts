@@ -205,3 +205,24 @@ test("a shorter match asks before it cuts a player's minutes", async ({ page, ow
     .poll(async () => JSON.stringify(await owner.get(`/matches/${match.id}/stats`)))
     .toContain('"minutesPlayed":20');
 });
+
+test("a covered list draws no more rows, and is found where it was left", async ({ page, team, open }) => {
+  const days = Array.from({ length: 50 }, (_, day) => day);
+  const startsAt = (day: number) => new Date(Date.UTC(2026, 4, 1 + day)).toISOString();
+  await Promise.all(
+    days.map((day) =>
+      team.addMatch({ opponent: `Club ${day}.`, startsAt: startsAt(day), goalsFor: 1, goalsAgainst: 0 }),
+    ),
+  );
+  await open();
+  await card(page, "Club 49").hover();
+  await page.mouse.wheel(0, 900);
+  await card(page, "Club 39").click();
+  await button(page, "Edit match").click();
+  await expect(field(page, "Opponent")).toHaveValue("Club 39.");
+  expect(await page.getByText(/^Club \d+\.$/).count()).toBeLessThan(35);
+  await fill(page, { Opponent: "Kita" });
+  await saveAndReturn(page);
+  await expect(card(page, "Kita")).toBeInViewport();
+  await expect(card(page, "Club 38")).toBeInViewport();
+});
