@@ -22,7 +22,7 @@ test("the figures follow the filter, and each lists its matches", async () => {
   await openApp("/stats", { records });
   expect(await figure("Win rate: 33.3%")).toBeOnTheScreen();
   expect(screen.getByText("1 match without a result is not counted")).toBeOnTheScreen();
-  expect(screen.getByRole("img", { name: /May: Wins 1, Draws 1, Losses 1/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("img", { name: /May: Wins 1, Draws 1, Losses 1/ })).toBeOnTheScreen();
 
   await press("Official", "radio");
   expect(await figure("Win rate: 50.0%")).toBeOnTheScreen();

@@ -61,7 +61,8 @@ export function StatsScreen(): ReactNode {
   const record = useMemo(() => teamRecord(matches), [matches]);
   const { show, sheet } = useMatchesSheet(matches);
   // The headline figures answer a tap at once, and the tables under them follow.
-  const later = useDeferredValue(useMemo(() => ({ matches, names }), [matches, names]));
+  const current = useMemo(() => ({ matches, names }), [matches, names]);
+  const later = useDeferredValue<typeof current | null>(current, null);
 
   function followRename(opponent: string, name: string): void {
     if (nameKey(filter.opponent ?? "") === nameKey(opponent)) setFilter({ ...filter, opponent: name });
@@ -83,7 +84,7 @@ export function StatsScreen(): ReactNode {
     >
       <Summary record={record} show={show} />
       {record.played === 0 && <NoResults filter={filter} onClear={() => setFilter({})} />}
-      <Breakdowns {...later} show={show} />
+      {later && <Breakdowns {...later} show={show} />}
       {sheet}
       {renaming && (
         <RenameOpponentSheet
