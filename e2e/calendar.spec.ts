@@ -55,6 +55,9 @@ for (const [locale, week] of [
     test("the week starts as the locale has it", async ({ page, open }) => {
       await open("/calendar");
       await expect(page.getByText(week)).toBeVisible();
+      const heading = await page.getByText("Wed", { exact: true }).boundingBox();
+      const first = await page.getByRole("button", { name: "Wednesday" }).first().boundingBox();
+      expect(first.x).toBeCloseTo(heading.x, 0);
     });
   });
 }

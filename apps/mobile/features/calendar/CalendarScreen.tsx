@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useMatchLog, useTeam } from "@ysr/client";
 import { groupBy, type LoggedMatch, toWallTime } from "@ysr/rules";
 import { Button, Column, EmptyState, Heading, listPadding, Screen } from "@ysr/ui";
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { deviceTimeZone, formatDay } from "../common/dates";
 import { MatchCard } from "../matches/MatchCard";
@@ -27,6 +27,8 @@ export function CalendarScreen(): ReactNode {
 
   const inMonth = useMemo(() => log.filter((entry) => entry.day.startsWith(month)).reverse(), [log, month]);
   const matchesByDay = useMemo(() => groupBy(inMonth, (entry) => entry.day), [inMonth]);
+  // The grid answers a tap first, and the cards follow.
+  const listed = useDeferredValue(day ? matchesByDay.get(day) : inMonth);
   const toggleDay = useCallback((tapped: string) => setDay((last) => (last === tapped ? null : tapped)), []);
 
   function showMonth(next: string): void {
@@ -48,7 +50,7 @@ export function CalendarScreen(): ReactNode {
       }
     >
       <FlashList
-        data={day ? (matchesByDay.get(day) ?? []) : inMonth}
+        data={listed ?? []}
         keyExtractor={(entry) => entry.match.id}
         renderItem={renderMatch}
         contentContainerStyle={listPadding}

@@ -3,6 +3,9 @@ import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
 
+/** A seventh of the row, rounded down so that seven never wrap. */
+export const DAY_PERCENT = 14.28;
+
 interface DayCellProps {
   day: string;
   matches: number;
@@ -28,6 +31,8 @@ export const DayCell = memo(function DayCell({
       aria-label={label.filter(Boolean).join(", ")}
       {...(process.env.EXPO_OS === "web" ? { "aria-pressed": selected } : { "aria-selected": selected })}
       onPress={() => onPress(day)}
+      width={`${DAY_PERCENT}%`}
+      minWidth={0}
       minHeight={48}
       alignItems="center"
       borderRadius="md"

@@ -2,11 +2,11 @@ import type { LoggedMatch } from "@ysr/rules";
 import { Column, Heading, IconButton, Row, Text } from "@ysr/ui";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
 import { weekStartsOn } from "@/platform/week-start";
 import { formatDay } from "../common/dates";
-import { DayCell } from "./DayCell";
+import { DAY_PERCENT, DayCell } from "./DayCell";
 import { monthOf, shiftMonth, weeksOf } from "./month";
 
 interface MonthGridProps {
@@ -18,6 +18,26 @@ interface MonthGridProps {
   onDay: (day: string) => void;
 }
 
+const Weekdays = memo(function Weekdays(): ReactNode {
+  return (
+    <Row aria-hidden paddingVertical="xs">
+      {weeksOf("2026-01", weekStartsOn)[0]?.map((day, weekday) => (
+        <Text
+          key={weekday}
+          flex={1}
+          flexBasis={0}
+          variant="tag"
+          color="muted"
+          textAlign="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {formatDay(day, "weekday")}
+        </Text>
+      ))}
+    </Row>
+  );
+});
+
 export function MonthGrid({
   month,
   today,
@@ -26,7 +46,7 @@ export function MonthGrid({
   onMonth,
   onDay,
 }: MonthGridProps): ReactNode {
-  const weeks = weeksOf(month, weekStartsOn);
+  const days = weeksOf(month, weekStartsOn).flat();
   return (
     <Column gap="sm">
       <Row gap="sm">
@@ -48,38 +68,23 @@ export function MonthGrid({
       </Row>
       {/* Wider than the page's padding, so that seven days stay 44 across on a 320 screen. */}
       <Column marginHorizontal={-12}>
-        <Row aria-hidden paddingVertical="xs">
-          {weeks[0]?.map((day, weekday) => (
-            <Text
-              key={weekday}
-              flex={1}
-              flexBasis={0}
-              variant="tag"
-              color="muted"
-              textAlign="center"
-              maxFontSizeMultiplier={1.2}
-            >
-              {formatDay(day, "weekday")}
-            </Text>
-          ))}
-        </Row>
-        {weeks.map((days, week) => (
-          <Row key={week}>
-            {days.map((day, weekday) => (
-              <Column key={weekday} flex={1} flexBasis={0}>
-                {monthOf(day) === month && (
-                  <DayCell
-                    day={day}
-                    matches={matchesByDay.get(day)?.length ?? 0}
-                    today={day === today}
-                    selected={day === selected}
-                    onPress={onDay}
-                  />
-                )}
-              </Column>
+        <Weekdays />
+        {/* Keyed by the day's number, so that a change of month reuses the cells. */}
+        <Row flexWrap="wrap">
+          <Column width={`${days.indexOf(`${month}-01`) * DAY_PERCENT}%`} />
+          {days
+            .filter((day) => monthOf(day) === month)
+            .map((day) => (
+              <DayCell
+                key={day.slice(8)}
+                day={day}
+                matches={matchesByDay.get(day)?.length ?? 0}
+                today={day === today}
+                selected={day === selected}
+                onPress={onDay}
+              />
             ))}
-          </Row>
-        ))}
+        </Row>
       </Column>
     </Column>
   );
