@@ -1,6 +1,6 @@
 import { useTable } from "@ysr/client";
 import { type LoggedMatch, matchHasWords, matchingLine, recordSearchKey, searchWords } from "@ysr/rules";
-import { useEffect, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo } from "react";
 
 export interface MatchSearch {
   entries: readonly LoggedMatch[];
@@ -16,6 +16,8 @@ export function useMatchSearch(
   onlyWithVideos: boolean,
 ): MatchSearch {
   const videos = useTable("video");
+  // The typed letter shows at once; the list follows.
+  const settledQuery = useDeferredValue(query);
 
   // Folds the text in short turns beforehand, so that the first letter typed is answered as fast as the next.
   useEffect(() => {
@@ -30,7 +32,7 @@ export function useMatchSearch(
   }, [log, videos]);
 
   return useMemo(() => {
-    const words = searchWords(query);
+    const words = searchWords(settledQuery);
     function isFound({ match }: LoggedMatch): boolean {
       const links = videos.under(match.id);
       return (!onlyWithVideos || links.length > 0) && matchHasWords(match, links, words);
@@ -39,5 +41,5 @@ export function useMatchSearch(
       entries: words.length > 0 || onlyWithVideos ? log.filter(isFound) : log,
       lineOf: ({ match }) => (words.length > 0 ? matchingLine(match, videos.under(match.id), words) : null),
     };
-  }, [log, query, onlyWithVideos, videos]);
+  }, [log, settledQuery, onlyWithVideos, videos]);
 }
