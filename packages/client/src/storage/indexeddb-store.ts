@@ -1,4 +1,4 @@
-import { type DBSchema, openDB } from "idb";
+import { type DBSchema, openDB, unwrap } from "idb";
 import { type DeviceStore, endOfPrefix, type Entry } from "./device-store";
 
 interface Schema extends DBSchema {
@@ -30,8 +30,10 @@ export function indexedDbStore(name: string): DeviceStore {
         await Promise.all([
           ...deletePrefixes.map((prefix) => store.delete(keysUnder(prefix))),
           ...deleted.map((key) => store.delete(key)),
-          ...put.map((entry) => store.put(entry, entry[0])),
         ]);
+        // A first sync stores tens of thousands, too many for a promise each. A failed one aborts the transaction.
+        const plainStore = unwrap(store);
+        for (const entry of put) plainStore.put(entry, entry[0]);
         return true;
       };
       const [applied] = await Promise.all([apply(), transaction.done]);
