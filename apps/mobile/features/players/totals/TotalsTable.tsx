@@ -1,8 +1,7 @@
 import { type Player, type PlayerFigure, type PlayerTotals } from "@ysr/rules";
-import { Table, type TableColumn } from "@ysr/ui";
+import { Table, type TableColumn, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { t } from "@/locales";
 import { playerLabel, rosterOrder } from "../useRoster";
 
@@ -19,10 +18,14 @@ export function linesOf(players: readonly Player[], totals: readonly PlayerTotal
   });
 }
 
-const ROOMY_WIDTH = 370;
+const LEAST_WIDTH = 31;
+const DIGIT_WIDTH = 10;
 
-/** All six figures fit the narrowest phone. */
-const tightWidths = { appearances: 34, starts: 30, goals: 30, assists: 30, blocks: 30, minutes: 48 };
+/** No wider than its figures need, so that names get the room and all six fit the narrowest phone. */
+function widthOf(lines: readonly PlayerLine[], figure: PlayerFigure, columns: number): number {
+  const digits = String(Math.max(0, ...lines.map((line) => line[figure]))).length;
+  return Math.max(columns > 4 ? LEAST_WIDTH : 44, digits * DIGIT_WIDTH + 6);
+}
 
 interface TotalsTableProps {
   label: string;
@@ -31,20 +34,23 @@ interface TotalsTableProps {
 }
 
 export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactNode {
-  const isTight = useWindowDimensions().width < ROOMY_WIDTH && figures.length > 4;
   const columns: TableColumn<PlayerLine>[] = [
     {
       key: "player",
       title: t("players.player"),
       width: 72,
-      render: ({ player }) => playerLabel(player),
+      render: ({ player }) => (
+        <Text variant="label" fontSize={13} numberOfLines={2} paddingVertical="xs">
+          {playerLabel(player)}
+        </Text>
+      ),
       compare: (a, b) => rosterOrder(a.player, b.player),
     },
     ...figures.map((figure): TableColumn<PlayerLine> => ({
       key: figure,
       title: t(`players.short.${figure}`),
       label: t(`players.figures.${figure}`),
-      width: isTight ? tightWidths[figure] : figure === "minutes" ? 54 : 40,
+      width: widthOf(lines, figure, figures.length),
       render: (line) => line[figure],
       compare: (a, b) => a[figure] - b[figure],
     })),
