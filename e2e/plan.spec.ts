@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { choosePhotos } from "./support/photos";
 
 const button = (page, name) => page.getByRole("button", { name });
 
@@ -59,4 +60,51 @@ test("without test billing, purchases are unavailable", async ({ page, open }) =
   await page.route("**/api/health", (route) => route.fulfill({ json: { status: "ok", billing: "stores" } }));
   await page.goto("/paywall");
   await expect(page.getByText("Purchases are unavailable here.")).toBeVisible();
+});
+
+test("a 51st match in a season and a 21st player open the Paywall, and keep what was typed", async ({
+  page,
+  open,
+  team,
+}) => {
+  const startsAt = new Date().toISOString();
+  for (let count = 0; count < 50; count++) await team.addMatch({ startsAt });
+  for (let count = 0; count < 20; count++) await team.addPlayer({ name: `Player ${count}` });
+  await open();
+  for (const [path, label, limit] of [
+    ["/match/new", "Opponent", "50 matches a season"],
+    ["/player/new", "Name", "20 players"],
+  ]) {
+    await page.goto(path);
+    const field = page.getByRole("textbox", { name: label, exact: true });
+    await field.fill("One too many");
+    await button(page, /^Save$/).click();
+    await expect(page.getByText(`The free plan holds ${limit}.`)).toBeVisible();
+    await button(page, "Back").click();
+    await expect(field).toHaveValue("One too many");
+  }
+});
+
+test("after a downgrade, twenty photos and the stats are still there, and read-only", async ({
+  page,
+  open,
+  owner,
+  team,
+}) => {
+  test.slow();
+  await team.buyPlan();
+  const match = await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
+  const player = await team.addPlayer();
+  await owner.put(`/matches/${match.id}/stats`, { rows: [{ playerId: player.id, goals: 1 }] });
+  await open(`/match/${match.id}`);
+  await choosePhotos(page, 20);
+  const photos = () => owner.get(`/matches/${match.id}/photos`);
+  await expect.poll(photos, { timeout: 90_000 }).toHaveLength(20);
+  await expect(button(page, "Edit stats")).toBeVisible();
+
+  await team.expirePlan();
+  await expect(button(page, "Edit stats")).toBeHidden();
+  await expect(button(page, "Photo 1 of 20")).toBeVisible();
+  await expect(page.getByText("Aoi")).toBeVisible();
+  expect(await photos()).toHaveLength(20);
 });
