@@ -1,11 +1,11 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useId, useState } from "react";
-import { TextInput } from "react-native";
 import { IconButton } from "../controls/IconButton";
 import { boldFont } from "../theme/config";
 import { useColors, useLabels } from "../theme/context";
 import { boxState, Field, type FieldProps, InputBox, inputStyle } from "./Field";
+import { Input } from "./Input";
 import type { InputRef } from "./TextField";
 
 export interface StepperProps extends FieldProps {
@@ -63,7 +63,7 @@ export function Stepper({
           disabled={field.disabled || current <= min}
           onPress={() => move(-step)}
         />
-        <TextInput
+        <Input
           ref={ref}
           aria-label={name}
           aria-invalid={Boolean(field.error)}

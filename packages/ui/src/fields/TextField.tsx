@@ -3,13 +3,14 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { type ComponentRef, type ReactNode, type Ref, useId, useState } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import type { TextInput, TextInputProps } from "react-native";
 import { IconButton } from "../controls/IconButton";
 import { type Glyph, Icon } from "../display/Icon";
 import { Text } from "../display/Text";
 import { Column } from "../layout/stacks";
 import { useColors, useLabels } from "../theme/context";
 import { boxState, Field, type FieldProps, InputBox, inputStyle } from "./Field";
+import { Input } from "./Input";
 
 export type InputRef = Ref<ComponentRef<typeof TextInput>>;
 
@@ -63,7 +64,7 @@ export function TextField({
             <Icon icon={icon} size={18} />
           </Column>
         )}
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? messageId : undefined}
