@@ -2,6 +2,7 @@ packages:
   - apps/*
   - packages/*
   - bench
+  - e2e
 
 nodeLinker: hoisted
 

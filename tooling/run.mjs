@@ -6,7 +6,7 @@ import { fileURLToPath } from "node:url";
 export const root = fileURLToPath(new URL("..", import.meta.url));
 export const appFolder = join(root, "apps/mobile");
 
-const { packageManager } = JSON.parse(readFileSync(join(root, "package.json"), "utf8"));
+export const manifest = JSON.parse(readFileSync(join(root, "package.json"), "utf8"));
 
 const sharedEnv = {
   PATH: join(root, "node_modules/.bin") + delimiter + process.env.PATH,
@@ -40,7 +40,7 @@ export async function run(command, args, options) {
 }
 
 export function pnpm(...args) {
-  return run("npx", ["-y", packageManager, ...args]);
+  return run("npx", ["-y", manifest.packageManager, ...args]);
 }
 
 export function install() {

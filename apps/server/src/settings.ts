@@ -9,6 +9,7 @@ const variables = z.object({
   DATA_DIR: z.string().default("./data"),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" }).optional(),
   BILLING: z.enum(["local", "stores"]).default("stores"),
+  // The same from src and from the bundle in dist.
   WEB_DIR: z.string().default(resolve(import.meta.dir, "../../mobile/dist")),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   CLIENT_ADDRESS_HEADER: z

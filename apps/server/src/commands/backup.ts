@@ -4,7 +4,7 @@ import { cp, mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { renewEpoch } from "../database/epoch";
 import { sqlitePath } from "../database/open";
-import { openParts } from "../parts";
+import { openParts, type Parts } from "../parts";
 import { thumbnailPath } from "../services/photos/files";
 import type { Settings } from "../settings";
 
@@ -15,6 +15,12 @@ function requireSqlite({ databaseUrl }: Settings): void {
 export function requireComplete(folder: string): void {
   if (existsSync(sqlitePath(folder)) && existsSync(join(folder, "secret"))) return;
   throw new Error(`${folder} does not hold a complete database.`);
+}
+
+/** Opening a mistyped DATA_DIR would start an empty installation there, and the command would act on that. */
+export function openExisting(settings: Settings): Promise<Parts> {
+  if (!settings.databaseUrl) requireComplete(settings.dataDir);
+  return openParts(settings);
 }
 
 async function makeEmpty(folder: string): Promise<void> {
@@ -41,7 +47,7 @@ export async function backUp(settings: Settings, target: string): Promise<void> 
 
 /** Makes every device sync afresh, keeping its queue. */
 export async function markRestored(settings: Settings): Promise<void> {
-  const parts = await openParts(settings);
+  const parts = await openExisting(settings);
   await renewEpoch(parts.db).finally(parts.close);
 }
 
