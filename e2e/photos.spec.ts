@@ -85,3 +85,34 @@ test("a failed upload survives a restart, and a photo once seen needs no server"
   await page.reload();
   await expect(picture).toHaveJSProperty("naturalWidth", 320);
 });
+
+/** The names in the browser's store of downloaded pictures, after adding `oldNames` to it. */
+function downloads(page: Page, oldNames: string[] = []) {
+  return page.evaluate(async (names) => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open("youth-soccer-record-pictures"));
+    const store = database.transaction("downloads", "readwrite").objectStore("downloads");
+    names.forEach((name, savedAt) => store.put({ bytes: new ArrayBuffer(1), savedAt }, name));
+    return result(store.getAllKeys());
+  }, oldNames);
+}
+
+test("the browser keeps 500 pictures, and none that another member has deleted", async ({
+  page,
+  owner,
+  team,
+  open,
+}) => {
+  const match = await team.addMatch();
+  await open(`/match/${match.id}`);
+  await expect(page.getByRole("button", { name: "Add photo" })).toBeVisible();
+  const old = Array.from({ length: 500 }, (_, index) => `other-team_${1000 + index}`);
+  await downloads(page, old);
+  await choosePhotos(page, 1);
+  await expect.poll(() => downloads(page), patiently).not.toContain(old[0]);
+  const [photo] = await owner.get(`/matches/${match.id}/photos`);
+  expect(await downloads(page)).toEqual([expect.stringContaining(photo.id), ...old.slice(1)]);
+
+  await owner.delete(`/teams/${team.id}/photos/${photo.id}`);
+  await expect.poll(() => downloads(page)).toEqual(old.slice(1));
+});

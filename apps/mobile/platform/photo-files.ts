@@ -14,6 +14,12 @@ export async function keepForUpload(uri: string): Promise<string> {
   return name;
 }
 
+/** The picker leaves its own copy in the app's cache, with the place where it was taken. */
+export function discardPicked(uri: string): void {
+  const file = new File(uri);
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
 export async function waitingUri(name: string): Promise<string> {
   const file = new File(waiting, name);
   if (!file.exists) throw new Error("The photo is no longer on this device");
@@ -26,7 +32,7 @@ export async function downloadedUri(name: string, address: () => Promise<string>
   if (file.exists) return file.uri;
   downloads.create({ idempotent: true });
   // On Android a download that breaks off leaves half a file.
-  const whole = await File.downloadFileAsync(await address(), new File(downloads, newId()));
+  const whole = await File.downloadFileAsync(await address(), new File(downloads, `${name}.${newId()}`));
   await whole.move(file, { overwrite: true });
   return file.uri;
 }
@@ -41,7 +47,7 @@ export const photoFiles: PhotoFiles = {
     const file = new File(waiting, name);
     if (file.exists) file.delete();
   },
-  async clearCache() {
-    if (downloads.exists) downloads.delete();
+  async removeDownloads(isUnwanted) {
+    for (const file of downloads.exists ? downloads.list() : []) if (isUnwanted(file.name)) file.delete();
   },
 };

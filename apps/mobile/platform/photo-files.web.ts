@@ -3,17 +3,20 @@ import { type IDBPDatabase, openDB } from "idb";
 import { newId } from "./ids";
 
 // Bytes, since Safari's private windows refuse to store a Blob.
-type Folder = { key: string; value: ArrayBuffer };
+type Folder = { key: string; value: { bytes: ArrayBuffer; savedAt: number }; indexes: { savedAt: number } };
 type Folders = { waiting: Folder; downloads: Folder };
+
+// A phone's system empties a full cache, but a browser would refuse to store the next edit.
+const mostDownloads = 500;
 
 let opening: Promise<IDBPDatabase<Folders>> | undefined;
 const shown = new Map<string, string>();
 
 function database(): Promise<IDBPDatabase<Folders>> {
-  return (opening ??= openDB<Folders>("youth-soccer-record-photos", 1, {
+  return (opening ??= openDB<Folders>("youth-soccer-record-pictures", 1, {
     upgrade(created) {
       created.createObjectStore("waiting");
-      created.createObjectStore("downloads");
+      created.createObjectStore("downloads").createIndex("savedAt", "savedAt");
     },
   }));
 }
@@ -22,19 +25,30 @@ async function copyInto(folder: keyof Folders, name: string, uri: string): Promi
   const response = await fetch(uri, { cache: "no-store" });
   // A Wi-Fi login page answers 200 to anything.
   if (response.headers.get("Content-Type") !== "image/jpeg") throw new Error("The answer is not a photo");
-  await (await database()).put(folder, await response.arrayBuffer(), name);
+  await (await database()).put(folder, { bytes: await response.arrayBuffer(), savedAt: Date.now() }, name);
 }
 
 async function read(folder: keyof Folders, name: string): Promise<Blob> {
-  const bytes = await (await database()).get(folder, name);
-  if (!bytes) throw new Error("The photo is no longer on this device");
-  return new Blob([bytes], { type: "image/jpeg" });
+  const file = await (await database()).get(folder, name);
+  if (!file) throw new Error("The photo is no longer on this device");
+  return new Blob([file.bytes], { type: "image/jpeg" });
 }
 
 async function show(folder: keyof Folders, name: string): Promise<string> {
   const uri = shown.get(name) ?? URL.createObjectURL(await read(folder, name));
   shown.set(name, uri);
   return uri;
+}
+
+async function remove(folder: keyof Folders, name: string): Promise<void> {
+  URL.revokeObjectURL(shown.get(name) ?? "");
+  shown.delete(name);
+  await (await database()).delete(folder, name);
+}
+
+async function removeOldestDownloads(): Promise<void> {
+  const oldestFirst = await (await database()).getAllKeysFromIndex("downloads", "savedAt");
+  await Promise.all(oldestFirst.slice(0, -mostDownloads).map((name) => remove("downloads", name)));
 }
 
 export async function keepForUpload(uri: string): Promise<string> {
@@ -44,13 +58,19 @@ export async function keepForUpload(uri: string): Promise<string> {
   return name;
 }
 
+export function discardPicked(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export function waitingUri(name: string): Promise<string> {
   return show("waiting", name);
 }
 
 export async function downloadedUri(name: string, address: () => Promise<string>): Promise<string> {
-  if (!(await (await database()).getKey("downloads", name)))
+  if (!(await (await database()).getKey("downloads", name))) {
     await copyInto("downloads", name, await address());
+    await removeOldestDownloads();
+  }
   return show("downloads", name);
 }
 
@@ -58,12 +78,9 @@ export const photoFiles: PhotoFiles = {
   async attach(form, name) {
     form.append("photo", await read("waiting", name), name);
   },
-  async remove(name) {
-    URL.revokeObjectURL(shown.get(name) ?? "");
-    shown.delete(name);
-    await (await database()).delete("waiting", name);
-  },
-  async clearCache() {
-    await (await database()).clear("downloads");
+  remove: (name) => remove("waiting", name),
+  async removeDownloads(isUnwanted) {
+    const names = await (await database()).getAllKeys("downloads");
+    await Promise.all(names.filter(isUnwanted).map((name) => remove("downloads", name)));
   },
 };

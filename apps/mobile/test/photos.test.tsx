@@ -17,7 +17,7 @@ jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-const { File, Paths } = require("expo-file-system");
+const { Directory, File, Paths } = require("expo-file-system");
 const match = aRecord("match");
 const openMatch = (plan = "family") => openApp(`/match/${match.id}`, { team: aTeam(plan), records: [match] });
 const chosen = (...names) => ({
@@ -94,4 +94,23 @@ test("a cancelled camera adds nothing, and a picture taken is queued", async () 
   await press("Take a picture");
   expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
   expect(queued()).toMatchObject([{ kind: "photo", changes: { matchId: match.id } }]);
+});
+
+test("the picker's own copy is deleted, and a file outside the app's cache is not", async () => {
+  const files = [new File(Paths.cache, "picked.jpg"), new File(Paths.document, "original.jpg")];
+  for (const file of files) file.create({ overwrite: true });
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: files.map(({ uri }) => ({ uri })) });
+  await openMatch();
+  await press("Add photo");
+  await waitFor(() => expect(files.map((file) => file.exists)).toEqual([false, true]));
+});
+
+test("a downloaded picture whose photo is gone is deleted when the team opens", async () => {
+  const photo = aRecord("photo", { matchId: match.id, storagePath: "a.jpg", sortOrder: 0 });
+  const folder = new Directory(Paths.cache, "photos");
+  folder.create({ idempotent: true });
+  const files = [photo.id, "deleted"].map((id) => new File(folder, `${match.teamId}_${id}_url.jpg`));
+  for (const file of files) file.create({ overwrite: true });
+  await openApp("/", { records: [match, photo] });
+  await waitFor(() => expect(files.map((file) => file.exists)).toEqual([true, false]));
 });

@@ -26,6 +26,8 @@ export function refusal(status: ContentfulStatusCode, code: string, message: str
 
 export const signedOut = (): Refusal => refusal(401, "signed_out", "Sign in to continue");
 export const teamNotFound = (): Refusal => refusal(404, "team_not_found", "Team not found");
+export const teamLost = (): Refusal =>
+  refusal(404, "team_lost", "The server was restored from a backup in which you are not in this team");
 export const notFound = (): Refusal => refusal(404, "not_found", "Not found");
 export const idTaken = (): Refusal => refusal(409, "id_taken", "This id is already in use");
 

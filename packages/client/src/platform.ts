@@ -7,13 +7,12 @@ export interface SecretStore {
   write(value: string | null): Promise<void>;
 }
 
-/** Photos that wait on the device for their upload. */
+/** The pictures on the device: those that wait for their upload, and those that were downloaded. */
 export interface PhotoFiles {
   /** Adds the file to the form as its `photo` field. */
   attach(form: FormData, name: string): Promise<void>;
   remove(name: string): Promise<void>;
-  /** Forgets the pictures that were downloaded. */
-  clearCache(): Promise<void>;
+  removeDownloads(isUnwanted: (name: string) => boolean): Promise<void>;
 }
 
 /** What the client needs of the device that it runs on. */
@@ -22,7 +21,7 @@ export interface Platform {
   serverUrl: string;
   store: DeviceStore;
   secret: SecretStore;
-  photoFiles?: PhotoFiles;
+  photoFiles: PhotoFiles;
   /** A random UUID. */
   newId(): string;
   /** Calls back when the network changes or the app comes to the front. Returns how to stop. */

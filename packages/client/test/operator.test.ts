@@ -3,9 +3,26 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { clubForFile } from "./support/club";
-import { addPhoto, fixture } from "./support/device";
+import { addPhoto, fixture, until } from "./support/device";
 
 const club = clubForFile();
+
+/** Resolves to a function that takes the server back to this moment. */
+async function backUp() {
+  const { server } = club;
+  const backup = mkdtempSync(join(tmpdir(), "ysr-backup-"));
+  expect(await server.operate("backup", backup)).toEqual({ code: 0, printed: "" });
+  return async () => {
+    expect((await server.operate("restore", backup)).printed).toContain("is not empty");
+    await server.restart(async (dataDir) => {
+      rmSync(dataDir, { recursive: true });
+      expect((await server.operate("restore", backup)).code).toBe(0);
+    });
+    rmSync(backup, { recursive: true });
+  };
+}
+
+const failureOf = (device) => device.reconnect().catch((error) => error.code);
 
 test("a backup taken while serving restores the team, and a device that was ahead keeps its queue", async () => {
   const { server } = club;
@@ -19,8 +36,7 @@ test("a backup taken while serving restores the team, and a device that was ahea
     return (await fetch(new URL(photo.url, server.url))).bytes();
   };
   const before = [await stored("matches"), await stored("photos"), await download()];
-  const backup = mkdtempSync(join(tmpdir(), "ysr-backup-"));
-  expect(await server.operate("backup", backup)).toEqual({ code: 0, printed: "" });
+  const restore = await backUp();
 
   await coach.create("match", { ...fixture, opponent: "After the backup" });
   await coach.edit("match", id, { opponent: "Renamed after the backup" });
@@ -28,12 +44,7 @@ test("a backup taken while serving restores the team, and a device that was ahea
   parent.isOnline = false;
   await parent.edit("match", id, { memo: "Still queued" });
 
-  expect((await server.operate("restore", backup)).printed).toContain("is not empty");
-  await server.restart(async (dataDir) => {
-    rmSync(dataDir, { recursive: true });
-    expect((await server.operate("restore", backup)).code).toBe(0);
-  });
-  rmSync(backup, { recursive: true });
+  await restore();
   expect([await stored("matches"), await stored("photos"), await download()]).toEqual(before);
 
   await parent.reconnect();
@@ -42,6 +53,81 @@ test("a backup taken while serving restores the team, and a device that was ahea
     expect(device.view("match").all()).toMatchObject([{ opponent: "Red FC", memo: "Still queued" }]);
   }
 });
+
+test("a team made since the backup stays on its devices, and is put back with everyone's edits", async () => {
+  const [coach, parent] = [await club.signUp("Coach"), await club.signUp("Parent")];
+  const restore = await backUp();
+  const team = await coach.account.createTeam({ name: "Blue U10", seasonStartMonth: 9, timeZone: "UTC" });
+  const buy = () =>
+    coach.account.api("POST", `/teams/${team.id}/billing/local`, {
+      action: "purchase",
+      productId: "monthly",
+    });
+  await buy();
+  await coach.sync();
+  const venueId = await coach.create("venue", { name: "Riverside" });
+  const playerId = await coach.create("player", { name: "Aoi", position: "FW" });
+  const matchId = await coach.create("match", { ...fixture, venueId });
+  await coach.create("stat", {
+    matchId,
+    playerId,
+    goals: 2,
+    periods: [{ start: "starter" }, { start: "none" }],
+  });
+  await coach.sync();
+  await parent.account.joinTeam(team.shareCode);
+  await parent.sync();
+  coach.isOnline = parent.isOnline = false;
+  await coach.edit("match", matchId, { goalsFor: 2, goalsAgainst: 0 });
+  await parent.edit("match", matchId, { memo: "Still queued" });
+  await restore();
+
+  for (const device of [coach, parent]) {
+    expect(await failureOf(device)).toBe("team_lost");
+    expect(await device.account.fetchTeams()).toMatchObject([{ id: team.id }]);
+    await device.start();
+    expect(await failureOf(device)).toBe("team_lost");
+    expect([device.account.hasLostTeam(), device.writes.length]).toEqual([true, 1]);
+  }
+
+  await coach.account.putTeamBack(coach.team.copy.team);
+  await coach.sync();
+  expect(coach.writes.map((write) => write.refusal.limit)).toEqual(["playerStats"]);
+  await buy();
+  await coach.sync();
+  await until(() => coach.writes.length === 0);
+
+  const waiting = parent.writes;
+  const refusal = await parent.account.putTeamBack(parent.team.copy.team).catch((error) => error.code);
+  expect([refusal, parent.writes]).toEqual(["id_taken", waiting]);
+  await parent.account.joinTeam(coach.team.copy.team.shareCode);
+  for (const device of [parent, coach]) {
+    await device.sync();
+    expect(device.team.copy.team).toMatchObject({ name: "Blue U10", seasonStartMonth: 9 });
+    expect(device.view("match").all()).toMatchObject([{ venueId, goalsFor: 2, memo: "Still queued" }]);
+    expect(device.view("stat").all()).toMatchObject([{ playerId, goals: 2 }]);
+    expect([device.account.hasLostTeam(), device.writes]).toEqual([false, []]);
+  }
+});
+
+test.each(["removal", "deletion"])(
+  "a %s after a restore still wipes a device that missed both",
+  async (end) => {
+    const { coach, parent, team } = await club.team();
+    const restore = await backUp();
+    parent.isOnline = false;
+    await parent.create("match", fixture);
+    await restore();
+    await coach.account.api(
+      "DELETE",
+      `/teams/${team.id}${end === "removal" ? `/members/${parent.userId}` : ""}`,
+    );
+    await failureOf(parent);
+    await until(() => !parent.team);
+    expect(parent.account.state.getState().removedFrom).toEqual({ name: "Blue U10", unsent: 1 });
+    expect(await parent.account.fetchTeams()).toEqual([]);
+  },
+);
 
 test("the operator's reset link sets a new password", async () => {
   const parent = await club.signUp("Parent");

@@ -58,7 +58,7 @@ test("removal from a team wipes its copy at once", async () => {
   await until(() => parent.view("player").all().length === 1);
   await coach.account.api("DELETE", `/teams/${team.id}/members/${parent.userId}`);
   await until(() => !parent.team);
-  expect(parent.account.state.getState().removedFrom).toBe("Blue U10");
+  expect(parent.account.state.getState().removedFrom).toEqual({ name: "Blue U10", unsent: 0 });
   expect(JSON.stringify(await parent.hardware.store.list(""))).not.toContain("Aoi");
 });
 

@@ -3,7 +3,7 @@ import { freeLimits, inputLimits, type PhotoFields } from "@ysr/rules";
 import { toast } from "@ysr/ui";
 import { useState } from "react";
 import { t } from "@/locales";
-import { photoFiles } from "@/platform/photo-files";
+import { discardPicked, photoFiles } from "@/platform/photo-files";
 import { toastError } from "../common/errors";
 import { type PhotoSource, pickPhotos, prepareUpload } from "./picker";
 
@@ -51,7 +51,7 @@ export function useAddPhotos(to: PhotoFields, taken = 0): PhotoAdder {
       if (roomInPlan <= 0) throw new PlanLimitError("photos");
       const uris = await pickPhotos(source, roomInPlan);
       setBusy(true);
-      await queue(uris);
+      await queue(uris).finally(() => uris.forEach(discardPicked));
     } catch (error) {
       toastError(error);
     } finally {

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useAccount, useClient, useRecordsUnder, useWrites, type Write } from "@ysr/client";
+import { useAccount, useClient, useOpenTeam, useRecordsUnder, useWrites, type Write } from "@ysr/client";
 import type { Photo, SignedPhoto } from "@ysr/rules";
 import { useMemo } from "react";
 import { downloadedUri, waitingUri } from "@/platform/photo-files";
@@ -33,6 +33,7 @@ export interface PhotoPicture {
 export function usePicture(photo: Photo, size: "url" | "thumbnailUrl"): PhotoPicture {
   const { api } = useAccount();
   const { serverUrl } = useClient().platform;
+  const { downloads } = useOpenTeam();
   const queryClient = useQueryClient();
   const waitingName = useUpload(photo)?.file?.name;
   const isSigned = ({ id }: SignedPhoto): boolean => id === photo.id;
@@ -52,7 +53,9 @@ export function usePicture(photo: Photo, size: "url" | "thumbnailUrl"): PhotoPic
   const { data, isError } = useQuery({
     queryKey: ["picture", photo.teamId, photo.id, photo.storagePath, size],
     queryFn: () =>
-      photo.storagePath ? downloadedUri(`${photo.id}-${size}.jpg`, address) : waitingUri(waitingName ?? ""),
+      photo.storagePath
+        ? downloads.keep(photo.id, size, (name) => downloadedUri(name, address))
+        : waitingUri(waitingName ?? ""),
     enabled: Boolean(photo.storagePath || waitingName),
     placeholderData: keepPreviousData,
     retry: 1,

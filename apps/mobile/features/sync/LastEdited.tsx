@@ -1,4 +1,4 @@
-import { useSyncMarks, useTeam } from "@ysr/client";
+import { unsentVersion, useSyncMarks, useTeam } from "@ysr/client";
 import type { Stored } from "@ysr/rules";
 import { Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
@@ -14,7 +14,7 @@ export function LastEdited({ record }: { record: Stored }): ReactNode {
   return (
     <Row justifyContent="center">
       <SyncBadge mark={mark} />
-      {!mark && record.updatedAt !== "" && (
+      {!mark && record.updatedAt !== unsentVersion && (
         <Text variant="note" color="muted" textAlign="center" flexShrink={1}>
           {t("sync.lastEdited", {
             name: memberName(team, record.updatedBy),

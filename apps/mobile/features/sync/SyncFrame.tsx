@@ -1,4 +1,12 @@
-import { useAccountState, useNotices, useSession, useSyncStatus, useWrites } from "@ysr/client";
+import {
+  isLostTeam,
+  useAccountState,
+  useNotices,
+  useSession,
+  useSyncStatus,
+  useWrites,
+  type Write,
+} from "@ysr/client";
 import { Column, Icon, Row, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -7,43 +15,51 @@ import { type ReactNode, useMemo, useState } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
 import { ChangedNotice } from "./ChangedNotice";
+import { useRestoredNotice } from "./useRestoredNotice";
 
-function StatusBar({ refused, waiting }: { refused: number; waiting: number }): ReactNode {
-  const color = refused > 0 ? "danger" : "muted";
-  const offline = waiting > 0 ? t("sync.offlineWaiting", { total: waiting }) : t("sync.offline");
+function StatusBar({ text, urgent }: { text: string; urgent: boolean }): ReactNode {
+  const color = urgent ? "danger" : "muted";
   return (
-    <Tappable
-      backgroundColor={refused > 0 ? "danger-tint" : "track"}
-      onPress={() => router.navigate("/sync")}
-    >
+    <Tappable backgroundColor={urgent ? "danger-tint" : "track"} onPress={() => router.navigate("/sync")}>
       <Row justifyContent="center" gap="sm" paddingHorizontal="lg">
-        <Icon icon={refused > 0 ? CircleAlert : CloudOff} size={16} color={color} />
+        <Icon icon={urgent ? CircleAlert : CloudOff} size={16} color={color} />
         <Text variant="note" color={color} flexShrink={1}>
-          {refused > 0 ? t("sync.refusedBar", { total: refused }) : offline}
+          {text}
         </Text>
       </Row>
     </Tappable>
   );
 }
 
-function TeamNews({ top }: { top: number }): ReactNode {
-  const { stage, failure } = useSyncStatus();
-  const writes = useWrites();
-  const [notice] = useNotices();
+function statusBarFor(failure: unknown, writes: readonly Write[]): ReactNode {
   const refused = writes.filter((write) => write.refusal).length;
-  const showsBar = refused > 0 || Boolean(failure);
-  if (stage !== "ready" || (!showsBar && !notice)) return null;
+  if (isLostTeam(failure)) return <StatusBar urgent text={t("sync.lost.bar")} />;
+  if (refused > 0) return <StatusBar urgent text={t("sync.refusedBar", { total: refused })} />;
+  if (!failure) return null;
+  const text = writes.length > 0 ? t("sync.offlineWaiting", { total: writes.length }) : t("sync.offline");
+  return <StatusBar urgent={false} text={text} />;
+}
+
+function TeamNews({ top }: { top: number }): ReactNode {
+  const bar = statusBarFor(useSyncStatus().failure, useWrites());
+  const [notice] = useNotices();
+  const restored = useRestoredNotice();
+  if (!bar && !notice && !restored) return null;
   return (
     <Column role="region" aria-label={t("sync.title")} paddingTop={top}>
-      {showsBar && <StatusBar refused={refused} waiting={writes.length} />}
-      {notice && <ChangedNotice notice={notice} />}
+      {bar}
+      {restored ?? (notice && <ChangedNotice notice={notice} />)}
     </Column>
   );
 }
 
+function OpenTeamNews({ top }: { top: number }): ReactNode {
+  return useSyncStatus().stage === "ready" && <TeamNews top={top} />;
+}
+
 function AccountNews({ top }: { top: number }): ReactNode {
   const { selected } = useAccountState();
-  return selected && <TeamNews key={selected.id} top={top} />;
+  return selected && <OpenTeamNews key={selected.id} top={top} />;
 }
 
 /** Puts the offline bar and the "changed" notice above every screen, where they cover nothing. */

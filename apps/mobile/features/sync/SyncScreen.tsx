@@ -1,9 +1,10 @@
-import { fieldsAfter, useOpenTeam, useWrites } from "@ysr/client";
+import { fieldsAfter, isLostTeam, useOpenTeam, useSyncStatus, useWrites } from "@ysr/client";
 import { Button, EmptyState, List, ListRow, Screen, Section } from "@ysr/ui";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
+import { LostTeam } from "./LostTeam";
 import { RefusedWrite, writeTitle } from "./RefusedWrite";
 import { useRecordWords } from "./useRecordWords";
 
@@ -16,11 +17,15 @@ export function SyncScreen(): ReactNode {
   const [shown, setShown] = useState(pageSize);
   const refused = writes.filter((write) => write.refusal);
   const waiting = writes.filter((write) => !write.refusal);
-  const sendNow = waiting.length > 0 && <Button onPress={() => team.wake()}>{t("sync.sendNow")}</Button>;
+  const isLost = isLostTeam(useSyncStatus().failure);
+  const sendNow = waiting.length > 0 && !isLost && (
+    <Button onPress={() => team.wake()}>{t("sync.sendNow")}</Button>
+  );
 
   return (
     <Screen title={t("sync.title")} onBack={() => goBack()} footer={sendNow}>
-      {writes.length === 0 && (
+      {isLost && <LostTeam />}
+      {writes.length === 0 && !isLost && (
         <EmptyState icon={CloudCheck} title={t("sync.allSaved")} message={t("sync.allSavedHint")} />
       )}
       {refused.length > 0 && (

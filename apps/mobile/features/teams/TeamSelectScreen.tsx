@@ -52,7 +52,14 @@ export function TeamSelectScreen(): ReactNode {
         </>
       }
     >
-      {removedFrom !== null && <Notice tone="warning">{t("teams.removed", { name: removedFrom })}</Notice>}
+      {removedFrom && (
+        <Notice tone="warning">
+          {t(removedFrom.unsent > 0 ? "teams.removedWithEdits" : "teams.removed", {
+            name: removedFrom.name,
+            count: removedFrom.unsent,
+          })}
+        </Notice>
+      )}
       <TeamList onEntered={enter} />
       {sheet === "create" && <CreateTeamSheet onClose={close} onEntered={enter} />}
       {sheet === "join" && <JoinTeamSheet onClose={close} onEntered={enter} />}

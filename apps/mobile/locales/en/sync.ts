@@ -26,6 +26,26 @@ export const sync = {
   yes: "Yes",
   no: "No",
   minutes: "{{total}} min",
+  restored: {
+    title: "The server was restored from a backup",
+    message:
+      "What was saved after that backup is gone. Check the latest matches. Your unsent edits are kept.",
+  },
+  lost: {
+    bar: "This team is only on this device. Tap to fix.",
+    owner:
+      "The backup is older than this team. Put it back from this device, then invite the members again. Photos that were already sent cannot be put back, and paid records wait for the family plan.",
+    member:
+      "In that backup you are not in this team. Its records and your unsent edits are kept on this device. Ask {{name}} for the share code, and your edits are sent when you join.",
+    putBack: "Put the team back",
+    stillThere: "The server still has this team. Ask a member for its share code.",
+    forget: "Remove from this device",
+    forgetTitle: "Remove {{name}} from this device?",
+    forgetMessage: "Whatever the server does not have is lost. This cannot be undone.",
+    signOutTitle: "Sign out and lose a team?",
+    signOut:
+      "The server was restored from a backup, and one of your teams is only on this device. Signing out deletes it.",
+  },
   actions: { create: "{{kind}} added", edit: "{{kind}} edited", delete: "{{kind}} deleted" },
   formats: { halves: "Two halves", single: "Single period" },
   kinds: {

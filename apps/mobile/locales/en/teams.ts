@@ -20,5 +20,9 @@ export const teams = {
   opening: "Loading your team…",
   progress: "Loading your team… {{percent}}%",
   removed: "You are no longer in {{name}}. Its records were removed from this device.",
+  removedWithEdits_one:
+    "You are no longer in {{name}}. Its records, and {{count}} unsent edit, were removed from this device.",
+  removedWithEdits_other:
+    "You are no longer in {{name}}. Its records, and {{count}} unsent edits, were removed from this device.",
   chooseAnother: "Choose another team",
 };

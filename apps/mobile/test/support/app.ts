@@ -4,6 +4,7 @@ import { Client, type Platform } from "@ysr/client";
 import { AxiosError } from "axios";
 import { renderRouter } from "expo-router/testing-library";
 import { devicePlatform } from "@/platform/device";
+import { photoFiles } from "@/platform/photo-files";
 import { memoryStore } from "./memory-store";
 import { aTeam, user } from "./records";
 
@@ -48,18 +49,20 @@ export async function openApp(
   { team = aTeam(), records = [], answers = {}, signedIn = true } = {},
 ) {
   let secret = null;
+  const table = {
+    "GET /teams": [200, [team]],
+    [`GET /teams/${team.id}/changes`]: feed(team, records),
+    ...answers,
+  };
   const platform: Platform = {
     serverUrl: "http://127.0.0.1",
     store: memoryStore(),
     secret: { read: async () => secret, write: async (value) => void (secret = value) },
+    photoFiles,
     newId: randomUUID,
     onWake: () => () => {},
     openSocket: () => ({ addEventListener() {}, send() {}, close() {} }),
-    adapter: network({
-      "GET /teams": [200, [team]],
-      [`GET /teams/${team.id}/changes`]: feed(team, records),
-      ...answers,
-    }),
+    adapter: network(table),
   };
   jest.mocked(devicePlatform).mockReturnValue(platform);
   const start = jest.spyOn(Client.prototype, "start");
@@ -75,5 +78,10 @@ export async function openApp(
 
   const router = await renderRouter("./app", { initialUrl: url });
   const client: Client = start.mock.contexts.at(-1);
-  return { client, pathname: () => router.getPathname(), queued: () => client.account.unsentWrites() };
+  return {
+    client,
+    answers: table,
+    pathname: () => router.getPathname(),
+    queued: () => client.account.unsentWrites(),
+  };
 }

@@ -1,7 +1,8 @@
 import type { MiddlewareHandler } from "hono";
-import { notFound, signedOut, teamNotFound } from "../errors";
+import { notFound, signedOut, teamLost, teamNotFound } from "../errors";
 import type { Parts } from "../parts";
 import { findSession } from "../services/accounts/sessions";
+import { isLostInRestore } from "../services/teams/lost";
 import { isMember } from "../services/teams/read";
 import { type AppEnv, idParam } from "./context";
 
@@ -32,7 +33,10 @@ export function requireSession(parts: Parts): MiddlewareHandler<AppEnv> {
 export function requireMembership({ db }: Parts): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     const teamId = idParam(c, "teamId");
-    if (!(await isMember(db, teamId, c.get("session").userId))) throw teamNotFound();
+    const { userId } = c.get("session");
+    if (!(await isMember(db, teamId, userId))) {
+      throw (await isLostInRestore(db, teamId, userId, c.req.query("epoch"))) ? teamLost() : teamNotFound();
+    }
     c.set("teamId", teamId);
     return next();
   };

@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { readJson } from "../copy/stored-copy";
 import { keys } from "../hooks/keys";
 import { type Api, createApi } from "../http/api";
+import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
 import type { Write } from "../queue/write";
 import { type AccountLayout, accountLayout, teamLayout } from "../storage/layout";
@@ -11,8 +12,8 @@ import { OpenTeam } from "../sync/open-team";
 
 export interface AccountState {
   selected: OpenTeam | null;
-  /** The name of a team that was just wiped because the account is no longer in it. */
-  removedFrom: string | null;
+  /** A team that was just wiped because the account is no longer in it, and how many edits went with it. */
+  removedFrom: { name: string; unsent: number } | null;
 }
 
 /** A signed-in account on this device, and its teams. */
@@ -52,10 +53,11 @@ export class Account {
   }
 
   async fetchTeams(): Promise<Team[]> {
-    const teams = await this.api<Team[]>("GET", "/teams");
-    // Only the team's own feed may decide on a wipe: this list could be older than a join.
-    for (const { id } of this.knownTeams())
-      if (!teams.some((team) => team.id === id)) this.openTeam(id).wake();
+    const listed = await this.api<Team[]>("GET", "/teams");
+    // Only the team's own feed may decide on a wipe: this list could be older than a join, or restored.
+    const unlisted = this.knownTeams().filter(({ id }) => !listed.some((team) => team.id === id));
+    await Promise.allSettled(unlisted.map(({ id }) => this.openTeam(id).sync()));
+    const teams = [...listed, ...unlisted.filter(({ id }) => this.open.has(id))];
     await this.storeTeams(teams);
     return teams;
   }
@@ -71,6 +73,23 @@ export class Account {
     return this.enter(await this.api<Team>("POST", "/teams/join", { code }));
   }
 
+  /**
+   * Makes a lost team again from this device's copy, all but its photos. Rejects with "id_taken" when the
+   * server still has the team, which the account must then join again.
+   */
+  async putTeamBack({ id, name, seasonStartMonth, timeZone }: Team): Promise<void> {
+    const team = this.openTeam(id);
+    // Queued first, because the copy gives way to the server's as soon as the team exists.
+    const queued = await team.editor.queueCopy();
+    try {
+      await this.api("POST", "/teams", { id, name, seasonStartMonth, timeZone });
+    } catch (error) {
+      if (error instanceof ApiError && error.code === "id_taken") await team.queue.change({ remove: queued });
+      throw error;
+    }
+    team.wake();
+  }
+
   async selectTeam(teamId: string): Promise<void> {
     this.state.setState({ selected: this.openTeam(teamId), removedFrom: null });
     await this.platform.store.commit({ put: [[this.layout.selectedTeam, teamId]] });
@@ -81,19 +100,28 @@ export class Account {
     return [...this.open.values()].flatMap((team) => team.queue.writes);
   }
 
+  /** Whether signing out would wipe the last copy of a team. */
+  hasLostTeam(): boolean {
+    return [...this.open.values()].some((team) => team.isLost);
+  }
+
   /** Wipes a team from the device, once the account has left it or it is deleted. */
   async forgetTeam(teamId: string): Promise<void> {
     const team = this.open.get(teamId);
+    if (!team || this.closed) return;
+    const others = this.knownTeams().filter(({ id }) => id !== teamId);
+    this.queryClient.setQueryData(keys.teams, others);
     const wasSelected = this.state.getState().selected === team;
     if (wasSelected) this.state.setState({ selected: null });
-    team?.close();
+    team.close();
     this.open.delete(teamId);
     const { copy, queue, notices, drafts } = teamLayout(this.session.user.id, teamId);
     await this.platform.store.commit({
       deletePrefixes: [copy, queue, notices, drafts, ...(wasSelected ? [this.layout.selectedTeam] : [])],
     });
-    await this.showTeams(this.knownTeams().filter(({ id }) => id !== teamId));
-    await this.removePictures(team?.queue.writes ?? []);
+    await this.storeTeams(this.knownTeams());
+    await this.removeWaitingPhotos(team.queue.writes);
+    await team.downloads.removeAll();
   }
 
   /** Stops all work and leaves the data, queue included, for the account's next sign-in. */
@@ -106,19 +134,20 @@ export class Account {
   async wipe(): Promise<void> {
     this.close();
     await this.platform.store.commit({ deletePrefixes: [this.layout.all] });
-    await this.removePictures(this.unsentWrites());
+    await this.removeWaitingPhotos(this.unsentWrites());
+    for (const team of this.open.values()) await team.downloads.removeAll();
+    await this.platform.photoFiles.removeDownloads(() => true);
   }
 
-  private async removePictures(writes: readonly Write[]): Promise<void> {
-    const { photoFiles } = this.platform;
-    for (const { file } of writes) if (file) await photoFiles?.remove(file.name);
-    await photoFiles?.clearCache();
+  private async removeWaitingPhotos(writes: readonly Write[]): Promise<void> {
+    for (const { file } of writes) if (file) await this.platform.photoFiles.remove(file.name);
   }
 
   private openTeam(teamId: string): OpenTeam {
     const { platform, queryClient, api, session } = this;
     const onRemoved = (): void => {
-      this.state.setState({ removedFrom: team.copy.team?.name ?? null });
+      const name = team.copy.team?.name;
+      if (name) this.state.setState({ removedFrom: { name, unsent: team.queue.writes.length } });
       void this.forgetTeam(teamId);
     };
     const team: OpenTeam =

@@ -5,6 +5,7 @@ import {
   fieldNames,
   type Fields,
   type Kind,
+  kindNames,
   kinds,
   pickFields,
   type RecordOf,
@@ -106,6 +107,31 @@ export class Editor {
     await this.queue.change({ remove: unsent, add: [...revived.values()] });
     this.onQueued();
     return recordId;
+  }
+
+  /** Queues every confirmed record as a new one, ahead of the edits that wait. A photo has no file to send. */
+  async queueCopy(): Promise<Write[]> {
+    const creating = this.queue.writes.filter(({ action }) => action === "create");
+    const queued = new Set(creating.map((write) => write.recordId));
+    const add: Write[] = [];
+    for (const kind of kindNames.filter((name) => name !== "photo")) {
+      for (const [recordId, record] of this.copy.table(kind).confirmed) {
+        if (queued.has(recordId)) continue;
+        const seen = writableFields(kind, record);
+        const write = this.stamp({
+          kind,
+          recordId,
+          action: "create",
+          seen,
+          seenVersion: null,
+          changes: seen,
+        });
+        // The server has none of the versions that this copy knows.
+        add.push({ ...write, position: add.length, attempt: { basedOn: null, notice: null } });
+      }
+    }
+    await this.queue.change({ add });
+    return add;
   }
 
   private async enqueue(writes: readonly Write[]): Promise<void> {

@@ -9,7 +9,7 @@ const uploadTimeoutMs = 120_000;
 const unknownVersion = new Date(0).toISOString();
 
 /** Sends a write as the call that the API has for it. */
-export async function request(api: Api, teamId: string, write: Write, files?: PhotoFiles): Promise<unknown> {
+export async function request(api: Api, teamId: string, write: Write, files: PhotoFiles): Promise<unknown> {
   const headers = { "Idempotency-Key": write.id };
   const collection = `/teams/${teamId}/${kinds[write.kind].path}`;
   const address = `${collection}/${write.recordId}`;
@@ -26,7 +26,7 @@ export async function request(api: Api, teamId: string, write: Write, files?: Ph
   if (write.file && "matchId" in fields && "playerId" in fields) {
     const form = new FormData();
     form.append("id", write.recordId);
-    await files?.attach(form, write.file.name);
+    await files.attach(form, write.file.name);
     const owner = fields.matchId ? `matches/${fields.matchId}` : `players/${fields.playerId}`;
     return api("POST", `/${owner}/photos`, form, { headers, timeout: uploadTimeoutMs });
   }

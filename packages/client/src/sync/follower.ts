@@ -111,7 +111,10 @@ export class Follower {
   private async followFeed(): Promise<void> {
     const { api, copy, teamId } = this.parts;
     for (let since = copy.cursor?.revision ?? 0; ;) {
-      const page = await api<ChangePage>("GET", `/teams/${teamId}/changes?since=${since}`);
+      const page = await api<ChangePage>(
+        "GET",
+        `/teams/${teamId}/changes?epoch=${copy.cursor?.epoch ?? ""}&since=${since}`,
+      );
       if (this.stopped) return;
       if (since > 0 && page.epoch !== copy.cursor?.epoch) {
         since = 0;

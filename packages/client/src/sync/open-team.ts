@@ -3,6 +3,7 @@ import { kindNames, planAt, sameValue } from "@ysr/rules";
 import { LocalCopy } from "../copy/local-copy";
 import { keys } from "../hooks/keys";
 import type { Api } from "../http/api";
+import { isLostTeam } from "../http/api-error";
 import type { Platform } from "../platform";
 import { Editor } from "../queue/editor";
 import { Queue } from "../queue/queue";
@@ -10,6 +11,7 @@ import { request } from "../queue/request";
 import type { Notice, Write } from "../queue/write";
 import { teamLayout } from "../storage/layout";
 import { Shelf } from "../storage/shelf";
+import { Downloads } from "./downloads";
 import { Follower } from "./follower";
 import { Sender } from "./sender";
 
@@ -40,6 +42,7 @@ export class OpenTeam {
   readonly notices: Shelf<Notice>;
   /** Half-filled forms, by a name of the form's choosing. */
   readonly drafts: Shelf<unknown>;
+  readonly downloads: Downloads;
   private readonly follower: Follower;
   private readonly sender: Sender;
   private readonly opened: Promise<void>;
@@ -62,6 +65,7 @@ export class OpenTeam {
     this.editor = new Editor(this.queue, this.copy, platform.newId, send);
     this.notices = new Shelf(store, layout.notices, onChange);
     this.drafts = new Shelf(store, layout.drafts);
+    this.downloads = new Downloads(id, this.copy, platform.photoFiles);
     const { copy, queue, notices } = this;
     const onRemoved = (): void => context.onRemoved(id);
     this.follower = new Follower({
@@ -108,6 +112,11 @@ export class OpenTeam {
     await this.follower.catchUp();
   }
 
+  /** The server was restored from a backup without this team, or without this account in it. */
+  get isLost(): boolean {
+    return isLostTeam(this.follower.failure);
+  }
+
   close(): void {
     this.closed = true;
     this.stopWatching();
@@ -136,7 +145,7 @@ export class OpenTeam {
     for (const { file } of touched) {
       const isDone =
         file && !this.closed && !this.queue.writes.some((write) => write.file?.name === file.name);
-      if (isDone) void this.context.platform.photoFiles?.remove(file.name);
+      if (isDone) void this.context.platform.photoFiles.remove(file.name);
     }
     this.publish();
   }
@@ -170,6 +179,7 @@ export class OpenTeam {
     set(keys.notices(this.id), this.notices.all(), sameValue);
     set(keys.status(this.id), this.status(), sameValue);
     this.retryAfterUpgrade();
+    this.downloads.sweep();
   }
 
   private retryAfterUpgrade(): void {

@@ -42,14 +42,17 @@ export function settle(response) {
 export function newHardware() {
   let secret = null;
   const files = new Map();
+  const downloads = new Set();
   return {
     files,
+    downloads,
     store: openSqliteStore(),
     secret: { read: async () => secret, write: async (value) => void (secret = value) },
     photoFiles: {
       attach: async (form, name) => form.append("photo", files.get(name), name),
       remove: async (name) => void files.delete(name),
-      clearCache: async () => {},
+      removeDownloads: async (isUnwanted) =>
+        [...downloads].filter(isUnwanted).forEach((name) => downloads.delete(name)),
     },
     newId: () => crypto.randomUUID(),
     onWake: () => () => {},
