@@ -5,6 +5,7 @@ import { AppProviders } from "@/features/shell/AppProviders";
 import { RouteGate } from "@/features/shell/RouteGate";
 import { useStartup } from "@/features/shell/useStartup";
 import { SyncFrame } from "@/features/sync/SyncFrame";
+import { stackOptions } from "@/platform/screen-frame";
 
 export { CrashScreen as ErrorBoundary } from "@/features/shell/CrashScreen";
 
@@ -16,7 +17,7 @@ export default function RootLayout(): ReactNode {
       <AppProviders>
         <SyncFrame>
           <Stack
-            screenOptions={{ headerShown: false }}
+            screenOptions={stackOptions}
             screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
           />
         </SyncFrame>

@@ -2,6 +2,7 @@ export type { Account } from "./account/account";
 export { Client, type SessionState } from "./account/client";
 export { unsentVersion } from "./copy/overlay";
 export type { TableView } from "./copy/table";
+export { PauseWhile } from "./hooks/pause";
 export * from "./hooks/queue";
 export * from "./hooks/records";
 export * from "./hooks/session";

@@ -1,5 +1,5 @@
-import { Column, TabBar } from "@ysr/ui";
-import { router, useIsFocused } from "expo-router";
+import { TabBar } from "@ysr/ui";
+import { router } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
@@ -8,6 +8,7 @@ import Shirt from "lucide-react-native/icons/shirt";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Coverable } from "@/features/shell/Coverable";
 import { t } from "@/locales";
 import { preloadOtherScreens } from "@/platform/preload-screens";
 
@@ -15,12 +16,10 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   // The tab bar already clears the home bar, so the screens above it must not.
   const remaining = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
-  // On the web the other tabs only lie underneath, where the keyboard and screen readers would still reach them.
-  const covered = !useIsFocused() && process.env.EXPO_OS === "web";
   return (
-    <Column flex={1} {...(covered && { visibility: "hidden" })}>
-      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
-    </Column>
+    <SafeAreaInsetsContext value={remaining}>
+      <Coverable>{children}</Coverable>
+    </SafeAreaInsetsContext>
   );
 }
 

@@ -4,7 +4,6 @@ import { groupBy, type LoggedMatch, toWallTime } from "@ysr/rules";
 import { Button, Column, EmptyState, Heading, listPadding, Screen } from "@ysr/ui";
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { t } from "@/locales";
-import { WhileShown } from "@/platform/WhileShown";
 import { deviceTimeZone, formatDay } from "../common/dates";
 import { MatchCard } from "../matches/MatchCard";
 import { useNow } from "../matches/useNow";
@@ -50,34 +49,32 @@ export function CalendarScreen(): ReactNode {
         )
       }
     >
-      <WhileShown>
-        <FlashList
-          data={listed ?? []}
-          keyExtractor={(entry) => entry.match.id}
-          renderItem={renderMatch}
-          contentContainerStyle={listPadding}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <Column gap="md" paddingBottom="md">
-              <MonthGrid
-                {...{ month, today, matchesByDay }}
-                selected={day}
-                onMonth={showMonth}
-                onDay={toggleDay}
-              />
-              <Heading level={3} variant="strong">
-                {day ? formatDay(day, "full") : t("calendar.wholeMonth")}
-              </Heading>
-            </Column>
-          }
-          ListEmptyComponent={
-            <EmptyState
-              title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}
-              message={t("calendar.emptyHint")}
+      <FlashList
+        data={listed ?? []}
+        keyExtractor={(entry) => entry.match.id}
+        renderItem={renderMatch}
+        contentContainerStyle={listPadding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Column gap="md" paddingBottom="md">
+            <MonthGrid
+              {...{ month, today, matchesByDay }}
+              selected={day}
+              onMonth={showMonth}
+              onDay={toggleDay}
             />
-          }
-        />
-      </WhileShown>
+            <Heading level={3} variant="strong">
+              {day ? formatDay(day, "full") : t("calendar.wholeMonth")}
+            </Heading>
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}
+            message={t("calendar.emptyHint")}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useAccountState, useSession } from "@ysr/client";
 import { type Href, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { startAt } from "../common/navigation";
+import { Coverable } from "./Coverable";
 import { FirstSync } from "./FirstSync";
 
 function LeaveFor({ href }: { href: Href }): ReactNode {
@@ -22,8 +23,9 @@ function TeamGate({ children }: { children: ReactNode }): ReactNode {
  */
 export function RouteGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const signedIn = useSession().status === "signedIn";
-  if (route.startsWith("(public)") || route === "+not-found") return children;
-  if (route.startsWith("(auth)")) return signedIn ? <LeaveFor href="/" /> : children;
+  const screen = <Coverable>{children}</Coverable>;
+  if (route.startsWith("(public)") || route === "+not-found") return screen;
+  if (route.startsWith("(auth)")) return signedIn ? <LeaveFor href="/" /> : screen;
   if (!signedIn) return <LeaveFor href="/sign-in" />;
-  return route.startsWith("(account)") ? children : <TeamGate>{children}</TeamGate>;
+  return route.startsWith("(account)") ? screen : <TeamGate>{screen}</TeamGate>;
 }

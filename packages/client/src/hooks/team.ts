@@ -1,9 +1,10 @@
-import { type QueryKey, skipToken, useQuery } from "@tanstack/react-query";
+import { hashKey, type QueryKey, useQueryClient } from "@tanstack/react-query";
 import { type Plan, planAt, type Team } from "@ysr/rules";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 import type { Editor } from "../queue/editor";
 import type { OpenTeam, SyncStatus } from "../sync/open-team";
 import { keys } from "./keys";
+import { usePause } from "./pause";
 import { useRequired } from "./required";
 import { useAccountState } from "./session";
 
@@ -16,11 +17,19 @@ export function useLocal<Data, Selected = Data>(
   keyOf: (teamId: string) => QueryKey,
   select?: (data: Data) => Selected,
 ): Selected {
-  const queryKey = keyOf(useOpenTeam().id);
-  return useRequired(
-    useQuery<Data, Error, Selected>({ queryKey, queryFn: skipToken, select }).data,
-    "a synced team",
+  const cache = useQueryClient().getQueryCache();
+  const hash = hashKey(keyOf(useOpenTeam().id));
+  const pause = usePause();
+  const subscribe = useCallback(
+    (redraw: () => void) =>
+      cache.subscribe(({ query }) => query.queryHash === hash && pause.whenShown(redraw)),
+    [cache, hash, pause],
   );
+  function read(): Selected | undefined {
+    const data = cache.get<Data>(hash)?.state.data;
+    return data !== undefined && select ? select(data) : (data as Selected | undefined);
+  }
+  return useRequired(useSyncExternalStore(subscribe, read), "a synced team");
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -33,7 +33,7 @@ export function newestFirst(a: Match, b: Match): number {
  * It remembers each match object, so after a save only the saved match is worked out again.
  */
 export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[]) => LoggedMatch[] {
-  const logged = new WeakMap<Match, LoggedMatch>();
+  let latest: LoggedMatch[] = [];
   const opponentKeys = new Map<string, string>();
 
   function log(match: Match): LoggedMatch {
@@ -41,13 +41,16 @@ export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[])
     const opponentKey = opponentKeys.get(match.opponent) ?? nameKey(match.opponent);
     opponentKeys.set(match.opponent, opponentKey);
     const season = seasonOfDay(day, calendar.seasonStartMonth);
-    const entry = { match, day, time, season, opponentKey, result: resultOf(match) };
-    logged.set(match, entry);
-    return entry;
+    return { match, day, time, season, opponentKey, result: resultOf(match) };
   }
 
-  return (matches) =>
-    matches.map((match) => logged.get(match) ?? log(match)).sort((a, b) => newestFirst(a.match, b.match));
+  return (matches) => {
+    const added = new Set(matches);
+    // Those kept are in order already, which leaves the sort little to do.
+    const kept = latest.filter(({ match }) => added.delete(match));
+    latest = [...kept, ...Array.from(added, log)].sort((a, b) => newestFirst(a.match, b.match));
+    return latest;
+  };
 }
 
 export function filterLog(log: readonly LoggedMatch[], { type, opponent, year }: MatchFilter): LoggedMatch[] {

@@ -1,10 +1,11 @@
 import { type GetProps, isWeb, styled } from "@tamagui/core";
 import type { ReactNode } from "react";
-import { Column } from "../layout/stacks";
+import { Frame } from "../layout/stacks";
 import { TOUCH_SIZE } from "../theme/config";
+import { flattened } from "../theme/flattened";
 
 /** The base of everything that can be pressed: a real button on the web, one accessible element on phones. */
-export const TappableFrame = styled(Column, {
+export const TappableFrame = styled(Frame, {
   render: "button",
   role: "button",
   ...(isWeb ? {} : { accessible: true }),
@@ -14,9 +15,11 @@ export const TappableFrame = styled(Column, {
   opacity: "1 press:0.7 disabled:0.45",
 });
 
+const FlatTappable = flattened(TappableFrame);
+
 export type TappableProps = GetProps<typeof TappableFrame>;
 
 export function Tappable(props: TappableProps): ReactNode {
   // Tamagui does not tell a phone's screen reader about `disabled`.
-  return <TappableFrame aria-disabled={props.disabled} {...props} />;
+  return <FlatTappable aria-disabled={props.disabled} {...props} />;
 }

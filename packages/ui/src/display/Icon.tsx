@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from "react";
+import { type ComponentType, memo, type ReactNode } from "react";
 import { useColors } from "../theme/context";
 import type { ColorName } from "../theme/palette";
 
@@ -11,6 +11,6 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ icon: Shape, size = 20, color = "muted" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: Shape, size = 20, color = "muted" }: IconProps): ReactNode {
   return <Shape size={size} color={useColors()[color]} aria-hidden />;
-}
+});

@@ -1,8 +1,9 @@
 import { type GetProps, styled, Text as BaseText } from "@tamagui/core";
 import type { ReactNode } from "react";
 import "../theme/config";
+import { flattened } from "../theme/flattened";
 
-export const Text = styled(BaseText, {
+const StyledText = styled(BaseText, {
   fontFamily: "body",
   color: "color",
   fontSize: 16,
@@ -28,7 +29,9 @@ export const Text = styled(BaseText, {
   } as const,
 });
 
-export type TextProps = GetProps<typeof Text>;
+export const Text = flattened(StyledText);
+
+export type TextProps = GetProps<typeof StyledText>;
 
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }): ReactNode {
   return <Text role="heading" aria-level={level} variant="heading" {...props} />;

@@ -2,8 +2,9 @@ import { isWeb, styled } from "@tamagui/core";
 import type { ReactNode } from "react";
 import type { TextStyle } from "react-native";
 import { Text } from "../display/Text";
-import { Column, Row } from "../layout/stacks";
+import { Column, Frame, Row } from "../layout/stacks";
 import { fontFamily, TOUCH_SIZE } from "../theme/config";
+import { flattened } from "../theme/flattened";
 import type { ColorName, Palette } from "../theme/palette";
 
 export interface FieldProps {
@@ -55,7 +56,7 @@ export const boxStyle = {
   backgroundColor: "background",
 } as const;
 
-export const InputBox = styled(Row, boxStyle);
+export const InputBox = flattened(styled(Frame, boxStyle));
 
 export function boxState(
   error: string | undefined,

@@ -1,6 +1,7 @@
 import { styled } from "@tamagui/core";
 import { TappableFrame } from "../controls/Tappable";
-import { Column } from "./stacks";
+import { flattened } from "../theme/flattened";
+import { Frame } from "./stacks";
 
 const frame = {
   gap: "md",
@@ -24,11 +25,13 @@ const variants = {
   },
 } as const;
 
-export const Card = styled(Column, { ...frame, variants });
+export const Card = flattened(styled(Frame, { ...frame, variants }));
 
-export const PressableCard = styled(TappableFrame, {
-  ...frame,
-  scale: "1 press:0.98",
-  opacity: "1 press:0.92",
-  variants,
-});
+export const PressableCard = flattened(
+  styled(TappableFrame, {
+    ...frame,
+    scale: "1 press:0.98",
+    opacity: "1 press:0.92",
+    variants,
+  }),
+);

@@ -1,10 +1,16 @@
 import { type GetProps, styled, View } from "@tamagui/core";
 import "../theme/config";
+import { flattened } from "../theme/flattened";
 
-export const Column = styled(View, { position: "relative" });
+/** What `styled` builds on; screens use the flattened parts. */
+export const Frame = styled(View, { position: "relative" });
 
-export const Row = styled(Column, { flexDirection: "row", alignItems: "center" });
+export const Column = flattened(Frame);
 
-export const Divider = styled(View, { height: 1, alignSelf: "stretch", backgroundColor: "border" });
+export const Row = flattened(styled(Frame, { flexDirection: "row", alignItems: "center" }));
 
-export type StackProps = GetProps<typeof Column>;
+export const Divider = flattened(
+  styled(View, { height: 1, alignSelf: "stretch", backgroundColor: "border" }),
+);
+
+export type StackProps = GetProps<typeof Frame>;

@@ -3,7 +3,6 @@ import { useSyncMarks } from "@ysr/client";
 import { Button, Heading, listPadding } from "@ysr/ui";
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { t } from "@/locales";
-import { WhileShown } from "@/platform/WhileShown";
 import { formatDay } from "../../common/dates";
 import type { MatchSearch } from "../../videos/search";
 import { useNow } from "../useNow";
@@ -53,17 +52,15 @@ export function MatchList({ entries, lineOf, criteria }: MatchListProps): ReactN
     );
   }
   return (
-    <WhileShown>
-      <FlashList
-        ref={list}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        contentContainerStyle={listPadding}
-        maintainVisibleContentPosition={showsNewRows}
-        keyboardShouldPersistTaps="handled"
-      />
-    </WhileShown>
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      contentContainerStyle={listPadding}
+      maintainVisibleContentPosition={showsNewRows}
+      keyboardShouldPersistTaps="handled"
+    />
   );
 }
