@@ -120,3 +120,19 @@ test("statistics follow the team's zone, season and spellings, and leave out mat
   await team.api.ok("PATCH", team.at, { seasonStartMonth: 1 });
   expect((await team.list("statistics?year=2026")).played).toBe(2);
 });
+
+test("a long log is counted whole, and from one moment although matches are being deleted", async () => {
+  const { team, match, aoi } = await lineUp();
+  const matches = [match, ...(await times(299, () => team.add("matches", { goalsFor: 2, goalsAgainst: 1 })))];
+  await times(300, (index) =>
+    team.putStats(matches[index], [{ playerId: aoi, goals: 2, periods: [starter, sub(5)] }]),
+  );
+  expect((await team.list("statistics")).players).toMatchObject([{ goals: 600, minutes: 300 * 35 }]);
+  for (const doomed of matches.slice(0, 10)) {
+    const [{ goalsFor, players }] = await Promise.all([
+      team.list("statistics"),
+      team.remove("matches", doomed),
+    ]);
+    expect(players[0].goals).toBe(goalsFor);
+  }
+});

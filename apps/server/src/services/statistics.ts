@@ -1,19 +1,55 @@
-import { groupBy, type MatchFilter, matchLogger, type Statistics, statistics } from "@ysr/rules";
+import { setImmediate as letOthersIn } from "node:timers/promises";
+import {
+  filterLog,
+  type MatchFilter,
+  matchLogger,
+  type Period,
+  type StatFields,
+  type Statistics,
+  statistics,
+} from "@ysr/rules";
 import { listRecords } from "../database/records";
-import { inSnapshot } from "../database/tables";
+import { type Db, inSnapshot, type TeamRow } from "../database/tables";
 import type { Parts } from "../parts";
 import { readTeamRow } from "./teams/read";
 
+const matchesPerQuery = 250;
+
+/** There may be 80,000 rows, so only their figures are read, unsorted, and equal periods are parsed once. */
+async function readRowsByMatch(db: Db, matchIds: string[]): Promise<Map<string, StatFields[]>> {
+  const byMatch = new Map(matchIds.map((id): [string, StatFields[]] => [id, []]));
+  const parsed = new Map<string, Period[]>();
+  for (let start = 0; start < matchIds.length; start += matchesPerQuery) {
+    await letOthersIn();
+    const rows = await db
+      .selectFrom("stats")
+      .select(["matchId", "playerId", "goals", "assists", "blocks", "periods"])
+      .where("matchId", "in", matchIds.slice(start, start + matchesPerQuery))
+      .execute();
+    for (const row of rows) {
+      let periods = parsed.get(row.periods);
+      if (!periods) parsed.set(row.periods, (periods = JSON.parse(row.periods) as Period[]));
+      byMatch.get(row.matchId)?.push(Object.assign(row, { periods }));
+    }
+  }
+  return byMatch;
+}
+
+async function count(db: Db, team: TeamRow, filter: MatchFilter): Promise<Statistics> {
+  const log = matchLogger(team)(await listRecords(db, "match", { teamId: team.id }));
+  const matchIds = filterLog(log, filter).map(({ match }) => match.id);
+  const rows = await readRowsByMatch(db, matchIds);
+  return statistics(log, filter, (matchId) => rows.get(matchId) ?? []);
+}
+
+/** A snapshot would hold SQLite's one connection throughout, so it is taken only if the team changed meanwhile. */
 export async function readStatistics(
   { db }: Parts,
   teamId: string,
   filter: MatchFilter,
 ): Promise<Statistics> {
-  const { team, matches, rows } = await inSnapshot(db, async (snapshot) => ({
-    team: await readTeamRow(snapshot, teamId),
-    matches: await listRecords(snapshot, "match", { teamId }),
-    rows: await listRecords(snapshot, "stat", { teamId }),
-  }));
-  const rowsByMatch = groupBy(rows, (row) => row.matchId);
-  return statistics(matchLogger(team)(matches), filter, (matchId) => rowsByMatch.get(matchId) ?? []);
+  const team = await readTeamRow(db, teamId);
+  const counted = await count(db, team, filter);
+  if ((await readTeamRow(db, teamId)).revision === team.revision) return counted;
+  return inSnapshot(db, async (snapshot) => count(snapshot, await readTeamRow(snapshot, teamId), filter));
 }
