@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createRemoteJWKSet, type JWTVerifyGetKey } from "jose";
 import type { DestinationStream, Logger } from "pino";
+import { type Commit, commitInGroups, commitSingly } from "./database/commit";
 import { openDatabase } from "./database/open";
 import type { Db } from "./database/tables";
 import type { ServerEvents } from "./events";
@@ -17,6 +18,7 @@ import type { Settings } from "./settings";
 export interface Parts {
   settings: Settings;
   db: Db;
+  commit: Commit;
   auth: Auth;
   /** Fetched at the first sign-in with Apple, then cached. */
   appleKeys: JWTVerifyGetKey;
@@ -44,6 +46,7 @@ export async function openParts(given: Settings, { clock = Date.now, logTo }: St
   return {
     settings,
     db,
+    commit: pool ? commitSingly(db) : commitInGroups(db),
     auth: createAuth({ db, secret, log, clock }),
     appleKeys: createRemoteJWKSet(new URL(settings.appleKeysUrl)),
     secret,

@@ -22,7 +22,7 @@ export async function transact<Result>(
   work: (trx: Db, lockTeam: LockTeam) => Promise<Result>,
 ): Promise<Result> {
   const writes: TeamWrite[] = [];
-  const result = await parts.db.transaction().execute(async (trx) => {
+  const result = await parts.commit(async (trx) => {
     const outcome = await work(trx, async (teamId, userId) => {
       const team = await trx
         .updateTable("teams")
