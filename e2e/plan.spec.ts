@@ -42,11 +42,33 @@ test("a sixth venue opens the Paywall, and the form keeps what was typed", async
   await page.getByRole("textbox", { name: /name/i }).fill("Hilltop");
   await button(page, "Save venue").click();
   await expect(page.getByText("The free plan holds 5 venues.")).toBeVisible();
+  await expect(page.getByLabel("Venue name")).toBeHidden();
   await button(page, "Subscribe monthly").click();
   await button(page, "Done").click();
   await expect(page.getByRole("textbox", { name: /name/i })).toHaveValue("Hilltop");
   await button(page, "Save venue").click();
   await expect.poll(() => owner.get(`/teams/${team.id}/venues`)).toHaveLength(6);
+});
+
+test("Restore purchases brings back a plan that this device has not heard of", async ({
+  page,
+  open,
+  team,
+}) => {
+  await page.routeWebSocket(/events$/, (socket) => socket.close());
+  await open();
+  let hasAsked = false;
+  await page.route("**/changes?*", (route) => (hasAsked ? route.continue() : route.abort()));
+  await page.route("**/billing/local", (route) => {
+    hasAsked = route.request().postDataJSON().action === "restore";
+    return route.continue();
+  });
+  await page.goto("/paywall");
+  await expect(button(page, /^Offline/)).toBeVisible();
+  await team.buyPlan();
+  await button(page, "Restore purchases").click();
+  await expect(page.getByText("Your team has the family plan")).toBeVisible();
+  await expect(page.getByText(/Renews on/)).toBeVisible();
 });
 
 test("a member is told to ask the owner", async ({ openAsMember }) => {

@@ -197,3 +197,48 @@ test("a change that arrives while the form is open does not disturb the typing",
   await button(page, "Save").click();
   await expect.poll(() => owner.get(path)).toMatchObject({ opponent: "Red United", goalsFor: 2 });
 });
+
+test.describe("Fix on a refused edit", () => {
+  const lateSub = [{ start: "sub", onMin: 18 }, { start: "starter" }];
+
+  /** The other member's write arrives first, while this device's waits. */
+  async function refuseThenFix(page: Page, path: string, theirWrite: () => Promise<unknown>) {
+    await page.route(`**/api${path}`, (route) => theirWrite().then(() => route.continue()), { times: 1 });
+    await button(page, "Save").click();
+    await expect(button(page, "Edit match")).toBeVisible();
+    await button(page, "1 not saved. Tap to fix.").click();
+    await button(page, "Fix").click();
+    await button(page, "Save").click();
+  }
+
+  test("confirms cuts to minutes that were entered meanwhile", async ({ page, open, owner, team }) => {
+    await team.buyPlan();
+    const [match, player] = [await team.addMatch(), await team.addPlayer()];
+    const path = `/teams/${team.id}/matches/${match.id}`;
+    await open(`/match/${match.id}/edit`);
+    await button(page, "Increase Our goals").click();
+    await page.getByRole("textbox", { name: "Minutes per period" }).fill("15");
+    await refuseThenFix(page, path, () =>
+      owner.put(`/matches/${match.id}/stats`, { rows: [{ playerId: player.id, periods: lateSub }] }),
+    );
+    await expect(page.getByRole("dialog")).toContainText(/Aoi.*22 min played becomes 15/);
+    await button(page, "Remove and save").click();
+    await expect.poll(() => owner.get(path)).toMatchObject({ goalsFor: 1, periodMinutes: 15 });
+  });
+
+  test("saves a player's row as it fits the match now", async ({ page, open, owner, team }) => {
+    await team.buyPlan();
+    await team.addPlayer();
+    const { id, updatedAt } = await team.addMatch();
+    await open(`/match/${id}/stats`);
+    await page.getByRole("checkbox", { name: "Aoi" }).click();
+    await button(page, /^Aoi.*min/).click();
+    await button(page, "Increase Goals").click();
+    await refuseThenFix(page, `/matches/${id}/stats`, () =>
+      owner.patch(`/teams/${team.id}/matches/${id}`, { updatedAt, format: "single" }),
+    );
+    await expect
+      .poll(() => owner.get(`/matches/${id}/stats`))
+      .toMatchObject([{ goals: 1, minutesPlayed: 20 }]);
+  });
+});

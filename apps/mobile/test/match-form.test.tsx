@@ -43,6 +43,15 @@ test("an edit sends only what changed, and keeps the kick-off's seconds", async 
   expect((await app.queued()).map((write) => write.changes)).toEqual([{ opponent: "Kita" }]);
 });
 
+test("the draft of an edit keeps a whole score, and none of the fields that were left alone", async () => {
+  const match = aRecord("match", { goalsFor: 2, goalsAgainst: 1 });
+  const { client } = await openApp(`/match/${match.id}/edit`, { records: [match] });
+  await press("Increase Our goals");
+  const draft = client.account.state.getState().selected.drafts.get(`match/${match.id}`);
+  expect(draft).toMatchObject({ goalsFor: "3", goalsAgainst: "1", hasPk: false });
+  expect(draft).not.toHaveProperty("opponent");
+});
+
 test("turning the result off asks first, and leaving practice turns it back on", async () => {
   const match = aRecord("match", { type: "practice", goalsFor: 3, goalsAgainst: 1 });
   const app = await openApp(`/match/${match.id}/edit`, { records: [match] });

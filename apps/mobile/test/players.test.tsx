@@ -37,6 +37,18 @@ test("a substitution at an impossible minute is flagged and changes neither row"
   expect(screen.getByRole("button", { name: /Ben.*Did not play/ })).toBeOnTheScreen();
 });
 
+test("the editor says so when it opens with an unsaved draft, and only then", async () => {
+  await openEditor();
+  await screen.findByText("Goals entered: 0 of 2");
+  expect(screen.queryByText("Your unsaved entries are back.")).toBeNull();
+  await screen.unmount();
+
+  const drafts = { [`stats/${match.id}`]: { [ben.id]: { changes: { goals: 2 } } } };
+  await openApp(`/match/${match.id}/stats`, { team: aTeam("family"), records, drafts });
+  expect(await screen.findByText("Your unsaved entries are back.")).toBeOnTheScreen();
+  expect(screen.getByText("Goals entered: 2 of 2")).toBeOnTheScreen();
+});
+
 test("after a downgrade a match's player stats show, and cannot be edited", async () => {
   await openApp(`/match/${match.id}`, { records });
   expect(await screen.findByText("7 Aoi")).toBeOnTheScreen();

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { joinSchema } from "@ysr/rules";
+import { joinSchema, teamSchema } from "@ysr/rules";
 import { openURL } from "expo-linking";
 import { Platform, Share } from "react-native";
 import { shiftMonth, weeksOf } from "@/features/calendar/month";
+import { timeZoneOptions } from "@/features/team/time-zones";
 import { aRecord, openApp, press } from "./support/app";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
@@ -63,4 +64,11 @@ test("a month is covered by whole weeks, across a leap day and a year's end", ()
   expect(weeksOf("2026-02", 1)[0]?.[0]).toBe("2026-01-26");
   expect(weeksOf("2028-02", 1).flat()).toContain("2028-02-29");
   expect([shiftMonth("2026-12", 1), shiftMonth("2026-01", -1)]).toEqual(["2027-01", "2025-12"]);
+});
+
+test("every time zone on offer is one that a team can have", () => {
+  const zones = timeZoneOptions("Asia/Tokyo").map(({ value }) => value);
+  expect(zones[0]).toBe("Asia/Tokyo");
+  expect(zones.length).toBeGreaterThan(300);
+  expect(zones.filter((timeZone) => !teamSchema.safeParse({ name: "A", timeZone }).success)).toEqual([]);
 });

@@ -2,27 +2,35 @@ import { ApiError } from "@ysr/client";
 import { toast } from "@ysr/ui";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { t } from "@/locales";
+import type { common } from "@/locales/en/common";
 import { openPaywallFor } from "../plan/paywall";
 
-const byStatus = {
+type Sentence = keyof typeof common.errors;
+
+const byCode: Partial<Record<string, Sentence>> = {
+  offline: "offline",
+  timeout: "timeout",
+  too_large: "tooLarge",
+  team_full: "teamFull",
+  photo_unreadable: "photoUnreadable",
+  storage_full: "serverFull",
+};
+
+const byStatus: Partial<Record<number, Sentence>> = {
   401: "signedOut",
   402: "planLimit",
   403: "ownerOnly",
   404: "notFound",
   409: "stale",
-  413: "tooLarge",
   429: "tooMany",
-} as const;
+};
 
 /** Any failure as a sentence in the user's language. */
 export function errorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return t("common.errors.unexpected");
-  if (error.status === null)
-    return t(error.code === "timeout" ? "common.errors.timeout" : "common.errors.offline");
   const [problem] = Object.values(error.problems);
   if (problem) return t(`problems.${problem}`);
-  const known: Partial<Record<number, (typeof byStatus)[keyof typeof byStatus]>> = byStatus;
-  return t(`common.errors.${known[error.status] ?? "unexpected"}`);
+  return t(`common.errors.${byCode[error.code] ?? byStatus[error.status ?? 0] ?? "unexpected"}`);
 }
 
 export function toastError(error: unknown): void {

@@ -14,15 +14,16 @@ interface Draft {
 /**
  * Keeps what was typed on the device, under an ASCII name such as "match/new". Only changed fields are kept,
  * so an old draft never brings back the old value of a field that someone else has edited since.
- * A new record has no other editor, and is kept `whole` where its starting values depend on the moment.
+ * A change to one field of a group keeps the whole group.
  */
 export function useDraft<Values extends FieldValues, Output>(
   name: string,
   form: UseFormReturn<Values, unknown, Output>,
-  whole = false,
+  groups: readonly (readonly string[])[] = [],
 ): Draft {
   const { drafts } = useOpenTeam();
   const [restored] = useState(() => drafts.get(name) !== undefined);
+  const [together] = useState(groups);
   const { reset, getValues, subscribe } = form;
 
   useEffect(() => {
@@ -31,17 +32,17 @@ export function useDraft<Values extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback({ values, defaultValues }) {
-        const changed = Object.entries(values).filter(
-          ([field, value]) => !sameValue(value, defaultValues?.[field]),
+        const changed = Object.keys(values).filter(
+          (field) => !sameValue(values[field], defaultValues?.[field]),
         );
+        const touched = together.filter((group) => group.some((field) => changed.includes(field)));
+        const entries = [...changed, ...touched.flat()].map((field) => [field, values[field]]);
         const saving =
-          changed.length > 0
-            ? drafts.set(name, whole ? values : Object.fromEntries(changed))
-            : drafts.remove(name);
+          entries.length > 0 ? drafts.set(name, Object.fromEntries(entries)) : drafts.remove(name);
         saving.catch(toastError);
       },
     });
-  }, [drafts, name, whole, reset, getValues, subscribe]);
+  }, [drafts, name, together, reset, getValues, subscribe]);
 
   return { restored, clear: () => void drafts.remove(name).catch(toastError) };
 }

@@ -19,7 +19,7 @@ function UploadBadge({ upload, label }: { upload: Write; label: string }): React
   if (!upload.refusal && !isRetryingUploads) {
     return (
       <Badge icon={CloudUpload} position="absolute" left="sm" bottom="sm" pointerEvents="none">
-        {t(failure ? "photos.waiting" : "photos.uploading")}
+        {t(failure ? "sync.waiting" : "photos.uploading")}
       </Badge>
     );
   }

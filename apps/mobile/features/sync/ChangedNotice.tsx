@@ -1,6 +1,7 @@
 import { type Notice as Overtaken, useOpenTeam, useTeam } from "@ysr/client";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { kindLabels } from "./labels";
 import { memberName } from "./members";
 import { NewsCard } from "./NewsCard";
 import { useRecordWords } from "./useRecordWords";
@@ -17,7 +18,7 @@ export function ChangedNotice({ notice }: { notice: Overtaken }): ReactNode {
     );
   return (
     <NewsCard
-      title={t("sync.changed", { kind: t(`sync.kinds.${notice.kind}`) })}
+      title={t("sync.changed", { kind: t(kindLabels[notice.kind]) })}
       onDismiss={() => void notices.remove(notice.recordId)}
     >
       {[t("sync.changedBy", { name, subject: words.subjectOf(notice.seen) }), ...lines].join("\n")}

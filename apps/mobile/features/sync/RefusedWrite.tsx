@@ -4,14 +4,13 @@ import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { errorMessage, toastError } from "../common/errors";
+import { limitInWords } from "../plan/words";
+import { kindLabels } from "./labels";
 import { useRecordWords } from "./useRecordWords";
 
 function reasonFor({ code, message, problems, limit }: Refusal): string {
   if (code === "not_found") return t("sync.wasDeleted");
-  if (limit) return t("common.errors.planLimit");
-  return Object.keys(problems).length > 0
-    ? errorMessage(new ApiError(400, { code, message, problems }))
-    : message;
+  return limit ? limitInWords(limit) : errorMessage(new ApiError(400, { code, message, problems }));
 }
 
 /** The screen where the record is edited. Saving there corrects the refused write. */
@@ -25,7 +24,7 @@ function placeToFix(write: Write): Href {
 }
 
 export function writeTitle({ action, kind }: Write): string {
-  return t(`sync.actions.${action}`, { kind: t(`sync.kinds.${kind}`) });
+  return t(`sync.actions.${action}`, { kind: t(kindLabels[kind]) });
 }
 
 export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusal }): ReactNode {
@@ -77,7 +76,7 @@ export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusa
                 router.push(refusal.limit ? `/paywall?limit=${refusal.limit}` : placeToFix(write))
               }
             >
-              {t(refusal.limit ? "sync.seePlans" : "sync.fix")}
+              {t(refusal.limit ? "plan.see" : "sync.fix")}
             </Button>
           </>
         )}

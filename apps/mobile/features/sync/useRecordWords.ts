@@ -1,11 +1,9 @@
 import { useTable, useTeam } from "@ysr/client";
 import { type Fields, type Kind, minutesPlayed, resultOf } from "@ysr/rules";
 import { t } from "@/locales";
-import { sync } from "@/locales/en/sync";
-import { formatInstant } from "../common/dates";
+import { formatDay, formatInstant } from "../common/dates";
 import { resultInWords, typeName } from "../matches/words";
-
-type ShownField = keyof typeof sync.fields;
+import { fieldLabels, isShown, type ShownField } from "./labels";
 
 interface FieldValue {
   name: ShownField;
@@ -18,10 +16,6 @@ interface RecordWords {
   subjectOf: (fields: Fields[Kind]) => string;
   /** The result's many fields come as one, under `goalsFor`. */
   valuesOf: (fields: Fields[Kind], names: readonly string[]) => FieldValue[];
-}
-
-function isShown(name: string): name is ShownField {
-  return name in sync.fields;
 }
 
 function plainValue(value: unknown): string {
@@ -40,13 +34,17 @@ export function useRecordWords(): RecordWords {
       const result = name === "goalsFor" && resultOf(fields);
       if (result) return resultInWords(result);
       if (name === "type") return typeName(fields.type);
-      if (name === "format") return t(`sync.formats.${fields.format}`);
+      if (name === "format") return t(`matches.form.formats.${fields.format}`);
       if (name === "startsAt") return formatInstant(fields.startsAt, timeZone);
       if (name === "venueId") return venues.get(fields.venueId ?? "")?.name ?? "";
     }
     if ("periods" in fields && name === "periods") {
       const match = matches.get(fields.matchId);
-      return match ? t("sync.minutes", { total: minutesPlayed(fields.periods, match) }) : "";
+      return match ? t("players.minutes", { minutes: minutesPlayed(fields.periods, match) }) : "";
+    }
+    if (name === "fromDate" || name === "toDate") {
+      const day = "club" in fields && fields[name];
+      return day ? formatDay(day, "medium") : "";
     }
     return plainValue(Reflect.get(fields, name));
   }
@@ -62,7 +60,7 @@ export function useRecordWords(): RecordWords {
     valuesOf: (fields, names) =>
       names.filter(isShown).map((name) => ({
         name,
-        field: t(`sync.fields.${name}`),
+        field: t(fieldLabels[name]),
         value: valueOf(fields, name) || t("sync.empty"),
       })),
   };

@@ -1,14 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useTeam } from "@ysr/client";
 import { teamSchema } from "@ysr/rules";
-import { Button, Notice } from "@ysr/ui";
+import { Notice } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { t } from "@/locales";
-import { deviceTimeZone, monthOptions } from "../common/dates";
+import { monthOptions } from "../common/dates";
 import { FormSelect, FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
 import { useSubmit } from "../common/useSubmit";
+import { timeZoneOptions } from "./time-zones";
 import { useTeamCall } from "./useTeamCall";
 
 const settings = ["name", "seasonStartMonth", "timeZone"] as const;
@@ -22,7 +23,6 @@ export function TeamSettingsSheet({ onClose }: { onClose: () => void }): ReactNo
   });
   const { control } = form;
   const [month, zone] = useWatch({ control, name: ["seasonStartMonth", "timeZone"] });
-  const here = deviceTimeZone();
   const submission = useSubmit(form, async (to) => {
     // Only what was changed, so that someone else's edit to another setting stands.
     const changed = settings.filter((field) => to[field] !== from[field]);
@@ -46,23 +46,13 @@ export function TeamSettingsSheet({ onClose }: { onClose: () => void }): ReactNo
         options={monthOptions()}
       />
       {month !== from.seasonStartMonth && <Notice tone="warning">{t("team.settings.regroups")}</Notice>}
-      <FormText
+      <FormSelect
         control={control}
         name="timeZone"
         label={t("team.settings.timeZone")}
         hint={t("team.settings.timeZoneHint")}
-        autoCapitalize="none"
-        autoCorrect={false}
+        options={timeZoneOptions(from.timeZone)}
       />
-      {zone !== here && (
-        <Button
-          variant="secondary"
-          compact
-          onPress={() => form.setValue("timeZone", here, { shouldDirty: true, shouldValidate: true })}
-        >
-          {t("team.settings.useDeviceZone", { zone: here })}
-        </Button>
-      )}
       {zone !== from.timeZone && <Notice tone="warning">{t("team.settings.shifts")}</Notice>}
     </FormSheet>
   );

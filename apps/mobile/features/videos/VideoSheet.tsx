@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor } from "@ysr/client";
 import { inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
-import { Button, Column } from "@ysr/ui";
+import { Button, Column, Notice } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import type { ReactNode } from "react";
@@ -71,6 +71,7 @@ export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps)
       dirty={form.formState.isDirty}
       onClose={close}
     >
+      {draft.restored && <Notice>{t("common.draftRestored")}</Notice>}
       <Column gap="sm">
         <FormText
           control={control}

@@ -54,7 +54,6 @@ export const matches = {
   form: {
     newTitle: "New match",
     editTitle: "Edit match",
-    restored: "Your unsaved entries are back.",
     opponent: "Opponent",
     day: "Date",
     time: "Kick-off",

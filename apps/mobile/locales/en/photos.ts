@@ -8,7 +8,6 @@ export const photos = {
   previous: "Previous photo",
   next: "Next photo",
   uploading: "Uploading",
-  waiting: "Waiting",
   retryUpload: "Retry upload: {{label}}",
   notLoaded: "This photo will load when there is a connection.",
   leftOut: "There was no room for them all. Not added: {{count}}.",

@@ -32,8 +32,8 @@ export const team = {
     title: "Team settings",
     regroups: "All past matches are regrouped into the new seasons, so yearly totals change.",
     timeZone: "Time zone",
-    timeZoneHint: "Such as Europe/London. Every member sees dates and times in it.",
-    useDeviceZone: "Use {{zone}}",
+    timeZoneHint: "Every member sees dates and times in it.",
+    deviceZone: "This device's time zone",
     shifts: "Saved matches will show their date and kick-off time in the new zone.",
   },
   leave: {

@@ -54,7 +54,6 @@ export const matches: Translation<"matches"> = {
   form: {
     newTitle: "新しい試合",
     editTitle: "試合を編集",
-    restored: "保存前の入力を復元しました。",
     opponent: "対戦相手",
     day: "日付",
     time: "キックオフ",

@@ -10,7 +10,6 @@ export const photos: Translation<"photos"> = {
   previous: "前の写真",
   next: "次の写真",
   uploading: "送信中",
-  waiting: "送信待ち",
   retryUpload: "送信を再試行: {{label}}",
   notLoaded: "この写真は通信できるようになると表示されます。",
   leftOut: "上限に達したため、{{count}}枚は追加されませんでした。",

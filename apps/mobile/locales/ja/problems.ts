@@ -25,7 +25,7 @@ export const problems: Translation<"problems"> = {
   bothScores: "両チームの得点を入力してください",
   resultRequired: "結果なしにできるのは練習試合だけです",
   scoreWithoutResult: "結果を記録しない試合にスコアは入力できません",
-  regulationFirst: "先に通常時間のスコアを入力してください",
+  regulationFirst: "先に規定時間のスコアを入力してください",
   extraTimeOff: "スコアを入力するには延長戦をオンにしてください",
   shootOutOff: "スコアを入力するにはPK戦をオンにしてください",
   shootOutNotLevel: "PK戦は合計得点が同点のときだけ記録できます",

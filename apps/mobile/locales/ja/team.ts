@@ -35,8 +35,8 @@ export const team: Translation<"team"> = {
     title: "チームの設定",
     regroups: "過去の試合も新しい年度で分け直すため、年度ごとの成績が変わります。",
     timeZone: "タイムゾーン",
-    timeZoneHint: "例: Asia/Tokyo。全メンバーの日付と時刻の表示に使います。",
-    useDeviceZone: "{{zone}}を使う",
+    timeZoneHint: "全メンバーの日付と時刻の表示に使います。",
+    deviceZone: "この端末のタイムゾーン",
     shifts: "保存済みの試合の日付と開始時刻も、新しいタイムゾーンで表示されます。",
   },
   leave: {

@@ -46,7 +46,7 @@ export const press = (name, role = "button") =>
  */
 export async function openApp(
   url = "/",
-  { team = aTeam(), records = [], answers = {}, signedIn = true } = {},
+  { team = aTeam(), records = [], answers = {}, drafts = {}, signedIn = true } = {},
 ) {
   let secret = null;
   const table = {
@@ -72,7 +72,9 @@ export async function openApp(
     const earlier = new Client(platform);
     await earlier.start();
     await earlier.account.selectTeam(team.id);
-    await earlier.account.state.getState().selected.sync();
+    const { selected } = earlier.account.state.getState();
+    await selected.sync();
+    for (const [name, draft] of Object.entries(drafts)) await selected.drafts.set(name, draft);
     earlier.stop();
   }
 

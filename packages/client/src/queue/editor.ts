@@ -21,6 +21,10 @@ export interface Save<K extends Kind = Kind> {
   /** The record as it was when the user began to edit; left out for a new one. Only what differs is sent. */
   from?: RecordOf<K> | undefined;
   to: Fields[K];
+  /** For a new record that others in the same `saveAll` refer to. */
+  id?: string;
+  /** The user has looked the whole record over, so what the server refused is sent again as it now stands. */
+  isReviewed?: boolean;
   confirmedCuts?: ConfirmedCuts | undefined;
   file?: PhotoFile;
 }
@@ -64,6 +68,14 @@ export class Editor {
     });
     await this.queue.change({ add: [write] });
     this.onQueued();
+  }
+
+  /** Oldest first. */
+  refusedSaves<K extends Kind>(kind: K, id: string): Write<K>[] {
+    return this.queue.writes.filter(
+      (write): write is Write<K> =>
+        write.kind === kind && write.recordId === id && write.action !== "delete" && Boolean(write.refusal),
+    );
   }
 
   async retry(refused: readonly Write[]): Promise<void> {
@@ -141,16 +153,26 @@ export class Editor {
     this.onQueued();
   }
 
-  private writeFor<K extends Kind>({ kind, from, to, confirmedCuts, file }: Save<K>): Write<K> {
+  private writeFor<K extends Kind>({
+    kind,
+    from,
+    to,
+    id,
+    isReviewed,
+    confirmedCuts,
+    file,
+  }: Save<K>): Write<K> {
     const after = kinds[kind].schema.parse(to);
     const start = from ? writableFields(kind, from) : this.blankFor(after);
+    const refused = isReviewed && from ? this.refusedSaves(kind, from.id) : [];
+    const resent = fieldNames(kind).filter((name) => refused.some(({ changes }) => name in changes));
     return this.stamp({
       kind,
-      recordId: from?.id ?? this.idFor(after),
+      recordId: from?.id ?? id ?? this.idFor(after),
       action: from ? "edit" : "create",
       seen: start ?? after,
       seenVersion: from?.updatedAt || null,
-      changes: start ? pickFields(after, changedFields(kind, start, after)) : after,
+      changes: start ? pickFields(after, [...changedFields(kind, start, after), ...resent]) : after,
       confirmedCuts,
       file,
     });

@@ -1,5 +1,5 @@
 import { useTeam } from "@ysr/client";
-import { type Match, type MatchFields, withImpliedChanges } from "@ysr/rules";
+import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
 import { Button, Notice, Row, Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
@@ -27,6 +27,9 @@ interface MatchEditorProps {
   onAnother?: (start: MatchValues) => void;
 }
 
+// Half of a score, laid over someone else's later edit, would make a result that nobody entered.
+const togetherInEdit = [resultFieldNames, ["day", "time"]];
+
 /** One field can settle another's problem, so while any is shown every change checks them all. */
 function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm): void {
   useEffect(
@@ -49,7 +52,8 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
     resolver: matchResolver(timeZone, from),
     defaultValues: start,
   });
-  const draft = useDraft(`match/${from?.id ?? "new"}`, form, !from);
+  // A new match has no other editor, and its starting values depend on the moment, so it is kept whole.
+  const draft = useDraft(`match/${from?.id ?? "new"}`, form, from ? togetherInEdit : [Object.keys(start)]);
   const allowLeaving = useLeaveGuard(form.formState.isDirty, draft.clear);
   const saveMatch = useSaveMatch(form, from);
   const addsAnother = useRef(false);
@@ -95,7 +99,7 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
       onBack={() => goBack(from ? `/match/${from.id}` : "/")}
       footer={footer}
     >
-      {draft.restored && <Notice>{t("matches.form.restored")}</Notice>}
+      {draft.restored && <Notice>{t("common.draftRestored")}</Notice>}
       <FormSegments
         control={form.control}
         name="type"

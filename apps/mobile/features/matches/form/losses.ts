@@ -24,12 +24,12 @@ export function lossesOf(values: MatchValues, from: Match | undefined, to: Match
 }
 
 /** The players' rows whose minutes no longer fit the match. */
-export function rowsCutBy(rows: readonly Stat[], from: Match, to: MatchFields): Stat[] {
+export function rowsCutBy(rows: readonly Stat[], from: MatchFields, to: MatchFields): Stat[] {
   const sameLength = from.format === to.format && from.periodMinutes === to.periodMinutes;
   return sameLength ? [] : rows.filter(({ periods }) => losesEntries(periods, to));
 }
 
-export function cutInWords({ periods }: Stat, name: string, from: Match, to: MatchFields): string {
+export function cutInWords({ periods }: Stat, name: string, from: MatchFields, to: MatchFields): string {
   return t("matches.losses.minutes", {
     name,
     before: minutesPlayed(periods, from),

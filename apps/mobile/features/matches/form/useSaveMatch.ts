@@ -27,18 +27,20 @@ export function useSaveMatch(
   const rows = useRecordsUnder("stat", from?.id ?? "");
 
   return async (to) => {
-    const cut = from ? rowsCutBy(rows, from, to) : [];
+    // A shortening that the server refused has cut nothing yet.
+    const before = from && (editor.refusedSaves("match", from.id)[0]?.seen ?? from);
+    const cut = before ? rowsCutBy(rows, before, to) : [];
     if (cut.length > 0 && plan === "free") {
       showWorded(form, "periodMinutes", t("matches.losses.readOnly"));
       return null;
     }
     const losses = [
       ...lossesOf(form.getValues(), from, to),
-      ...(from ? cut.map((row) => cutInWords(row, players.get(row.playerId)?.name ?? "", from, to)) : []),
+      ...(before ? cut.map((row) => cutInWords(row, players.get(row.playerId)?.name ?? "", before, to)) : []),
     ];
     if (losses.length > 0 && !(await confirmLosses(losses))) return null;
     const confirmedCuts =
       cut.length > 0 ? cut.map(({ playerId, periods }) => ({ playerId, periods })) : undefined;
-    return editor.save({ kind: "match", from, to, confirmedCuts });
+    return editor.save({ kind: "match", from, to, confirmedCuts, isReviewed: true });
   };
 }

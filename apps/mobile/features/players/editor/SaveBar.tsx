@@ -28,8 +28,9 @@ export function SaveBar({ lineUp, players }: { lineUp: LineUp; players: readonly
     }
     setBusy(true);
     try {
+      const saves = lineUp.saves(({ id }) => editor.refusedSaves("stat", id).length > 0);
       // A draft can outlive a player who has been deleted since.
-      await editor.saveAll(lineUp.saves().filter(({ to }) => players.some(({ id }) => id === to.playerId)));
+      await editor.saveAll(saves.filter(({ to }) => players.some(({ id }) => id === to.playerId)));
       allowLeaving();
       lineUp.clear();
       goBack(`/match/${lineUp.match.id}`);

@@ -2,7 +2,7 @@ import { usePlan, useRecord, useRecordsUnder, useTable } from "@ysr/client";
 import { isAppearance, type Match, resultOf } from "@ysr/rules";
 import { Column, EmptyState, Loading, Notice, Screen, Section } from "@ysr/ui";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { goBack } from "../../common/navigation";
 import { UpsellCard } from "../../plan/UpsellCard";
@@ -21,6 +21,7 @@ function WhatCounts({ match }: { match: Match }): ReactNode {
 
 function StatsEditor({ match }: { match: Match }): ReactNode {
   const lineUp = useLineUp(match);
+  const [isRestored] = useState(() => Object.keys(lineUp.edits.getState()).length > 0);
   const saved = useRecordsUnder("stat", match.id);
   const everyone = useAllPlayers();
   const players = useMemo(() => {
@@ -40,6 +41,7 @@ function StatsEditor({ match }: { match: Match }): ReactNode {
         <NoPlayers />
       ) : (
         <>
+          {isRestored && <Notice>{t("common.draftRestored")}</Notice>}
           <WhatCounts match={match} />
           <ShortCuts lineUp={lineUp} players={players} />
           <Section

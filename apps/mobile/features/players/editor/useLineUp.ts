@@ -33,7 +33,8 @@ export interface LineUp {
   rowOf: (playerId: string, edits?: Edits) => StatFields;
   problemsOf: (row: StatFields) => Problems;
   update: (rows: readonly StatFields[]) => void;
-  saves: () => Save<"stat">[];
+  /** For the rows that were edited, and those that the server refused. */
+  saves: (isRefused: (row: Stat) => boolean) => Save<"stat">[];
   clear: () => void;
 }
 
@@ -70,12 +71,14 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
     return error ? problemsByField(error) : {};
   }
 
-  const saves = (): Save<"stat">[] =>
-    Object.entries(edits.getState()).map(([playerId, edit]) => ({
-      kind: "stat",
-      from: edit?.from && fitted(edit.from),
-      to: rowOf(playerId),
-    }));
+  function saves(isRefused: (row: Stat) => boolean): Save<"stat">[] {
+    const all = edits.getState();
+    const playerIds = new Set([...Object.keys(all), ...saved.filter(isRefused).map((row) => row.playerId)]);
+    return [...playerIds].map((playerId) => {
+      const { from } = editOf(playerId, all);
+      return { kind: "stat", from: from && fitted(from), to: rowOf(playerId), isReviewed: true };
+    });
+  }
 
   return { match, edits, rowOf, problemsOf, update, saves, clear: () => edits.setState({}, true) };
 }
