@@ -5,7 +5,7 @@ import { Relay } from "./live/relay";
 import { Sockets } from "./live/sockets";
 import { openParts, type Parts, type StandIns } from "./parts";
 import { announceBillingMode } from "./services/billing/entitlement";
-import { recheckEveryMs, recheckGooglePurchases } from "./services/billing/google";
+import { recheckGooglePurchases } from "./services/billing/google";
 import { removeDiscardedFiles } from "./services/photos/files";
 import { readSettings, type Settings } from "./settings";
 
@@ -21,6 +21,7 @@ export interface RunningServer {
 }
 
 const stopGraceMs = 5000;
+const choresEveryMs = 60_000;
 
 async function serve(parts: Parts): Promise<RunningServer> {
   const { settings } = parts;
@@ -41,10 +42,13 @@ async function serve(parts: Parts): Promise<RunningServer> {
   const relay = settings.databaseUrl ? new Relay(parts, sockets) : undefined;
   await relay?.listen();
 
-  const rechecks = setInterval(() => void recheckGooglePurchases(parts), recheckEveryMs);
+  const chores = setInterval(() => {
+    void recheckGooglePurchases(parts);
+    void removeDiscardedFiles(parts);
+  }, choresEveryMs);
 
   async function stop(): Promise<void> {
-    clearInterval(rechecks);
+    clearInterval(chores);
     sockets.closeAll();
     await Promise.race([server.stop(), sleep(stopGraceMs, undefined, { ref: false })]);
     void server.stop(true);

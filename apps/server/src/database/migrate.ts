@@ -3,6 +3,7 @@ import * as accounts from "./migrations/20270106070000-accounts";
 import * as teams from "./migrations/20270106070100-teams";
 import * as records from "./migrations/20270106070200-records";
 import * as purchases from "./migrations/20270106092500-purchases";
+import * as uploads from "./migrations/20270106103500-uploads";
 import type { Db } from "./tables";
 
 /** Listed here, not read from the folder, so that the server can be bundled into one file. */
@@ -11,6 +12,7 @@ const migrations: Record<string, Migration> = {
   "20270106070100-teams": teams,
   "20270106070200-records": records,
   "20270106092500-purchases": purchases,
+  "20270106103500-uploads": uploads,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -53,11 +53,18 @@ export interface PurchaseRow {
 export interface Tables {
   users: AuthRow & { name: string; email: string | null; emailVerified: 0 | 1 };
   sessions: { id: string; userId: string; token: string; expiresAt: string };
-  accounts: AuthRow & { userId: string; providerId: string; accountId: string; password: string | null };
+  accounts: AuthRow & {
+    userId: string;
+    providerId: string;
+    accountId: string;
+    password: string | null;
+    refreshToken: string | null;
+  };
   verifications: AuthRow & { identifier: string; value: string; expiresAt: string };
   idempotencyKeys: { userId: string; key: string; recordId: string };
   serverState: { epoch: string; billing: string | null };
-  discardedFiles: { path: string };
+  /** Files to remove. Those of an upload that is still on its way have a `keepUntil`. */
+  discardedFiles: { path: string; keepUntil: string | null };
 
   teams: TeamRow;
   memberships: { teamId: string; userId: string; joinedAt: string };

@@ -6,7 +6,6 @@ import type { TeamCaller } from "../write-path";
 import { fetchSubscription } from "./google-play";
 import { otherTeam, productNamed, readOwnersReceipt, recordPurchase, storesOn } from "./purchases";
 
-export const recheckEveryMs = 60_000;
 const hourMs = dayMs / 24;
 
 const granting = ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"];

@@ -7,7 +7,7 @@ import { NewId } from "../records/new-id";
 import { requireRecord, takenBy, writeRecord } from "../records/write";
 import type { TeamWrite } from "../team-write";
 import type { TeamCaller } from "../write-path";
-import { deletePhotos, removeFiles, storeFiles } from "./files";
+import { deletePhotos, keepFiles, removeFiles, storeFiles } from "./files";
 import { readPicture } from "./picture";
 
 export interface PhotoParent {
@@ -50,6 +50,7 @@ export async function uploadPhoto(
     const conflict = holder && (await takenBy(write, "photo", holder));
     const sortOrder = await makeRoom(write, parent, id);
     if (conflict) throw conflict;
+    await keepFiles(write, storagePath);
     const stored = { ...fields, storagePath, width: picture.width, height: picture.height, sortOrder };
     return write.insert("photo", id, stored);
   }
@@ -62,7 +63,7 @@ export async function uploadPhoto(
   }
 }
 
-/** Asks the database, since a commit can go through although its answer is lost. In doubt the files stay. */
+/** Asks the database, since a commit can go through although its answer is lost. In doubt the sweep decides. */
 async function removeIfUnused(parts: Parts, id: string, storagePath: string): Promise<void> {
   try {
     const photo = await parts.db
