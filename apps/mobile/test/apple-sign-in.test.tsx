@@ -33,7 +33,11 @@ if (Platform.OS === "ios") {
     signInAsync
       .mockRejectedValueOnce(Object.assign(new Error("Cancelled"), { code: "ERR_REQUEST_CANCELED" }))
       .mockResolvedValueOnce({ identityToken: "first", fullName: { givenName: "Haru" } })
-      .mockResolvedValueOnce({ identityToken: "second", fullName: { givenName: null } });
+      .mockResolvedValueOnce({
+        identityToken: "second",
+        authorizationCode: "code",
+        fullName: { givenName: null },
+      });
     const server = jest
       .fn()
       .mockReturnValueOnce(refusal(401, "apple_token_invalid"))
@@ -51,6 +55,7 @@ if (Platform.OS === "ios") {
     expect(await screen.findByRole("button", { name: /Blue U10/ })).toBeOnTheScreen();
     expect(JSON.parse(server.mock.calls[1][0].data)).toEqual({
       identityToken: "second",
+      authorizationCode: "code",
       displayName: "Haru",
     });
   });

@@ -48,7 +48,7 @@ export async function openParts(given: Settings, { clock = Date.now, logTo }: St
     db,
     commit: pool ? commitSingly(db) : commitInGroups(db),
     auth: createAuth({ db, secret, log, clock }),
-    appleKeys: createRemoteJWKSet(new URL(settings.appleKeysUrl)),
+    appleKeys: createRemoteJWKSet(new URL(`${settings.appleAuthUrl}/keys`)),
     secret,
     events: new EventEmitter(),
     rateLimits: createRateLimits(settings, pool),

@@ -17,6 +17,9 @@ const variables = z.object({
     .regex(/^[\w-]+$/, "must be a header's name, such as X-Forwarded-For")
     .optional(),
   APP_ID: z.string().default("app.youthsoccerrecord"),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_KEY_FILE: z.string().optional(),
   APPLE_ROOT_CERTIFICATE_FILE: z.string().optional(),
   APPLE_ENVIRONMENT: z.enum(["Production", "Sandbox"]).default("Production"),
   GOOGLE_SERVICE_ACCOUNT_FILE: z.string().optional(),
@@ -42,7 +45,9 @@ export interface Settings {
   corsOrigins: string[];
   /** The iOS bundle identifier, to which Apple addresses its tokens. */
   appId: string;
-  appleKeysUrl: string;
+  appleAuthUrl: string;
+  /** The developer's Sign in with Apple key. Without it, deleting an account revokes nothing at Apple. */
+  appleKey: { teamId: string; id: string; file: string } | undefined;
   /** Each store sells only when its file is set. */
   appleRootFile: string | undefined;
   appleEnvironment: "Production" | "Sandbox";
@@ -55,6 +60,13 @@ export interface Settings {
   /** How long a socket may go without its token, and then without a ping. */
   socketTokenMs: number;
   socketSilenceMs: number;
+}
+
+function readAppleKey(set: z.output<typeof variables>): Settings["appleKey"] {
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: id, APPLE_KEY_FILE: file } = set;
+  if (teamId && id && file) return { teamId, id, file };
+  if (teamId || id || file) throw new Error("Set APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_KEY_FILE together.");
+  return undefined;
 }
 
 /** An empty variable counts as unset. */
@@ -74,7 +86,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     clientAddressHeader: set.CLIENT_ADDRESS_HEADER,
     corsOrigins: set.CORS_ORIGINS?.split(/[\s,]+/) ?? [],
     appId: set.APP_ID,
-    appleKeysUrl: "https://appleid.apple.com/auth/keys",
+    appleAuthUrl: "https://appleid.apple.com/auth",
+    appleKey: readAppleKey(set),
     appleRootFile: set.APPLE_ROOT_CERTIFICATE_FILE,
     appleEnvironment: set.APPLE_ENVIRONMENT,
     googleAccountFile: set.GOOGLE_SERVICE_ACCOUNT_FILE,

@@ -6,7 +6,7 @@ import { clientOf, newTeam, photoForm, samples, signInAgain, signUp, uuid } from
 import { serverForFile } from "./support/server";
 
 const appleId = await appleIdForFile();
-const server = serverForFile({ appleKeysUrl: appleId.keysUrl });
+const server = serverForFile(appleId.settings);
 
 /** What a signed-out caller, a stranger, a member and the owner get. 200 stands for any success. */
 const anyone = [200, 200, 200, 200];

@@ -1,11 +1,11 @@
 import { expect, test } from "bun:test";
 import { generateKeyPair } from "jose";
 import { appleIdForFile } from "./support/apple-id";
-import { clientOf, countOf, signInAgain, signUp, times, uuid } from "./support/client";
+import { clientOf, countOf, newTeam, signInAgain, signUp, times, uuid } from "./support/client";
 import { installation, serverForFile } from "./support/server";
 
 const apple = await appleIdForFile();
-const server = serverForFile({ appleKeysUrl: apple.keysUrl });
+const server = serverForFile(apple.settings);
 const { privateKey: otherKey } = await generateKeyPair("RS256");
 
 const send = (body) => clientOf(server).send("POST", "/auth/apple", body);
@@ -32,6 +32,38 @@ test("a deleted account starts afresh", async () => {
   const { body } = await signIn({ sub });
   await clientOf(server, body.token).ok("DELETE", "/account", {});
   expect((await signIn({ sub })).body.user.id).not.toBe(body.user.id);
+});
+
+async function signInWithCode(target, sub, authorizationCode) {
+  const body = { ...(await apple.signInBody(target, { sub })), authorizationCode };
+  return (await clientOf(target).ok("POST", "/auth/apple", body)).token;
+}
+
+test("deleting an account revokes its grant at Apple, but a refused deletion does not", async () => {
+  const sub = uuid();
+  const owner = clientOf(server, await signInWithCode(server, sub, `code for ${sub}`));
+  const team = await newTeam(server, { owner });
+  expect((await owner.send("DELETE", "/account", {})).status).toBe(400);
+  expect(apple.revoked).not.toContain(`grant of ${sub}`);
+  await owner.ok("DELETE", "/account", { teams: { [team.id]: { delete: true } } });
+  expect(apple.revoked).toContain(`grant of ${sub}`);
+});
+
+test.each(["expired", "code for someone else"])(
+  "the code '%s' signs in, and nothing is revoked",
+  async (code) => {
+    const before = [...apple.revoked];
+    await clientOf(server, await signInWithCode(server, uuid(), code)).ok("DELETE", "/account", {});
+    expect(apple.revoked).toEqual(before);
+  },
+);
+
+test("an account is deleted during an outage at Apple", async () => {
+  await using site = await installation();
+  const token = await signInWithCode(await site.start(apple.settings), "haru", "code for haru");
+  const cutOff = clientOf(await site.start({ ...apple.settings, appleAuthUrl: apple.outageUrl }), token);
+  await cutOff.ok("DELETE", "/account", {});
+  expect((await cutOff.send("GET", "/account")).status).toBe(401);
 });
 
 test.each([
@@ -68,7 +100,7 @@ test("a nonce expires", async () => {
 
 test("an outage at Apple is not blamed on the token", async () => {
   await using site = await installation();
-  const cutOff = await site.start({ appleKeysUrl: apple.outageUrl });
+  const cutOff = await site.start({ appleAuthUrl: apple.outageUrl });
   const answer = await clientOf(cutOff).send("POST", "/auth/apple", await apple.signInBody(cutOff));
   expect(answer).toMatchObject({ status: 503, error: { code: "apple_unreachable" } });
 });

@@ -30,6 +30,7 @@ test("settings have safe defaults, and a wrong one is named", () => {
   });
   expect(() => readSettings({ PORT: "many" })).toThrow("PORT");
   expect(() => readSettings({ DATABASE_URL: "mysql://localhost/db" })).toThrow("postgres://");
+  expect(() => readSettings({ APPLE_KEY_ID: "KEY1234567" })).toThrow("APPLE_KEY_FILE");
 });
 
 test("two processes can start at once on an empty installation, and stop cleanly", async () => {

@@ -31,13 +31,14 @@ export function AppleSignIn(): ReactNode {
 
   async function signIn(): Promise<void> {
     const { nonce } = await client.api<{ nonce: string }>("POST", "/auth/apple/nonce");
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.FULL_NAME],
     });
     name.current ??= nameSchema.safeParse(fullName && formatFullName(fullName)).data;
     const displayName = name.current ?? t("auth.unnamed");
-    await client.adopt(await client.api<Session>("POST", "/auth/apple", { identityToken, displayName }));
+    const proof = { identityToken, authorizationCode, displayName };
+    await client.adopt(await client.api<Session>("POST", "/auth/apple", proof));
   }
 
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn });

@@ -32,7 +32,11 @@ const newPassword = typedPassword.min(inputLimits.passwordMin, say("passwordLeng
 
 export const signInSchema = z.object({ email, password: typedPassword });
 export const registrationSchema = z.object({ email, password: newPassword, displayName: name });
-export const appleSignInSchema = z.object({ identityToken: z.string(say("required")), displayName: name });
+export const appleSignInSchema = z.object({
+  identityToken: z.string(say("required")),
+  authorizationCode: z.string().nullish(),
+  displayName: name,
+});
 export const displayNameSchema = z.object({ displayName: name });
 export const passwordChangeSchema = z.object({ currentPassword: typedPassword, newPassword });
 export const passwordResetSchema = z.object({ token: z.string(say("required")), newPassword });

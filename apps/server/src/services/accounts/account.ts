@@ -9,6 +9,7 @@ import { eraseTeam } from "../teams/admin";
 import { dropMembership } from "../teams/members";
 import { isMember } from "../teams/read";
 import { type LockTeam, transact } from "../write-path";
+import { findAppleGrant, revokeAppleGrant } from "./apple-grant";
 import { readUser } from "./sessions";
 
 const choiceSchema = z.xor([z.object({ handOverTo: idSchema }), z.object({ delete: z.literal(true) })]);
@@ -61,6 +62,7 @@ async function leaveForGood(
 /** All or nothing. What the account wrote stays with its teams, without its name. */
 export async function deleteAccount(parts: Parts, userId: string, input: unknown): Promise<void> {
   const { teams } = parse(deletionSchema, input);
+  const appleGrant = await findAppleGrant(parts.db, userId);
   await transact(parts, async (trx, lockTeam) => {
     for (const write of await lockTeamsOf(trx, lockTeam, userId))
       await leaveForGood(write, userId, teams[write.team.id]);
@@ -68,4 +70,5 @@ export async function deleteAccount(parts: Parts, userId: string, input: unknown
     await trx.deleteFrom("users").where("id", "=", userId).execute();
   });
   parts.events.emit("sessionsEnded", userId);
+  if (appleGrant) await revokeAppleGrant(parts, appleGrant);
 }

@@ -6,9 +6,9 @@ import { parse, type Refusal, refusal } from "../../errors";
 import type { Parts } from "../../parts";
 import { isSigned, sign } from "../../secret";
 import { spend } from "../rate-limits";
+import { appleIssuer, keepAppleGrant } from "./apple-grant";
 import { issueSession } from "./sessions";
 
-const issuer = "https://appleid.apple.com";
 const nonceMs = 10 * 60_000;
 const spentNonce = "apple-nonce";
 
@@ -47,7 +47,7 @@ async function spendNonce({ db, secret, clock }: Parts, nonce: string): Promise<
 async function verifiedSubject(parts: Parts, identityToken: string): Promise<string> {
   const { settings, appleKeys, clock, log } = parts;
   const { payload } = await jwtVerify(identityToken, appleKeys, {
-    issuer,
+    issuer: appleIssuer,
     audience: settings.appId,
     algorithms: ["RS256"],
     requiredClaims: ["exp"],
@@ -95,13 +95,14 @@ async function createAppleUser({ db, clock }: Parts, subject: string, name: stri
 
 /** `displayName` is used only for a new account. */
 export async function signInWithApple(parts: Parts, address: string, input: unknown): Promise<Session> {
-  const { identityToken, displayName } = parse(appleSignInSchema, input);
+  const { identityToken, authorizationCode, displayName } = parse(appleSignInSchema, input);
   const subject = await verifiedSubject(parts, identityToken);
   let userId = await findAppleUser(parts.db, subject);
   if (!userId) {
     await spend(parts.rateLimits.registrations(address));
     userId = await createAppleUser(parts, subject, displayName);
   }
+  if (authorizationCode) await keepAppleGrant(parts, subject, authorizationCode);
   const { internalAdapter } = await parts.auth.$context;
   const { token } = await internalAdapter.createSession(userId);
   return issueSession(parts, userId, token);
