@@ -9,6 +9,8 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FDFDFC" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#0F0E0B" />
     <title>Youth Soccer Record</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,
