@@ -1,22 +1,36 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = process.env.APP_ID ?? "app.youthsoccerrecord";
+const icon = "./assets/icon.png";
+const navy = "#486284";
 
 const config: ExpoConfig = {
   name: "Youth Soccer Record",
   slug: "youth-soccer-record",
   scheme: "youthsoccerrecord",
   version: "0.1.0",
-  icon: "./assets/icon.png",
+  icon,
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
-  // A backup would carry children's names and photos off the phone.
-  android: { package: APP_ID, allowBackup: false },
-  web: { output: "single", favicon: "./assets/icon.png" },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: icon, backgroundColor: navy },
+    // A backup would carry children's names and photos off the phone.
+    allowBackup: false,
+  },
+  locales: {
+    ja: {
+      ios: {
+        NSPhotoLibraryUsageDescription: "試合や選手に追加する写真を選びます。",
+        NSCameraUsageDescription: "試合や選手に追加する写真を撮ります。",
+      },
+    },
+  },
+  web: { output: "single", favicon: icon },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
-    ["expo-splash-screen", { image: "./assets/icon.png", imageWidth: 160, backgroundColor: "#486284" }],
+    ["expo-splash-screen", { image: icon, imageWidth: 160, backgroundColor: navy }],
     [
       "expo-image-picker",
       {
@@ -26,7 +40,7 @@ const config: ExpoConfig = {
       },
     ],
     "expo-apple-authentication",
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
   ],
   extra: { serverUrl: process.env.SERVER_URL, developmentPort: process.env.PORT ?? "3000" },
