@@ -39,7 +39,9 @@ async function count(db: Db, team: TeamRow, filter: MatchFilter): Promise<Statis
   const log = matchLogger(team)(await listRecords(db, "match", { teamId: team.id }));
   const matchIds = filterLog(log, filter).map(({ match }) => match.id);
   const rows = await readRowsByMatch(db, matchIds);
-  return statistics(log, filter, (matchId) => rows.get(matchId) ?? []);
+  const counted = statistics(log, filter, (matchId) => rows.get(matchId) ?? []);
+  // The rows came in no order, and the same question should get the same answer.
+  return { ...counted, players: counted.players.toSorted((a, b) => a.playerId.localeCompare(b.playerId)) };
 }
 
 /** A snapshot would hold SQLite's one connection throughout, so it is taken only if the team changed meanwhile. */
