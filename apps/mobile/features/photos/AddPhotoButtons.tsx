@@ -3,10 +3,16 @@ import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import type { PhotoAdder } from "./useAddPhotos";
+import type { PhotoSource } from "./picker";
 
-export function AddPhotoButtons({ label, adder }: { label: string; adder: PhotoAdder }): ReactNode {
-  const { add, busy, isFull } = adder;
+interface AddPhotoButtonsProps {
+  label: string;
+  onAdd: (source: PhotoSource) => void;
+  busy?: boolean;
+  isFull?: boolean;
+}
+
+export function AddPhotoButtons({ label, onAdd, busy, isFull }: AddPhotoButtonsProps): ReactNode {
   return (
     <Row gap="xs">
       <IconButton
@@ -14,7 +20,7 @@ export function AddPhotoButtons({ label, adder }: { label: string; adder: PhotoA
         label={t("photos.take")}
         variant="accent"
         disabled={isFull || busy}
-        onPress={() => add("camera")}
+        onPress={() => onAdd("camera")}
       />
       <Button
         variant="ghost"
@@ -22,7 +28,7 @@ export function AddPhotoButtons({ label, adder }: { label: string; adder: PhotoA
         icon={ImagePlus}
         loading={busy}
         disabled={isFull}
-        onPress={() => add("library")}
+        onPress={() => onAdd("library")}
       >
         {label}
       </Button>

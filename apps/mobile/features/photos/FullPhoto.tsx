@@ -24,17 +24,20 @@ export function FullPhoto({ photo, label, onSize }: FullPhotoProps): ReactNode {
       </Column>
     );
   }
+  // The frame has the name, since a browser holds both pictures while it swaps them.
   return (
-    <Image
-      source={{ uri }}
-      accessible
-      accessibilityLabel={label}
-      contentFit="contain"
-      cachePolicy="none"
-      allowDownscaling={false}
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-      onLoad={() => onSize({ width: photo.width, height: photo.height })}
-    />
+    <Column role="img" aria-label={label} accessible position="absolute" inset={0}>
+      <Image
+        source={{ uri }}
+        aria-hidden
+        alt=""
+        contentFit="contain"
+        cachePolicy="none"
+        allowDownscaling={false}
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+        onLoad={() => onSize({ width: photo.width, height: photo.height })}
+      />
+    </Column>
   );
 }

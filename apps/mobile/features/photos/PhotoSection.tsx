@@ -10,7 +10,7 @@ import { usePhotos } from "./usePhotos";
 
 export function PhotoSection({ matchId }: { matchId: string }): ReactNode {
   const photos = usePhotos(matchId);
-  const adder = useAddPhotos({ matchId, playerId: null }, photos.length);
+  const adder = useAddPhotos(matchId, photos.length);
   const isFamily = usePlan() === "family";
   const used = isFamily
     ? t("photos.used", { used: photos.length, most: inputLimits.photosPerMatch })
@@ -19,7 +19,7 @@ export function PhotoSection({ matchId }: { matchId: string }): ReactNode {
     <Section
       title={t("photos.title")}
       description={photos.length === 0 ? t("photos.empty") : used}
-      action={<AddPhotoButtons label={t("photos.add")} adder={adder} />}
+      action={<AddPhotoButtons label={t("photos.add")} {...adder} />}
     >
       {photos.length > 0 ? <PhotoStrip photos={photos} /> : null}
     </Section>

@@ -1,31 +1,15 @@
 import type { Photo } from "@ysr/rules";
-import { space, toast } from "@ysr/ui";
-import { type ComponentType, type ReactNode, useState } from "react";
+import { space } from "@ysr/ui";
+import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { t } from "@/locales";
 import { PhotoTile } from "./PhotoTile";
-import type { PhotoViewerProps } from "./PhotoViewer";
-
-interface PhotoStripProps {
-  photos: readonly Photo[];
-  /** In place of "Photo 1 of 3". */
-  label?: string;
-}
+import { usePhotoViewer } from "./usePhotoViewer";
 
 /** A carousel whose photos open full screen. */
-export function PhotoStrip({ photos, label }: PhotoStripProps): ReactNode {
-  const [open, setOpen] = useState<{ Viewer: ComponentType<PhotoViewerProps>; id: string }>();
-  const openIndex = photos.findIndex(({ id }) => id === open?.id);
-  const labelAt = (index: number): string => label ?? t("photos.nth", { n: index + 1, total: photos.length });
-
-  // The gallery brings the gesture and animation libraries, which no other screen should wait for.
-  function view(id: string): void {
-    import("./PhotoViewer").then(
-      ({ PhotoViewer }) => setOpen({ Viewer: PhotoViewer, id }),
-      () => toast(t("common.errors.offline"), { tone: "danger" }),
-    );
-  }
-
+export function PhotoStrip({ photos }: { photos: readonly Photo[] }): ReactNode {
+  const labelAt = (index: number): string => t("photos.nth", { n: index + 1, total: photos.length });
+  const { view, viewer } = usePhotoViewer(photos, labelAt);
   return (
     <>
       <ScrollView horizontal contentContainerStyle={{ gap: space.sm }}>
@@ -33,15 +17,7 @@ export function PhotoStrip({ photos, label }: PhotoStripProps): ReactNode {
           <PhotoTile key={photo.id} photo={photo} label={labelAt(index)} onPress={() => view(photo.id)} />
         ))}
       </ScrollView>
-      {open && openIndex >= 0 ? (
-        <open.Viewer
-          photos={photos}
-          index={openIndex}
-          labelAt={labelAt}
-          onShow={({ id }) => setOpen({ ...open, id })}
-          onClose={() => setOpen(undefined)}
-        />
-      ) : null}
+      {viewer}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEditor, useOpenTeam, useSyncStatus, type Write } from "@ysr/client";
+import { useOpenTeam, useSyncStatus } from "@ysr/client";
 import type { Photo } from "@ysr/rules";
 import { Badge, Column, Icon, Tappable } from "@ysr/ui";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -12,13 +12,15 @@ import { usePicture, useUpload } from "./usePhotos";
 
 const SIZE = 132;
 
-function UploadBadge({ upload, label }: { upload: Write; label: string }): ReactNode {
+/** Nothing once the server has the photo. */
+export function UploadBadge({ photo, label }: { photo: Photo; label: string }): ReactNode {
   const team = useOpenTeam();
-  const editor = useEditor();
+  const upload = useUpload(photo);
   const { isRetryingUploads, failure } = useSyncStatus();
+  if (!upload || photo.storagePath) return null;
   if (!upload.refusal && !isRetryingUploads) {
     return (
-      <Badge icon={CloudUpload} position="absolute" left="sm" bottom="sm" pointerEvents="none">
+      <Badge icon={CloudUpload} marginVertical={10} pointerEvents="none">
         {t(failure ? "sync.waiting" : "photos.uploading")}
       </Badge>
     );
@@ -26,12 +28,7 @@ function UploadBadge({ upload, label }: { upload: Write; label: string }): React
   return (
     <Tappable
       aria-label={t("photos.retryUpload", { label })}
-      position="absolute"
-      left={0}
-      bottom={0}
-      padding="sm"
-      justifyContent="flex-end"
-      onPress={() => (upload.refusal ? editor.retry([upload]).catch(toastError) : team.wake())}
+      onPress={() => (upload.refusal ? team.editor.retry([upload]).catch(toastError) : team.wake())}
     >
       <Badge tone={upload.refusal ? "danger" : "warning"} icon={RotateCw}>
         {t("common.retry")}
@@ -48,7 +45,6 @@ interface PhotoTileProps {
 
 export function PhotoTile({ photo, label, onPress }: PhotoTileProps): ReactNode {
   const { uri, failed } = usePicture(photo, "thumbnailUrl");
-  const upload = useUpload(photo);
   return (
     <Column width={SIZE} position="relative">
       <Tappable
@@ -64,7 +60,9 @@ export function PhotoTile({ photo, label, onPress }: PhotoTileProps): ReactNode 
         {uri ? <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} /> : null}
         {failed && !uri ? <Icon icon={ImageOff} size={28} /> : null}
       </Tappable>
-      {upload && !photo.storagePath ? <UploadBadge upload={upload} label={label} /> : null}
+      <Column position="absolute" left="sm" bottom={0} pointerEvents="box-none">
+        <UploadBadge photo={photo} label={label} />
+      </Column>
     </Column>
   );
 }

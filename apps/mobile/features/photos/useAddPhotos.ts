@@ -1,5 +1,5 @@
 import { PlanLimitError, useEditor, usePlan } from "@ysr/client";
-import { freeLimits, inputLimits, type PhotoFields } from "@ysr/rules";
+import { freeLimits, inputLimits } from "@ysr/rules";
 import { toast } from "@ysr/ui";
 import { useState } from "react";
 import { t } from "@/locales";
@@ -7,19 +7,19 @@ import { discardPicked, photoFiles } from "@/platform/photo-files";
 import { toastError } from "../common/errors";
 import { type PhotoSource, pickPhotos, prepareUpload } from "./picker";
 
-export interface PhotoAdder {
-  add: (source: PhotoSource) => Promise<void>;
+interface PhotoAdder {
+  onAdd: (source: PhotoSource) => Promise<void>;
   busy: boolean;
   /** No plan allows another. */
   isFull: boolean;
 }
 
-/** `taken` counts a match's photos. A player has one, which a new one replaces. */
-export function useAddPhotos(to: PhotoFields, taken = 0): PhotoAdder {
+/** `taken` counts the photos that the match has. */
+export function useAddPhotos(matchId: string, taken: number): PhotoAdder {
   const editor = useEditor();
   const isFree = usePlan() === "free";
   const [busy, setBusy] = useState(false);
-  const room = (to.matchId ? inputLimits.photosPerMatch : 1) - taken;
+  const room = inputLimits.photosPerMatch - taken;
   const roomInPlan = isFree ? freeLimits.photos - taken : room;
 
   async function queue(uris: readonly string[]): Promise<void> {
@@ -37,10 +37,12 @@ export function useAddPhotos(to: PhotoFields, taken = 0): PhotoAdder {
         unreadable += 1;
         continue;
       }
-      await editor.save({ kind: "photo", to, file }).catch(async (error: unknown) => {
-        await photoFiles.remove(file.name);
-        throw error;
-      });
+      await editor
+        .save({ kind: "photo", to: { matchId, playerId: null }, file })
+        .catch(async (error: unknown) => {
+          await photoFiles.remove(file.name);
+          throw error;
+        });
       added += 1;
     }
     if (unreadable > 0) toast(t("photos.unreadable", { count: unreadable }), { tone: "danger" });
@@ -59,5 +61,5 @@ export function useAddPhotos(to: PhotoFields, taken = 0): PhotoAdder {
     }
   }
 
-  return { add, busy, isFull: room <= 0 };
+  return { onAdd: add, busy, isFull: room <= 0 };
 }

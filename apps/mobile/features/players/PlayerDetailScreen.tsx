@@ -1,9 +1,8 @@
 import { useEditor, useMatchLog, useTable } from "@ysr/client";
 import { kicksOf, type Player } from "@ysr/rules";
-import { Avatar, Button, Card, Column, confirm, IconButton, Notice, Screen, Text } from "@ysr/ui";
+import { Button, confirm, IconButton, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
-import Shirt from "lucide-react-native/icons/shirt";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -11,6 +10,7 @@ import { toastError } from "../common/errors";
 import { goBack } from "../common/navigation";
 import { ProfileSection } from "../profile/ProfileSection";
 import { LastEdited } from "../sync/LastEdited";
+import { PlayerCard } from "./PlayerCard";
 import { Career } from "./totals/Career";
 
 function DeleteButton({ player }: { player: Player }): ReactNode {
@@ -75,21 +75,7 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
   );
   return (
     <Screen title={t("players.player")} onBack={() => goBack("/players")} actions={actions}>
-      <Card variant="navy" flexDirection="row" alignItems="center">
-        <Avatar
-          size={56}
-          tone="navy"
-          {...(player.number === null ? { icon: Shirt } : { text: String(player.number) })}
-        />
-        <Column flex={1}>
-          <Text role="heading" aria-level={2} variant="title" color="on-navy">
-            {player.name}
-          </Text>
-          <Text variant="small" color="on-navy-muted">
-            {t(`players.positions.${player.position}`)}
-          </Text>
-        </Column>
-      </Card>
+      <PlayerCard player={player} />
       {player.archived && <ArchivedNotice player={player} />}
       <Career player={player} />
       <ProfileSection playerId={player.id} />

@@ -1,19 +1,28 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor } from "@ysr/client";
 import { type Player, playerSchema, positions, readNumber } from "@ysr/rules";
-import { Button, Notice, Screen, toast } from "@ysr/ui";
+import { Notice, Screen, toast } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { t } from "@/locales";
+import { newId } from "@/platform/ids";
 import { FormSegments, FormText } from "../common/fields";
 import { goBack } from "../common/navigation";
+import { SaveButtons } from "../common/SaveButtons";
 import { useLeaveGuard } from "../common/useLeaveGuard";
 import { useSubmit } from "../common/useSubmit";
+import { ProfileFields } from "../profile/ProfileFields";
+import { useProfileEdits } from "../profile/useProfileEdits";
 import { useRoster } from "./useRoster";
 
-export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
-  const editor = useEditor();
-  const [from] = useState(player);
+interface PlayerFormProps {
+  id: string;
+  /** The player as the form opened; left out for a new one. */
+  from: Player | undefined;
+  onAnother: () => void;
+}
+
+function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
+  const profile = useProfileEdits(id);
   const form = useForm({
     resolver: zodResolver(playerSchema),
     defaultValues: {
@@ -24,34 +33,35 @@ export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
     },
   });
   const { control } = form;
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || profile.dirty);
   const leave = (): void => goBack(from ? `/player/${from.id}` : "/players");
 
   const save = useSubmit(form, async (to) => {
-    await editor.save({ kind: "player", from, to });
+    if (!(await profile.saveWith({ kind: "player", id, from, to }))) return;
     allowLeaving();
     leave();
   });
   const saveAndAdd = useSubmit(form, async (to) => {
-    await editor.save({ kind: "player", to });
+    if (!(await profile.saveWith({ kind: "player", id, to }))) return;
     toast(t("players.form.added", { name: to.name }), { tone: "success" });
-    form.reset();
+    onAnother();
   });
   const busy = save.busy || saveAndAdd.busy;
 
   const number = readNumber(useWatch({ control, name: "number" }));
-  const wearer = useRoster().find(
-    (other) => number !== null && other.number === number && other.id !== from?.id,
-  );
+  const wearer = useRoster().find((other) => number !== null && other.number === number && other.id !== id);
 
   return (
     <Screen
       title={t(from ? "players.edit" : "players.form.new")}
       onBack={leave}
       footer={
-        <Button loading={busy} onPress={save.submit}>
-          {t("common.save")}
-        </Button>
+        <SaveButtons
+          failure={save.failure ?? saveAndAdd.failure}
+          busy={busy}
+          onSave={save.submit}
+          onSaveAndAdd={from ? undefined : saveAndAdd.submit}
+        />
       }
     >
       <FormText
@@ -59,7 +69,11 @@ export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
         name="name"
         label={t("players.form.name")}
         autoCapitalize="words"
+        autoCorrect={false}
         autoFocus={!from}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("number")}
       />
       <FormText
         control={control}
@@ -68,7 +82,7 @@ export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
         hint={t("players.form.numberHint")}
         inputMode="numeric"
       />
-      {wearer && !busy && (
+      {wearer && (
         <Notice tone="warning">{t("players.form.numberTaken", { name: wearer.name, number })}</Notice>
       )}
       <FormSegments
@@ -77,12 +91,13 @@ export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
         label={t("players.form.position")}
         options={positions.map((value) => ({ value, label: value }))}
       />
-      {save.failure ?? saveAndAdd.failure}
-      {!from && (
-        <Button variant="secondary" disabled={busy} onPress={saveAndAdd.submit}>
-          {t("players.form.saveAndAdd")}
-        </Button>
-      )}
+      <ProfileFields profile={profile} />
     </Screen>
   );
+}
+
+export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
+  const [from] = useState(player);
+  const [id, setId] = useState(() => from?.id ?? newId());
+  return <PlayerForm key={id} id={id} from={from} onAnother={() => setId(newId())} />;
 }

@@ -1,31 +1,26 @@
 import { useSyncMarks } from "@ysr/client";
 import type { Player } from "@ysr/rules";
-import { Avatar, Button, Fab, List, ListRow, Screen, Section } from "@ysr/ui";
+import { Button, Fab, List, ListRow, Screen, Section } from "@ysr/ui";
 import { router } from "expo-router";
-import Shirt from "lucide-react-native/icons/shirt";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { SyncBadge } from "../sync/SyncBadge";
 import { NoPlayers } from "./NoPlayers";
+import { PlayerAvatar } from "./PlayerAvatar";
 import { useAllPlayers } from "./useRoster";
 
 function PlayerList({ players }: { players: readonly Player[] }): ReactNode {
   const marks = useSyncMarks();
   return (
     <List>
-      {players.map(({ id, name, number, position, archived }) => (
+      {players.map((player) => (
         <ListRow
-          key={id}
-          title={name}
-          subtitle={t(`players.positions.${position}`)}
-          leading={
-            <Avatar
-              tone={archived ? "neutral" : "accent"}
-              {...(number === null ? { icon: Shirt } : { text: String(number) })}
-            />
-          }
-          trailing={<SyncBadge mark={marks.get(id)} />}
-          onPress={() => router.push(`/player/${id}`)}
+          key={player.id}
+          title={player.name}
+          subtitle={t(`players.positions.${player.position}`)}
+          leading={<PlayerAvatar player={player} size={44} tone={player.archived ? "neutral" : "accent"} />}
+          trailing={<SyncBadge mark={marks.get(player.id)} />}
+          onPress={() => router.push(`/player/${player.id}`)}
         />
       ))}
     </List>

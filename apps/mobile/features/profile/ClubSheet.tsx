@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor } from "@ysr/client";
 import { clubHistorySchema } from "@ysr/rules";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -9,8 +8,7 @@ import { FormSheet } from "../common/FormSheet";
 import { useSubmit } from "../common/useSubmit";
 import type { EntrySheetProps } from "./HistoryList";
 
-export function ClubSheet({ playerId, entry, onClose }: EntrySheetProps<"clubHistory">): ReactNode {
-  const editor = useEditor();
+export function ClubSheet({ playerId, entry, onDone, onClose }: EntrySheetProps<"clubHistory">): ReactNode {
   const form = useForm({
     resolver: zodResolver(clubHistorySchema),
     defaultValues: {
@@ -21,24 +19,22 @@ export function ClubSheet({ playerId, entry, onClose }: EntrySheetProps<"clubHis
     },
   });
   const { control, formState } = form;
-  const submission = useSubmit(form, (to) =>
-    editor.save({ kind: "clubHistory", from: entry, to }).then(onClose),
-  );
+  const submission = useSubmit(form, async (fields) => onDone(fields));
   return (
     <FormSheet
-      title={t(entry ? "photos.clubHistory.edit" : "photos.clubHistory.add")}
-      submitLabel={t("common.save")}
+      title={t(entry ? "profile.clubHistory.edit" : "profile.clubHistory.add")}
+      submitLabel={t("common.done")}
       submission={submission}
       dirty={formState.isDirty}
       onClose={onClose}
     >
-      <FormText control={control} name="club" label={t("photos.clubHistory.club")} autoFocus={!entry} />
-      <FormDate control={control} name="fromDate" label={t("photos.clubHistory.from")} />
+      <FormText control={control} name="club" label={t("profile.clubHistory.club")} autoFocus={!entry} />
+      <FormDate control={control} name="fromDate" label={t("profile.clubHistory.from")} />
       <FormDate
         control={control}
         name="toDate"
-        label={t("photos.clubHistory.to")}
-        hint={t("photos.clubHistory.toHint")}
+        label={t("profile.clubHistory.to")}
+        hint={t("profile.clubHistory.toHint")}
         optional
       />
     </FormSheet>

@@ -1,84 +1,67 @@
-import { useEditor } from "@ysr/client";
-import type { RecordOf } from "@ysr/rules";
-import { Button, confirm, IconButton, List, ListRow, Section } from "@ysr/ui";
+import type { Fields } from "@ysr/rules";
+import { Button, IconButton, List, ListRow, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { t } from "@/locales";
-import { toastError } from "../common/errors";
-
-type HistoryKind = "clubHistory" | "trainingCentre";
-
-export interface EntryText {
-  title: string;
-  subtitle: string | undefined;
-}
+import { newId } from "@/platform/ids";
+import { entryText, type HistoryKind, latestFirst } from "./history";
+import type { Entry, HistoryEdits } from "./useHistoryEdits";
 
 export interface EntrySheetProps<K extends HistoryKind> {
   playerId: string;
-  /** As it was when the sheet opened; left out for a new one. */
-  entry?: RecordOf<K>;
+  /** Left out for a new one. */
+  entry?: Fields[K] | undefined;
+  onDone: (fields: Fields[K]) => void;
   onClose: () => void;
 }
 
 interface HistoryListProps<K extends HistoryKind> {
-  kind: K;
-  playerId: string;
-  entries: readonly RecordOf<K>[];
-  textOf: (entry: RecordOf<K>) => EntryText;
-  editable: boolean;
+  history: HistoryEdits<K>;
   Sheet: ComponentType<EntrySheetProps<K>>;
 }
 
-export function HistoryList<K extends HistoryKind>({
-  kind,
-  playerId,
-  entries,
-  textOf,
-  editable,
-  Sheet,
-}: HistoryListProps<K>): ReactNode {
-  const editor = useEditor();
-  const [editing, setEditing] = useState<{ entry?: RecordOf<K> }>();
-  const section: HistoryKind = kind;
-  if (!editable && entries.length === 0) return null;
+export function HistoryList<K extends HistoryKind>({ history, Sheet }: HistoryListProps<K>): ReactNode {
+  const [editing, setEditing] = useState<Partial<Entry<K>>>();
+  const kind: HistoryKind = history.kind;
+  const entries = [...history.entries].sort((a, b) => latestFirst(a.fields, b.fields));
 
-  async function remove(entry: RecordOf<K>): Promise<void> {
-    const title = t("photos.deleteEntryTitle", { name: textOf(entry).title });
-    if (await confirm({ title, confirmLabel: t("common.delete"), destructive: true }))
-      await editor.remove(kind, entry).catch(toastError);
+  function done(fields: Fields[K]): void {
+    history.put({ id: newId(), ...editing, fields });
+    setEditing(undefined);
   }
 
-  function row(entry: RecordOf<K>): ReactNode {
-    const text = textOf(entry);
-    if (!editable) return <ListRow key={entry.id} {...text} />;
-    const label = t("photos.deleteEntry", { name: text.title });
+  function row(entry: Entry<K>): ReactNode {
+    const text = entryText(entry.fields);
+    const label = t("profile.deleteEntry", { name: text.title });
     return (
       <ListRow
         key={entry.id}
         {...text}
-        onPress={() => setEditing({ entry })}
-        actions={<IconButton icon={Trash} label={label} onPress={() => remove(entry)} />}
+        onPress={() => setEditing(entry)}
+        actions={<IconButton icon={Trash} label={label} onPress={() => history.drop(entry)} />}
       />
     );
   }
 
   return (
     <Section
-      title={t(`photos.${section}.title`)}
-      description={entries.length === 0 ? t(`photos.${section}.empty`) : undefined}
+      title={t(`profile.${kind}.title`)}
       action={
-        editable ? (
-          <Button variant="ghost" compact icon={Plus} onPress={() => setEditing({})}>
-            {t(`photos.${section}.add`)}
-          </Button>
-        ) : null
+        <Button variant="ghost" compact icon={Plus} onPress={() => setEditing({})}>
+          {t(`profile.${kind}.add`)}
+        </Button>
       }
     >
-      {entries.length > 0 ? <List>{entries.map(row)}</List> : null}
-      {editing ? (
-        <Sheet playerId={playerId} entry={editing.entry} onClose={() => setEditing(undefined)} />
-      ) : null}
+      {entries.length > 0 && <List>{entries.map(row)}</List>}
+      {editing && (
+        <Sheet
+          playerId={history.playerId}
+          entry={editing.fields}
+          onDone={done}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Section>
   );
 }

@@ -1,54 +1,40 @@
 import { usePlan, useRecordsUnder } from "@ysr/client";
-import type { ClubHistory, TrainingCentre } from "@ysr/rules";
+import type { RecordOf } from "@ysr/rules";
+import { List, ListRow, Section } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { formatDay } from "../common/dates";
-import { usePhotos } from "../photos/usePhotos";
 import { UpsellCard } from "../plan/UpsellCard";
-import { ClubSheet } from "./ClubSheet";
-import { FacePhoto } from "./FacePhoto";
-import { type EntryText, HistoryList } from "./HistoryList";
-import { TrainingCentreSheet } from "./TrainingCentreSheet";
+import { entryText, type HistoryKind, latestFirst } from "./history";
 
-function clubText({ club, fromDate, toDate }: ClubHistory): EntryText {
-  const from = formatDay(fromDate, "medium");
-  const subtitle = toDate
-    ? t("photos.clubHistory.span", { from, to: formatDay(toDate, "medium") })
-    : t("photos.clubHistory.since", { from });
-  return { title: club, subtitle };
+function History({
+  kind,
+  entries,
+}: {
+  kind: HistoryKind;
+  entries: readonly RecordOf<HistoryKind>[];
+}): ReactNode {
+  if (entries.length === 0) return null;
+  return (
+    <Section title={t(`profile.${kind}.title`)}>
+      <List>
+        {[...entries].sort(latestFirst).map((entry) => (
+          <ListRow key={entry.id} {...entryText(entry)} />
+        ))}
+      </List>
+    </Section>
+  );
 }
 
-function selectionText({ year, level, note }: TrainingCentre): EntryText {
-  return { title: `${year} · ${level}`, subtitle: note ?? undefined };
-}
-
-/** The paid part of a player's profile. On the free plan only what was entered earlier shows, read-only. */
+/** A player's history, which stays readable on the free plan. */
 export function ProfileSection({ playerId }: { playerId: string }): ReactNode {
-  const editable = usePlan() === "family";
-  const face = usePhotos(playerId).at(-1);
+  const isFree = usePlan() === "free";
   const clubs = useRecordsUnder("clubHistory", playerId);
   const selections = useRecordsUnder("trainingCentre", playerId);
-  if (!editable && !face && clubs.length + selections.length === 0) return null;
   return (
     <>
-      <FacePhoto playerId={playerId} photo={face} editable={editable} />
-      <HistoryList
-        kind="clubHistory"
-        playerId={playerId}
-        entries={[...clubs].sort((a, b) => b.fromDate.localeCompare(a.fromDate))}
-        textOf={clubText}
-        editable={editable}
-        Sheet={ClubSheet}
-      />
-      <HistoryList
-        kind="trainingCentre"
-        playerId={playerId}
-        entries={[...selections].sort((a, b) => b.year - a.year)}
-        textOf={selectionText}
-        editable={editable}
-        Sheet={TrainingCentreSheet}
-      />
-      {editable ? null : <UpsellCard limit="profile" />}
+      <History kind="clubHistory" entries={clubs} />
+      <History kind="trainingCentre" entries={selections} />
+      {isFree && clubs.length + selections.length > 0 && <UpsellCard limit="profile" />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor, useTeam } from "@ysr/client";
+import { useTeam } from "@ysr/client";
 import { seasonOf, trainingCentreSchema } from "@ysr/rules";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -12,9 +12,9 @@ import type { EntrySheetProps } from "./HistoryList";
 export function TrainingCentreSheet({
   playerId,
   entry,
+  onDone,
   onClose,
 }: EntrySheetProps<"trainingCentre">): ReactNode {
-  const editor = useEditor();
   const team = useTeam();
   const [year] = useState(() => String(entry?.year ?? seasonOf(new Date().toISOString(), team)));
   const form = useForm({
@@ -22,25 +22,23 @@ export function TrainingCentreSheet({
     defaultValues: { playerId, year, level: entry?.level ?? "", note: entry?.note ?? "" },
   });
   const { control, formState } = form;
-  const submission = useSubmit(form, (to) =>
-    editor.save({ kind: "trainingCentre", from: entry, to }).then(onClose),
-  );
+  const submission = useSubmit(form, async (fields) => onDone(fields));
   return (
     <FormSheet
-      title={t(entry ? "photos.trainingCentre.edit" : "photos.trainingCentre.add")}
-      submitLabel={t("common.save")}
+      title={t(entry ? "profile.trainingCentre.edit" : "profile.trainingCentre.add")}
+      submitLabel={t("common.done")}
       submission={submission}
       dirty={formState.isDirty}
       onClose={onClose}
     >
-      <FormText control={control} name="year" label={t("photos.trainingCentre.year")} inputMode="numeric" />
+      <FormText control={control} name="year" label={t("profile.trainingCentre.year")} inputMode="numeric" />
       <FormText
         control={control}
         name="level"
-        label={t("photos.trainingCentre.level")}
-        hint={t("photos.trainingCentre.levelHint")}
+        label={t("profile.trainingCentre.level")}
+        hint={t("profile.trainingCentre.levelHint")}
       />
-      <FormText control={control} name="note" label={t("photos.trainingCentre.note")} />
+      <FormText control={control} name="note" label={t("profile.trainingCentre.note")} />
     </FormSheet>
   );
 }

@@ -16,6 +16,7 @@ export const common = {
   remove: "Remove",
   retry: "Retry",
   save: "Save",
+  saveAndAdd: "Save and add another",
   saved: "Saved",
   search: "Search",
   showMore: "Show more",

@@ -7,6 +7,7 @@ import { matches } from "./matches";
 import { photos } from "./photos";
 import { plan } from "./plan";
 import { players } from "./players";
+import { profile } from "./profile";
 import { stats } from "./stats";
 import { sync } from "./sync";
 import { team } from "./team";
@@ -24,6 +25,7 @@ export const en = {
   plan,
   players,
   problems,
+  profile,
   stats,
   sync,
   team,

@@ -84,7 +84,6 @@ export const matches = {
     shootOutHint: "Decides the result. Kicks never count as goals.",
     shootOutUnlevel: "The totals are no longer level, so this shoot-out cannot be kept.",
     hasProblems: "Not saved. Check the marked fields.",
-    saveAndAdd: "Save and add another",
     savedAgainst: "Saved the match against {{opponent}}",
   },
   losses: {

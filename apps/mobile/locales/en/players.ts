@@ -43,7 +43,6 @@ export const players = {
     numberHint: "0 to 99, or leave it empty.",
     numberTaken: "{{name}} also wears {{number}}. You can still save.",
     position: "Position",
-    saveAndAdd: "Save and add another",
     added: "{{name}} added",
   },
   delete: {

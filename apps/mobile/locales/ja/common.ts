@@ -18,6 +18,7 @@ export const common: Translation<"common"> = {
   remove: "削除",
   retry: "再試行",
   save: "保存",
+  saveAndAdd: "保存して次を追加",
   saved: "保存しました",
   search: "検索",
   showMore: "さらに表示",

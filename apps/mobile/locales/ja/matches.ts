@@ -84,7 +84,6 @@ export const matches: Translation<"matches"> = {
     shootOutHint: "勝敗を決めます。得点には数えません。",
     shootOutUnlevel: "合計が同点でなくなったため、このPK戦は残せません。",
     hasProblems: "保存されていません。印の付いた項目を確認してください。",
-    saveAndAdd: "保存して次を追加",
     savedAgainst: "{{opponent}}戦を保存しました",
   },
   losses: {

@@ -41,7 +41,6 @@ export const players: Translation<"players"> = {
     numberHint: "0〜99。空欄でもかまいません。",
     numberTaken: "{{name}}も{{number}}番です。このまま保存できます。",
     position: "ポジション",
-    saveAndAdd: "保存して続けて追加",
     added: "{{name}}を追加しました",
   },
   delete: {

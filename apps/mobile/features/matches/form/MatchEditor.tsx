@@ -1,12 +1,13 @@
 import { useTeam } from "@ysr/client";
 import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
-import { Button, Notice, Row, Screen, toast } from "@ysr/ui";
+import { Notice, Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
 import { FormSegments } from "../../common/fields";
 import { goBack } from "../../common/navigation";
+import { SaveButtons } from "../../common/SaveButtons";
 import { useDraft } from "../../common/useDraft";
 import { useLeaveGuard } from "../../common/useLeaveGuard";
 import { useSubmit } from "../../common/useSubmit";
@@ -78,20 +79,13 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
     submit();
   }
   const footer = (
-    <>
-      {failure}
+    <SaveButtons
+      {...{ failure, busy }}
+      onSave={() => save(false)}
+      onSaveAndAdd={onAnother && (() => save(true))}
+    >
       <LiveResult form={form} />
-      <Row gap="sm" alignItems="stretch">
-        {onAnother && (
-          <Button variant="secondary" compact flexShrink={1} onPress={() => save(true)}>
-            {t("matches.form.saveAndAdd")}
-          </Button>
-        )}
-        <Button flexGrow={1} minWidth={96} loading={busy} onPress={() => save(false)}>
-          {t("common.save")}
-        </Button>
-      </Row>
-    </>
+    </SaveButtons>
   );
   return (
     <Screen

@@ -1,0 +1,63 @@
+import { type Save, useEditor } from "@ysr/client";
+import type { Photo } from "@ysr/rules";
+import { toast } from "@ysr/ui";
+import { useEffect, useState } from "react";
+import { t } from "@/locales";
+import { discardPicked, photoFiles } from "@/platform/photo-files";
+import { prepareUpload } from "../photos/picker";
+import { usePhotos } from "../photos/usePhotos";
+import { type HistoryEdits, useHistoryEdits } from "./useHistoryEdits";
+
+export interface FaceEdits {
+  /** The saved photo, unless it is to be replaced or removed. */
+  photo: Photo | undefined;
+  picked: string | undefined;
+  /** Null removes the photo. */
+  choose: (uri: string | null) => void;
+}
+
+export interface ProfileEdits {
+  face: FaceEdits;
+  clubs: HistoryEdits<"clubHistory">;
+  selections: HistoryEdits<"trainingCentre">;
+  dirty: boolean;
+  /** Saves the player with the profile. False, and nothing is saved, when the chosen file is no picture. */
+  saveWith: (player: Save<"player">) => Promise<boolean>;
+}
+
+/** The paid part of the player form. Nothing is stored until the form is saved. */
+export function useProfileEdits(playerId: string): ProfileEdits {
+  const editor = useEditor();
+  const photos = usePhotos(playerId);
+  const clubs = useHistoryEdits("clubHistory", playerId);
+  const selections = useHistoryEdits("trainingCentre", playerId);
+  const [chosen, choose] = useState<string | null>();
+  useEffect(() => (chosen ? () => discardPicked(chosen) : undefined), [chosen]);
+  const entries: Save[] = [...clubs.saves, ...selections.saves];
+
+  async function saveWith(player: Save<"player">): Promise<boolean> {
+    const file = chosen ? await prepareUpload(chosen) : undefined;
+    if (file === null) {
+      toast(t("common.errors.photoUnreadable"), { tone: "danger" });
+      choose(undefined);
+      return false;
+    }
+    const face: Save[] = file ? [{ kind: "photo", to: { matchId: null, playerId }, file }] : [];
+    await editor.saveAll([player, ...entries, ...face]).catch(async (error: unknown) => {
+      if (file) await photoFiles.remove(file.name);
+      throw error;
+    });
+    for (const club of clubs.removals) await editor.remove("clubHistory", club);
+    for (const selection of selections.removals) await editor.remove("trainingCentre", selection);
+    if (chosen === null) for (const photo of photos) await editor.remove("photo", photo);
+    return true;
+  }
+
+  return {
+    face: { photo: chosen === undefined ? photos.at(-1) : undefined, picked: chosen ?? undefined, choose },
+    clubs,
+    selections,
+    dirty: chosen !== undefined || entries.length + clubs.removals.length + selections.removals.length > 0,
+    saveWith,
+  };
+}
