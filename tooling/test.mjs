@@ -5,6 +5,7 @@ import { buildWeb } from "./web-build.mjs";
 await install();
 await run("oxfmt", ["--check"]);
 await run("oxlint", []);
+await run("knip", []);
 await pnpm("exec", "turbo", "run", "typecheck", "test", "--concurrency=1");
 await ensureChromium();
 await buildWeb();

@@ -22,7 +22,10 @@ export function expectAccessible(page: Page) {
   });
 }
 
-/** Saves screenshots/NAME-{320,390}-{dark,light}.png. A greater height shows more of a long screen. */
+/**
+ * Saves screenshots/NAME-{320,390}-{dark,light}.png. A greater height shows more of a long screen.
+ * @public
+ */
 export async function saveScreenshots(page: Page, name: string, height = 844) {
   for (const width of [320, 390]) {
     await page.setViewportSize({ width, height });

@@ -11,12 +11,12 @@ declare module "i18next" {
 
 const preferred = getLocales().find(({ languageCode }) => languageCode === "en" || languageCode === "ja");
 
-export const language = preferred?.languageCode === "ja" ? "ja" : "en";
+const language = preferred?.languageCode === "ja" ? "ja" : "en";
 
 /** For dates and numbers, with the region: "en-GB" puts the day first. */
 export const locale = preferred?.languageTag ?? "en";
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: language,

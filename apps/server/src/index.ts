@@ -1,6 +1,6 @@
-export { openParts, type Parts } from "./parts";
-export { type RunningServer, type ServerOptions, startServer } from "./server";
+export { openParts } from "./parts";
+export { type RunningServer, startServer } from "./server";
 export { renewEpoch } from "./database/epoch";
 export { createResetLink } from "./services/accounts/password";
-export { readSettings, type Settings } from "./settings";
+export { readSettings } from "./settings";
 export { transact } from "./services/write-path";

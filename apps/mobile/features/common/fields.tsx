@@ -27,7 +27,7 @@ import {
 import { t } from "@/locales";
 
 /** Schemas report a problem's key. An error set with the type "worded" is shown as it is. */
-export function problemText(error: Partial<FieldError> | undefined): string | undefined {
+function problemText(error: Partial<FieldError> | undefined): string | undefined {
   if (!error) return undefined;
   const { message = "", type } = error;
   if (isProblem(message)) return t(`problems.${message}`);

@@ -22,7 +22,7 @@ class SimulatedDevice extends Device {
   }
 }
 
-export async function callApi(server, { token }, method, path, body) {
+async function callApi(server, { token }, method, path, body) {
   const headers = { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) };
   const reply = await fetch(`${server.url}/api${path}`, {
     method,

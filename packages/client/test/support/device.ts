@@ -60,7 +60,7 @@ export function newHardware() {
 }
 
 /** A socket that never opens, as behind a proxy that blocks them. */
-export function blockedSocket() {
+function blockedSocket() {
   return Object.assign(new EventTarget(), { send() {}, close() {} });
 }
 

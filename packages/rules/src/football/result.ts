@@ -23,7 +23,7 @@ function scoreOf(ours: number | null, theirs: number | null): Score | null {
   return ours === null || theirs === null ? null : { for: ours, against: theirs };
 }
 
-export function outcomeOf(score: Score): Outcome {
+function outcomeOf(score: Score): Outcome {
   if (score.for === score.against) return "draw";
   return score.for > score.against ? "win" : "loss";
 }

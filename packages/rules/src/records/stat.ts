@@ -25,7 +25,7 @@ const periodSchema = z.object({
     .transform((spells) => spells ?? []),
 });
 
-export const periodsSchema = z
+const periodsSchema = z
   .array(periodSchema, say("periodCount"))
   .min(1, say("periodCount"))
   .max(2, say("periodCount"));
