@@ -4,6 +4,11 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push("woff2");
 
+// A module runs when it is first used, so the first screen does not wait for the code of the others.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // In a browser the same icons as plain SVG draw several times faster than through react-native-svg.
 config.resolver.resolveRequest = (context, name, platform) => {
   const icon = platform === "web" && /^lucide-react-native\/icons\/(.+)/.exec(name)?.[1];

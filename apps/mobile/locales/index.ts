@@ -1,6 +1,5 @@
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
+import { languageTags } from "@/platform/languages";
 import { en } from "./en";
 
 declare module "i18next" {
@@ -9,16 +8,16 @@ declare module "i18next" {
   }
 }
 
-const preferred = getLocales().find(({ languageCode }) => languageCode === "en" || languageCode === "ja");
+const preferred = languageTags.find((tag) => /^(en|ja)\b/.test(tag));
 
-const language = preferred?.languageCode === "ja" ? "ja" : "en";
+const language = preferred?.startsWith("ja") ? "ja" : "en";
 
 /** For dates and numbers, with the region: "en-GB" puts the day first. */
-export const locale = preferred?.languageTag ?? "en";
+export const locale = preferred ?? "en";
 
 const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: language,
   fallbackLng: "en",
   resources: { en: { translation: en } },
@@ -27,12 +26,24 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** The language follows the device and is fixed while the app runs, so no hook is needed. */
-export const t = i18n.t;
+const plainTexts = new Map<unknown, unknown>();
+
+/**
+ * The language follows the device and is fixed while the app runs, so no hook is needed. Text without
+ * options is remembered, because a lookup takes long enough to be felt in a list.
+ */
+export const t = new Proxy(i18n.t, {
+  apply(translate, self, args: unknown[]): unknown {
+    if (args.length > 1) return Reflect.apply(translate, self, args);
+    if (!plainTexts.has(args[0])) plainTexts.set(args[0], Reflect.apply(translate, self, args));
+    return plainTexts.get(args[0]);
+  },
+});
 
 export async function loadLanguage(): Promise<void> {
   if (language !== "ja") return;
   const { ja } = await import("./ja");
   i18n.addResourceBundle("ja", "translation", ja);
+  plainTexts.clear();
   globalThis.document?.documentElement.setAttribute("lang", language);
 }

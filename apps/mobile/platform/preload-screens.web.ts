@@ -16,7 +16,7 @@ async function keepForOffline(): Promise<void> {
 
 /** Fetches the Matches tab while the device's store is being read, and not after. */
 export function preloadFirstScreen(): void {
-  void preload(["./(tabs)/_layout.tsx", "./(tabs)/index.tsx"]);
+  void preload(["./_layout.tsx", "./(tabs)/_layout.tsx", "./(tabs)/index.tsx"]);
 }
 
 /** Fetches the rest, so that they open at once and still open when the signal goes. */

@@ -19,6 +19,7 @@ export { SwitchRow, type SwitchRowProps } from "./fields/SwitchRow";
 export { SearchField, TextField, type TextFieldProps } from "./fields/TextField";
 export type { DateFieldProps } from "./fields/wallClock";
 export { Card, PressableCard } from "./layout/Card";
+export { InTurn } from "./layout/InTurn";
 export { List, ListRow } from "./layout/List";
 export { listPadding, Screen, type ScreenProps } from "./layout/Screen";
 export { Section } from "./layout/Section";

@@ -1,22 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMatchLog, useTeam } from "@ysr/client";
-import { groupBy, type LoggedMatch, toWallTime } from "@ysr/rules";
-import { Button, Column, EmptyState, Heading, listPadding, Screen } from "@ysr/ui";
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from "react";
+import { groupBy, toWallTime } from "@ysr/rules";
+import { Button, Column, EmptyState, Heading, Screen } from "@ysr/ui";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { deviceTimeZone, formatDay } from "../common/dates";
-import { MatchCard } from "../matches/MatchCard";
+import { MatchCards } from "../matches/MatchCards";
 import { useNow } from "../matches/useNow";
 import { monthOf } from "./month";
 import { MonthGrid } from "./MonthGrid";
-
-function renderMatch({ item }: { item: LoggedMatch }): ReactElement {
-  return (
-    <Column paddingBottom="md">
-      <MatchCard entry={item} />
-    </Column>
-  );
-}
 
 export function CalendarScreen(): ReactNode {
   const { timeZone } = useTeam();
@@ -27,8 +18,7 @@ export function CalendarScreen(): ReactNode {
 
   const inMonth = useMemo(() => log.filter((entry) => entry.day.startsWith(month)).reverse(), [log, month]);
   const matchesByDay = useMemo(() => groupBy(inMonth, (entry) => entry.day), [inMonth]);
-  // The grid answers a tap first, and the cards follow.
-  const listed = useDeferredValue(day ? matchesByDay.get(day) : inMonth);
+  const listed = day ? (matchesByDay.get(day) ?? []) : inMonth;
   const toggleDay = useCallback((tapped: string) => setDay((last) => (last === tapped ? null : tapped)), []);
 
   function showMonth(next: string): void {
@@ -40,7 +30,6 @@ export function CalendarScreen(): ReactNode {
     <Screen
       title={t("calendar.title")}
       subtitle={timeZone === deviceTimeZone() ? undefined : t("calendar.zone", { zone: timeZone })}
-      scroll={false}
       actions={
         month !== monthOf(today) && (
           <Button variant="secondary" compact onPress={() => showMonth(monthOf(today))}>
@@ -49,32 +38,20 @@ export function CalendarScreen(): ReactNode {
         )
       }
     >
-      <FlashList
-        data={listed ?? []}
-        keyExtractor={(entry) => entry.match.id}
-        renderItem={renderMatch}
-        contentContainerStyle={listPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <Column gap="md" paddingBottom="md">
-            <MonthGrid
-              {...{ month, today, matchesByDay }}
-              selected={day}
-              onMonth={showMonth}
-              onDay={toggleDay}
-            />
-            <Heading level={3} variant="strong">
-              {day ? formatDay(day, "full") : t("calendar.wholeMonth")}
-            </Heading>
-          </Column>
-        }
-        ListEmptyComponent={
+      <MonthGrid {...{ month, today, matchesByDay }} selected={day} onMonth={showMonth} onDay={toggleDay} />
+      <Column gap="md">
+        <Heading level={3} variant="strong">
+          {day ? formatDay(day, "full") : t("calendar.wholeMonth")}
+        </Heading>
+        {listed.length > 0 ? (
+          <MatchCards matches={listed} inSight={4} />
+        ) : (
           <EmptyState
             title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}
             message={t("calendar.emptyHint")}
           />
-        }
-      />
+        )}
+      </Column>
     </Screen>
   );
 }

@@ -52,6 +52,12 @@ export function monthOptions(): { value: number; label: string }[] {
   }));
 }
 
+let device: { offset: number; timeZone: string } | undefined;
+
+/** Asking Intl is slow, so it is asked again only when the device's clock has moved to another offset. */
 export function deviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const offset = new Date().getTimezoneOffset();
+  if (device?.offset !== offset)
+    device = { offset, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
+  return device.timeZone;
 }

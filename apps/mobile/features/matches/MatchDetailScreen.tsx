@@ -1,5 +1,5 @@
 import { useMatchLog } from "@ysr/client";
-import { IconButton, Screen } from "@ysr/ui";
+import { IconButton, InTurn, Screen } from "@ysr/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
@@ -41,9 +41,15 @@ export function MatchDetailScreen(): ReactNode {
       <PhotoSection matchId={match.id} />
       <VideoSection matchId={match.id} />
       <MemoSection match={match} />
-      <MatchPlayers match={match} />
-      <HeadToHead opponent={match.opponent} />
-      <LastEdited record={match} />
+      <InTurn>
+        <MatchPlayers match={match} />
+      </InTurn>
+      <InTurn>
+        <HeadToHead opponent={match.opponent} />
+      </InTurn>
+      <InTurn>
+        <LastEdited record={match} />
+      </InTurn>
     </Screen>
   );
 }

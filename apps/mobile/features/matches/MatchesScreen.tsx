@@ -1,13 +1,11 @@
 import { useMatchLog, usePlan, useTeam } from "@ysr/client";
-import { filterLog } from "@ysr/rules";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import Trophy from "lucide-react-native/icons/trophy";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { PlanBanner } from "../plan/PlanBanner";
-import { useMatchSearch } from "../videos/search";
 import { everything, ListFilters } from "./list/ListFilters";
 import { MatchList } from "./list/MatchList";
 
@@ -36,21 +34,20 @@ export function MatchesScreen(): ReactNode {
   const plan = usePlan();
   const log = useMatchLog();
   const [criteria, setCriteria] = useState(everything);
-  const { type, year, query, onlyWithVideos } = criteria;
-  const filtered = useMemo(() => filterLog(log, { type, year }), [log, type, year]);
-  const { entries, lineOf } = useMatchSearch(filtered, query, onlyWithVideos);
   return (
     <Screen
       title={t("matches.title")}
       subtitle={team.name}
-      scroll={entries.length === 0}
+      scroll={log.length === 0}
       toolbar={log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
       fab={<Fab label={t("matches.add")} onPress={addMatch} />}
       footer={plan === "free" ? <PlanBanner /> : undefined}
     >
-      {log.length === 0 && <NoMatches />}
-      {log.length > 0 && entries.length === 0 && <NoneFound onClear={() => setCriteria(everything)} />}
-      {entries.length > 0 && <MatchList entries={entries} lineOf={lineOf} criteria={criteria} />}
+      {log.length === 0 ? (
+        <NoMatches />
+      ) : (
+        <MatchList criteria={criteria} empty={<NoneFound onClear={() => setCriteria(everything)} />} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import { usePlan, useTable, useTeam } from "@ysr/client";
-import { type LoggedMatch, minutesWithLineUp, playerFigures, playerTotals } from "@ysr/rules";
+import { useMatchLog, usePlan, useTable, useTeam } from "@ysr/client";
+import { type LoggedMatch, minutesWithLineUp, playerFigures, playerTotaller } from "@ysr/rules";
 import { Button, Loading, Section, SegmentedControl, Text } from "@ysr/ui";
 import Download from "lucide-react-native/icons/download";
 import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
+import { useWarmUp } from "../common/useWarmUp";
 import { UpsellCard } from "../plan/UpsellCard";
 import { shareCsv } from "../stats/csv";
 import { PlayingShares } from "./totals/PlayingShares";
@@ -34,11 +35,14 @@ export function PlayerTotalsSection({ matches }: { matches: readonly LoggedMatch
   const team = useTeam();
   const isPaid = usePlan() === "family";
   const players = useAllPlayers();
-  const { loaded, under } = useTable("stat");
+  const stats = useTable("stat");
+  const { under } = stats;
   const [view, setView] = useState<(typeof views)[number]>("table");
+  const [playerTotals] = useState(playerTotaller);
+  const loaded = useWarmUp(useMatchLog(), (turn) => playerTotals(turn, under), stats.loaded) && stats.loaded;
   const lines = useMemo(
     () => (loaded ? linesOf(players, playerTotals(matches, under)) : []),
-    [loaded, players, matches, under],
+    [loaded, players, playerTotals, matches, under],
   );
 
   return (

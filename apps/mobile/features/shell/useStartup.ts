@@ -1,10 +1,7 @@
-import { Client } from "@ysr/client";
+import type { Client } from "@ysr/client";
 import { SplashScreen } from "expo-router";
 import { useEffect, useState } from "react";
-import { loadLanguage } from "@/locales";
-import { devicePlatform } from "@/platform/device";
-import { loadFonts } from "@/platform/fonts";
-import { preloadFirstScreen } from "@/platform/preload-screens";
+import { takeStartup } from "./startup";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -12,9 +9,8 @@ void SplashScreen.preventAutoHideAsync();
 export function useStartup(): Client | undefined {
   const [result, setResult] = useState<{ client: Client } | { error: unknown }>();
   useEffect(() => {
-    const client = new Client(devicePlatform());
-    preloadFirstScreen();
-    Promise.all([client.start(), loadFonts(), loadLanguage()]).then(
+    const { client, ready } = takeStartup();
+    ready.then(
       () => setResult({ client }),
       (error: unknown) => setResult({ error }),
     );

@@ -1,11 +1,13 @@
 import { type ColorName, Card, Column, Row, Text } from "@ysr/ui";
-import { lazy, type ReactNode, Suspense, useState } from "react";
+import { Fragment, lazy, type ReactNode, Suspense, useState } from "react";
+import { View } from "react-native";
 
 // A browser that lost its signal before fetching the bars still shows the totals and the rest of the screen.
 const Bars = lazy(() => import("./Bars").catch(() => ({ default: (): ReactNode => null })));
 
 const PLOT_HEIGHT = 130;
 const LABEL_WIDTH = 26;
+const plot = { height: PLOT_HEIGHT + 42, pointerEvents: "none" } as const;
 
 export interface Series {
   label: string;
@@ -75,12 +77,7 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
       padding="md"
       gap="sm"
     >
-      <Column
-        height={PLOT_HEIGHT + 42}
-        pointerEvents="none"
-        testID="plot"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <View style={plot} testID="plot" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {slot > 0 && bars.length > 0 && (
           <>
             <Column position="absolute" top={18} width={width} height={PLOT_HEIGHT}>
@@ -90,27 +87,24 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
             </Column>
             {bars.map((bar, index) => {
               const total = totals[index] ?? 0;
-              const left = (index - 0.5) * slot;
+              const column = { position: "absolute", left: (index - 0.5) * slot, width: 2 * slot } as const;
               return (
-                <Column
-                  key={bar.name ?? bar.label}
-                  position="absolute"
-                  left={left}
-                  width={2 * slot}
-                  bottom={0}
-                >
-                  <Text {...caption} fontWeight="600" marginBottom={(total / highest) * PLOT_HEIGHT + 8}>
-                    {total || ""}
-                  </Text>
-                  <Text {...caption} color="muted" height={17}>
+                <Fragment key={bar.name ?? bar.label}>
+                  {/* A plain view, since each height would otherwise become a CSS rule of its own. */}
+                  <View style={{ ...column, bottom: (total / highest) * PLOT_HEIGHT + 25 }}>
+                    <Text {...caption} fontWeight="600">
+                      {total || ""}
+                    </Text>
+                  </View>
+                  <Text {...caption} {...column} bottom={0} color="muted" height={17}>
                     {index % labelEvery === 0 ? bar.label : ""}
                   </Text>
-                </Column>
+                </Fragment>
               );
             })}
           </>
         )}
-      </Column>
+      </View>
       {series.length > 1 && <Legend series={series} />}
     </Card>
   );

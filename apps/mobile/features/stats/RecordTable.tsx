@@ -50,5 +50,5 @@ export function RecordTable<Row extends TeamRecord>({
       compare: table.initialSort && ((a, b) => (a[figure] ?? 0) - (b[figure] ?? 0)),
     })),
   ];
-  return <Table {...table} columns={columns} rowKey={nameOf} pageSize={12} />;
+  return <Table {...table} columns={columns} pageSize={12} />;
 }

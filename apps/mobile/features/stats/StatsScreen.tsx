@@ -1,10 +1,10 @@
 import { useMatchLog, useTeam } from "@ysr/client";
 import { filterLog, isPlayed, type MatchFilter, nameKey, opponentNames, teamRecord } from "@ysr/rules";
-import { Button, EmptyState, IconButton, Screen } from "@ysr/ui";
+import { Button, EmptyState, IconButton, InTurn, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import PencilLine from "lucide-react-native/icons/pencil-line";
-import { memo, type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { PlayerTotalsSection } from "../players/PlayerTotalsSection";
 import { ByOpponent } from "./ByOpponent";
@@ -25,15 +25,29 @@ const Breakdowns = memo(function Breakdowns({
     <>
       {part.matches.some(isPlayed) && (
         <>
-          <RecentForm matches={part.matches} />
-          <ByMonth {...part} />
-          <Records {...part} />
-          <ByType {...part} />
-          <BySeason {...part} />
-          <ByOpponent {...part} names={names} />
+          <InTurn first>
+            <RecentForm matches={part.matches} />
+          </InTurn>
+          <InTurn>
+            <ByMonth {...part} />
+          </InTurn>
+          <InTurn>
+            <Records {...part} />
+          </InTurn>
+          <InTurn>
+            <ByType {...part} />
+          </InTurn>
+          <InTurn>
+            <BySeason {...part} />
+          </InTurn>
+          <InTurn>
+            <ByOpponent {...part} names={names} />
+          </InTurn>
         </>
       )}
-      <PlayerTotalsSection matches={part.matches} />
+      <InTurn>
+        <PlayerTotalsSection matches={part.matches} />
+      </InTurn>
     </>
   );
 });
@@ -60,9 +74,6 @@ export function StatsScreen(): ReactNode {
   const matches = useMemo(() => filterLog(log, filter), [log, filter]);
   const record = useMemo(() => teamRecord(matches), [matches]);
   const { show, sheet } = useMatchesSheet(matches);
-  // The headline figures answer a tap at once, and the tables under them follow.
-  const current = useMemo(() => ({ matches, names }), [matches, names]);
-  const later = useDeferredValue<typeof current | null>(current, null);
 
   function followRename(opponent: string, name: string): void {
     if (nameKey(filter.opponent ?? "") === nameKey(opponent)) setFilter({ ...filter, opponent: name });
@@ -82,9 +93,11 @@ export function StatsScreen(): ReactNode {
       }
       toolbar={<StatsFilters filter={filter} names={names} onChange={setFilter} />}
     >
-      <Summary record={record} show={show} />
+      <InTurn first>
+        <Summary record={record} show={show} />
+      </InTurn>
       {record.played === 0 && <NoResults filter={filter} onClear={() => setFilter({})} />}
-      {later && <Breakdowns {...later} show={show} />}
+      <Breakdowns matches={matches} names={names} show={show} />
       {sheet}
       {renaming && (
         <RenameOpponentSheet

@@ -12,6 +12,7 @@ import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { type ReactNode, useMemo, useState } from "react";
+import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
 import { ChangedNotice } from "./ChangedNotice";
@@ -70,9 +71,9 @@ export function SyncFrame({ children }: { children: ReactNode }): ReactNode {
   const remaining = useMemo(() => (hasNews ? { ...insets, top: 0 } : insets), [hasNews, insets]);
   return (
     <Column flex={1}>
-      <Column onLayout={({ nativeEvent }) => setHasNews(nativeEvent.layout.height > 0)}>
+      <View onLayout={({ nativeEvent }) => setHasNews(nativeEvent.layout.height > 0)}>
         {signedIn && <AccountNews top={insets.top} />}
-      </Column>
+      </View>
       <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
     </Column>
   );

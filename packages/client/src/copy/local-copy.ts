@@ -1,6 +1,6 @@
 import { type ChangePage, groupBy, type Kind, kindNames, type RecordOf, type Team } from "@ysr/rules";
 import type { Write } from "../queue/write";
-import type { DeviceStore } from "../storage/device-store";
+import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 import { type Author, layOver } from "./overlay";
 import { type Cursor, cursorAfter, readJson, storePage, subjectOf } from "./stored-copy";
@@ -8,6 +8,8 @@ import { Table } from "./table";
 
 // Small enough that reading a page never holds up a tap.
 const loadPageSize = 1000;
+
+export const firstScreenKinds = kindNames.filter((kind) => kind !== "stat");
 
 /** A team on this device: the records that the change feed confirmed, with the queue laid over them. */
 export class LocalCopy {
@@ -19,23 +21,22 @@ export class LocalCopy {
   constructor(
     private readonly store: DeviceStore,
     private readonly layout: TeamLayout,
-    private readonly author: Author,
+    readonly author: Author,
   ) {}
 
   table<K extends Kind>(kind: K): Table<K> {
     return this.tables.get(kind) as Table<K>;
   }
 
-  /** Calls back after each kind, so that the list of matches need not wait for years of player stats. */
+  /** Calls back before the player stats too, so that the list of matches need not wait for years of them. */
   async load(onProgress: () => void): Promise<void> {
     // The cursor is read first: the feed replays harmlessly whatever another tab stores meanwhile.
     this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
     this.team = await readJson<Team>(this.store, this.layout.team);
-    for (const kind of kindNames) {
-      await this.loadKind(kind);
-      this.table(kind).markLoaded();
-      onProgress();
-    }
+    await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind)));
+    onProgress();
+    await this.loadKind("stat");
+    onProgress();
   }
 
   /** Only the feed confirms records, so an answer that arrives late can never undo or revive one. */
@@ -66,15 +67,18 @@ export class LocalCopy {
   }
 
   private async loadKind(kind: Kind): Promise<void> {
-    for (let after: string | undefined; ;) {
-      const entries = await this.store.list(this.layout.records(kind), { after, limit: loadPageSize });
+    const pageAfter = (after: string | undefined): Promise<Entry[]> =>
+      this.store.list(this.layout.records(kind), { after, limit: loadPageSize });
+    for (let next: Promise<Entry[]> | undefined = pageAfter(undefined); next;) {
+      const entries: Entry[] = await next;
+      // The store reads the next page while this one is parsed.
+      next = entries.length < loadPageSize ? undefined : pageAfter(entries.at(-1)?.[0]);
       for (const [, json] of entries) {
         const record = JSON.parse(json) as RecordOf<Kind>;
         this.confirm(kind, record.id, record);
       }
-      if (entries.length < loadPageSize) return;
-      after = entries.at(-1)?.[0];
     }
+    this.table(kind).markLoaded();
   }
 
   private forgetConfirmed(): void {

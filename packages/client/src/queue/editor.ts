@@ -12,6 +12,7 @@ import {
   statId,
 } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
+import { planAttempt } from "./attempt";
 import { guardPlan } from "./plan-guard";
 import type { Queue } from "./queue";
 import { fieldsAfter, isWithin, type PhotoFile, untried, type Write } from "./write";
@@ -149,8 +150,17 @@ export class Editor {
   private async enqueue(writes: readonly Write[]): Promise<void> {
     const effective = writes.filter((write) => Object.keys(write.changes).length > 0);
     guardPlan(effective, this.copy);
-    await this.queue.change({ add: effective });
+    await this.queue.change({
+      add: effective.map((write, index) => (index === 0 ? this.readied(write) : write)),
+    });
     this.onQueued();
+  }
+
+  /** A write with none ahead of it is stored ready to send, which saves the sender a trip to the disk. */
+  private readied(write: Write): Write {
+    if (this.queue.writes.length > 0 || write.file || !this.copy.table(write.kind).view().loaded)
+      return write;
+    return { ...write, attempt: planAttempt(write, this.copy.recordBefore(write), this.copy.author.userId) };
   }
 
   private writeFor<K extends Kind>({

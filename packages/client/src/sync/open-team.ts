@@ -1,6 +1,6 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { kindNames, planAt, sameValue } from "@ysr/rules";
-import { LocalCopy } from "../copy/local-copy";
+import { firstScreenKinds, LocalCopy } from "../copy/local-copy";
 import { keys } from "../hooks/keys";
 import type { Api } from "../http/api";
 import { isLostTeam } from "../http/api-error";
@@ -153,7 +153,7 @@ export class OpenTeam {
   private status(): SyncStatus {
     const { cursor } = this.copy;
     const { failure, latest } = this.follower;
-    const isRead = kindNames.every((kind) => kind === "stat" || this.copy.table(kind).view().loaded);
+    const isRead = firstScreenKinds.every((kind) => this.copy.table(kind).view().loaded);
     const syncStage = cursor?.complete ? "ready" : "firstSync";
     return {
       stage: isRead ? syncStage : "opening",

@@ -53,14 +53,16 @@ export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[])
   };
 }
 
-export function filterLog(log: readonly LoggedMatch[], { type, opponent, year }: MatchFilter): LoggedMatch[] {
+export function matchTest({ type, opponent, year }: MatchFilter): (entry: LoggedMatch) => boolean {
   const opponentKey = opponent === undefined ? undefined : nameKey(opponent);
-  return log.filter(
-    (entry) =>
-      (type === undefined || entry.match.type === type) &&
-      (year === undefined || entry.season === year) &&
-      (opponentKey === undefined || entry.opponentKey === opponentKey),
-  );
+  return (entry) =>
+    (type === undefined || entry.match.type === type) &&
+    (year === undefined || entry.season === year) &&
+    (opponentKey === undefined || entry.opponentKey === opponentKey);
+}
+
+export function filterLog(log: readonly LoggedMatch[], filter: MatchFilter): LoggedMatch[] {
+  return log.filter(matchTest(filter));
 }
 
 /** Groups keep the order in which the list first meets them. */

@@ -27,36 +27,66 @@ export function noTotals(playerId: string): PlayerTotals {
   return { playerId, appearances: 0, starts: 0, goals: 0, assists: 0, blocks: 0, minutes: 0 };
 }
 
-function addAppearance(totals: PlayerTotals, row: StatFields, match: MatchLength): void {
-  totals.appearances += 1;
-  if (row.periods[0]?.start === "starter") totals.starts += 1;
-  totals.goals += row.goals;
-  totals.assists += row.assists;
-  totals.blocks += row.blocks;
-  totals.minutes += minutesPlayed(row.periods, match);
-}
-
 /** One row as figures, whether or not its match counts yet. */
 export function totalsInMatch(row: StatFields, match: MatchLength): PlayerTotals {
-  const totals = noTotals(row.playerId);
-  if (isAppearance(row)) addAppearance(totals, row, match);
-  return totals;
+  return {
+    playerId: row.playerId,
+    appearances: Number(isAppearance(row)),
+    starts: Number(row.periods[0]?.start === "starter"),
+    goals: row.goals,
+    assists: row.assists,
+    blocks: row.blocks,
+    minutes: minutesPlayed(row.periods, match),
+  };
 }
 
-/** The totals of each player who appeared in the log. */
-export function playerTotals(log: readonly LoggedMatch[], rowsOf: RowsOfMatch): PlayerTotals[] {
-  const byPlayer = new Map<string, PlayerTotals>();
-  for (const entry of log) {
-    if (!countsForPlayers(entry)) continue;
-    for (const row of rowsOf(entry.match.id)) {
-      if (!isAppearance(row)) continue;
-      let totals = byPlayer.get(row.playerId);
-      if (!totals) {
-        totals = noTotals(row.playerId);
-        byPlayer.set(row.playerId, totals);
-      }
-      addAppearance(totals, row, entry.match);
+export type PlayerTotaller = (log: readonly LoggedMatch[], rowsOf: RowsOfMatch) => PlayerTotals[];
+
+/** For each appearance: the player's place, the start, goals, assists, blocks and minutes. */
+const PACKED = 6;
+
+/**
+ * Makes a function that gives the totals of each player who appeared in a log. It keeps each match's rows
+ * packed as numbers until they or the match change, so that a new filter over years of matches is quick.
+ */
+export function playerTotaller(): PlayerTotaller {
+  const places = new Map<string, number>();
+  const packs = new WeakMap<LoggedMatch, { rows: readonly StatFields[]; numbers: number[] }>();
+
+  function packed(entry: LoggedMatch, rows: readonly StatFields[]): number[] {
+    const known = packs.get(entry);
+    if (known?.rows === rows) return known.numbers;
+    const numbers: number[] = [];
+    for (const row of rows) {
+      const { playerId, appearances, starts, goals, assists, blocks, minutes } = totalsInMatch(
+        row,
+        entry.match,
+      );
+      if (appearances === 0) continue;
+      const place = places.get(playerId) ?? places.size;
+      places.set(playerId, place);
+      numbers.push(place, starts, goals, assists, blocks, minutes);
     }
+    packs.set(entry, { rows, numbers });
+    return numbers;
   }
-  return [...byPlayer.values()];
+
+  return (log, rowsOf) => {
+    const matches = log.filter(countsForPlayers).map((entry) => packed(entry, rowsOf(entry.match.id)));
+    const byPlace = Array.from(places.keys(), noTotals);
+    for (const numbers of matches) {
+      for (let at = 0; at < numbers.length; at += PACKED) {
+        const totals = byPlace[numbers[at] as number] as PlayerTotals;
+        totals.appearances += 1;
+        totals.starts += numbers[at + 1] as number;
+        totals.goals += numbers[at + 2] as number;
+        totals.assists += numbers[at + 3] as number;
+        totals.blocks += numbers[at + 4] as number;
+        totals.minutes += numbers[at + 5] as number;
+      }
+    }
+    return byPlace.filter((totals) => totals.appearances > 0);
+  };
 }
+
+export const playerTotals: PlayerTotaller = (log, rowsOf) => playerTotaller()(log, rowsOf);

@@ -62,7 +62,6 @@ interface TableProps<Item> {
   label: string;
   columns: readonly TableColumn<Item>[];
   rows: readonly Item[];
-  rowKey: (item: Item) => string;
   /** A last row that is never sorted. */
   total?: Item;
   initialSort?: TableSort;
@@ -76,7 +75,6 @@ export function Table<Item>({
   label,
   columns,
   rows,
-  rowKey,
   total,
   initialSort,
   onRowPress,
@@ -96,7 +94,7 @@ export function Table<Item>({
   return (
     <Card padding={0} gap={0} overflow="hidden">
       <ScrollView horizontal contentContainerStyle={{ flexGrow: 1 }}>
-        <Column role="table" aria-label={label} width={leastWidth} flexGrow={1}>
+        <Column role="table" aria-label={label} width={Math.round(leastWidth)} flexGrow={1}>
           <Row role="row" minHeight={44} paddingRight="xs">
             {columns.map((column, index) => (
               <HeadingCell
@@ -109,8 +107,9 @@ export function Table<Item>({
               />
             ))}
           </Row>
-          {sorted.slice(0, pages * pageSize).map((item) => (
-            <TableRow key={rowKey(item)} item={item} onPress={onRowPress} {...shared} />
+          {/* Keyed by place, so that a new filter or order changes the text and keeps the rows. */}
+          {sorted.slice(0, pages * pageSize).map((item, place) => (
+            <TableRow key={place} item={item} onPress={onRowPress} {...shared} />
           ))}
           {total !== undefined && <TableRow item={total} total {...shared} />}
         </Column>

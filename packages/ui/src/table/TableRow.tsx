@@ -24,38 +24,34 @@ export function TableRow<Item>({
 }: TableRowProps<Item>): ReactNode {
   const pressRow = onPress && ((): void => onPress(item));
 
-  function cell(column: TableColumn<Item>, first: boolean): ReactNode {
-    const value = column.render(item);
-    const pressCell = total ? undefined : column.onPress;
-    const content =
-      typeof value === "string" || typeof value === "number" ? (
-        <Text
-          variant={first || total || column.key === sortedBy ? "label" : "small"}
-          tabular={!first}
-          color={pressCell ? "accent-text" : "color"}
-          textAlign={first ? "left" : "center"}
-          paddingVertical="xs"
-        >
-          {value}
-        </Text>
-      ) : (
-        value
-      );
-    if (pressCell) {
+  function cell(column: TableColumn<Item>, index: number): ReactNode {
+    const first = index === 0;
+    const layout = cellLayout(column, index, fontScale);
+    const action = column.action?.(item);
+    const look = {
+      variant: first || total || action || column.key === sortedBy ? "label" : "small",
+      tabular: !first,
+      color: action ? "accent-text" : "color",
+      textAlign: first ? "left" : "center",
+      paddingVertical: "xs",
+      ...column.look,
+    } as const;
+    if (!action && !(first && pressRow)) {
       return (
-        <Tappable minWidth={0} aria-label={column.pressLabel?.(item)} onPress={() => pressCell(item)}>
-          {content}
-        </Tappable>
+        <Text key={column.key} role="cell" {...look} {...layout}>
+          {column.render(item)}
+        </Text>
       );
     }
-    // Gives the keyboard and screen readers a way to press the row. On the web its click bubbles up to the row.
-    if (first && pressRow)
-      return (
-        <Tappable aria-label={column.pressLabel?.(item)} onPress={isWeb ? undefined : pressRow}>
-          {content}
+    // The first cell lets the keyboard and screen readers press the row. On the web its click bubbles up to the row.
+    const onCellPress = action?.onPress ?? (isWeb ? undefined : pressRow);
+    return (
+      <Column key={column.key} role="cell" {...layout}>
+        <Tappable minWidth={0} aria-label={action?.label} onPress={onCellPress}>
+          <Text {...look}>{column.render(item)}</Text>
         </Tappable>
-      );
-    return content;
+      </Column>
+    );
   }
 
   return (
@@ -68,11 +64,7 @@ export function TableRow<Item>({
       backgroundColor={total ? "track" : pressRow ? "transparent press:track" : undefined}
       onPress={pressRow}
     >
-      {columns.map((column, index) => (
-        <Column key={column.key} role="cell" {...cellLayout(column, index, fontScale)}>
-          {cell(column, index === 0)}
-        </Column>
-      ))}
+      {columns.map(cell)}
     </Row>
   );
 }

@@ -1,5 +1,3 @@
-import type { ReactNode } from "react";
-
 export interface TableColumn<Item> {
   key: string;
   /** The visible heading, often an abbreviation. */
@@ -8,12 +6,12 @@ export interface TableColumn<Item> {
   label?: string;
   /** 44 by default. The first column takes the room that is left, and this is its least. */
   width?: number;
-  render: (item: Item) => ReactNode;
+  render: (item: Item) => string | number;
+  look?: { fontSize?: number; numberOfLines?: number };
   /** Makes the column sortable. */
   compare?: (a: Item, b: Item) => number;
-  /** Makes each cell a button; not for tables whose rows are pressable. */
-  onPress?: (item: Item) => void;
-  pressLabel?: (item: Item) => string;
+  /** Makes the cell a button; not for tables whose rows are pressable. */
+  action?: (item: Item) => { label: string; onPress: () => void } | undefined;
 }
 
 export interface TableSort {
@@ -25,14 +23,13 @@ export function columnWidth(column: { width?: number }, index: number): number {
   return column.width ?? (index === 0 ? 96 : 44);
 }
 
-type CellLayout = { flexGrow: number; width: number; paddingLeft: number; alignItems: "stretch" };
+type CellLayout = { flexGrow: number; width: number; paddingLeft: number };
 
 export function cellLayout(column: { width?: number }, index: number, fontScale: number): CellLayout {
   const first = index === 0;
   return {
     flexGrow: first ? 1 : 0,
-    width: columnWidth(column, index) * fontScale,
+    width: Math.round(columnWidth(column, index) * fontScale),
     paddingLeft: first ? 13 : 0,
-    alignItems: "stretch",
   };
 }

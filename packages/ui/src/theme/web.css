@@ -38,3 +38,18 @@ input,
 textarea {
   outline: none;
 }
+
+.in-turn {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 300px;
+  /* Room for shadows and focus rings. */
+  overflow-clip-margin: 8px;
+}
+
+.in-turn:empty {
+  display: none;
+}
+
+.awaiting-turn {
+  height: 300px;
+}

@@ -1,8 +1,8 @@
-import { useTeam } from "@ysr/client";
+import { PauseWhile, useTeam } from "@ysr/client";
 import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
 import { Notice, Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useRef } from "react";
+import { memo, type ReactNode, useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
 import { FormSegments } from "../../common/fields";
@@ -47,6 +47,24 @@ function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm)
   );
 }
 
+const Fields = memo(function Fields({ form, from }: { form: MatchForm; from: Match | undefined }): ReactNode {
+  return (
+    <>
+      <FormSegments
+        control={form.control}
+        name="type"
+        label={t("matches.type")}
+        options={typeOptions()}
+        onChanged={(type) => setValues(form, withImpliedChanges({ type }))}
+      />
+      <OpponentField form={form} />
+      <TwinWarning form={form} from={from} />
+      <ResultFields form={form} />
+      <SettingFields form={form} />
+    </>
+  );
+});
+
 export function MatchEditor({ from, start, onAnother }: MatchEditorProps): ReactNode {
   const { timeZone } = useTeam();
   const form = useForm<MatchValues, unknown, MatchFields>({
@@ -55,7 +73,8 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
   });
   // A new match has no other editor, and its starting values depend on the moment, so it is kept whole.
   const draft = useDraft(`match/${from?.id ?? "new"}`, form, from ? togetherInEdit : [Object.keys(start)]);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty, draft.clear);
+  const [saved, setSaved] = useState(false);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty && !saved, draft.clear);
   const saveMatch = useSaveMatch(form, from);
   const addsAnother = useRef(false);
   useRecheck(form);
@@ -68,7 +87,7 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
       toast(t("matches.form.savedAgainst", { opponent: fields.opponent }));
       return onAnother?.(followingValues(fields, timeZone));
     }
-    form.reset(form.getValues());
+    setSaved(true);
     allowLeaving();
     if (from) router.dismissTo(`/match/${id}`);
     else router.replace(`/match/${id}`);
@@ -94,17 +113,10 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
       footer={footer}
     >
       {draft.restored && <Notice>{t("common.draftRestored")}</Notice>}
-      <FormSegments
-        control={form.control}
-        name="type"
-        label={t("matches.type")}
-        options={typeOptions()}
-        onChanged={(type) => setValues(form, withImpliedChanges({ type }))}
-      />
-      <OpponentField form={form} />
-      <TwinWarning form={form} from={from} />
-      <ResultFields form={form} />
-      <SettingFields form={form} />
+      {/* The save itself changes the team, and the form is about to close. */}
+      <PauseWhile paused={busy || saved}>
+        <Fields form={form} from={from} />
+      </PauseWhile>
     </Screen>
   );
 }

@@ -1,29 +1,52 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useSyncMarks } from "@ysr/client";
+import { useMatchLog, useSyncMarks } from "@ysr/client";
+import { matchTest } from "@ysr/rules";
 import { Button, Heading, listPadding } from "@ysr/ui";
-import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { t } from "@/locales";
 import { formatDay } from "../../common/dates";
-import type { MatchSearch } from "../../videos/search";
+import { useMatchSearch } from "../../videos/search";
 import { useNow } from "../useNow";
+import type { Criteria } from "./ListFilters";
 import { MatchRow } from "./MatchRow";
 import { type ListItem, listItems } from "./rows";
 
-interface MatchListProps extends MatchSearch {
-  /** The list returns to its top when this changes. */
-  criteria: object;
+interface MatchListProps {
+  criteria: Criteria;
+  /** Shown when no match fits. */
+  empty: ReactElement;
 }
+
+// FlashList lays out every item that it is given, so it gets more as the end comes near.
+const FIRST_ROWS = 60;
 
 const keyOf = (item: ListItem): string => item.key;
 const kindOf = (item: ListItem): string => item.kind;
 // By default the list would hold still and leave a newly added match out of sight above it.
 const showsNewRows = { disabled: true };
 
-export function MatchList({ entries, lineOf, criteria }: MatchListProps): ReactNode {
+export function MatchList({ criteria, empty }: MatchListProps): ReactNode {
+  const log = useMatchLog();
   const now = useNow();
   const marks = useSyncMarks();
+  const { isFound, lineOf } = useMatchSearch(criteria.query, criteria.onlyWithVideos);
   const [allFixtures, setAllFixtures] = useState(false);
-  const items = useMemo(() => listItems(entries, now, allFixtures), [entries, now, allFixtures]);
+  const [scrolled, setScrolled] = useState({ criteria, rows: FIRST_ROWS });
+  const rows = scrolled.criteria === criteria ? scrolled.rows : FIRST_ROWS;
+  const { items, hasMore } = useMemo(() => {
+    const passes = matchTest(criteria);
+    return listItems(log, (entry) => passes(entry) && isFound(entry), { now, allFixtures, rows });
+  }, [log, criteria, isFound, now, allFixtures, rows]);
+  // New criteria first redraw only the rows in the window, and then those ready for a scroll.
+  const drawDistance = useDeferredValue<Criteria | null>(criteria, null) === criteria ? 250 : 0;
   const list = useRef<FlashListRef<ListItem>>(null);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [criteria]);
 
@@ -60,6 +83,10 @@ export function MatchList({ entries, lineOf, criteria }: MatchListProps): ReactN
       getItemType={kindOf}
       contentContainerStyle={listPadding}
       maintainVisibleContentPosition={showsNewRows}
+      onEndReached={hasMore ? () => setScrolled({ criteria, rows: 2 * rows }) : undefined}
+      drawDistance={drawDistance}
+      onEndReachedThreshold={4}
+      ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -19,21 +19,37 @@ function fixtureItems(soonestFirst: readonly LoggedMatch[], showAll: boolean): L
   return items;
 }
 
+interface Extent {
+  now: number;
+  allFixtures: boolean;
+  /** How many rows of past matches to give. The log is read no further than they need. */
+  rows: number;
+}
+
 /** The next fixtures, then the matches played, newest first under their months. */
-export function listItems(log: readonly LoggedMatch[], now: number, allFixtures: boolean): ListItem[] {
+export function listItems(
+  log: readonly LoggedMatch[],
+  isListed: (entry: LoggedMatch) => boolean,
+  { now, allFixtures, rows }: Extent,
+): { items: ListItem[]; hasMore: boolean } {
   const fixtures: LoggedMatch[] = [];
   const played: ListItem[] = [];
   let month: string | undefined;
+  let hasMore = false;
   for (const entry of log) {
+    if (!isListed(entry)) continue;
     if (isUpcoming(entry.match, now)) {
       fixtures.push(entry);
       continue;
     }
+    // Every fixture lies before the first match that has kicked off.
+    hasMore = played.length >= rows && Date.parse(entry.match.startsAt) <= now;
+    if (hasMore) break;
     if (month === undefined || !entry.day.startsWith(month)) {
       month = entry.day.slice(0, 7);
       played.push({ kind: "month", key: month, day: entry.day });
     }
     played.push({ kind: "match", key: entry.match.id, entry, upcoming: false });
   }
-  return [...fixtureItems(fixtures.reverse(), allFixtures), ...played];
+  return { items: [...fixtureItems(fixtures.reverse(), allFixtures), ...played], hasMore };
 }

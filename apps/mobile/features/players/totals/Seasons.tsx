@@ -8,7 +8,7 @@ import {
   seasonLabel,
   sumOf,
 } from "@ysr/rules";
-import { Section, Select, Table, type TableColumn, Tappable, Text } from "@ysr/ui";
+import { Section, Select, Table, type TableColumn } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { typeName } from "../../matches/words";
@@ -39,22 +39,6 @@ export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
   const nameOf = ({ season }: CareerLine): string =>
     season === null ? t("players.totals.career") : seasonLabel(season, seasonStartMonth);
 
-  function cell(line: CareerLine, column: ColumnName): ReactNode {
-    const value = sumOf(line[column], figure);
-    if (value === 0) return value;
-    const title = [figureName, nameOf(line), columnLabel(column)].join(", ");
-    return (
-      <Tappable
-        aria-label={`${title}: ${value}`}
-        onPress={() => onShow(title, matchesWith(line[column], figure))}
-      >
-        <Text variant="label" tabular color="accent-text" textAlign="center">
-          {value}
-        </Text>
-      </Tappable>
-    );
-  }
-
   const columns: TableColumn<CareerLine>[] = [
     { key: "season", title: t("players.totals.season"), width: 80, render: nameOf },
     ...columnNames.map((column): TableColumn<CareerLine> => ({
@@ -62,7 +46,16 @@ export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
       title: column === "all" ? columnLabel(column) : t(`players.totals.types.${column}`),
       label: columnLabel(column),
       width: column === "subOfficial" ? 56 : 47,
-      render: (line) => cell(line, column),
+      render: (line) => sumOf(line[column], figure),
+      action(line) {
+        const value = sumOf(line[column], figure);
+        if (value === 0) return undefined;
+        const title = [figureName, nameOf(line), columnLabel(column)].join(", ");
+        return {
+          label: `${title}: ${value}`,
+          onPress: () => onShow(title, matchesWith(line[column], figure)),
+        };
+      },
     })),
   ];
   const bars = seasons
@@ -83,13 +76,7 @@ export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
         options={playerFigures.map((value) => ({ value, label: t(`players.figures.${value}`) }))}
         onChange={setFigure}
       />
-      <Table
-        label={t("players.totals.bySeason")}
-        columns={columns}
-        rows={seasons}
-        rowKey={nameOf}
-        total={total}
-      />
+      <Table label={t("players.totals.bySeason")} columns={columns} rows={seasons} total={total} />
       <BarChart
         label={t("players.totals.chart", { figure: figureName })}
         series={matchTypes.map((type) => ({ label: typeName(type), color: typeColors[type] }))}

@@ -1,5 +1,5 @@
 import { type Player, type PlayerFigure, type PlayerTotals } from "@ysr/rules";
-import { Table, type TableColumn, Text } from "@ysr/ui";
+import { Table, type TableColumn } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -39,11 +39,8 @@ export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactN
       key: "player",
       title: t("players.player"),
       width: 72,
-      render: ({ player }) => (
-        <Text variant="label" fontSize={13} numberOfLines={2} paddingVertical="xs">
-          {playerLabel(player)}
-        </Text>
-      ),
+      render: ({ player }) => playerLabel(player),
+      look: { fontSize: 13, numberOfLines: 2 },
       compare: (a, b) => rosterOrder(a.player, b.player),
     },
     ...figures.map((figure): TableColumn<PlayerLine> => ({
@@ -60,7 +57,6 @@ export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactN
       label={label}
       columns={columns}
       rows={lines}
-      rowKey={(line) => line.playerId}
       onRowPress={(line) => router.push(`/player/${line.playerId}`)}
     />
   );

@@ -1,0 +1,4 @@
+import "expo-router/entry";
+import { startEarly } from "./features/shell/startup";
+
+startEarly();
