@@ -29,7 +29,7 @@ export { Sheet } from "./overlays/Sheet";
 export { confirm, toast } from "./overlays/store";
 export type { TableColumn, TableSort } from "./table/columns";
 export { Table } from "./table/Table";
-export { boldFont, fontFaces, fontFamily, radius, space } from "./theme/config";
+export { boldFont, COLUMN_WIDTH, fontFaces, fontFamily, radius, space } from "./theme/config";
 export { type KitLabels, useColors } from "./theme/context";
 export { KitProvider } from "./theme/KitProvider";
 export type { ColorName } from "./theme/palette";

@@ -9,6 +9,7 @@ export function Welcome(): ReactNode {
   return (
     <Card
       variant="navy"
+      position="relative"
       minHeight={196}
       marginTop="md"
       padding="xl"

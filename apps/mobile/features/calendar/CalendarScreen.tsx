@@ -1,6 +1,7 @@
 import { useMatchLog, useTeam } from "@ysr/client";
 import { groupBy, toWallTime } from "@ysr/rules";
 import { Button, Column, EmptyState, Heading, Screen } from "@ysr/ui";
+import { router } from "expo-router";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { deviceTimeZone, formatDay } from "../common/dates";
@@ -46,10 +47,14 @@ export function CalendarScreen(): ReactNode {
         {listed.length > 0 ? (
           <MatchCards matches={listed} inSight={4} />
         ) : (
-          <EmptyState
-            title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}
-            message={t("calendar.emptyHint")}
-          />
+          <EmptyState title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}>
+            <Button
+              variant="secondary"
+              onPress={() => router.push(day ? `/match/new?day=${day}` : "/match/new")}
+            >
+              {t("matches.add")}
+            </Button>
+          </EmptyState>
         )}
       </Column>
     </Screen>

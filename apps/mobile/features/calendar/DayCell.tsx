@@ -35,6 +35,7 @@ export const DayCell = memo(function DayCell({
       minWidth={0}
       minHeight={48}
       alignItems="center"
+      gap={2}
       borderRadius="md"
       borderWidth={2}
       borderColor={today ? "accent" : "transparent"}
@@ -48,17 +49,13 @@ export const DayCell = memo(function DayCell({
       >
         {Number(day.slice(8))}
       </Text>
-      {matches > 0 && (
-        <Column
-          testID="match-dot"
-          position="absolute"
-          bottom={4}
-          width={6}
-          height={6}
-          borderRadius={3}
-          backgroundColor={selected ? "on-accent" : "accent"}
-        />
-      )}
+      <Column
+        testID={matches > 0 ? "match-dot" : undefined}
+        width={6}
+        height={6}
+        borderRadius={3}
+        backgroundColor={matches === 0 ? "transparent" : selected ? "on-accent" : "accent"}
+      />
     </Tappable>
   );
 });

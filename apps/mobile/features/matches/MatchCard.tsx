@@ -16,6 +16,8 @@ interface MatchCardProps {
   children?: ReactNode;
 }
 
+const NAME_WIDTH = 150;
+
 function NoScore({ entry }: { entry: LoggedMatch }): ReactNode {
   return <Badge>{noScoreLabel(entry.match, useNow())}</Badge>;
 }
@@ -34,17 +36,26 @@ export function MatchCard({ entry, onOpen, shortDate, children }: MatchCardProps
         </Text>
         <Badge tone="navy">{typeName(match.type)}</Badge>
       </Row>
-      <Row gap="sm">
-        <Text variant="heading" color="on-navy" flex={1} numberOfLines={4} textAlign="left">
+      {/* A wide score on a narrow phone takes a line of its own, so that the name keeps its words whole. */}
+      <Row columnGap="sm" flexWrap="wrap" justifyContent="flex-end">
+        <Text
+          variant="heading"
+          color="on-navy"
+          flexGrow={1}
+          flexShrink={1}
+          flexBasis={NAME_WIDTH}
+          numberOfLines={4}
+          textAlign="left"
+        >
           {match.opponent}
         </Text>
         {result ? (
-          <>
+          <Row gap="sm">
             <Text variant="title" color="on-navy" tabular>
               {scoreText(result.goals)}
             </Text>
             <Badge tone={outcomeTones[result.outcome]}>{resultLetter(result)}</Badge>
-          </>
+          </Row>
         ) : (
           <NoScore entry={entry} />
         )}

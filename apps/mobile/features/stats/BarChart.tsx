@@ -1,6 +1,6 @@
-import { type ColorName, Card, Column, Row, Text } from "@ysr/ui";
+import { type ColorName, Card, Column, COLUMN_WIDTH, Row, space, Text } from "@ysr/ui";
 import { Fragment, lazy, type ReactNode, Suspense, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 // A browser that lost its signal before fetching the bars still shows the totals and the rest of the screen.
 const Bars = lazy(() => import("./Bars").catch(() => ({ default: (): ReactNode => null })));
@@ -57,7 +57,9 @@ function Legend({ series }: Pick<BarChartProps, "series">): ReactNode {
 
 /** Stacked bars, each under its total. A screen reader gets every figure in words. */
 export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
-  const [width, setWidth] = useState(0);
+  // A guess that is right on most screens saves drawing the chart twice.
+  const likelyWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (space.lg + space.md + 1);
+  const [width, setWidth] = useState(likelyWidth);
   const slot = width / bars.length;
   const totals = bars.map((bar) => bar.values.reduce((sum, value) => sum + value, 0));
   const highest = Math.max(1, ...totals);

@@ -18,7 +18,7 @@ export function StatsFilters({ filter, names, onChange }: StatsFiltersProps): Re
     <>
       <TypeFilter value={filter.type} onChange={(type) => onChange({ ...filter, type })} />
       <Row gap="sm" alignItems="stretch">
-        <Column flex={1}>
+        <Column flex={1.15}>
           <Select
             label={t("stats.opponent")}
             hideLabel

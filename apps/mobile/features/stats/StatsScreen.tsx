@@ -93,10 +93,10 @@ export function StatsScreen(): ReactNode {
       }
       toolbar={<StatsFilters filter={filter} names={names} onChange={setFilter} />}
     >
+      {record.played === 0 && <NoResults filter={filter} onClear={() => setFilter({})} />}
       <InTurn first>
         <Summary record={record} show={show} />
       </InTurn>
-      {record.played === 0 && <NoResults filter={filter} onClear={() => setFilter({})} />}
       <Breakdowns matches={matches} names={names} show={show} />
       {sheet}
       {renaming && (

@@ -9,5 +9,4 @@ export const calendar = {
   wholeMonth: "All matches of the month",
   emptyMonth: "No matches in this month",
   emptyDay: "No matches on this day",
-  emptyHint: "Add one on the Matches tab.",
 };

@@ -10,5 +10,4 @@ export const calendar: Translation<"calendar"> = {
   wholeMonth: "この月のすべての試合",
   emptyMonth: "この月の試合はありません",
   emptyDay: "この日の試合はありません",
-  emptyHint: "「試合」タブから追加できます。",
 };

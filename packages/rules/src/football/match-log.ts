@@ -28,11 +28,36 @@ export function newestFirst(a: Match, b: Match): number {
   return descending(a.startsAt, b.startsAt) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
 }
 
+/** An edit leaves most of a list in place, so only what lies between the equal ends is looked at. */
+function difference(before: readonly Match[], after: readonly Match[]): { gone: Set<Match>; added: Match[] } {
+  const shorter = Math.min(before.length, after.length);
+  let head = 0;
+  let tail = 0;
+  while (head < shorter && before[head] === after[head]) head += 1;
+  while (head + tail < shorter && before[before.length - 1 - tail] === after[after.length - 1 - tail])
+    tail += 1;
+  const gone = new Set(before.slice(head, before.length - tail));
+  return { gone, added: after.slice(head, after.length - tail).filter((match) => !gone.delete(match)) };
+}
+
+/** Both are newest first. */
+function merged(log: readonly LoggedMatch[], added: readonly LoggedMatch[]): LoggedMatch[] {
+  const all: LoggedMatch[] = [];
+  let next = 0;
+  for (const entry of added) {
+    for (let other = log[next]; other && newestFirst(other.match, entry.match) < 0; other = log[++next])
+      all.push(other);
+    all.push(entry);
+  }
+  return all.concat(log.slice(next));
+}
+
 /**
  * Makes a function that turns a team's matches into its log, newest first.
  * It remembers each match object, so after a save only the saved match is worked out again.
  */
 export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[]) => LoggedMatch[] {
+  let given: readonly Match[] = [];
   let latest: LoggedMatch[] = [];
   const opponentKeys = new Map<string, string>();
 
@@ -45,10 +70,10 @@ export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[])
   }
 
   return (matches) => {
-    const added = new Set(matches);
-    // Those kept are in order already, which leaves the sort little to do.
-    const kept = latest.filter(({ match }) => added.delete(match));
-    latest = [...kept, ...Array.from(added, log)].sort((a, b) => newestFirst(a.match, b.match));
+    const { gone, added } = difference(given, matches);
+    const kept = gone.size > 0 ? latest.filter(({ match }) => !gone.has(match)) : latest;
+    given = matches;
+    latest = merged(kept, added.sort(newestFirst).map(log));
     return latest;
   };
 }

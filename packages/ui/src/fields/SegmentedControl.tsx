@@ -45,9 +45,9 @@ export function SegmentedControl<Value>({
               onPress={() => onChange(option.value)}
               flexGrow={1}
               maxWidth="100%"
-              paddingHorizontal={3}
-              borderWidth={3}
-              borderColor="track"
+              paddingHorizontal={5}
+              borderWidth={1}
+              borderColor={checked ? "outline" : "transparent"}
               borderRadius="md"
               backgroundColor={checked ? "raised" : "transparent"}
             >

@@ -30,7 +30,7 @@ export const Card = flattened(styled(Frame, { ...frame, variants }));
 export const PressableCard = flattened(
   styled(TappableFrame, {
     ...frame,
-    scale: "1 press:0.98",
+    scale: "press:0.98",
     opacity: "1 press:0.92",
     variants,
   }),

@@ -120,7 +120,11 @@ export function Screen({
             {children}
           </Column>
         )}
-        {fab ? <Column {...centred}>{fab}</Column> : null}
+        {fab ? (
+          <Column {...centred} position="relative">
+            {fab}
+          </Column>
+        ) : null}
         {footer ? (
           <Column borderTopWidth={1} borderColor="border">
             <Column {...centred} gap="sm" paddingHorizontal="lg" paddingVertical="md">

@@ -1,9 +1,12 @@
-import { type GetProps, styled, View } from "@tamagui/core";
+import { type GetProps, isWeb, styled, View } from "@tamagui/core";
 import "../theme/config";
 import { flattened } from "../theme/flattened";
 
-/** What `styled` builds on; screens use the flattened parts. */
-export const Frame = styled(View, { position: "relative" });
+/**
+ * What `styled` builds on. A browser pays for every positioned box, so there the parent of an absolute
+ * child must say `position="relative"` itself.
+ */
+export const Frame = styled(View, isWeb ? {} : { position: "relative" });
 
 export const Column = flattened(Frame);
 

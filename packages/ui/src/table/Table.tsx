@@ -41,6 +41,7 @@ function HeadingCell({ column, index, fontScale, sort, onSort }: HeadingCellProp
         <Tappable
           aria-label={name}
           minWidth={0}
+          position="relative"
           alignItems={index === 0 ? "flex-start" : "center"}
           onPress={() => onSort(next)}
         >

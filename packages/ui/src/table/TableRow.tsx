@@ -33,7 +33,7 @@ export function TableRow<Item>({
       tabular: !first,
       color: action ? "accent-text" : "color",
       textAlign: first ? "left" : "center",
-      paddingVertical: "xs",
+      marginVertical: "xs",
       ...column.look,
     } as const;
     if (!action && !(first && pressRow)) {
