@@ -19,7 +19,10 @@ export function preloadFirstScreen(): void {
   void preload(["./_layout.tsx", "./(tabs)/_layout.tsx", "./(tabs)/index.tsx"]);
 }
 
-/** Fetches the rest, so that they open at once and still open when the signal goes. */
+/** Fetches the rest and the chart, so that they open at once and still open when the signal goes. */
 export function preloadOtherScreens(): void {
-  setTimeout(() => void preload(routes.keys()).then(keepForOffline), FIRST_SCREEN_MS);
+  setTimeout(async () => {
+    await preload(routes.keys());
+    await Promise.allSettled([import("@/features/stats/Bars"), keepForOffline()]);
+  }, FIRST_SCREEN_MS);
 }

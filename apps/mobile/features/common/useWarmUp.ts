@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 const ITEMS_PER_TURN = 100;
+// Long enough for the screen to be drawn first.
+const FIRST_TURN_MS = 500;
 
 /**
  * Once `ready`, runs `work` over the items in short turns, so that filling a cache never holds up a tap.
@@ -18,7 +20,7 @@ export function useWarmUp<Item>(
   });
   useEffect(() => {
     if (done || !ready) return undefined;
-    let timer = setTimeout(() => continueFrom(0));
+    let timer = setTimeout(() => continueFrom(0), FIRST_TURN_MS);
     function continueFrom(start: number): void {
       if (takeTurn(start)) timer = setTimeout(() => continueFrom(start + ITEMS_PER_TURN));
       else setDone(true);
