@@ -3,7 +3,7 @@ import { useClient, useSession } from "@ysr/client";
 import { signInSchema } from "@ysr/rules";
 import { Button, Notice, Row, Screen, Text } from "@ysr/ui";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
 import { showWorded } from "../common/errors";
@@ -16,6 +16,7 @@ import { Welcome } from "./Welcome";
 export function SignInScreen(): ReactNode {
   const client = useClient();
   const session = useSession();
+  const [forgot, setForgot] = useState(false);
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: "", password: "" } });
   const { submit, busy, failure } = useSubmit(
     form,
@@ -55,6 +56,10 @@ export function SignInScreen(): ReactNode {
           {t("auth.register")}
         </Button>
       </Row>
+      <Button variant="ghost" compact aria-expanded={forgot} onPress={() => setForgot(!forgot)}>
+        {t("auth.forgot")}
+      </Button>
+      {forgot && <Notice>{t("auth.forgotHelp")}</Notice>}
     </Screen>
   );
 }

@@ -12,9 +12,9 @@ export function PlayerCard({ player }: { player: Player }): ReactNode {
   const [face] = faces;
   const label = t("profile.face.title");
   const { view, viewer } = usePhotoViewer(faces, () => label);
-  const avatar = <PlayerAvatar player={player} size={face ? 72 : 56} tone="navy" />;
+  const avatar = <PlayerAvatar player={player} size={face ? 88 : 56} tone="navy" />;
   return (
-    <Card variant="navy" flexDirection="row" alignItems="center" gap="lg">
+    <Card variant="navy" alignItems="center" gap="sm">
       {face ? (
         <Tappable aria-label={`${label} ${player.number ?? ""}`.trim()} onPress={() => view(face.id)}>
           {avatar}
@@ -22,8 +22,15 @@ export function PlayerCard({ player }: { player: Player }): ReactNode {
       ) : (
         avatar
       )}
-      <Column flex={1} alignItems="flex-start">
-        <Text role="heading" aria-level={2} variant="title" color="on-navy" maxWidth="100%">
+      <Column alignItems="center" maxWidth="100%">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          color="on-navy"
+          maxWidth="100%"
+          textAlign="center"
+        >
           {player.name}
         </Text>
         <Text variant="small" color="on-navy-muted">

@@ -37,7 +37,7 @@ function DeleteButton({ player }: { player: Player }): ReactNode {
   return (
     <IconButton
       icon={Trash}
-      variant="danger"
+      variant="filled"
       label={t("players.delete.action")}
       disabled={!stats.loaded}
       onPress={() => remove().catch(toastError)}

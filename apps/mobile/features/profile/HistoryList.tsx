@@ -48,8 +48,14 @@ export function HistoryList<K extends HistoryKind>({ history, Sheet }: HistoryLi
     <Section
       title={t(`profile.${kind}.title`)}
       action={
-        <Button variant="ghost" compact icon={Plus} onPress={() => setEditing({})}>
-          {t(`profile.${kind}.add`)}
+        <Button
+          variant="ghost"
+          compact
+          icon={Plus}
+          aria-label={t(`profile.${kind}.add`)}
+          onPress={() => setEditing({})}
+        >
+          {t("common.add")}
         </Button>
       }
     >

@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import { t } from "@/locales";
 
 // A replaced memo can be long, and must stay readable without pushing the screen away.
-const limitedHeight = { maxHeight: 260 };
+const limitedHeight = { maxHeight: 190 };
 
 interface NewsCardProps {
   title: string;
@@ -14,18 +14,26 @@ interface NewsCardProps {
 
 /** Stays above the screen until it has been read. */
 export function NewsCard({ title, children, onDismiss }: NewsCardProps): ReactNode {
-  const dismiss = (
-    <Button variant="outline" compact backgroundColor="background" onPress={onDismiss}>
-      {t("sync.dismiss")}
-    </Button>
-  );
   return (
-    <ScrollView style={limitedHeight}>
-      <Column width="100%" maxWidth={640} alignSelf="center" padding="sm">
-        <Notice tone="warning" title={title} actions={dismiss}>
-          {children}
-        </Notice>
+    <Column width="100%" maxWidth={640} alignSelf="center" padding="sm">
+      <Column borderRadius="md" overflow="hidden" backgroundColor="warning-tint">
+        <ScrollView style={limitedHeight} tabIndex={0}>
+          <Notice tone="warning" title={title}>
+            {children}
+          </Notice>
+        </ScrollView>
+        <Button
+          variant="outline"
+          compact
+          alignSelf="flex-end"
+          margin="sm"
+          marginTop={0}
+          backgroundColor="background"
+          onPress={onDismiss}
+        >
+          {t("sync.dismiss")}
+        </Button>
       </Column>
-    </ScrollView>
+    </Column>
   );
 }

@@ -22,7 +22,7 @@ function StatusBar({ text, urgent }: { text: string; urgent: boolean }): ReactNo
   const color = urgent ? "danger" : "muted";
   return (
     <Tappable backgroundColor={urgent ? "danger-tint" : "track"} onPress={() => router.navigate("/sync")}>
-      <Row justifyContent="center" gap="sm" paddingHorizontal="lg">
+      <Row justifyContent="center" gap="sm" paddingHorizontal="lg" paddingVertical="xs">
         <Icon icon={urgent ? CircleAlert : CloudOff} size={16} color={color} />
         <Text variant="note" color={color} flexShrink={1}>
           {text}

@@ -38,7 +38,7 @@ export function LeaveTeamButton(): ReactNode {
   }
 
   return (
-    <Button icon={isOwner ? Trash : DoorOpen} variant="outline" loading={busy} onPress={ask}>
+    <Button icon={isOwner ? Trash : DoorOpen} variant="danger" loading={busy} onPress={ask}>
       {t(`${words}.action`)}
     </Button>
   );

@@ -1,6 +1,6 @@
 import { useTeam, useUser } from "@ysr/client";
 import type { Member } from "@ysr/rules";
-import { Avatar, Badge, List, ListRow, Section } from "@ysr/ui";
+import { Avatar, List, ListRow, Section } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { MemberSheet } from "./MemberSheet";
@@ -18,9 +18,13 @@ export function MemberSection(): ReactNode {
           <ListRow
             key={member.userId}
             title={member.displayName}
-            subtitle={member.userId === user.id ? t("team.members.you") : undefined}
+            subtitle={[
+              member.role === "owner" && t("teams.owner"),
+              member.userId === user.id && t("team.members.you"),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
             leading={<Avatar text={Array.from(member.displayName)[0]?.toUpperCase()} />}
-            trailing={member.role === "owner" && <Badge tone="accent">{t("teams.owner")}</Badge>}
             onPress={isOwner && member.userId !== user.id ? () => setManaged(member) : undefined}
           />
         ))}

@@ -45,7 +45,7 @@ export function TeamScreen(): ReactNode {
           subtitle={user.email ?? user.displayName}
           onPress={() => router.push("/account")}
         />
-        <ListRow icon={LogOut} title={t("auth.signOut")} danger onPress={signOut} />
+        <ListRow icon={LogOut} title={t("auth.signOut")} onPress={signOut} />
       </List>
       <LeaveTeamButton />
       {editing && <TeamSettingsSheet onClose={() => setEditing(false)} />}

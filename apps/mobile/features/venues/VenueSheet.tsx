@@ -66,7 +66,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
         {t("venues.coordinatesHint")}
       </Text>
       {from && (
-        <Button icon={Trash} variant="outline" onPress={() => remove(from)}>
+        <Button icon={Trash} variant="danger" compact alignSelf="flex-start" onPress={() => remove(from)}>
           {t("venues.delete")}
         </Button>
       )}

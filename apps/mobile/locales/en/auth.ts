@@ -11,6 +11,8 @@ export const auth = {
   unsent_one: "{{count}} edit has not reached the server yet. Signing out deletes it from this device.",
   unsent_other: "{{count}} edits have not reached the server yet. Signing out deletes them from this device.",
   register: "Create account",
+  forgot: "Forgot your password?",
+  forgotHelp: "This app sends no email. Ask whoever runs your server for a link that sets a new password.",
   newHere: "New here?",
   wrongCredentials: "Wrong email or password",
   appleFailed: "Signing in with Apple did not work. Try again.",

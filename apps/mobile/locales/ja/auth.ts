@@ -13,6 +13,9 @@ export const auth: Translation<"auth"> = {
   unsent_other:
     "{{count}}件の編集がまだサーバーに届いていません。ログアウトすると、この端末から削除されます。",
   register: "アカウントを作成",
+  forgot: "パスワードを忘れた方",
+  forgotHelp:
+    "このアプリはメールを送りません。サーバーの管理者に、パスワード再設定用のリンクを依頼してください。",
   newHere: "はじめての方",
   wrongCredentials: "メールアドレスまたはパスワードが違います",
   appleFailed: "Appleでサインインできませんでした。もう一度お試しください。",

@@ -7,7 +7,7 @@ export const matches: Translation<"matches"> = {
   allTypes: "すべての種別",
   types: { official: "公式戦", subOfficial: "準公式戦", practice: "練習試合" },
   season: "年度",
-  allSeasons: "すべての年度",
+  allSeasons: "全年度",
   outcomes: { win: "勝ち", draw: "引き分け", loss: "負け", pkWin: "PK勝ち", pkLoss: "PK負け" },
   letters: { win: "勝", draw: "分", loss: "負", pkWin: "PK勝", pkLoss: "PK負" },
   result: {

@@ -4,7 +4,7 @@ export const stats: Translation<"stats"> = {
   title: "成績",
   matchCount_other: "{{count}}試合",
   opponent: "対戦相手",
-  allOpponents: "すべての相手",
+  allOpponents: "全相手",
   clearFilters: "絞り込みを解除",
   empty: {
     title: "まだ結果がありません",
@@ -17,7 +17,7 @@ export const stats: Translation<"stats"> = {
   figures: {
     played: "試合数",
     wins: "勝ち",
-    draws: "引き分け",
+    draws: "引分",
     losses: "負け",
     winRate: "勝率",
     goalsFor: "得点",
