@@ -30,7 +30,7 @@ export function KickMarks({ kicks }: { kicks: readonly Kick[] }): ReactNode {
             gap="sm"
             minHeight={28}
           >
-            <Text variant="label" width="24%">
+            <Text variant="label" minWidth="24%">
               {sideName(side)}
             </Text>
             <Row flex={1} gap={6} flexWrap="wrap">

@@ -9,7 +9,7 @@ import { outcomeTones, resultLetter, resultName, scoreText } from "../matches/wo
 export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): ReactNode {
   return (
     <Section title={t("stats.form.title")} description={t("stats.form.order")}>
-      <Row>
+      <Row flexWrap="wrap" rowGap="sm">
         {recentForm(matches).map(({ match, day, result }) => (
           <Tappable
             key={match.id}
@@ -20,7 +20,7 @@ export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): Re
               opponent: match.opponent,
               day: formatDay(day, "medium"),
             })}
-            width="20%"
+            minWidth="20%"
             gap="xs"
             paddingHorizontal={2}
             onPress={() => router.push(`/match/${match.id}`)}
@@ -28,7 +28,7 @@ export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): Re
             <Badge tone={outcomeTones[result.outcome]} minHeight={32} paddingHorizontal={2}>
               {resultLetter(result)}
             </Badge>
-            <Text variant="label" tabular textAlign="center">
+            <Text variant="label" tabular unbroken textAlign="center">
               {scoreText(result.goals)}
             </Text>
           </Tappable>

@@ -1,4 +1,4 @@
-import { type GetProps, styled, Text as BaseText } from "@tamagui/core";
+import { type GetProps, isWeb, styled, Text as BaseText } from "@tamagui/core";
 import type { ReactNode } from "react";
 import "../theme/config";
 import { flattened } from "../theme/flattened";
@@ -22,6 +22,10 @@ const StyledText = styled(BaseText, {
       note: { fontSize: 13 },
       caption: { fontSize: 12 },
       tag: { fontSize: 12, fontWeight: "600" },
+    },
+    /** For a score, which a browser would break at its dash. */
+    unbroken: {
+      true: isWeb ? { whiteSpace: "nowrap" } : {},
     },
     tabular: {
       true: { fontVariant: ["tabular-nums"] },

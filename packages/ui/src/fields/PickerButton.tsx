@@ -23,9 +23,9 @@ export function PickerButton({ text, placeholder, icon, onPress, ...field }: Pic
         onPress={onPress}
         borderColor={boxState(field.error).borderColor}
         minHeight={field.hideLabel ? 44 : 46}
-        gap="xs"
-        paddingLeft="md"
-        paddingRight={10}
+        gap={2}
+        paddingLeft={field.hideLabel ? 10 : "md"}
+        paddingRight={field.hideLabel ? 6 : 10}
       >
         <Text
           flex={1}

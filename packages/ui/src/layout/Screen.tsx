@@ -97,34 +97,39 @@ export function Screen({
             {toolbar}
           </Column>
         ) : null}
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            style={fill}
-            contentContainerStyle={grow}
-            keyboardShouldPersistTaps="handled"
-          >
-            <Column
-              {...centred}
-              flexGrow={1}
-              gap="lg"
-              paddingHorizontal="lg"
-              paddingTop="xs"
-              paddingBottom={fab ? FAB_CLEARANCE : "xl"}
+        <Column flex={1} position="relative">
+          {/* Before the content, so that the keyboard and screen readers reach it without passing every row. */}
+          {fab ? (
+            <Column position="absolute" inset={0} zIndex={1} pointerEvents="box-none">
+              <Column {...centred} flex={1} position="relative" pointerEvents="box-none">
+                {fab}
+              </Column>
+            </Column>
+          ) : null}
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              style={fill}
+              contentContainerStyle={grow}
+              keyboardShouldPersistTaps="handled"
             >
+              <Column
+                {...centred}
+                flexGrow={1}
+                gap="lg"
+                paddingHorizontal="lg"
+                paddingTop="xs"
+                paddingBottom={fab ? FAB_CLEARANCE : "xl"}
+              >
+                {children}
+              </Column>
+            </ScrollView>
+          ) : (
+            <Column {...centred} flex={1}>
               {children}
             </Column>
-          </ScrollView>
-        ) : (
-          <Column {...centred} flex={1}>
-            {children}
-          </Column>
-        )}
-        {fab ? (
-          <Column {...centred} position="relative">
-            {fab}
-          </Column>
-        ) : null}
+          )}
+        </Column>
         {footer ? (
           <Column borderTopWidth={1} borderColor="border">
             <Column {...centred} gap="sm" paddingHorizontal="lg" paddingVertical="md">

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Heading } from "../display/Text";
@@ -10,8 +10,20 @@ export interface OverlayProps {
   children?: ReactNode;
 }
 
+/** The web's Modal gives the focus back by itself, except when a field inside took it on opening. */
+function useFocusReturn(): void {
+  const [opener] = useState(() => globalThis.document?.activeElement as HTMLElement | null | undefined);
+  useEffect(
+    () => () => {
+      if (opener?.tagName === "BUTTON" && document.activeElement === document.body) opener.focus();
+    },
+    [opener],
+  );
+}
+
 /** A modal over a dimmed page; Escape, Android's back button and a tap outside close it. */
 export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
+  useFocusReturn();
   return (
     <Modal
       transparent

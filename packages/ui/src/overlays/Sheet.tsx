@@ -58,7 +58,13 @@ export function Sheet({ open, title, onClose, toolbar, footer, children }: Sheet
             </Column>
           </ScrollView>
           {footer ? (
-            <Column gap="sm" padding="lg" paddingTop={0}>
+            <Column
+              gap="sm"
+              paddingHorizontal="lg"
+              paddingVertical="md"
+              borderTopWidth={1}
+              borderColor="border"
+            >
               {footer}
             </Column>
           ) : null}
