@@ -100,12 +100,14 @@ test("check 5: a practice without a result is listed and not counted", async ({
   await expectStats(page, totals);
   await page.getByRole("tab", { name: "Matches" }).click();
   await button(page, "Add match").click();
+  // Typing first waits for the form: the list has a "Practice" too.
+  await fill(page, { Opponent: "Kita" });
   await page.getByRole("radio", { name: "Practice" }).click();
   await page.getByRole("switch", { name: "Record result" }).click();
-  await fill(page, { Opponent: "Kita" });
   await saveAndReturn(page);
   await expect(card(page, "Kita")).toContainText("No result");
   await page.getByRole("tab", { name: "Calendar" }).click();
+  await expect(page.getByRole("heading", { name: "Calendar" })).toBeVisible();
   await expect(card(page, "Kita")).toContainText("No result");
   await expectStats(page, totals);
   await expect(button(page, "1 match without a result is not counted")).toBeVisible();
