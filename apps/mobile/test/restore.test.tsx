@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { aRecord, aTeam, openApp, press, refusal } from "./support/app";
 
 const team = aTeam();
@@ -40,4 +40,29 @@ test("records that a restore took away do not go unannounced", async () => {
   expect(await screen.findByText("The server was restored from a backup")).toBeOnTheScreen();
   await press("Got it");
   expect(screen.queryByText("The server was restored from a backup")).toBeNull();
+});
+
+test("a lost team leaves the device only after a question", async () => {
+  const { client, answers } = await openThenRestore("/", refusal(404, "team_lost"));
+  answers["GET /teams"] = [200, []];
+  await press(/only on this device/);
+  await press("Remove from this device");
+  expect(await screen.findByText("Remove Blue U10 from this device?")).toBeOnTheScreen();
+  expect(client.account.state.getState().selected).not.toBeNull();
+  await press("Remove");
+  expect(await screen.findByText("Create a team or enter a share code.")).toBeOnTheScreen();
+});
+
+test("joining a lost team again with its code ends the warning", async () => {
+  const { answers } = await openThenRestore("/", refusal(404, "team_lost"));
+  answers["POST /teams/join"] = () => {
+    answers[feed] = [200, { epoch: "first", revision: 2, latest: 2, changes: [] }];
+    return [200, team];
+  };
+  await press(/only on this device/);
+  await press("Join with code");
+  await fireEvent.changeText(await screen.findByLabelText("Share code"), "abc234");
+  await press("Join");
+  await waitFor(() => expect(screen.queryByText(/only on this device/)).toBeNull());
+  expect(screen.queryByRole("button", { name: "Put the team back" })).toBeNull();
 });
