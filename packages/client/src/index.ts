@@ -8,7 +8,7 @@ export * from "./hooks/records";
 export * from "./hooks/session";
 export { useEditor, useOpenTeam, usePlan, useSyncStatus, useTeam } from "./hooks/team";
 export type { Api } from "./http/api";
-export { ApiError, isLostTeam } from "./http/api-error";
+export { ApiError } from "./http/api-error";
 export type { PhotoFiles, Platform, SecretStore } from "./platform";
 export type { Editor, Save } from "./queue/editor";
 export { PlanLimitError } from "./queue/plan-guard";

@@ -85,9 +85,12 @@ test("a team made since the backup stays on its devices, and is put back with ev
   for (const device of [coach, parent]) {
     expect(await failureOf(device)).toBe("team_lost");
     expect(await device.account.fetchTeams()).toMatchObject([{ id: team.id }]);
+    device.isOnline = false;
     await device.start();
+    await device.sync().catch(() => {});
+    expect([await device.account.hasLostTeam(), device.team.copy.isLost]).toEqual([true, true]);
     expect(await failureOf(device)).toBe("team_lost");
-    expect([device.account.hasLostTeam(), device.writes.length]).toEqual([true, 1]);
+    expect([await device.account.hasLostTeam(), device.writes.length]).toEqual([true, 1]);
   }
 
   await coach.account.putTeamBack(coach.team.copy.team);
@@ -106,7 +109,7 @@ test("a team made since the backup stays on its devices, and is put back with ev
     expect(device.team.copy.team).toMatchObject({ name: "Blue U10", seasonStartMonth: 9 });
     expect(device.view("match").all()).toMatchObject([{ venueId, goalsFor: 2, memo: "Still queued" }]);
     expect(device.view("stat").all()).toMatchObject([{ playerId, goals: 2 }]);
-    expect([device.account.hasLostTeam(), device.writes]).toEqual([false, []]);
+    expect([await device.account.hasLostTeam(), device.writes]).toEqual([false, []]);
   }
 });
 
@@ -138,3 +141,35 @@ test("the operator's reset link sets a new password", async () => {
   expect(await parent.account.fetchTeams()).toEqual([]);
   expect((await club.server.operate("reset-password", "nobody@example.test")).code).toBe(1);
 });
+
+test.each(["tries again", "joins"])(
+  "a copy whose first try got no answer overwrites nothing when its owner then %s",
+  async (next) => {
+    const { coach, syncAll, stored } = await club.team();
+    const id = await coach.create("match", fixture);
+    await syncAll();
+    const late = await club.signUp("Late");
+    const restore = await backUp();
+    const { team } = coach.team.copy;
+    await late.account.joinTeam(team.shareCode);
+    await late.sync();
+    coach.isOnline = late.isOnline = false;
+    await restore();
+    await coach.reconnect();
+    await coach.edit("match", id, { goalsFor: 5, goalsAgainst: 0, memo: "Newer" });
+    await coach.sync();
+
+    expect(await failureOf(late)).toBe("team_lost");
+    late.isOnline = false;
+    await expect(late.account.putTeamBack(team)).rejects.toThrow();
+    late.isOnline = true;
+    if (next === "tries again") {
+      expect(await late.account.putTeamBack(team).catch((error) => error.code)).toBe("id_taken");
+      expect(late.writes).toEqual([]);
+    }
+    await late.account.joinTeam(team.shareCode);
+    await late.sync();
+    expect(late.writes).toEqual([]);
+    expect(await stored(`matches/${id}`)).toMatchObject({ goalsFor: 5, memo: "Newer" });
+  },
+);

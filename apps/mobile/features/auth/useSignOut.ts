@@ -8,7 +8,7 @@ export function useSignOut(): () => Promise<void> {
   const client = useClient();
   return async () => {
     const count = client.account?.unsentWrites().length ?? 0;
-    const losesTeam = client.account?.hasLostTeam() ?? false;
+    const losesTeam = (await client.account?.hasLostTeam()) ?? false;
     const question = {
       title: t(losesTeam ? "sync.lost.signOutTitle" : "auth.unsentTitle"),
       message: losesTeam ? t("sync.lost.signOut") : t("auth.unsent", { count }),

@@ -37,7 +37,7 @@ function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
   const leave = (): void => goBack(from ? `/player/${from.id}` : "/players");
 
   const save = useSubmit(form, async (to) => {
-    if (!(await profile.saveWith({ kind: "player", id, from, to }))) return;
+    if (!(await profile.saveWith({ kind: "player", id, from, to, isReviewed: true }))) return;
     allowLeaving();
     leave();
   });

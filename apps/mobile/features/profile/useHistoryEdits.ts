@@ -32,7 +32,7 @@ export function useHistoryEdits<K extends HistoryKind>(kind: K, playerId: string
     entries: [...untouched, ...kept],
     put: (entry) => setEdits((all) => ({ ...all, [entry.id]: entry })),
     drop: (entry) => setEdits((all) => ({ ...all, [entry.id]: { ...entry, isDropped: true } })),
-    saves: kept.map(({ id, from, fields }) => ({ kind, id, from, to: fields })),
+    saves: kept.map(({ id, from, fields }) => ({ kind, id, from, to: fields, isReviewed: true })),
     removals: Object.values(edits).flatMap(({ from, isDropped }) => (from && isDropped ? [from] : [])),
   };
 }

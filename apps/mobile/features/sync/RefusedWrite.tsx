@@ -20,7 +20,7 @@ function placeToFix(write: Write): Href {
   if (write.kind === "player") return `/player/${write.recordId}/edit`;
   if ("periods" in fields) return `/match/${fields.matchId}/stats`;
   if ("matchId" in fields && fields.matchId) return `/match/${fields.matchId}`;
-  return "playerId" in fields ? `/player/${fields.playerId}` : "/team";
+  return "playerId" in fields ? `/player/${fields.playerId}/edit` : "/team";
 }
 
 export function writeTitle({ action, kind }: Write): string {

@@ -1,5 +1,5 @@
 import {
-  isLostTeam,
+  type SyncStatus,
   useAccountState,
   useNotices,
   useSession,
@@ -32,9 +32,9 @@ function StatusBar({ text, urgent }: { text: string; urgent: boolean }): ReactNo
   );
 }
 
-function statusBarFor(failure: unknown, writes: readonly Write[]): ReactNode {
+function statusBarFor({ failure, isLost }: SyncStatus, writes: readonly Write[]): ReactNode {
   const refused = writes.filter((write) => write.refusal).length;
-  if (isLostTeam(failure)) return <StatusBar urgent text={t("sync.lost.bar")} />;
+  if (isLost) return <StatusBar urgent text={t("sync.lost.bar")} />;
   if (refused > 0) return <StatusBar urgent text={t("sync.refusedBar", { total: refused })} />;
   if (!failure) return null;
   const text = writes.length > 0 ? t("sync.offlineWaiting", { total: writes.length }) : t("sync.offline");
@@ -42,7 +42,7 @@ function statusBarFor(failure: unknown, writes: readonly Write[]): ReactNode {
 }
 
 function TeamNews({ top }: { top: number }): ReactNode {
-  const bar = statusBarFor(useSyncStatus().failure, useWrites());
+  const bar = statusBarFor(useSyncStatus(), useWrites());
   const [notice] = useNotices();
   const restored = useRestoredNotice();
   if (!bar && !notice && !restored) return null;

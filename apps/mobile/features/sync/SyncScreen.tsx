@@ -1,4 +1,4 @@
-import { fieldsAfter, isLostTeam, useOpenTeam, useSyncStatus, useWrites } from "@ysr/client";
+import { fieldsAfter, useOpenTeam, useSyncStatus, useWrites } from "@ysr/client";
 import { Button, EmptyState, List, ListRow, Screen, Section } from "@ysr/ui";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import { type ReactNode, useState } from "react";
@@ -17,7 +17,7 @@ export function SyncScreen(): ReactNode {
   const [shown, setShown] = useState(pageSize);
   const refused = writes.filter((write) => write.refusal);
   const waiting = writes.filter((write) => !write.refusal);
-  const isLost = isLostTeam(useSyncStatus().failure);
+  const { isLost } = useSyncStatus();
   const sendNow = waiting.length > 0 && !isLost && (
     <Button onPress={() => team.wake()}>{t("sync.sendNow")}</Button>
   );

@@ -35,7 +35,9 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       placeId: from?.placeId ?? null,
     },
   });
-  const submission = useSubmit(form, (to) => editor.save({ kind: "venue", from, to }).then(onSaved));
+  const submission = useSubmit(form, (to) =>
+    editor.save({ kind: "venue", from, to, isReviewed: true }).then(onSaved),
+  );
   const field = { control: form.control, onSubmitEditing: submission.submit };
 
   async function remove(saved: Venue): Promise<void> {

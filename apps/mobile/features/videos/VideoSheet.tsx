@@ -53,7 +53,7 @@ export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps)
 
   const submission = useSubmit(form, async (typed) => {
     const sortOrder = video?.sortOrder ?? (videos.at(-1)?.sortOrder ?? -1) + 1;
-    await editor.save({ kind: "video", from: video, to: { ...typed, matchId, sortOrder } });
+    await editor.save({ kind: "video", from: video, to: { ...typed, matchId, sortOrder }, isReviewed: true });
     close();
   });
 

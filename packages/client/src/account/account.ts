@@ -80,11 +80,13 @@ export class Account {
   async putTeamBack({ id, name, seasonStartMonth, timeZone }: Team): Promise<void> {
     const team = this.openTeam(id);
     // Queued first, because the copy gives way to the server's as soon as the team exists.
-    const queued = await team.editor.queueCopy();
+    await team.editor.queueCopy();
     try {
       await this.api("POST", "/teams", { id, name, seasonStartMonth, timeZone });
     } catch (error) {
-      if (error instanceof ApiError && error.code === "id_taken") await team.queue.change({ remove: queued });
+      if (error instanceof ApiError && error.code === "id_taken") {
+        await team.queue.change({ remove: team.queue.writes.filter((write) => write.isCopy) });
+      }
       throw error;
     }
     team.wake();
@@ -101,8 +103,11 @@ export class Account {
   }
 
   /** Whether signing out would wipe the last copy of a team. */
-  hasLostTeam(): boolean {
-    return [...this.open.values()].some((team) => team.isLost);
+  async hasLostTeam(): Promise<boolean> {
+    const marks = [...this.open.values(), ...this.knownTeams()].map(({ id }) =>
+      this.platform.store.get(teamLayout(this.session.user.id, id).lost),
+    );
+    return (await Promise.all(marks)).some((mark) => mark !== undefined);
   }
 
   /** Wipes a team from the device, once the account has left it or it is deleted. */

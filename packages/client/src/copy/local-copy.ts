@@ -15,6 +15,8 @@ export const firstScreenKinds = kindNames.filter((kind) => kind !== "stat");
 export class LocalCopy {
   team: Team | undefined;
   cursor: Cursor | undefined;
+  /** The server was restored from a backup without this team, or without this account in it. */
+  isLost = false;
   private readonly tables = new Map<Kind, Table<Kind>>(kindNames.map((kind) => [kind, new Table(kind)]));
   private queued = new Map<string, Write[]>();
 
@@ -33,6 +35,7 @@ export class LocalCopy {
     // The cursor is read first: the feed replays harmlessly whatever another tab stores meanwhile.
     this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
     this.team = await readJson<Team>(this.store, this.layout.team);
+    this.isLost = (await this.store.get(this.layout.lost)) !== undefined;
     await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind)));
     onProgress();
     await this.loadKind("stat");
@@ -50,6 +53,13 @@ export class LocalCopy {
       else this.confirm(kind, id, record as RecordOf<Kind> | undefined);
     }
     this.cursor = cursorAfter(page, this.cursor);
+  }
+
+  /** Stored, so that neither a lost signal nor a restart hides that this may be the team's only copy. */
+  async markLost(isLost: boolean): Promise<void> {
+    if (isLost === this.isLost) return;
+    await this.store.commit(isLost ? { put: [[this.layout.lost, "true"]] } : { delete: [this.layout.lost] });
+    this.isLost = isLost;
   }
 
   showQueue(writes: readonly Write[], touched: readonly Write[]): void {

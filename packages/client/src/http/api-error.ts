@@ -19,10 +19,6 @@ export class ApiError extends Error {
   }
 }
 
-export function isLostTeam(failure: unknown): boolean {
-  return failure instanceof ApiError && failure.code === "team_lost";
-}
-
 export function unanswered(code: "offline" | "timeout"): ApiError {
   return new ApiError(null, { code, message: "The server did not answer" });
 }

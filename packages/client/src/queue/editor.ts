@@ -123,7 +123,7 @@ export class Editor {
   }
 
   /** Queues every confirmed record as a new one, ahead of the edits that wait. A photo has no file to send. */
-  async queueCopy(): Promise<Write[]> {
+  async queueCopy(): Promise<void> {
     const creating = this.queue.writes.filter(({ action }) => action === "create");
     const queued = new Set(creating.map((write) => write.recordId));
     const add: Write[] = [];
@@ -140,11 +140,10 @@ export class Editor {
           changes: seen,
         });
         // The server has none of the versions that this copy knows.
-        add.push({ ...write, position: add.length, attempt: { basedOn: null, notice: null } });
+        add.push({ ...write, position: add.length, isCopy: true, attempt: { basedOn: null, notice: null } });
       }
     }
     await this.queue.change({ add });
-    return add;
   }
 
   private async enqueue(writes: readonly Write[]): Promise<void> {

@@ -1,5 +1,6 @@
+import { groupBy } from "@ysr/rules";
 import type { QueueChange } from "./queue";
-import { isWithin, needsOf, untried, type Write } from "./write";
+import { isWithin, needsOf, parentOf, untried, type Write } from "./write";
 
 /** Uploads go their own way, so that a slow photo never holds up a score. */
 export type Lane = "records" | "uploads";
@@ -36,7 +37,7 @@ function corrects(later: Write, refused: Write): boolean {
 /** Takes the later write's key, because a stray repeat of the refused one must not pass for both. */
 function merge(refused: Write, later: Write): Write {
   const changes = { ...refused.changes, ...later.changes };
-  if (refused.action === "create") return { ...untried(refused), id: later.id, changes };
+  if (refused.action === "create") return { ...untried(refused), id: later.id, changes, isCopy: false };
   const firstSeen = Object.entries(refused.seen).filter(([name]) => name in refused.changes);
   return {
     ...untried(later),
@@ -51,10 +52,15 @@ function merge(refused: Write, later: Write): Write {
  * joins the edit that corrects it. A photo deleted before its upload began never leaves the device.
  */
 export function nextTidying(writes: readonly Write[]): QueueChange | undefined {
-  for (const [index, write] of writes.entries()) {
+  const byRecord = groupBy(writes, (write) => write.recordId);
+  const passed = new Set<Write>();
+  const stillToCome = (recordId: string | null): Write[] =>
+    byRecord.get(recordId ?? "")?.filter((write) => !passed.has(write)) ?? [];
+  for (const write of writes) {
+    passed.add(write);
     if (!write.refusal && !(write.file && !write.attempt)) continue;
-    const later = writes.slice(index + 1);
-    if (later.some(({ action, recordId }) => action === "delete" && isWithin(write, recordId))) {
+    const later = stillToCome(write.recordId);
+    if ([...later, ...stillToCome(parentOf(write))].some(({ action }) => action === "delete")) {
       return { remove: [write] };
     }
     const correction = write.refusal && later.find((candidate) => corrects(candidate, write));

@@ -51,6 +51,8 @@ export interface Write<K extends Kind = Kind> {
   changes: Partial<Fields[K]>;
   confirmedCuts?: ConfirmedCuts;
   file?: PhotoFile;
+  /** Puts back a record that a restore lost. It is nobody's edit, and gives way to one that the server has. */
+  isCopy?: boolean;
   attempt?: Attempt;
   refusal?: Refusal;
 }

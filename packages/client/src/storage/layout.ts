@@ -13,6 +13,8 @@ export interface TeamLayout {
   copy: string;
   cursor: string;
   team: string;
+  /** Set while a restored server lacks the team. */
+  lost: string;
   records: (kind: Kind) => string;
   queue: string;
   notices: string;
@@ -31,6 +33,7 @@ export function teamLayout(userId: string, teamId: string): TeamLayout {
     copy,
     cursor: `${copy}cursor`,
     team: `${copy}team`,
+    lost: `${copy}lost`,
     records: (kind) => `${copy}${kind}/`,
     queue: area("queue"),
     notices: area("notices"),

@@ -82,6 +82,8 @@ export class Follower {
     } catch (error) {
       this.failure = error;
       if (error instanceof ApiError && error.code === "team_not_found") this.parts.onRemoved();
+      if (error instanceof ApiError && error.code === "team_lost" && !this.stopped)
+        await this.parts.copy.markLost(true);
       throw error;
     } finally {
       this.parts.onChange();
@@ -121,6 +123,7 @@ export class Follower {
         continue;
       }
       await copy.follow(since, page);
+      await copy.markLost(false);
       this.latest = page.latest;
       if (page.revision >= page.latest) break;
       since = page.revision;

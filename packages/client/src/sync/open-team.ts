@@ -3,7 +3,6 @@ import { kindNames, planAt, sameValue } from "@ysr/rules";
 import { firstScreenKinds, LocalCopy } from "../copy/local-copy";
 import { keys } from "../hooks/keys";
 import type { Api } from "../http/api";
-import { isLostTeam } from "../http/api-error";
 import type { Platform } from "../platform";
 import { Editor } from "../queue/editor";
 import { Queue } from "../queue/queue";
@@ -22,6 +21,8 @@ export interface SyncStatus {
   progress: number;
   /** Why the server could not be followed; null when it can. */
   failure: unknown;
+  /** A restored server lacks the team, or this account in it. */
+  isLost: boolean;
   isRetryingUploads: boolean;
 }
 
@@ -112,11 +113,6 @@ export class OpenTeam {
     await this.follower.catchUp();
   }
 
-  /** The server was restored from a backup without this team, or without this account in it. */
-  get isLost(): boolean {
-    return isLostTeam(this.follower.failure);
-  }
-
   close(): void {
     this.closed = true;
     this.stopWatching();
@@ -159,6 +155,7 @@ export class OpenTeam {
       stage: isRead ? syncStage : "opening",
       progress: cursor?.complete ? 1 : Math.min(1, (cursor?.revision ?? 0) / (latest || Infinity)),
       failure,
+      isLost: this.copy.isLost,
       isRetryingUploads: this.sender.isRetryingUploads,
     };
   }

@@ -94,7 +94,9 @@ export class Sender {
 
   private async prepare(write: Write): Promise<void> {
     const { queue, copy, userId } = this.parts;
-    await queue.replace(write, { ...write, attempt: planAttempt(write, copy.recordBefore(write), userId) });
+    const current = copy.recordBefore(write);
+    if (write.isCopy && current) await queue.change({ remove: [write] });
+    else await queue.replace(write, { ...write, attempt: planAttempt(write, current, userId) });
   }
 
   private async deliver(write: Write): Promise<void> {
