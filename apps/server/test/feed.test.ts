@@ -51,6 +51,13 @@ test("a large first sync is paged, starts with the team, and misses nothing", as
   expect(new Set(ids).size).toBe(1 + 50 + 41 + 50 * 41);
 });
 
+test("the feed travels compressed", async () => {
+  const team = await newTeam(server);
+  const gzip = { "accept-encoding": "gzip" };
+  const { headers, body } = await team.api.send("GET", `${team.at}/changes`, undefined, gzip);
+  expect([headers.get("content-encoding"), outline(body)]).toEqual(["gzip", ["1 team.updated"]]);
+});
+
 test("a device that follows during concurrent writes ends equal to the server", async () => {
   const team = await newTeam(server);
   const copy = new Map();

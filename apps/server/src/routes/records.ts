@@ -1,5 +1,6 @@
 import { type Kind, kindNames, kinds, matchTypes, yearSchema } from "@ysr/rules";
 import { Hono } from "hono";
+import { compress } from "hono/compress";
 import * as z from "zod";
 import { listRecords } from "../database/records";
 import { readJson } from "../middleware/body";
@@ -41,7 +42,8 @@ function kindRoutes(parts: Parts, kind: Kind): Routes {
 /** Under /teams/:teamId. */
 export function recordRoutes(parts: Parts): Routes {
   const routes = new Hono<AppEnv>()
-    .get("/changes", async (c) =>
+    // A full page is a megabyte of JSON, which a weak signal would not bring before the app's timeout.
+    .get("/changes", compress(), async (c) =>
       c.json(await readChanges(parts, c.get("teamId"), readQuery(c, feedPosition).since)),
     )
     .get("/statistics", async (c) =>

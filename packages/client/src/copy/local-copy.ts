@@ -3,11 +3,12 @@ import type { Write } from "../queue/write";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 import { type Author, layOver } from "./overlay";
-import { type Cursor, cursorAfter, readJson, storePage, subjectOf } from "./stored-copy";
+import { type Cursor, cursorAfter, readJson, recordsIn, storePage, subjectOf } from "./stored-copy";
 import { Table } from "./table";
 
-// Small enough that reading a page never holds up a tap.
-const loadPageSize = 1000;
+const entriesPerPage = 1000;
+// Stats are read while the app is in use, and an entry holds a whole match's. A page must not hold up a tap.
+const statEntriesPerPage = 50;
 
 export const firstScreenKinds = kindNames.filter((kind) => kind !== "stat");
 
@@ -36,9 +37,9 @@ export class LocalCopy {
     this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
     this.team = await readJson<Team>(this.store, this.layout.team);
     this.isLost = (await this.store.get(this.layout.lost)) !== undefined;
-    await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind)));
+    await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind, entriesPerPage)));
     onProgress();
-    await this.loadKind("stat");
+    await this.loadKind("stat", statEntriesPerPage);
     onProgress();
   }
 
@@ -76,16 +77,15 @@ export class LocalCopy {
     return confirmed && layOver(confirmed, earlier, this.author);
   }
 
-  private async loadKind(kind: Kind): Promise<void> {
+  private async loadKind(kind: Kind, limit: number): Promise<void> {
     const pageAfter = (after: string | undefined): Promise<Entry[]> =>
-      this.store.list(this.layout.records(kind), { after, limit: loadPageSize });
+      this.store.list(this.layout.records(kind), { after, limit });
     for (let next: Promise<Entry[]> | undefined = pageAfter(undefined); next;) {
       const entries: Entry[] = await next;
       // The store reads the next page while this one is parsed.
-      next = entries.length < loadPageSize ? undefined : pageAfter(entries.at(-1)?.[0]);
-      for (const [, json] of entries) {
-        const record = JSON.parse(json) as RecordOf<Kind>;
-        this.confirm(kind, record.id, record);
+      next = entries.length < limit ? undefined : pageAfter(entries.at(-1)?.[0]);
+      for (const [, entry] of entries) {
+        for (const record of recordsIn<RecordOf<Kind>>(entry)) this.confirm(kind, record.id, record);
       }
     }
     this.table(kind).markLoaded();

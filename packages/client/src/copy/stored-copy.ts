@@ -1,4 +1,4 @@
-import type { Change, ChangePage, Kind } from "@ysr/rules";
+import { type Change, type ChangePage, groupBy, type Kind } from "@ysr/rules";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 
@@ -30,6 +30,27 @@ export async function readJson<Value>(store: DeviceStore, key: string): Promise<
   return json === undefined ? undefined : (JSON.parse(json) as Value);
 }
 
+/** An entry holds a record on each line. */
+export function recordsIn<Value extends { id: string }>(entry: string): Value[] {
+  return entry.split("\n").map((line) => JSON.parse(line) as Value);
+}
+
+/** Empty when the changes leave the entry no record. */
+function entryAfter(entry: string | undefined, changes: readonly Change[]): string {
+  const records = new Map((entry ? recordsIn(entry) : []).map((record) => [record.id, record]));
+  for (const change of changes) {
+    if ("record" in change) records.set(change.record.id, change.record);
+    else records.delete(change.id);
+  }
+  return Array.from(records.values(), (record) => JSON.stringify(record)).join("\n");
+}
+
+/** A store pays for each entry, so the stats rows of a match, whose ids start with the match's, share one. */
+function keyOf(layout: TeamLayout, change: Change): string {
+  const { kind, id } = subjectOf(change);
+  return kind === "team" ? layout.team : layout.records(kind) + id.split(":")[0];
+}
+
 /** Stores the page that follows revision `since`, less whatever another tab has stored already. */
 export async function storePage(
   store: DeviceStore,
@@ -43,25 +64,25 @@ export async function storePage(
     const storedUpTo = isSameHistory ? cursor.revision : 0;
     if (storedUpTo < since || (isSameHistory && storedUpTo >= page.revision)) return;
 
-    const latest = new Map<string, string | undefined>();
-    for (const change of page.changes) {
-      if (change.revision <= storedUpTo) continue;
-      const { kind, id } = subjectOf(change);
-      const key = kind === "team" ? layout.team : layout.records(kind) + id;
-      latest.set(key, "record" in change ? JSON.stringify(change.record) : undefined);
-    }
-    const put: Entry[] = [[layout.cursor, JSON.stringify(cursorAfter(page, cursor))]];
-    const deleted: string[] = [];
-    for (const [key, json] of latest) {
-      if (json) put.push([key, json]);
-      else deleted.push(key);
-    }
+    const unstored = page.changes.filter((change) => change.revision > storedUpTo);
+    const entries = await Promise.all(
+      Array.from(
+        groupBy(unstored, (change) => keyOf(layout, change)),
+        async ([key, changes]): Promise<Entry> => {
+          const mayHoldOthers = isSameHistory && key.startsWith(layout.records("stat"));
+          return [key, entryAfter(mayHoldOthers ? await store.get(key) : undefined, changes)];
+        },
+      ),
+    );
 
     const stored = await store.commit({
       expect: [[layout.cursor, cursor && JSON.stringify(cursor)]],
       deletePrefixes: isSameHistory ? [] : [layout.copy],
-      delete: deleted,
-      put,
+      delete: entries.filter(([, entry]) => entry === "").map(([key]) => key),
+      put: [
+        [layout.cursor, JSON.stringify(cursorAfter(page, cursor))],
+        ...entries.filter(([, entry]) => entry !== ""),
+      ],
     });
     if (stored) return;
   }
