@@ -1,4 +1,5 @@
-import { ctx as routes } from "expo-router/_ctx";
+// Metro gives these the same downloads as the router's own list of the routes.
+const routes = require.context("../app", true, /\.tsx$/, "lazy");
 
 const FIRST_SCREEN_MS = 1000;
 

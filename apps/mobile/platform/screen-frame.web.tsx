@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
 
 /**
  * Otherwise the stack gives covered screens `display: none`. Going back would lay them out afresh, and a
@@ -10,8 +10,16 @@ const fill = { display: "flex", flexDirection: "column", flex: 1, minHeight: 0 }
 
 /** A covered screen keeps its layout and scroll position, out of reach of the keyboard and screen readers. */
 export function ScreenFrame({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
+  const frame = useRef<HTMLDivElement>(null);
+  useLayoutEffect(() => {
+    // With the focus left inside, the browser works out the styles of the whole hidden screen.
+    if (covered) frame.current?.querySelector<HTMLElement>(":focus")?.blur();
+  }, [covered]);
   return (
-    <div style={{ ...fill, contain: "strict", contentVisibility: covered ? "hidden" : "visible" }}>
+    <div
+      ref={frame}
+      style={{ ...fill, contain: "strict", contentVisibility: covered ? "hidden" : "visible" }}
+    >
       {children}
     </div>
   );

@@ -1,5 +1,4 @@
 import { TabBar } from "@ysr/ui";
-import { router } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
@@ -36,11 +35,11 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-      tabBar={({ state }) => (
+      tabBar={({ state, navigateToTab }) => (
         <TabBar
           tabs={tabs}
           active={state.routes[state.index]?.name}
-          onSelect={(key) => router.navigate(key === "index" ? "/" : `/${key}`)}
+          onSelect={(name) => navigateToTab(state.routes.find((route) => route.name === name)?.key ?? name)}
         />
       )}
     >

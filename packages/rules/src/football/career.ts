@@ -1,6 +1,12 @@
 import type { MatchType } from "../records/match";
 import { groupBy, type LoggedMatch } from "./match-log";
-import { type PlayerTotals, playerTotals, type RowsOfMatch } from "./player-totals";
+import {
+  countsForPlayers,
+  isAppearance,
+  type PlayerTotals,
+  type RowsOfMatch,
+  totalsInMatch,
+} from "./player-totals";
 
 export const playerFigures = ["appearances", "starts", "goals", "assists", "blocks", "minutes"] as const;
 export type PlayerFigure = (typeof playerFigures)[number];
@@ -22,8 +28,12 @@ export function appearancesOf(
   log: readonly LoggedMatch[],
   rowsOf: RowsOfMatch,
 ): Appearance[] {
-  const ownRows: RowsOfMatch = (matchId) => rowsOf(matchId).filter((row) => row.playerId === playerId);
-  return log.flatMap((entry) => playerTotals([entry], ownRows).map((totals) => ({ entry, totals })));
+  const appearances: Appearance[] = [];
+  for (const entry of log) {
+    const row = countsForPlayers(entry) && rowsOf(entry.match.id).find((own) => own.playerId === playerId);
+    if (row && isAppearance(row)) appearances.push({ entry, totals: totalsInMatch(row, entry.match) });
+  }
+  return appearances;
 }
 
 export function sumOf(appearances: readonly Appearance[], figure: PlayerFigure): number {

@@ -1,18 +1,35 @@
-import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from "react";
+import {
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useSyncExternalStore,
+} from "react";
 import type { InTurnProps } from "./InTurn";
+
+/** Read as a store, because a change of state would wait until every deferred part is drawn. */
+function useInSight(frame: RefObject<Element | null>, atFirst: boolean): boolean {
+  const inSight = useRef(atFirst);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const observer = new IntersectionObserver((changes) => {
+        inSight.current = changes.at(-1)?.isIntersecting ?? false;
+        onChange();
+      });
+      if (frame.current) observer.observe(frame.current);
+      return () => observer.disconnect();
+    },
+    [frame],
+  );
+  return useSyncExternalStore(subscribe, () => inSight.current);
+}
 
 /** The browser tells which parts are in sight as the page scrolls, and skips the layout of the others. */
 export function InTurn({ first = false, children }: InTurnProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
-  const [inSight, setInSight] = useState(first);
+  const inSight = useInSight(frame, first);
   const later = useDeferredValue<ReactNode>(children, first ? children : <div className="awaiting-turn" />);
-  useEffect(() => {
-    const observer = new IntersectionObserver((changes) =>
-      setInSight(changes.at(-1)?.isIntersecting ?? false),
-    );
-    if (frame.current) observer.observe(frame.current);
-    return () => observer.disconnect();
-  }, []);
   return (
     <div ref={frame} className="in-turn">
       {inSight ? children : later}

@@ -1,6 +1,6 @@
 import { usePlan, useRecord, useRecordsUnder, useTable } from "@ysr/client";
 import { isAppearance, type Match, resultOf } from "@ysr/rules";
-import { Column, EmptyState, Loading, Notice, Screen, Section } from "@ysr/ui";
+import { Column, EmptyState, InTurn, Loading, Notice, Screen, Section } from "@ysr/ui";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
@@ -12,6 +12,9 @@ import { PlayerRow } from "./PlayerRow";
 import { SaveBar } from "./SaveBar";
 import { ShortCuts } from "./ShortCuts";
 import { useLineUp } from "./useLineUp";
+
+// Under the short cuts, no more than these fit in the window.
+const ROWS_IN_SIGHT = 4;
 
 function WhatCounts({ match }: { match: Match }): ReactNode {
   if (!match.recordResult) return <Notice>{t("players.editor.practiceCounts")}</Notice>;
@@ -29,6 +32,7 @@ function StatsEditor({ match }: { match: Match }): ReactNode {
     const entered = new Set([...appeared, ...Object.keys(lineUp.edits.getState())]);
     return everyone.filter((player) => !player.archived || entered.has(player.id));
   }, [everyone, saved, lineUp]);
+  const rows = players.map((player) => <PlayerRow key={player.id} player={player} lineUp={lineUp} />);
 
   return (
     <Screen
@@ -49,9 +53,10 @@ function StatsEditor({ match }: { match: Match }): ReactNode {
             description={t("players.editor.minutesHint", { length: match.periodMinutes })}
           >
             <Column gap="sm">
-              {players.map((player) => (
-                <PlayerRow key={player.id} player={player} lineUp={lineUp} />
-              ))}
+              {rows.slice(0, ROWS_IN_SIGHT)}
+              <InTurn>
+                <Column gap="sm">{rows.slice(ROWS_IN_SIGHT)}</Column>
+              </InTurn>
             </Column>
           </Section>
         </>

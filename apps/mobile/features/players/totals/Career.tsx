@@ -1,6 +1,6 @@
 import { useMatchLog, usePlan, useTable } from "@ysr/client";
 import { appearancesOf, careerOf, matchesWith, type Player, playerFigures, sumOf } from "@ysr/rules";
-import { Column, EmptyState, Loading, StatStrip, StatTile } from "@ysr/ui";
+import { Column, EmptyState, InTurn, Loading, StatStrip, StatTile } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
 import { UpsellCard } from "../../plan/UpsellCard";
@@ -53,7 +53,9 @@ export function Career({ player }: { player: Player }): ReactNode {
       {all.length === 0 && isPaid && (
         <EmptyState title={t("players.totals.none")} message={t("players.totals.noneHint")} />
       )}
-      <ShootOutRecord player={player} onShow={show} />
+      <InTurn>
+        <ShootOutRecord player={player} onShow={show} />
+      </InTurn>
       {!isPaid && <UpsellCard limit="playerStats" />}
       {sheet}
     </>

@@ -8,7 +8,7 @@ import {
   seasonLabel,
   sumOf,
 } from "@ysr/rules";
-import { Section, Select, Table, type TableColumn } from "@ysr/ui";
+import { InTurn, Section, Select, Table, type TableColumn } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { typeName } from "../../matches/words";
@@ -77,11 +77,13 @@ export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
         onChange={setFigure}
       />
       <Table label={t("players.totals.bySeason")} columns={columns} rows={seasons} total={total} />
-      <BarChart
-        label={t("players.totals.chart", { figure: figureName })}
-        series={matchTypes.map((type) => ({ label: typeName(type), color: typeColors[type] }))}
-        bars={bars}
-      />
+      <InTurn>
+        <BarChart
+          label={t("players.totals.chart", { figure: figureName })}
+          series={matchTypes.map((type) => ({ label: typeName(type), color: typeColors[type] }))}
+          bars={bars}
+        />
+      </InTurn>
     </Section>
   );
 }
