@@ -3,6 +3,7 @@ import {
   changedFields,
   joinSchema,
   limitClaimedBy,
+  nameKey,
   planAt,
   playerSchema,
   registrationSchema,
@@ -20,6 +21,7 @@ test.each([
   "ABO-2I9",
   "abo 2i9",
   "AB0219",
+  "\u202aABO2I9\u202c",
   "Join Blue U10 with this code: ABO2I9",
 ])("the share code %j is read as typed by a person", (code) =>
   expect(joinSchema.parse({ code }).code).toBe("ABO2I9"),
@@ -35,6 +37,13 @@ test("an email ignores case, width and spaces; a password is left as typed", () 
     email: "coach@example.test",
     password: " pass word ",
   });
+});
+
+test("invisible marks round pasted text change no email, number or opponent", () => {
+  const marked = (text) => `\u200e${text}\u200b`;
+  expect(registrationSchema.shape.email.parse(marked("a@example.test"))).toBe("a@example.test");
+  expect(playerSchema.shape.number.parse(marked("7"))).toBe(7);
+  expect(nameKey(marked("Red FC"))).toBe(nameKey("Red FC"));
 });
 
 test("a team starts in April in UTC, and its zone must exist", () => {

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { name, say } from "../input/fields";
 import { inputLimits } from "../input/limits";
+import { plainText } from "../input/text";
 
 export interface User {
   id: string;
@@ -18,7 +19,7 @@ export interface Session {
 const email = z
   .string(say("required"))
   .max(2 * inputLimits.email, { ...say("emailInvalid"), abort: true })
-  .normalize("NFKC")
+  .overwrite(plainText)
   .trim()
   .toLowerCase()
   .min(1, say("required"))

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { canonicalTimeZone } from "../football/time";
 import { name, optionalInteger, say } from "../input/fields";
+import { plainText } from "../input/text";
 import type { Entitlement } from "./plan";
 
 export const shareCodeAlphabet = "ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789";
@@ -19,7 +20,7 @@ export const teamSchema = z.object({
 
 /** A code has no 0 or 1, so whoever typed one was reading an O or an I. */
 function readShareCode(typed: string): string {
-  const plain = typed.normalize("NFKC").toUpperCase();
+  const plain = plainText(typed).toUpperCase();
   return plain
     .replace(/[\s\-‐-―−ー]/g, "")
     .replaceAll("0", "O")
