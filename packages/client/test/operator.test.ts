@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { clubForFile } from "./support/club";
@@ -52,6 +52,25 @@ test("a backup taken while serving restores the team, and a device that was ahea
   for (const device of [coach, parent]) {
     expect(device.view("match").all()).toMatchObject([{ opponent: "Red FC", memo: "Still queued" }]);
   }
+});
+
+test("a photo file that the disk lost is named, and the rest is still backed up", async () => {
+  const { server } = club;
+  const { coach, stored } = await club.team();
+  const photoId = await addPhoto(coach, await coach.create("match", fixture));
+  await until(() => coach.writes.length === 0);
+  const [{ storagePath }] = await stored("photos");
+  await server.restart((dataDir) => rmSync(join(dataDir, "photos", storagePath)));
+
+  const backup = mkdtempSync(join(tmpdir(), "ysr-backup-"));
+  expect(await server.operate("backup", backup)).toEqual({
+    code: 1,
+    printed: expect.stringContaining(storagePath),
+  });
+  expect(readdirSync(backup).sort()).toEqual(["database.sqlite", "photos", "secret"]);
+  rmSync(backup, { recursive: true });
+  await coach.remove("photo", photoId);
+  await coach.sync();
 });
 
 test("a team made since the backup stays on its devices, and is put back with everyone's edits", async () => {

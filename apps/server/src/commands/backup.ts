@@ -28,6 +28,11 @@ async function makeEmpty(folder: string): Promise<void> {
   if (readdirSync(folder).length > 0) throw new Error(`${folder} is not empty. Nothing was changed.`);
 }
 
+function photoPaths(database: Database): string[] {
+  const photos = database.query<{ storagePath: string }, []>("select storagePath from photos").all();
+  return photos.flatMap(({ storagePath }) => [storagePath, thumbnailPath(storagePath)]);
+}
+
 /** Safe while the server runs. The secret is copied last, so a backup that has it is whole. */
 export async function backUp(settings: Settings, target: string): Promise<void> {
   const { dataDir } = settings;
@@ -38,11 +43,21 @@ export async function backUp(settings: Settings, target: string): Promise<void> 
   using live = new Database(sqlitePath(dataDir), { readonly: true });
   live.run("vacuum into ?", [sqlitePath(target)]);
   using snapshot = new Database(sqlitePath(target), { readonly: true });
-  const photos = snapshot.query<{ storagePath: string }, []>("select storagePath from photos").all();
-  for (const path of photos.flatMap(({ storagePath }) => [storagePath, thumbnailPath(storagePath)])) {
-    await cp(join(dataDir, "photos", path), join(target, "photos", path));
+  const missing = new Set<string>();
+  for (const path of photoPaths(snapshot)) {
+    await cp(join(dataDir, "photos", path), join(target, "photos", path)).catch(
+      (error: NodeJS.ErrnoException) => {
+        if (error.code !== "ENOENT") throw error;
+        missing.add(path);
+      },
+    );
   }
   await cp(join(dataDir, "secret"), join(target, "secret"));
+
+  // A photo that someone deleted during the copy is no loss.
+  const lost = photoPaths(live).filter((path) => missing.has(path));
+  if (lost.length > 0)
+    throw new Error(`The backup was made, but DATA_DIR lacks these photos:\n${lost.join("\n")}`);
 }
 
 /** Makes every device sync afresh, keeping its queue. */
