@@ -97,3 +97,14 @@ test("two tabs neither lose nor double a write", async () => {
   await (await first.start()).sync().catch(() => {});
   expect(first.view("match").all()).toHaveLength(6);
 });
+
+test("the app says that it is signed out only once the device holds nothing", async () => {
+  const { parent } = await club.team();
+  const { secret, store } = parent.hardware;
+  const held = Promise.withResolvers();
+  parent.client.state.subscribe(({ status }) => {
+    if (status === "signedOut") held.resolve(Promise.all([secret.read(), store.list(parent.userId)]));
+  });
+  await parent.client.signOut();
+  expect(await held.promise).toEqual([null, []]);
+});

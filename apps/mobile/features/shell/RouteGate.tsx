@@ -1,4 +1,5 @@
 import { useAccountState, useSession } from "@ysr/client";
+import { Loading } from "@ysr/ui";
 import { type Href, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { startAt } from "../common/navigation";
@@ -22,9 +23,11 @@ function TeamGate({ children }: { children: ReactNode }): ReactNode {
  * (account). Every other route gets a selected team whose local copy is ready.
  */
 export function RouteGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
-  const signedIn = useSession().status === "signedIn";
+  const { status } = useSession();
+  const signedIn = status === "signedIn";
   const screen = <Coverable>{children}</Coverable>;
   if (route.startsWith("(public)") || route === "+not-found") return screen;
+  if (status === "changing") return <Loading />;
   if (route.startsWith("(auth)")) return signedIn ? <LeaveFor href="/" /> : screen;
   if (!signedIn) return <LeaveFor href="/sign-in" />;
   return route.startsWith("(account)") ? screen : <TeamGate>{screen}</TeamGate>;

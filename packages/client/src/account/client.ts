@@ -8,7 +8,8 @@ import { oneAtATime } from "../sync/turns";
 import { Account } from "./account";
 
 export type SessionState =
-  | { status: "starting" }
+  /** The device's store is being read or wiped. */
+  | { status: "changing" }
   /** `expired`: the server ended the session, and the account's unsent edits wait for its next sign-in. */
   | { status: "signedOut"; expired: boolean }
   | { status: "signedIn"; account: Account; user: User };
@@ -17,7 +18,7 @@ const sessionChanged = "session";
 
 /** The app's way to its data: who is signed in, and through that account everything else. */
 export class Client {
-  readonly state = createStore<SessionState>(() => ({ status: "starting" }));
+  readonly state = createStore<SessionState>(() => ({ status: "changing" }));
   /** For the calls that need no session. */
   readonly api: Api;
   // Calls are made whatever the device says of its network, and fail with a message and Retry.
@@ -82,11 +83,16 @@ export class Client {
   signOut(): Promise<void> {
     const { account } = this;
     return this.inTurn(async () => {
-      await this.show(null);
-      await account?.wipe();
-      await this.remember(null);
-      // Signing out must work with no signal; the token is gone from the device either way.
-      account?.api("POST", "/auth/logout").catch(() => {});
+      // Whoever sees Sign-in may close the app at once, so it shows only after the wipe.
+      this.state.setState({ status: "changing" }, true);
+      try {
+        await account?.wipe();
+      } finally {
+        await this.remember(null);
+        // Signing out must work with no signal; the token is gone from the device either way.
+        account?.api("POST", "/auth/logout").catch(() => {});
+        await this.show(null);
+      }
     });
   }
 

@@ -27,13 +27,13 @@ export function indexedDbStore(name: string): DeviceStore {
         const { store } = transaction;
         const found = await Promise.all(expect.map(([key]) => store.get(key)));
         if (expect.some(([, value], index) => found[index]?.[1] !== value)) return false;
-        await Promise.all([
-          ...deletePrefixes.map((prefix) => store.delete(keysUnder(prefix))),
-          ...deleted.map((key) => store.delete(key)),
-        ]);
-        // A first sync stores tens of thousands, too many for a promise each. A failed one aborts the transaction.
+        // A first sync stores thousands, too many for a promise each. A failed one aborts the transaction.
         const plainStore = unwrap(store);
+        for (const prefix of deletePrefixes) plainStore.delete(keysUnder(prefix));
+        for (const key of deleted) plainStore.delete(key);
         for (const entry of put) plainStore.put(entry, entry[0]);
+        // Otherwise the browser waits to hear from the page again, and drops the batch if the page has closed.
+        transaction.commit();
         return true;
       };
       const [applied] = await Promise.all([apply(), transaction.done]);
