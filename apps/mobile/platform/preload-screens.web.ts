@@ -3,6 +3,8 @@ const routes = require.context("../app", true, /\.tsx$/, "lazy");
 
 const FIRST_SCREEN_MS = 1000;
 
+let preloading: ReturnType<typeof setTimeout> | undefined;
+
 /** A screen that fails to arrive now is asked for again when it is opened. */
 async function preload(files: string[]): Promise<void> {
   await Promise.allSettled(files.map((file) => routes(file)));
@@ -22,7 +24,7 @@ export function preloadFirstScreen(): void {
 
 /** Fetches the rest and the chart, so that they open at once and still open when the signal goes. */
 export function preloadOtherScreens(): void {
-  setTimeout(async () => {
+  preloading ??= setTimeout(async () => {
     await preload(routes.keys());
     await Promise.allSettled([import("@/features/stats/Bars"), keepForOffline()]);
   }, FIRST_SCREEN_MS);

@@ -12,6 +12,14 @@ export { ApiError } from "./http/api-error";
 export type { PhotoFiles, Platform, SecretStore } from "./platform";
 export type { Editor, Save } from "./queue/editor";
 export { PlanLimitError } from "./queue/plan-guard";
-export { fieldsAfter, type Notice, type PhotoFile, type Refusal, type Write } from "./queue/write";
+export {
+  fieldsAfter,
+  isTo,
+  parentOf,
+  type Notice,
+  type PhotoFile,
+  type Refusal,
+  type Write,
+} from "./queue/write";
 export type { DeviceStore } from "./storage/device-store";
 export type { OpenTeam, SyncStatus } from "./sync/open-team";

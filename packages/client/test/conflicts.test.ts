@@ -126,3 +126,52 @@ test("a deletion stands, and the edits made meanwhile can become a new match", a
   expect(await stored("videos")).toMatchObject([{ matchId: newId }]);
   expect(parent.writes).toEqual([]);
 });
+
+test("a line-up entered for a match that was deleted meanwhile can become a new match, once", async () => {
+  const { coach, parent, id, stored } = await teamWithMatch();
+  parent.isOnline = false;
+  const playerId = await parent.create("player", { name: "Aoi", position: "FW" });
+  await parent.create("stat", { ...blankStat({ ...fixture, id }, playerId), goals: 2 });
+  await coach.remove("match", id);
+  await coach.sync();
+  await parent.reconnect();
+
+  const { editor } = parent.team;
+  const [newId, again] = await Promise.all([editor.saveAsNewMatch(id), editor.saveAsNewMatch(id)]);
+  await parent.sync();
+  expect(await stored("matches")).toMatchObject([{ id: newId, opponent: "Red FC" }]);
+  expect(await stored("stats")).toMatchObject([{ matchId: newId, goals: 2 }]);
+  expect([again, parent.writes]).toEqual([null, []]);
+});
+
+test("making a practice without a result official keeps a score entered meanwhile", async () => {
+  const { coach, parent, syncAll, stored } = await club.team();
+  const id = await coach.create("match", { ...fixture, type: "practice", recordResult: false });
+  await syncAll();
+  parent.isOnline = false;
+  await parent.edit("match", id, { type: "official", recordResult: true });
+  await coach.edit("match", id, { recordResult: true, goalsFor: 2, goalsAgainst: 0 });
+  await coach.sync();
+  await parent.reconnect();
+  expect(await stored(`matches/${id}`)).toMatchObject({ type: "official", goalsFor: 2, goalsAgainst: 0 });
+});
+
+test("cuts that wait in the queue show in the rows, so a further change builds on them", async () => {
+  const { coach, id } = await teamWithMatch();
+  const playerId = await coach.create("player", { name: "Aoi", position: "FW" });
+  const periods = [{ start: "starter", end: "off", offMin: 18 }, starter];
+  const rowId = await coach.create("stat", { matchId: id, playerId, periods });
+  await coach.sync();
+  const row = () => coach.view("stat").get(rowId);
+  const minutes = () => minutesPlayed(row().periods, coach.view("match").get(id));
+
+  coach.isOnline = false;
+  for (const changes of [{ format: "single" }, { periodMinutes: 15 }, { format: "halves" }])
+    await coach.edit("match", id, changes, { confirmedCuts: [row()] });
+  expect(minutes()).toBe(15);
+  await coach.start();
+  await coach.sync().catch(() => {});
+  expect(minutes()).toBe(15);
+  await coach.reconnect();
+  expect([minutes(), coach.writes]).toEqual([15, []]);
+});

@@ -76,7 +76,7 @@ test("a refused write is fixed by editing its record, or discarded", async () =>
   ]);
 
   await parent.edit("video", fixed, { url: "https://vimeo.com/1002" });
-  await parent.team.editor.discard(parent.writes.find((write) => write.recordId === dropped));
+  await parent.team.editor.discard(parent.team.editor.writesWithin(dropped));
   await parent.sync();
   expect(await stored(`videos/${fixed}`)).toMatchObject({ url: "https://vimeo.com/1002", memo: "Kept" });
   expect([parent.writes, parent.view("video").get(dropped)]).toEqual([[], undefined]);

@@ -5,11 +5,10 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import Shield from "lucide-react-native/icons/shield";
 import Shirt from "lucide-react-native/icons/shirt";
 import Trophy from "lucide-react-native/icons/trophy";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Coverable } from "@/features/shell/Coverable";
 import { t } from "@/locales";
-import { preloadOtherScreens } from "@/platform/preload-screens";
 
 function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -23,7 +22,6 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
 }
 
 export default function TabsLayout(): ReactNode {
-  useEffect(() => preloadOtherScreens(), []);
   const tabs = [
     { key: "index", label: t("common.tabs.matches"), icon: Trophy },
     { key: "calendar", label: t("common.tabs.calendar"), icon: CalendarDays },

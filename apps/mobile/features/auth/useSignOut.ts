@@ -1,21 +1,24 @@
-import { useClient } from "@ysr/client";
+import { type Account, useClient } from "@ysr/client";
 import { confirm } from "@ysr/ui";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
+
+/** The worst of what only this device holds, if it holds any. */
+async function lossInWords(account: Account): Promise<{ title: string; message: string } | undefined> {
+  const count = account.unsentWrites().length;
+  if (await account.hasLostTeam())
+    return { title: t("sync.lost.signOutTitle"), message: t("sync.lost.signOut") };
+  if (count > 0) return { title: t("auth.unsentTitle"), message: t("auth.unsent", { count }) };
+  if (await account.hasDrafts()) return { title: t("auth.unsentTitle"), message: t("auth.unsaved") };
+  return undefined;
+}
 
 /** Signing out wipes the device, so it asks first when the device holds something that the server lacks. */
 export function useSignOut(): () => Promise<void> {
   const client = useClient();
   return async () => {
-    const count = client.account?.unsentWrites().length ?? 0;
-    const losesTeam = (await client.account?.hasLostTeam()) ?? false;
-    const question = {
-      title: t(losesTeam ? "sync.lost.signOutTitle" : "auth.unsentTitle"),
-      message: losesTeam ? t("sync.lost.signOut") : t("auth.unsent", { count }),
-      confirmLabel: t("auth.signOut"),
-      destructive: true,
-    };
-    const isSafe = count === 0 && !losesTeam;
-    if (isSafe || (await confirm(question))) await client.signOut().catch(toastError);
+    const loss = client.account && (await lossInWords(client.account));
+    if (!loss || (await confirm({ ...loss, confirmLabel: t("auth.signOut"), destructive: true })))
+      await client.signOut().catch(toastError);
   };
 }

@@ -4,11 +4,35 @@ import { useEffect, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { toastError } from "./errors";
 
-interface Draft {
+export interface Draft {
   /** The form opened with input that was typed earlier and never saved. */
   restored: boolean;
-  /** Forgets the draft: call it after a save, and when the user discards. */
+  /** The restored fields in which something else has been saved since. */
+  overtaken: readonly string[];
+  /** Forgets the draft: call it after a save, and when the user leaves without one. */
   clear: () => void;
+  /** Puts the form back to what is saved. */
+  discard: () => void;
+}
+
+/** The typed values, and those that they were typed over. */
+type Kept = FieldValues & { typedOver?: FieldValues };
+
+type Groups = readonly (readonly string[])[];
+
+function differing(values: FieldValues, saved: FieldValues, groups: Groups): string[] {
+  const fields = Object.keys(values).filter((field) => !sameValue(values[field], saved[field]));
+  return [
+    ...new Set([
+      ...fields,
+      ...groups.filter((group) => group.some((field) => fields.includes(field))).flat(),
+    ]),
+  ];
+}
+
+function overtakenIn({ typedOver = {}, ...typed }: Kept, saved: FieldValues, groups: Groups): string[] {
+  const replaced = differing(typed, saved, groups);
+  return differing(typedOver, saved, groups).filter((field) => replaced.includes(field));
 }
 
 /**
@@ -19,30 +43,37 @@ interface Draft {
 export function useDraft<Values extends FieldValues, Output>(
   name: string,
   form: UseFormReturn<Values, unknown, Output>,
-  groups: readonly (readonly string[])[] = [],
+  groups: Groups = [],
 ): Draft {
   const { drafts } = useOpenTeam();
-  const [restored] = useState(() => drafts.get(name) !== undefined);
+  const [restored, setRestored] = useState(() => drafts.get(name) as Kept | undefined);
   const [together] = useState(groups);
   const { reset, getValues, subscribe } = form;
 
   useEffect(() => {
-    const kept = drafts.get(name) as Partial<Values> | undefined;
-    if (kept) reset({ ...getValues(), ...kept }, { keepDefaultValues: true });
+    const { typedOver: _, ...typed } = (drafts.get(name) ?? {}) as Kept;
+    if (Object.keys(typed).length > 0) reset({ ...getValues(), ...typed }, { keepDefaultValues: true });
     return subscribe({
       formState: { values: true },
-      callback({ values, defaultValues }) {
-        const changed = Object.keys(values).filter(
-          (field) => !sameValue(values[field], defaultValues?.[field]),
-        );
-        const touched = together.filter((group) => group.some((field) => changed.includes(field)));
-        const entries = [...changed, ...touched.flat()].map((field) => [field, values[field]]);
-        const saving =
-          entries.length > 0 ? drafts.set(name, Object.fromEntries(entries)) : drafts.remove(name);
-        saving.catch(toastError);
+      callback({ values, defaultValues = {} }) {
+        const changed = differing(values, defaultValues, together);
+        const pick = (from: FieldValues): FieldValues =>
+          Object.fromEntries(changed.map((field) => [field, from[field]]));
+        const kept: Kept = { ...pick(values), typedOver: pick(defaultValues) };
+        (changed.length > 0 ? drafts.set(name, kept) : drafts.remove(name)).catch(toastError);
       },
     });
   }, [drafts, name, together, reset, getValues, subscribe]);
 
-  return { restored, clear: () => void drafts.remove(name).catch(toastError) };
+  const clear = (): void => void drafts.remove(name).catch(toastError);
+  return {
+    restored: restored !== undefined,
+    overtaken: restored ? overtakenIn(restored, form.formState.defaultValues ?? {}, together) : [],
+    clear,
+    discard() {
+      reset();
+      clear();
+      setRestored(undefined);
+    },
+  };
 }

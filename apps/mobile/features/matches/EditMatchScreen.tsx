@@ -12,5 +12,5 @@ export function EditMatchScreen(): ReactNode {
   // Others' edits, and even a deletion, leave an open form as it is.
   const [from, setFrom] = useState(current);
   if (!from && current) setFrom(current);
-  return from ? <MatchEditor from={from} start={valuesOf(from, timeZone)} /> : <MatchGone />;
+  return from ? <MatchEditor from={from} start={valuesOf(from, timeZone)} /> : <MatchGone id={id} />;
 }

@@ -20,7 +20,7 @@ import { MatchGone } from "./MatchGone";
 export function MatchDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const entry = useMatchLog().find(({ match }) => match.id === id);
-  if (!entry) return <MatchGone />;
+  if (!entry) return <MatchGone id={id} />;
   const { match } = entry;
   const actions = (
     <>

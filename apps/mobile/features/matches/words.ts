@@ -1,4 +1,4 @@
-import type { Match, MatchType, Outcome, Result, Score, Team } from "@ysr/rules";
+import type { Match, MatchType, Outcome, Result, Score } from "@ysr/rules";
 import type { Tone } from "@ysr/ui";
 import { t } from "@/locales";
 import { deviceTimeZone } from "../common/dates";
@@ -53,6 +53,6 @@ export function noScoreLabel(match: Match, now: number): string {
 }
 
 /** Names the team's time zone where the device is in another. */
-export function zoneNote({ timeZone }: Team): string | undefined {
+export function zoneNote(timeZone: string): string | undefined {
   return timeZone === deviceTimeZone() ? undefined : t("matches.form.zone", { zone: timeZone });
 }

@@ -1,14 +1,18 @@
 import { useOpenTeam, useSyncStatus } from "@ysr/client";
 import { Button, Column, ErrorCard, Loading, Screen } from "@ysr/ui";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { t } from "@/locales";
+import { preloadOtherScreens } from "@/platform/preload-screens";
 import { errorMessage } from "../common/errors";
 
 /** Holds a screen back until the selected team's local copy is whole. */
 export function FirstSync({ children }: { children: ReactNode }): ReactNode {
   const team = useOpenTeam();
   const { stage, progress, failure } = useSyncStatus();
+  useEffect(() => {
+    if (stage === "ready") preloadOtherScreens();
+  }, [stage]);
   if (stage === "ready") return children;
 
   const percent = Math.floor(progress * 100);

@@ -1,11 +1,11 @@
-import { ApiError, fieldsAfter, type Refusal, useEditor, useTable, type Write } from "@ysr/client";
-import { Button, Card, confirm, Row, Text } from "@ysr/ui";
+import { ApiError, fieldsAfter, type Refusal, useEditor, type Write } from "@ysr/client";
+import { Button, Card, Row, Text } from "@ysr/ui";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { errorMessage, toastError } from "../common/errors";
 import { limitInWords } from "../plan/words";
-import { kindLabels } from "./labels";
+import { DiscardButton } from "./DiscardButton";
 import { useRecordWords } from "./useRecordWords";
 
 function reasonFor({ code, message, problems, limit }: Refusal): string {
@@ -23,49 +23,27 @@ function placeToFix(write: Write): Href {
   return "playerId" in fields ? `/player/${fields.playerId}/edit` : "/team";
 }
 
-export function writeTitle({ action, kind }: Write): string {
-  return t(`sync.actions.${action}`, { kind: t(kindLabels[kind]) });
+/** Nothing that the user can change will bring back a deleted record, or the player of a stats row. */
+function canBeFixed({ kind }: Write, { code, problems }: Refusal): boolean {
+  return code !== "not_found" && !(kind === "stat" && Object.values(problems).includes("playerUnknown"));
 }
 
 export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusal }): ReactNode {
   const editor = useEditor();
   const words = useRecordWords();
-  const matches = useTable("match");
-  const fields = fieldsAfter(write);
-  const wasDeleted = refusal.code === "not_found";
-  const isLostMatch = wasDeleted && write.kind === "match" && !matches.get(write.recordId);
-
-  async function discard(): Promise<void> {
-    const agreed = await confirm({
-      title: t("sync.discardTitle"),
-      message: t("sync.discardMessage", { total: editor.discardedWith(write).length }),
-      confirmLabel: t("common.discard"),
-      destructive: true,
-    });
-    if (agreed) await editor.discard(write);
-  }
-
-  async function saveAsNew(): Promise<void> {
-    router.replace(`/match/${await editor.saveAsNewMatch(write.recordId)}`);
-  }
-
   return (
     <Card>
-      <Text variant="strong">{[writeTitle(write), words.subjectOf(fields)].filter(Boolean).join(" · ")}</Text>
+      <Text variant="strong">{words.titleOf(write)}</Text>
       <Text variant="small" color="danger">
         {reasonFor(refusal)}
       </Text>
       <Text variant="small" color="muted" userSelect="text">
-        {words
-          .valuesOf(fields, Object.keys(write.changes))
-          .map(({ field, value }) => t("sync.kept", { field, value }))
-          .join("\n")}
+        {words.changesOf(write).join("\n")}
       </Text>
       <Row gap="sm" flexWrap="wrap" justifyContent="flex-end">
-        <Button variant="ghost" compact onPress={() => void discard().catch(toastError)}>
-          {t("common.discard")}
-        </Button>
-        {!wasDeleted && (
+        {/* A record that never reached the server takes its contents along. */}
+        <DiscardButton writes={write.action === "create" ? editor.writesWithin(write.recordId) : [write]} />
+        {canBeFixed(write, refusal) && (
           <>
             <Button variant="outline" compact onPress={() => void editor.retry([write]).catch(toastError)}>
               {t("common.retry")}
@@ -79,11 +57,6 @@ export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusa
               {t(refusal.limit ? "plan.see" : "sync.fix")}
             </Button>
           </>
-        )}
-        {isLostMatch && (
-          <Button compact onPress={() => void saveAsNew().catch(toastError)}>
-            {t("sync.saveAsNew")}
-          </Button>
         )}
       </Row>
     </Card>

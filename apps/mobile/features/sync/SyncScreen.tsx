@@ -1,21 +1,35 @@
-import { fieldsAfter, useOpenTeam, useSyncStatus, useWrites } from "@ysr/client";
+import { type TableView, useOpenTeam, useSyncStatus, useTable, useWrites, type Write } from "@ysr/client";
 import { Button, EmptyState, List, ListRow, Screen, Section } from "@ysr/ui";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
 import { LostTeam } from "./LostTeam";
-import { RefusedWrite, writeTitle } from "./RefusedWrite";
+import { DeletedMatch, matchOf } from "./DeletedMatch";
+import { RefusedWrite } from "./RefusedWrite";
 import { useRecordWords } from "./useRecordWords";
 
 const pageSize = 30;
+
+/** One for each refused write, but one for all that belong to a deleted match. */
+function refusedCards(writes: readonly Write[], matches: TableView<"match">): ReactNode[] {
+  const cards = new Map<string, ReactNode>();
+  for (const write of writes) {
+    const { id, refusal } = write;
+    if (!refusal) continue;
+    const match = matchOf(write);
+    if (match && !matches.get(match.id)) cards.set(match.id, <DeletedMatch key={match.id} match={match} />);
+    else cards.set(id, <RefusedWrite key={id} write={write} refusal={refusal} />);
+  }
+  return [...cards.values()];
+}
 
 export function SyncScreen(): ReactNode {
   const team = useOpenTeam();
   const writes = useWrites();
   const words = useRecordWords();
   const [shown, setShown] = useState(pageSize);
-  const refused = writes.filter((write) => write.refusal);
+  const refused = refusedCards(writes, useTable("match"));
   const waiting = writes.filter((write) => !write.refusal);
   const { isLost } = useSyncStatus();
   const sendNow = waiting.length > 0 && !isLost && (
@@ -28,25 +42,12 @@ export function SyncScreen(): ReactNode {
       {writes.length === 0 && !isLost && (
         <EmptyState icon={CloudCheck} title={t("sync.allSaved")} message={t("sync.allSavedHint")} />
       )}
-      {refused.length > 0 && (
-        <Section title={t("sync.refused")}>
-          {refused
-            .slice(0, shown)
-            .map(
-              (write) =>
-                write.refusal && <RefusedWrite key={write.id} write={write} refusal={write.refusal} />,
-            )}
-        </Section>
-      )}
+      {refused.length > 0 && <Section title={t("sync.refused")}>{refused.slice(0, shown)}</Section>}
       {waiting.length > 0 && (
         <Section title={t("sync.waitingSection")}>
           <List>
             {waiting.slice(0, shown).map((write) => (
-              <ListRow
-                key={write.id}
-                title={writeTitle(write)}
-                subtitle={words.subjectOf(fieldsAfter(write))}
-              />
+              <ListRow key={write.id} title={words.titleOf(write)} />
             ))}
           </List>
         </Section>

@@ -1,9 +1,9 @@
-import { useTable, useTeam } from "@ysr/client";
+import { fieldsAfter, useTable, useTeam, type Write } from "@ysr/client";
 import { type Fields, type Kind, minutesPlayed, resultOf } from "@ysr/rules";
 import { t } from "@/locales";
 import { formatDay, formatInstant } from "../common/dates";
 import { resultInWords, typeName } from "../matches/words";
-import { fieldLabels, isShown, type ShownField } from "./labels";
+import { fieldLabels, isShown, kindLabels, type ShownField } from "./labels";
 
 interface FieldValue {
   name: ShownField;
@@ -16,6 +16,11 @@ interface RecordWords {
   subjectOf: (fields: Fields[Kind]) => string;
   /** The result's many fields come as one, under `goalsFor`. */
   valuesOf: (fields: Fields[Kind], names: readonly string[]) => FieldValue[];
+  /** The same as "Opponent: Red FC". */
+  linesOf: (fields: Fields[Kind], names: readonly string[]) => string[];
+  /** "Match edited · Red FC" */
+  titleOf: (write: Write) => string;
+  changesOf: (write: Write) => string[];
 }
 
 function plainValue(value: unknown): string {
@@ -23,7 +28,8 @@ function plainValue(value: unknown): string {
   return typeof value === "number" || typeof value === "string" ? String(value) : "";
 }
 
-export function useRecordWords(): RecordWords {
+/** `deletedMatch` gives the length of a match that the team no longer has. */
+export function useRecordWords(deletedMatch?: Fields["match"]): RecordWords {
   const { timeZone } = useTeam();
   const matches = useTable("match");
   const players = useTable("player");
@@ -39,7 +45,7 @@ export function useRecordWords(): RecordWords {
       if (name === "venueId") return venues.get(fields.venueId ?? "")?.name ?? "";
     }
     if ("periods" in fields && name === "periods") {
-      const match = matches.get(fields.matchId);
+      const match = matches.get(fields.matchId) ?? deletedMatch;
       return match ? t("players.minutes", { minutes: minutesPlayed(fields.periods, match) }) : "";
     }
     if (name === "fromDate" || name === "toDate") {
@@ -49,19 +55,31 @@ export function useRecordWords(): RecordWords {
     return plainValue(Reflect.get(fields, name));
   }
 
-  return {
-    subjectOf(fields) {
-      if ("opponent" in fields) return fields.opponent;
-      if ("name" in fields) return fields.name;
-      const player = "playerId" in fields && players.get(fields.playerId ?? "")?.name;
-      const opponent = "matchId" in fields && matches.get(fields.matchId ?? "")?.opponent;
-      return [player, opponent].filter(Boolean).join(" · ");
-    },
-    valuesOf: (fields, names) =>
-      names.filter(isShown).map((name) => ({
-        name,
-        field: t(fieldLabels[name]),
-        value: valueOf(fields, name) || t("sync.empty"),
-      })),
-  };
+  function valuesOf(fields: Fields[Kind], names: readonly string[]): FieldValue[] {
+    return names.filter(isShown).map((name) => ({
+      name,
+      field: t(fieldLabels[name]),
+      value: valueOf(fields, name) || t("sync.empty"),
+    }));
+  }
+
+  function linesOf(fields: Fields[Kind], names: readonly string[]): string[] {
+    return valuesOf(fields, names).map(({ field, value }) => t("sync.kept", { field, value }));
+  }
+
+  function subjectOf(fields: Fields[Kind]): string {
+    if ("opponent" in fields) return fields.opponent;
+    if ("name" in fields) return fields.name;
+    const player = "playerId" in fields && players.lastSeen(fields.playerId ?? "")?.name;
+    const opponent = "matchId" in fields && matches.get(fields.matchId ?? "")?.opponent;
+    return [player, opponent].filter(Boolean).join(" · ");
+  }
+
+  function titleOf(write: Write): string {
+    const action = t(`sync.actions.${write.action}`, { kind: t(kindLabels[write.kind]) });
+    return [action, subjectOf(fieldsAfter(write))].filter(Boolean).join(" · ");
+  }
+
+  const changesOf = (write: Write): string[] => linesOf(fieldsAfter(write), Object.keys(write.changes));
+  return { subjectOf, valuesOf, linesOf, titleOf, changesOf };
 }

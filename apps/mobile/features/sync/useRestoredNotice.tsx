@@ -4,18 +4,18 @@ import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { NewsCard } from "./NewsCard";
 
-const KEY = "epoch-seen";
+const KEY = "epoch";
 
 /** A notice, until it is dismissed, when the server's history is not the one that the user last saw. */
 export function useRestoredNotice(): ReactNode {
-  const { copy, drafts } = useOpenTeam();
+  const { copy, acknowledged } = useOpenTeam();
   // A new epoch always brings the team anew, which draws this again.
   useTeam();
   const epoch = copy.cursor?.epoch;
-  const [seen, setSeen] = useState(() => drafts.get(KEY) ?? epoch);
+  const [seen, setSeen] = useState(() => acknowledged.get(KEY) ?? epoch);
   useEffect(() => {
-    if (drafts.get(KEY) !== seen) drafts.set(KEY, seen).catch(toastError);
-  }, [drafts, seen]);
+    if (acknowledged.get(KEY) !== seen) acknowledged.set(KEY, seen).catch(toastError);
+  }, [acknowledged, seen]);
   if (seen === epoch) return null;
   return (
     <NewsCard title={t("sync.restored.title")} onDismiss={() => setSeen(epoch)}>

@@ -9,7 +9,9 @@ import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
+import { useDraft } from "../common/useDraft";
 import { useSubmit } from "../common/useSubmit";
+import { DraftNotice } from "../sync/DraftNotice";
 
 interface VenueSheetProps {
   /** Left out for a new venue. */
@@ -35,10 +37,18 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       placeId: from?.placeId ?? null,
     },
   });
-  const submission = useSubmit(form, (to) =>
-    editor.save({ kind: "venue", from, to, isReviewed: true }).then(onSaved),
-  );
+  const draft = useDraft(`venue/${from?.id ?? "new"}`, form, [["lat", "lng"]]);
+  const submission = useSubmit(form, async (to) => {
+    const id = await editor.save({ kind: "venue", from, to, isReviewed: true });
+    draft.clear();
+    onSaved(id);
+  });
   const field = { control: form.control, onSubmitEditing: submission.submit };
+
+  function close(): void {
+    draft.clear();
+    onClose();
+  }
 
   async function remove(saved: Venue): Promise<void> {
     const agreed = await confirm({
@@ -47,7 +57,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (agreed) await editor.remove("venue", saved).then(onClose, toastError);
+    if (agreed) await editor.remove("venue", saved).then(close, toastError);
   }
 
   return (
@@ -56,8 +66,9 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       submitLabel={t("venues.save")}
       submission={submission}
       dirty={form.formState.isDirty}
-      onClose={onClose}
+      onClose={close}
     >
+      {draft.restored && <DraftNotice draft={draft} saved={from} />}
       <FormText {...field} name="name" label={t("venues.name")} autoFocus={!from} />
       <FormText {...field} name="address" label={t("venues.address")} hint={t("venues.addressHint")} />
       <FieldRow least={120}>

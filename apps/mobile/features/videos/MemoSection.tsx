@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor, useOpenTeam } from "@ysr/client";
 import { inputLimits, type Match, memoSchema } from "@ysr/rules";
-import { Button, Card, Row, Section, Text } from "@ysr/ui";
+import { Button, Card, Notice, Row, Section, Text } from "@ysr/ui";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
@@ -69,6 +69,19 @@ function MemoEditor({ from, onClose }: { from: Match; onClose: () => void }): Re
         </Button>
       </Row>
     </Section>
+  );
+}
+
+/** The memo that was being typed when someone deleted its match. */
+export function UnsavedMemo({ match }: { match: Match }): ReactNode {
+  const { drafts } = useOpenTeam();
+  const [open, setOpen] = useState(() => drafts.get(draftName(match)) !== undefined);
+  if (!open) return null;
+  return (
+    <>
+      <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>
+      <MemoEditor from={match} onClose={() => setOpen(false)} />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor } from "@ysr/client";
 import { inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
-import { Button, Column, Notice } from "@ysr/ui";
+import { Button, Column } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import type { ReactNode } from "react";
@@ -12,6 +12,7 @@ import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
 import { useDraft } from "../common/useDraft";
 import { useSubmit } from "../common/useSubmit";
+import { DraftNotice } from "../sync/DraftNotice";
 import { linkInWords } from "./words";
 
 interface VideoSheetProps {
@@ -71,7 +72,7 @@ export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps)
       dirty={form.formState.isDirty}
       onClose={close}
     >
-      {draft.restored && <Notice>{t("common.draftRestored")}</Notice>}
+      {draft.restored && <DraftNotice draft={draft} saved={video} />}
       <Column gap="sm">
         <FormText
           control={control}

@@ -10,6 +10,7 @@ export const auth = {
   unsentTitle: "Sign out and lose unsent edits?",
   unsent_one: "{{count}} edit has not reached the server yet. Signing out deletes it from this device.",
   unsent_other: "{{count}} edits have not reached the server yet. Signing out deletes them from this device.",
+  unsaved: "A memo or form that you began was never saved. Signing out deletes it from this device.",
   register: "Create account",
   forgot: "Forgot your password?",
   forgotHelp: "This app sends no email. Ask whoever runs your server for a link that sets a new password.",

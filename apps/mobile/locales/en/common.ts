@@ -13,6 +13,8 @@ export const common = {
   loading: "Loading…",
   noOptions: "Nothing found",
   draftRestored: "Your unsaved entries are back.",
+  draftOvertaken: "Since you typed them, the team has saved this. Saving replaces it.",
+  discardDraft: "Discard my entries",
   remove: "Remove",
   retry: "Retry",
   save: "Save",

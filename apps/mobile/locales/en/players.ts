@@ -86,6 +86,7 @@ export const players = {
     addSpell: "Came back on",
     removeSpell: "Remove the last spell",
     check: "Check",
+    noLongerFit: "{{name}}'s minutes that no longer fit, since the match was made shorter",
     fixFirst: "Check the entries of {{names}} before saving.",
     extraTime: "Goals, assists and blocks in extra time count. Its minutes are not recorded.",
     practiceCounts: "This practice has no result, but these entries still count in each player's totals.",

@@ -12,6 +12,7 @@ export const auth: Translation<"auth"> = {
   unsentTitle: "未送信の編集を破棄してログアウトしますか？",
   unsent_other:
     "{{count}}件の編集がまだサーバーに届いていません。ログアウトすると、この端末から削除されます。",
+  unsaved: "保存していないメモや入力があります。ログアウトすると、この端末から削除されます。",
   register: "アカウントを作成",
   forgot: "パスワードを忘れた方",
   forgotHelp:

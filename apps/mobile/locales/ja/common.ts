@@ -15,6 +15,8 @@ export const common: Translation<"common"> = {
   loading: "読み込み中…",
   noOptions: "見つかりません",
   draftRestored: "保存前の入力を復元しました。",
+  draftOvertaken: "入力のあとで、次の内容が保存されています。保存すると上書きされます。",
+  discardDraft: "自分の入力を破棄",
   remove: "削除",
   retry: "再試行",
   save: "保存",

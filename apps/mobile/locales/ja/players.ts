@@ -84,6 +84,7 @@ export const players: Translation<"players"> = {
     addSpell: "再出場を追加",
     removeSpell: "最後の再出場を削除",
     check: "要確認",
+    noLongerFit: "試合時間が短くなったため収まらない、{{name}}の出場時間",
     fixFirst: "保存する前に{{names}}の入力を確認してください。",
     extraTime: "延長戦の得点、アシスト、ブロックは含めます。延長戦の出場時間は記録しません。",
     practiceCounts: "結果なしの練習試合ですが、入力内容は個人成績に集計されます。",

@@ -102,6 +102,10 @@ export class Account {
     return [...this.open.values()].flatMap((team) => team.queue.writes);
   }
 
+  async hasDrafts(): Promise<boolean> {
+    return (await this.platform.store.list(this.layout.drafts)).length > 0;
+  }
+
   /** Whether signing out would wipe the last copy of a team. */
   async hasLostTeam(): Promise<boolean> {
     const marks = [...this.open.values(), ...this.knownTeams()].map(({ id }) =>
@@ -120,9 +124,16 @@ export class Account {
     if (wasSelected) this.state.setState({ selected: null });
     team.close();
     this.open.delete(teamId);
-    const { copy, queue, notices, drafts } = teamLayout(this.session.user.id, teamId);
+    const { copy, queue, notices, acknowledged, drafts } = teamLayout(this.session.user.id, teamId);
     await this.platform.store.commit({
-      deletePrefixes: [copy, queue, notices, drafts, ...(wasSelected ? [this.layout.selectedTeam] : [])],
+      deletePrefixes: [
+        copy,
+        queue,
+        notices,
+        acknowledged,
+        drafts,
+        ...(wasSelected ? [this.layout.selectedTeam] : []),
+      ],
     });
     await this.storeTeams(this.knownTeams());
     await this.removeWaitingPhotos(team.queue.writes);

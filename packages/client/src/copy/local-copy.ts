@@ -1,4 +1,12 @@
-import { type ChangePage, groupBy, type Kind, kindNames, type RecordOf, type Team } from "@ysr/rules";
+import {
+  type ChangePage,
+  groupBy,
+  type Kind,
+  kindNames,
+  matchIdOfStat,
+  type RecordOf,
+  type Team,
+} from "@ysr/rules";
 import type { Write } from "../queue/write";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
@@ -65,16 +73,19 @@ export class LocalCopy {
 
   showQueue(writes: readonly Write[], touched: readonly Write[]): void {
     this.queued = groupBy(writes, (write) => write.recordId);
-    for (const { kind, recordId } of touched) this.refresh(kind, recordId);
+    for (const { kind, recordId } of touched) {
+      this.refresh(kind, recordId);
+      for (const row of this.table("stat").view().under(recordId)) this.refresh("stat", row.id);
+    }
   }
 
   /** The confirmed record with those of the user's own writes that come before this one. */
   recordBefore<K extends Kind>(write: Write<K>): RecordOf<K> | undefined {
     const confirmed = this.table(write.kind).confirmed.get(write.recordId);
-    const earlier = this.writesTo(write.kind, write.recordId).filter(
+    const earlier = this.writesAffecting(write.kind, write.recordId).filter(
       ({ position }) => position < write.position,
     );
-    return confirmed && layOver(confirmed, earlier, this.author);
+    return confirmed && layOver(write.kind, confirmed, earlier, this.author);
   }
 
   private async loadKind(kind: Kind, limit: number): Promise<void> {
@@ -108,11 +119,15 @@ export class LocalCopy {
     const confirmed = table.confirmed.get(id);
     table.show(
       id,
-      this.queued.has(id) ? layOver(confirmed, this.writesTo(kind, id), this.author) : confirmed,
+      this.queued.size > 0
+        ? layOver(kind, confirmed, this.writesAffecting(kind, id), this.author)
+        : confirmed,
     );
   }
 
-  private writesTo<K extends Kind>(kind: K, id: string): Write<K>[] {
-    return (this.queued.get(id) ?? []).filter((write): write is Write<K> => write.kind === kind);
+  private writesAffecting(kind: Kind, id: string): Write[] {
+    const own = this.queued.get(id) ?? [];
+    const toMatch = kind === "stat" && this.queued.get(matchIdOfStat(id));
+    return toMatch ? [...own, ...toMatch].sort((a, b) => a.position - b.position) : own;
   }
 }

@@ -1,5 +1,5 @@
-import type { Kind, RecordOf } from "@ysr/rules";
-import { fieldsAfter, type Write } from "../queue/write";
+import { fitPeriods, type Kind, type RecordOf } from "@ysr/rules";
+import { fieldsAfter, isTo, type Write } from "../queue/write";
 
 export interface Author {
   teamId: string;
@@ -23,15 +23,24 @@ function unsentRecord<K extends Kind>(write: Write<K>, { teamId, userId }: Autho
   return { ...fieldsAfter(write), ...stored, ...issued } as RecordOf<K>;
 }
 
-/** What the record will be once these writes are through. */
+/** When a match's length changes, the server fits its stats rows to it. */
+function refitted<K extends Kind>(row: RecordOf<K>, write: Write): RecordOf<K> {
+  const changesLength = !write.refusal && ("format" in write.changes || "periodMinutes" in write.changes);
+  if (!changesLength || !isTo("match", write) || !("periods" in row)) return row;
+  return { ...row, periods: fitPeriods(row.periods, fieldsAfter(write)) };
+}
+
+/** What the record will be once these writes, to it and to its match, are through. */
 export function layOver<K extends Kind>(
+  kind: K,
   confirmed: RecordOf<K> | undefined,
-  writes: readonly Write<K>[],
+  writes: readonly Write[],
   author: Author,
 ): RecordOf<K> | undefined {
   let record = confirmed;
   for (const write of writes) {
-    if (write.action === "delete") record = write.refusal ? record : undefined;
+    if (!isTo(kind, write)) record &&= refitted(record, write);
+    else if (write.action === "delete") record = write.refusal ? record : undefined;
     else if (record) record = { ...record, ...write.changes };
     else if (write.action === "create") record = unsentRecord(write, author);
   }

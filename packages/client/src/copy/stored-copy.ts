@@ -1,4 +1,4 @@
-import { type Change, type ChangePage, groupBy, type Kind } from "@ysr/rules";
+import { type Change, type ChangePage, groupBy, type Kind, matchIdOfStat } from "@ysr/rules";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 
@@ -45,10 +45,11 @@ function entryAfter(entry: string | undefined, changes: readonly Change[]): stri
   return Array.from(records.values(), (record) => JSON.stringify(record)).join("\n");
 }
 
-/** A store pays for each entry, so the stats rows of a match, whose ids start with the match's, share one. */
+/** A store pays for each entry, so the stats rows of a match share one. */
 function keyOf(layout: TeamLayout, change: Change): string {
   const { kind, id } = subjectOf(change);
-  return kind === "team" ? layout.team : layout.records(kind) + id.split(":")[0];
+  if (kind === "team") return layout.team;
+  return layout.records(kind) + (kind === "stat" ? matchIdOfStat(id) : id);
 }
 
 /** Stores the page that follows revision `since`, less whatever another tab has stored already. */

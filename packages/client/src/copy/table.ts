@@ -5,6 +5,8 @@ export interface TableView<K extends Kind> {
   /** False while the device is still reading this kind from its store. */
   loaded: boolean;
   get: (id: string) => RecordOf<K> | undefined;
+  /** Also finds a match, venue or player that was deleted while the app was open. */
+  lastSeen: (id: string) => RecordOf<K> | undefined;
   all: () => readonly RecordOf<K>[];
   /** The records under a match or a player: the same array until one of them changes. */
   under: (parentId: string) => readonly RecordOf<K>[];
@@ -17,6 +19,7 @@ export class Table<K extends Kind> {
   /** As the change feed gave them. */
   readonly confirmed = new Map<string, RecordOf<K>>();
   private readonly shown = new Map<string, RecordOf<K>>();
+  private readonly gone = new Map<string, RecordOf<K>>();
   private readonly byParent = new Map<string, readonly RecordOf<K>[]>();
   private loaded = false;
   private current: TableView<K> | undefined;
@@ -37,7 +40,10 @@ export class Table<K extends Kind> {
 
     const either = record ?? previous;
     const parentId = either && kinds[this.kind].parentId?.(either);
-    if (!parentId) return;
+    if (!parentId) {
+      if (previous && !record) this.gone.set(id, previous);
+      return;
+    }
     const siblings = this.byParent.get(parentId) ?? none;
     const others = previous ? siblings.filter((sibling) => sibling !== previous) : siblings;
     this.byParent.set(parentId, record ? [...others, record] : others);
@@ -48,6 +54,7 @@ export class Table<K extends Kind> {
     return (this.current ??= {
       loaded: this.loaded,
       get: (id) => this.shown.get(id),
+      lastSeen: (id) => this.shown.get(id) ?? this.gone.get(id),
       all: () => (all ??= [...this.shown.values()]),
       under: (parentId) => this.byParent.get(parentId) ?? none,
     });

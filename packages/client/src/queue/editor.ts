@@ -7,6 +7,7 @@ import {
   type Kind,
   kindNames,
   kinds,
+  type Match,
   pickFields,
   type RecordOf,
   statId,
@@ -15,7 +16,8 @@ import type { LocalCopy } from "../copy/local-copy";
 import { planAttempt } from "./attempt";
 import { guardPlan } from "./plan-guard";
 import type { Queue } from "./queue";
-import { fieldsAfter, isWithin, type PhotoFile, untried, type Write } from "./write";
+import { salvage } from "./salvage";
+import { isTo, isWithin, type PhotoFile, untried, type Write } from "./write";
 
 export interface Save<K extends Kind = Kind> {
   kind: K;
@@ -34,6 +36,11 @@ type Essentials<K extends Kind> = Omit<Write<K>, "id" | "position" | "queuedAt">
 
 function writableFields<K extends Kind>(kind: K, record: Fields[K]): Fields[K] {
   return pickFields(record, fieldNames(kind)) as Fields[K];
+}
+
+/** Two people may each start the same stats row, so even a new one sends only what was entered. */
+function blankFor<K extends Kind>(fields: Fields[K], match: Match | undefined): Fields[K] | undefined {
+  return "periods" in fields && match ? { ...fields, ...blankStat(match, fields.playerId) } : undefined;
 }
 
 /** Everything that a user can do to a team's records. Each call resolves once the device has it on disk. */
@@ -75,7 +82,7 @@ export class Editor {
   refusedSaves<K extends Kind>(kind: K, id: string): Write<K>[] {
     return this.queue.writes.filter(
       (write): write is Write<K> =>
-        write.kind === kind && write.recordId === id && write.action !== "delete" && Boolean(write.refusal),
+        isTo(kind, write) && write.recordId === id && write.action !== "delete" && Boolean(write.refusal),
     );
   }
 
@@ -84,42 +91,27 @@ export class Editor {
     this.onQueued();
   }
 
-  /** The writes that `discard` would drop: a record that never reached the server takes its contents along. */
-  discardedWith(refused: Write): Write[] {
-    const wholly = refused.action === "create";
-    return this.queue.writes.filter(
-      (write) => write.id === refused.id || (wholly && isWithin(write, refused.recordId)),
-    );
+  /** The unsent writes to a record and to what is under it. */
+  writesWithin(recordId: string): Write[] {
+    return this.queue.writes.filter((write) => isWithin(write, recordId));
   }
 
-  async discard(refused: Write): Promise<void> {
-    await this.queue.change({ remove: this.discardedWith(refused) });
+  async discard(writes: readonly Write[]): Promise<void> {
+    await this.queue.change({ remove: writes });
     this.onQueued();
   }
 
-  /** Makes a new match of the unsent edits to a deleted one, with its unsent links, stats and photos. */
-  async saveAsNewMatch(matchId: string): Promise<string> {
-    const unsent = this.queue.writes.filter((write) => isWithin(write, matchId));
-    const recordId = this.newId();
-    const revived = new Map<string, Write>();
-    for (const write of unsent) {
-      if (write.action === "delete") {
-        revived.delete(write.recordId);
-        continue;
-      }
-      const earlier = revived.get(write.recordId);
-      const fields = fieldsAfter({ ...write, seen: (earlier ?? write).seen });
-      const seen = "matchId" in fields ? { ...fields, matchId: recordId } : fields;
-      const id = write.kind === "match" ? recordId : this.idFor(seen);
-      const { kind, file } = write;
-      revived.set(
-        write.recordId,
-        this.stamp({ kind, recordId: id, action: "create", seen, seenVersion: null, changes: seen, file }),
-      );
-    }
-    await this.queue.change({ remove: unsent, add: [...revived.values()] });
+  /** Makes a new match of the unsent edits, links, stats and photos of a deleted one. Null if that is done already. */
+  async saveAsNewMatch(deletedId: string): Promise<string | null> {
+    const unsent = this.writesWithin(deletedId);
+    const matchId = this.newId();
+    const add = salvage(unsent, deletedId).map(({ kind, fields, file }) => {
+      const moved = "matchId" in fields ? { ...fields, matchId } : fields;
+      return { ...this.creation(kind, kind === "match" ? matchId : this.idFor(moved), moved), file };
+    });
+    if (add.length === 0 || !(await this.queue.change({ remove: unsent, add }))) return null;
     this.onQueued();
-    return recordId;
+    return matchId;
   }
 
   /** Queues every confirmed record as a new one, ahead of the edits that wait. A photo has no file to send. */
@@ -130,15 +122,7 @@ export class Editor {
     for (const kind of kindNames.filter((name) => name !== "photo")) {
       for (const [recordId, record] of this.copy.table(kind).confirmed) {
         if (queued.has(recordId)) continue;
-        const seen = writableFields(kind, record);
-        const write = this.stamp({
-          kind,
-          recordId,
-          action: "create",
-          seen,
-          seenVersion: null,
-          changes: seen,
-        });
+        const write = this.creation(kind, recordId, writableFields(kind, record));
         // The server has none of the versions that this copy knows.
         add.push({ ...write, position: add.length, isCopy: true, attempt: { basedOn: null, notice: null } });
       }
@@ -172,7 +156,8 @@ export class Editor {
     file,
   }: Save<K>): Write<K> {
     const after = kinds[kind].schema.parse(to);
-    const start = from ? writableFields(kind, from) : this.blankFor(after);
+    const match = this.matchOver(after);
+    const start = from ? writableFields(kind, from) : blankFor(after, match);
     const refused = isReviewed && from ? this.refusedSaves(kind, from.id) : [];
     const resent = fieldNames(kind).filter((name) => refused.some(({ changes }) => name in changes));
     return this.stamp({
@@ -182,16 +167,23 @@ export class Editor {
       seen: start ?? after,
       seenVersion: from?.updatedAt || null,
       changes: start ? pickFields(after, [...changedFields(kind, start, after), ...resent]) : after,
+      match: match && writableFields("match", match),
       confirmedCuts,
       file,
     });
   }
 
-  /** Two people may each start the same stats row, so even a new one sends only what was entered. */
-  private blankFor<K extends Kind>(fields: Fields[K]): Fields[K] | undefined {
-    if (!("periods" in fields)) return undefined;
-    const match = this.copy.table("match").view().get(fields.matchId);
-    return match && { ...fields, ...blankStat(match, fields.playerId) };
+  private creation<K extends Kind>(kind: K, recordId: string, fields: Fields[K]): Write<K> {
+    return this.stamp({ kind, recordId, action: "create", seen: fields, seenVersion: null, changes: fields });
+  }
+
+  private matchOver(fields: Fields[Kind]): Match | undefined {
+    return "matchId" in fields
+      ? this.copy
+          .table("match")
+          .view()
+          .lastSeen(fields.matchId ?? "")
+      : undefined;
   }
 
   private idFor(fields: Fields[Kind]): string {

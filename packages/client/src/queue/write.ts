@@ -49,12 +49,18 @@ export interface Write<K extends Kind = Kind> {
   seen: Fields[K];
   seenVersion: string | null;
   changes: Partial<Fields[K]>;
+  /** The match that the record is under, from which a new one can be made if someone deletes it meanwhile. */
+  match?: Fields["match"];
   confirmedCuts?: ConfirmedCuts;
   file?: PhotoFile;
   /** Puts back a record that a restore lost. It is nobody's edit, and gives way to one that the server has. */
   isCopy?: boolean;
   attempt?: Attempt;
   refusal?: Refusal;
+}
+
+export function isTo<K extends Kind>(kind: K, write: Write): write is Write<K> {
+  return write.kind === kind;
 }
 
 /** The record as the user left it. */

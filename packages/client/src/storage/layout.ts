@@ -6,6 +6,7 @@ export interface AccountLayout {
   teams: string;
   selectedTeam: string;
   queues: string;
+  drafts: string;
 }
 
 export interface TeamLayout {
@@ -18,12 +19,19 @@ export interface TeamLayout {
   records: (kind: Kind) => string;
   queue: string;
   notices: string;
+  acknowledged: string;
   drafts: string;
 }
 
 export function accountLayout(userId: string): AccountLayout {
   const all = `${userId}/`;
-  return { all, teams: `${all}teams`, selectedTeam: `${all}selected-team`, queues: `${all}queue/` };
+  return {
+    all,
+    teams: `${all}teams`,
+    selectedTeam: `${all}selected-team`,
+    queues: `${all}queue/`,
+    drafts: `${all}drafts/`,
+  };
 }
 
 export function teamLayout(userId: string, teamId: string): TeamLayout {
@@ -37,6 +45,7 @@ export function teamLayout(userId: string, teamId: string): TeamLayout {
     records: (kind) => `${copy}${kind}/`,
     queue: area("queue"),
     notices: area("notices"),
+    acknowledged: area("acknowledged"),
     drafts: area("drafts"),
   };
 }

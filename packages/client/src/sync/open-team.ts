@@ -41,6 +41,8 @@ export class OpenTeam {
   readonly queue: Queue;
   readonly editor: Editor;
   readonly notices: Shelf<Notice>;
+  /** What the user has already been told, such as the epoch that they know of. */
+  readonly acknowledged: Shelf<string | undefined>;
   /** Half-filled forms, by a name of the form's choosing. */
   readonly drafts: Shelf<unknown>;
   readonly downloads: Downloads;
@@ -65,6 +67,7 @@ export class OpenTeam {
     this.queue = new Queue(store, layout.queue, (touched) => this.showQueue(touched));
     this.editor = new Editor(this.queue, this.copy, platform.newId, send);
     this.notices = new Shelf(store, layout.notices, onChange);
+    this.acknowledged = new Shelf(store, layout.acknowledged);
     this.drafts = new Shelf(store, layout.drafts);
     this.downloads = new Downloads(id, this.copy, platform.photoFiles);
     const { copy, queue, notices } = this;
@@ -92,6 +95,7 @@ export class OpenTeam {
     this.stopWatching = store.watch((prefix) => {
       if (prefix === layout.queue) void queue.load().then(send);
       if (prefix === layout.notices) void notices.load();
+      if (prefix === layout.drafts) void this.drafts.load();
     });
     this.opened = this.load();
     this.publish();
@@ -122,7 +126,7 @@ export class OpenTeam {
   }
 
   private async load(): Promise<void> {
-    await Promise.all([this.queue.load(), this.notices.load(), this.drafts.load()]);
+    await Promise.all([this.queue.load(), this.notices.load(), this.acknowledged.load(), this.drafts.load()]);
     await this.copy.load(() => this.publish());
   }
 

@@ -57,6 +57,10 @@ export function statId({ matchId, playerId }: Pick<StatFields, "matchId" | "play
   return `${matchId}:${playerId}`;
 }
 
+export function matchIdOfStat(id: string): string {
+  return id.slice(0, id.indexOf(":"));
+}
+
 function checkPeriod(period: Period, length: number, report: Report): void {
   const { start, onMin, end, offMin, returns } = period;
   if (start === "sub" && onMin === null) report("minuteOnRequired", "onMin");

@@ -13,8 +13,11 @@ export function sameValue(a: unknown, b: unknown): boolean {
 /** The fields in which two versions differ, each with the rest of its group. */
 export function changedFields<K extends Kind>(kind: K, before: Fields[K], after: Fields[K]): FieldName<K>[] {
   const differing = fieldNames(kind).filter((name) => !sameValue(before[name], after[name]));
-  const groups = kinds[kind].groups?.filter((group) => group.some((name) => differing.includes(name))) ?? [];
-  return [...new Set([...differing, ...groups.flat()])];
+  const { groups = [], standsAlone } = kinds[kind];
+  const carried = groups.filter((group) =>
+    group.some((name) => differing.includes(name) && !standsAlone?.(name, after)),
+  );
+  return [...new Set([...differing, ...carried.flat()])];
 }
 
 export function pickFields<K extends Kind>(

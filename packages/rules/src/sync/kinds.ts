@@ -51,6 +51,8 @@ export interface KindRules<K extends Kind> {
   schema: z.ZodType<Fields[K]> & { shape: Record<FieldName<K>, unknown> };
   /** Fields that an edit carries together or not at all. */
   groups?: readonly (readonly FieldName<K>[])[];
+  /** A change that fits whatever the rest of its group holds, and so need not carry it. */
+  standsAlone?: (name: FieldName<K>, after: Fields[K]) => boolean;
   /** The record that it is listed under and deleted with. Fixed once it is made. */
   parentId?: (fields: Fields[K]) => string | null;
   /** The other records that must exist before it can be saved. */
@@ -66,6 +68,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     path: "matches",
     schema: matchSchema,
     groups: [resultFieldNames],
+    standsAlone: (name, after) => name === "recordResult" && after.recordResult,
     needs: ({ venueId, kicks }) => [venueId, ...kicks.map((kick) => kick.playerId)],
   },
   venue: { path: "venues", schema: venueSchema, groups: [["lat", "lng"]] },

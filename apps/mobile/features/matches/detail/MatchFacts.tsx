@@ -18,7 +18,7 @@ export function MatchFacts({ entry: { match } }: { entry: LoggedMatch }): ReactN
       <ListRow
         icon={Calendar}
         title={formatInstant(match.startsAt, team.timeZone)}
-        subtitle={zoneNote(team)}
+        subtitle={zoneNote(team.timeZone)}
       />
       <ListRow icon={Timer} title={t(`matches.detail.${match.format}`, { minutes: match.periodMinutes })} />
       {venue && <ListRow icon={MapPin} title={venue.name} subtitle={venue.address} />}

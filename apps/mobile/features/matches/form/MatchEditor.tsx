@@ -1,6 +1,6 @@
 import { PauseWhile, useTeam } from "@ysr/client";
 import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
-import { Notice, Screen, toast } from "@ysr/ui";
+import { Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { memo, type ReactNode, useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -11,6 +11,7 @@ import { SaveButtons } from "../../common/SaveButtons";
 import { useDraft } from "../../common/useDraft";
 import { useLeaveGuard } from "../../common/useLeaveGuard";
 import { useSubmit } from "../../common/useSubmit";
+import { DraftNotice } from "../../sync/DraftNotice";
 import { typeOptions } from "../filters";
 import { LiveResult, TwinWarning } from "./FormStatus";
 import { OpponentField } from "./OpponentField";
@@ -47,7 +48,13 @@ function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm)
   );
 }
 
-const Fields = memo(function Fields({ form, from }: { form: MatchForm; from: Match | undefined }): ReactNode {
+interface FieldsProps {
+  form: MatchForm;
+  from: Match | undefined;
+  timeZone: string;
+}
+
+const Fields = memo(function Fields({ form, from, timeZone }: FieldsProps): ReactNode {
   return (
     <>
       <FormSegments
@@ -60,13 +67,15 @@ const Fields = memo(function Fields({ form, from }: { form: MatchForm; from: Mat
       <OpponentField form={form} />
       <TwinWarning form={form} from={from} />
       <ResultFields form={form} />
-      <SettingFields form={form} />
+      <SettingFields form={form} timeZone={timeZone} />
     </>
   );
 });
 
 export function MatchEditor({ from, start, onAnother }: MatchEditorProps): ReactNode {
-  const { timeZone } = useTeam();
+  const team = useTeam();
+  // The form holds a time of day, which must keep its meaning if someone changes the team's zone meanwhile.
+  const [timeZone] = useState(team.timeZone);
   const form = useForm<MatchValues, unknown, MatchFields>({
     resolver: matchResolver(timeZone, from),
     defaultValues: start,
@@ -85,7 +94,7 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
     draft.clear();
     if (addsAnother.current) {
       toast(t("matches.form.savedAgainst", { opponent: fields.opponent }));
-      return onAnother?.(followingValues(fields, timeZone));
+      return onAnother?.(followingValues(fields, team.timeZone));
     }
     setSaved(true);
     allowLeaving();
@@ -112,10 +121,10 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
       onBack={() => goBack(from ? `/match/${from.id}` : "/")}
       footer={footer}
     >
-      {draft.restored && <Notice>{t("common.draftRestored")}</Notice>}
+      {draft.restored && <DraftNotice draft={draft} saved={from} />}
       {/* The save itself changes the team, and the form is about to close. */}
       <PauseWhile paused={busy || saved}>
-        <Fields form={form} from={from} />
+        <Fields form={form} from={from} timeZone={timeZone} />
       </PauseWhile>
     </Screen>
   );

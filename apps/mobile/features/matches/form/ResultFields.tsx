@@ -64,7 +64,8 @@ export function ResultFields({ form }: { form: MatchForm }): ReactNode {
   const values = useWatch({ control: form.control, compute: (all: MatchValues) => all });
   return (
     <>
-      {values.type === "practice" && (
+      {/* A refused edit can have turned the result off in a match that someone has made official since. */}
+      {(values.type === "practice" || !values.recordResult) && (
         <FormSwitch
           control={form.control}
           name="recordResult"

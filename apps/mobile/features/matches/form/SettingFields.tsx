@@ -1,4 +1,3 @@
-import { useTeam } from "@ysr/client";
 import { inputLimits, matchFormats } from "@ysr/rules";
 import { FieldRow, Section } from "@ysr/ui";
 import type { ReactNode } from "react";
@@ -8,11 +7,11 @@ import { zoneNote } from "../words";
 import type { MatchForm } from "./values";
 import { VenueField } from "./VenueField";
 
-export function SettingFields({ form }: { form: MatchForm }): ReactNode {
+export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: string }): ReactNode {
   const { control } = form;
   const formats = matchFormats.map((value) => ({ value, label: t(`matches.form.formats.${value}`) }));
   return (
-    <Section title={t("matches.form.whenAndWhere")} description={zoneNote(useTeam())}>
+    <Section title={t("matches.form.whenAndWhere")} description={zoneNote(timeZone)}>
       <FieldRow>
         <FormDate control={control} name="day" label={t("matches.form.day")} />
         <FormTime control={control} name="time" label={t("matches.form.time")} />

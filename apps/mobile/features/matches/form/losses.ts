@@ -1,4 +1,5 @@
 import { losesEntries, type Match, type MatchFields, minutesPlayed, resultOf, type Stat } from "@ysr/rules";
+import { confirm } from "@ysr/ui";
 import { t } from "@/locales";
 import { resultInWords, scoreText } from "../words";
 import { typedResult, typedScore } from "./reading";
@@ -34,5 +35,15 @@ export function cutInWords({ periods }: Stat, name: string, from: MatchFields, t
     name,
     before: minutesPlayed(periods, from),
     after: minutesPlayed(periods, to),
+  });
+}
+
+export function confirmLosses(losses: readonly string[]): Promise<boolean> {
+  return confirm({
+    title: t("matches.losses.title"),
+    message: losses.map((loss) => `• ${loss}`).join("\n"),
+    confirmLabel: t("matches.losses.confirm"),
+    cancelLabel: t("common.leave.stay"),
+    destructive: true,
   });
 }

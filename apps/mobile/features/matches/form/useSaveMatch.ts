@@ -1,20 +1,9 @@
 import { useEditor, usePlan, useRecordsUnder, useTable } from "@ysr/client";
 import type { Match, MatchFields } from "@ysr/rules";
-import { confirm } from "@ysr/ui";
 import { t } from "@/locales";
 import { showWorded } from "../../common/errors";
-import { cutInWords, lossesOf, rowsCutBy } from "./losses";
+import { confirmLosses, cutInWords, lossesOf, rowsCutBy } from "./losses";
 import type { MatchForm } from "./values";
-
-function confirmLosses(losses: readonly string[]): Promise<boolean> {
-  return confirm({
-    title: t("matches.losses.title"),
-    message: losses.map((loss) => `• ${loss}`).join("\n"),
-    confirmLabel: t("matches.losses.confirm"),
-    cancelLabel: t("common.leave.stay"),
-    destructive: true,
-  });
-}
 
 /** Saves after asking about anything that would be lost. Resolves to the match's id, or null if not saved. */
 export function useSaveMatch(
@@ -24,11 +13,23 @@ export function useSaveMatch(
   const editor = useEditor();
   const plan = usePlan();
   const players = useTable("player");
+  const venues = useTable("venue");
   const rows = useRecordsUnder("stat", from?.id ?? "");
 
-  return async (to) => {
+  /** The form cannot show a venue or a taker that was discarded, and the server refuses them. */
+  function asShown({ venueId, kicks, ...fields }: MatchFields): MatchFields {
+    return {
+      ...fields,
+      venueId: venues.get(venueId ?? "") ? venueId : null,
+      kicks: kicks.map((kick) => (players.get(kick.playerId ?? "") ? kick : { ...kick, playerId: null })),
+    };
+  }
+
+  return async (typed) => {
+    const refused = from && editor.refusedSaves("match", from.id)[0];
+    const to = from && !refused ? typed : asShown(typed);
     // A shortening that the server refused has cut nothing yet.
-    const before = from && (editor.refusedSaves("match", from.id)[0]?.seen ?? from);
+    const before = refused?.seen ?? from;
     const cut = before ? rowsCutBy(rows, before, to) : [];
     if (cut.length > 0 && plan === "free") {
       showWorded(form, "periodMinutes", t("matches.losses.readOnly"));

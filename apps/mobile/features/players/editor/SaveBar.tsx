@@ -7,6 +7,7 @@ import { t } from "@/locales";
 import { toastError } from "../../common/errors";
 import { goBack } from "../../common/navigation";
 import { useLeaveGuard } from "../../common/useLeaveGuard";
+import { confirmLosses } from "../../matches/form/losses";
 import { GoalTally } from "../GoalTally";
 import type { LineUp } from "./useLineUp";
 
@@ -26,9 +27,13 @@ export function SaveBar({ lineUp, players }: { lineUp: LineUp; players: readonly
       toast(t("players.editor.fixFirst", { names }), { tone: "danger" });
       return;
     }
+    const saves = lineUp.saves(({ id }) => editor.refusedSaves("stat", id).length > 0);
+    const losses = players
+      .filter(({ id }) => lineUp.isCut(id))
+      .map(({ name }) => t("players.editor.noLongerFit", { name }));
+    if (losses.length > 0 && !(await confirmLosses(losses))) return;
     setBusy(true);
     try {
-      const saves = lineUp.saves(({ id }) => editor.refusedSaves("stat", id).length > 0);
       // A draft can outlive a player who has been deleted since.
       await editor.saveAll(saves.filter(({ to }) => players.some(({ id }) => id === to.playerId)));
       allowLeaving();

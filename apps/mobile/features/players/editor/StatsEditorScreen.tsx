@@ -17,6 +17,8 @@ import { useLineUp } from "./useLineUp";
 const ROWS_IN_SIGHT = 4;
 
 function WhatCounts({ match }: { match: Match }): ReactNode {
+  const isDeleted = useRecord("match", match.id) === null;
+  if (isDeleted) return <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>;
   if (!match.recordResult) return <Notice>{t("players.editor.practiceCounts")}</Notice>;
   if (!resultOf(match)) return <Notice>{t("players.editor.fixtureCounts")}</Notice>;
   return match.hasExtraTime && <Notice>{t("players.editor.extraTime")}</Notice>;
@@ -67,7 +69,7 @@ function StatsEditor({ match }: { match: Match }): ReactNode {
 
 export function StatsEditorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const match = useRecord("match", id);
+  const match = useTable("match").lastSeen(id);
   const { loaded } = useTable("stat");
   const isPaid = usePlan() === "family";
   if (match && isPaid && loaded) return <StatsEditor key={id} match={match} />;

@@ -1,8 +1,10 @@
-import { type Save, useOpenTeam, useRecordsUnder } from "@ysr/client";
+import { type Save, unsentVersion, useOpenTeam, useRecordsUnder } from "@ysr/client";
 import {
   blankStat,
   changedFields,
+  type FieldName,
   fitPeriods,
+  losesEntries,
   type Match,
   pickFields,
   type Problem,
@@ -16,12 +18,12 @@ import { createStore, type StoreApi } from "zustand";
 import { toastError } from "../../common/errors";
 
 interface Edit {
-  /** The record when its row was first touched; none for a new row. */
+  /** The record that the changes were typed over; none for a new row. */
   from: Stat | undefined;
   changes: Partial<StatFields>;
 }
 
-/** By player. A row that is not here follows what the others save. */
+/** By player. */
 export type Edits = Partial<Record<string, Edit>>;
 
 export type Problems = Partial<Record<string, Problem>>;
@@ -32,6 +34,8 @@ export interface LineUp {
   edits: StoreApi<Edits>;
   rowOf: (playerId: string, edits?: Edits) => StatFields;
   problemsOf: (row: StatFields) => Problems;
+  /** Saving the row would drop minutes that were entered before the match was made shorter. */
+  isCut: (playerId: string) => boolean;
   update: (rows: readonly StatFields[]) => void;
   /** For the rows that were edited, and those that the server refused. */
   saves: (isRefused: (row: Stat) => boolean) => Save<"stat">[];
@@ -42,10 +46,23 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
   const schema = statSchemaFor(match);
   const records = new Map(saved.map((stat) => [stat.playerId, stat]));
   const fitted = (stat: Stat): Stat => ({ ...stat, periods: fitPeriods(stat.periods, match) });
-  const editOf = (playerId: string, all: Edits): Edit =>
-    all[playerId] ?? { from: records.get(playerId), changes: {} };
   const startOf = (playerId: string, from: Stat | undefined): StatFields =>
     from ? fitted(from) : blankStat(match, playerId);
+
+  /** Untouched fields follow what others save. Touched ones keep what they were typed over, so a clash is noticed. */
+  function editOf(playerId: string, all: Edits): Edit {
+    const edit = all[playerId];
+    const record = records.get(playerId);
+    if (!edit || !record) return edit ?? { from: record, changes: {} };
+    const touched = Object.keys(edit.changes) as FieldName<"stat">[];
+    const typedOver = pickFields<"stat">(startOf(playerId, edit.from), touched);
+    return { ...edit, from: { ...record, ...typedOver, updatedAt: edit.from?.updatedAt ?? unsentVersion } };
+  }
+
+  function isCut(playerId: string): boolean {
+    const { from, changes } = editOf(playerId, edits.getState());
+    return losesEntries(changes.periods ?? from?.periods ?? [], match);
+  }
 
   function rowOf(playerId: string, all = edits.getState()): StatFields {
     const { from, changes } = editOf(playerId, all);
@@ -80,7 +97,7 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
     });
   }
 
-  return { match, edits, rowOf, problemsOf, update, saves, clear: () => edits.setState({}, true) };
+  return { match, edits, rowOf, problemsOf, isCut, update, saves, clear: () => edits.setState({}, true) };
 }
 
 /** A match's rows with the user's unsaved entries over them. The entries survive a restart. */
