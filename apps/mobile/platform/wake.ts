@@ -14,7 +14,13 @@ focusManager.setEventListener((setFocused) => {
 });
 
 export function onWake(listener: () => void): () => void {
-  const network = addNetworkStateListener(listener);
+  let last = "";
+  const network = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android also reports each change in signal strength, which is no reason to reconnect.
+    const state = [type, isConnected, isInternetReachable].join();
+    if (state !== last) listener();
+    last = state;
+  });
   const stopFocus = focusManager.subscribe((focused) => focused && listener());
   return () => {
     network.remove();
