@@ -29,13 +29,13 @@ export function Scoreboard({ entry: { match, result } }: { entry: LoggedMatch })
         )}
       </Row>
       <Row gap="md">
-        <Text variant="figure" color="on-navy" flex={1}>
+        <Text variant="figure" color="on-navy" flex={1} minWidth={0}>
           {team.name}
         </Text>
         <Goals goals={result?.goals.for} />
       </Row>
       <Row gap="md">
-        <Heading variant="figure" color="on-navy" flex={1}>
+        <Heading variant="figure" color="on-navy" flex={1} minWidth={0}>
           {match.opponent}
         </Heading>
         <Goals goals={result?.goals.against} />
