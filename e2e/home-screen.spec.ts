@@ -24,3 +24,13 @@ test("the web app has a manifest that the browser accepts, and keeps it and its 
   });
   expect(kept).toEqual(["192x192", "512x512"]);
 });
+
+test("an app first opened by a link to a match opens again with no signal", async ({ page, team, open }) => {
+  const match = await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
+  await open(`/match/${match.id}`);
+  await expect(page.getByRole("heading", { name: "Red FC", exact: true })).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "Red FC", exact: true })).toBeVisible();
+});
