@@ -36,6 +36,7 @@ test("check 7: twenty photos disable the button, and a photo opens and swipes", 
   await tile(page, "Photo 1 of 20").click();
   const viewer = page.getByRole("dialog", { name: "Photos" });
   await expect(viewer.getByRole("img", { name: "Photo 1 of 20" })).toBeInViewport();
+  await viewer.getByRole("button", { name: "Next photo" }).hover();
   await page.mouse.move(340, 400);
   await page.mouse.down();
   await page.mouse.move(20, 400, { steps: 12 });

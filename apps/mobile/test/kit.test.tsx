@@ -1,20 +1,35 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
-import { Button, confirm, DateField, Select, Sheet, Stepper, Table, Text } from "@ysr/ui";
+import {
+  BelowBanner,
+  Button,
+  confirm,
+  DateField,
+  Screen,
+  Select,
+  Sheet,
+  StatTile,
+  Stepper,
+  Table,
+  Text,
+  TextField,
+} from "@ysr/ui";
 import { useState } from "react";
-import { Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Platform, StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { AppProviders } from "@/features/shell/AppProviders";
 
 function show(part) {
   return render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <SafeAreaInsetsContext value={{ top: 59, right: 0, bottom: 34, left: 0 }}>
       <AppProviders>{part}</AppProviders>
     </SafeAreaInsetsContext>,
   );
 }
 
 const press = (name, role = "button") => userEvent.press(screen.getByRole(role, { name }));
+const withStyle = (name, value) =>
+  screen.container.queryAll((view) => StyleSheet.flatten(view.props.style)?.[name] === value);
 
 test("text uses the bundled face of its weight, with a line height in points", async () => {
   await show(
@@ -102,6 +117,8 @@ test("a question asked over an open sheet is shown once and answered", async () 
   await act(() => {
     answer = confirm({ title: "Delete it?", confirmLabel: "Delete" });
   });
+  const modals = screen.container.queryAll((view) => view.type === "Modal");
+  expect(modals).toHaveLength(Platform.OS === "ios" ? 1 : 2);
   await press("Delete");
   expect(await answer).toBe(true);
   expect(screen.queryByText("Delete it?")).toBeNull();
@@ -120,4 +137,40 @@ test("the date picker gives back the day that was picked", async () => {
     await fireEvent(picker, "change", { nativeEvent: { timestamp: picked.getTime() } });
   }
   expect(onChange).toHaveBeenCalledWith("2026-03-08");
+});
+
+test("a sheet clears the home bar, also when its screen stands above the tab bar", async () => {
+  await show(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <Sheet open title="Venue" onClose={jest.fn()} />
+    </SafeAreaInsetsContext>,
+  );
+  expect(withStyle("paddingBottom", 34)).toHaveLength(1);
+});
+
+test("a screen under a banner keeps its footer above the keyboard", async () => {
+  await show(
+    <BelowBanner banner={<Text>Offline</Text>}>
+      <Screen footer={<Text>Save</Text>} />
+    </BelowBanner>,
+  );
+  const [banner, content] = screen.container.queryAll((view) => Boolean(view.props.onLayout));
+  const layOut = (view, height) =>
+    fireEvent(view, "layout", { persist() {}, nativeEvent: { layout: { y: 0, height } } });
+  await layOut(banner, 100);
+  await layOut(content, 700);
+  const shown = Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow";
+  await act(() => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 500, height: 300 } }));
+  expect(withStyle("paddingBottom", 300)).toHaveLength(1);
+});
+
+test("a screen reader gets a figure with its label, and hears a field's error", async () => {
+  await show(
+    <>
+      <StatTile label="Wins" value={7} />
+      <TextField label="Name" value="" error="Enter a name" onChange={jest.fn()} />
+    </>,
+  );
+  expect(screen.getByRole("group", { name: "Wins: 7" })).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter a name");
 });

@@ -1,5 +1,5 @@
 import type { Kick } from "@ysr/rules";
-import { Avatar, Column, Row, Text } from "@ysr/ui";
+import { Avatar, Column, readAsOne, Row, Text } from "@ysr/ui";
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -26,6 +26,7 @@ export function KickMarks({ kicks }: { kicks: readonly Kick[] }): ReactNode {
           <Row
             key={side}
             role="img"
+            {...readAsOne}
             aria-label={t("matches.kicks.marks", { side: sideName(side), marks })}
             gap="sm"
             minHeight={28}

@@ -1,13 +1,12 @@
 import { useEditor } from "@ysr/client";
 import type { Photo } from "@ysr/rules";
-import { Button, Column, Dialog, IconButton, Row, Text } from "@ysr/ui";
+import { Column, confirm, FullScreen, IconButton, Row, Text } from "@ysr/ui";
 import { StatusBar } from "expo-status-bar";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useRef, useState } from "react";
-import { Modal } from "react-native";
+import { type ReactNode, useRef } from "react";
 import Gallery, { type GalleryRef } from "react-native-awesome-gallery";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
@@ -22,19 +21,26 @@ export interface PhotoViewerProps {
   onClose: () => void;
 }
 
-const bar = {
-  position: "absolute",
-  left: "md",
-  right: "md",
-  justifyContent: "space-between",
-  pointerEvents: "box-none",
-} as const;
+function Bar({ edge, children }: { edge: "top" | "bottom"; children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Row
+      position="absolute"
+      left={insets.left}
+      right={insets.right}
+      {...{ [edge]: insets[edge] }}
+      padding="md"
+      justifyContent="space-between"
+      pointerEvents="box-none"
+    >
+      {children}
+    </Row>
+  );
+}
 
 export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoViewerProps): ReactNode {
   const editor = useEditor();
-  const insets = useSafeAreaInsets();
   const gallery = useRef<GalleryRef>(null);
-  const [isDeleting, setDeleting] = useState(false);
 
   function show(next: number): void {
     const photo = photos[next];
@@ -46,19 +52,21 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
     show(index + by);
   }
 
-  function remove(): void {
+  async function remove(): Promise<void> {
     const photo = photos[index];
+    const agreed = await confirm({
+      title: t("photos.deleteTitle"),
+      message: t("photos.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (!agreed) return;
     onClose();
     if (photo) editor.remove("photo", photo).catch(toastError);
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t("photos.title")}
-      onRequestClose={onClose}
-    >
+    <FullScreen title={t("photos.title")} onClose={onClose}>
       <StatusBar style="light" />
       <Column flex={1} position="relative" overflow="hidden">
         <Gallery
@@ -75,20 +83,15 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
             <FullPhoto photo={page.item} label={labelAt(page.index)} onSize={page.setImageDimensions} />
           )}
         />
-        <Row {...bar} top={insets.top} paddingTop="md">
+        <Bar edge="top">
           <IconButton icon={X} label={t("common.close")} variant="filled" onPress={onClose} />
           <Column paddingHorizontal="md" paddingVertical="xs" borderRadius="full" backgroundColor="track">
             <Text aria-live="polite">{labelAt(index)}</Text>
           </Column>
-          <IconButton
-            icon={Trash}
-            label={t("photos.delete")}
-            variant="filled"
-            onPress={() => setDeleting(true)}
-          />
-        </Row>
+          <IconButton icon={Trash} label={t("photos.delete")} variant="filled" onPress={remove} />
+        </Bar>
         {photos.length > 1 ? (
-          <Row {...bar} bottom={insets.bottom} paddingBottom="lg">
+          <Bar edge="bottom">
             <IconButton
               icon={ChevronLeft}
               label={t("photos.previous")}
@@ -103,26 +106,9 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
               disabled={index === photos.length - 1}
               onPress={() => step(1)}
             />
-          </Row>
+          </Bar>
         ) : null}
       </Column>
-      <Dialog
-        open={isDeleting}
-        title={t("photos.deleteTitle")}
-        onClose={() => setDeleting(false)}
-        actions={
-          <>
-            <Button variant="ghost" onPress={() => setDeleting(false)}>
-              {t("common.cancel")}
-            </Button>
-            <Button variant="danger" onPress={remove}>
-              {t("common.delete")}
-            </Button>
-          </>
-        }
-      >
-        <Text>{t("photos.deleteMessage")}</Text>
-      </Dialog>
-    </Modal>
+    </FullScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ColorName, Card, Column, COLUMN_WIDTH, Row, space, Text } from "@ysr/ui";
+import { type ColorName, Card, Column, COLUMN_WIDTH, readAsOne, Row, space, Text } from "@ysr/ui";
 import { Fragment, lazy, type ReactNode, Suspense, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -72,13 +72,7 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
   } as const;
 
   return (
-    <Card
-      role="img"
-      {...(process.env.EXPO_OS !== "web" && { accessible: true })}
-      aria-label={inWords({ label, series, bars })}
-      padding="md"
-      gap="sm"
-    >
+    <Card role="img" {...readAsOne} aria-label={inWords({ label, series, bars })} padding="md" gap="sm">
       <View style={plot} testID="plot" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {slot > 0 && bars.length > 0 && (
           <>
@@ -92,15 +86,17 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
               const column = { position: "absolute", left: (index - 0.5) * slot, width: 2 * slot } as const;
               return (
                 <Fragment key={bar.name ?? bar.label}>
-                  {/* A plain view, since each height would otherwise become a CSS rule of its own. */}
+                  {/* Plain views, since each position would otherwise become a CSS rule of its own. */}
                   <View style={{ ...column, bottom: (total / highest) * PLOT_HEIGHT + 25 }}>
                     <Text {...caption} fontWeight="600">
                       {total || ""}
                     </Text>
                   </View>
-                  <Text {...caption} {...column} bottom={0} color="muted" height={17}>
-                    {index % labelEvery === 0 ? bar.label : ""}
-                  </Text>
+                  <View style={{ ...column, bottom: 0 }}>
+                    <Text {...caption} color="muted" height={17}>
+                      {index % labelEvery === 0 ? bar.label : ""}
+                    </Text>
+                  </View>
                 </Fragment>
               );
             })}

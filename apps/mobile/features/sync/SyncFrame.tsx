@@ -7,13 +7,12 @@ import {
   useWrites,
   type Write,
 } from "@ysr/client";
-import { Column, Icon, Row, Tappable, Text } from "@ysr/ui";
+import { BelowBanner, Column, Icon, Row, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { type ReactNode, useMemo, useState } from "react";
-import { View } from "react-native";
-import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
 import { ChangedNotice } from "./ChangedNotice";
 import { useRestoredNotice } from "./useRestoredNotice";
@@ -66,15 +65,6 @@ function AccountNews({ top }: { top: number }): ReactNode {
 /** Puts the offline bar and the "changed" notice above every screen, where they cover nothing. */
 export function SyncFrame({ children }: { children: ReactNode }): ReactNode {
   const signedIn = useSession().status === "signedIn";
-  const insets = useSafeAreaInsets();
-  const [hasNews, setHasNews] = useState(false);
-  const remaining = useMemo(() => (hasNews ? { ...insets, top: 0 } : insets), [hasNews, insets]);
-  return (
-    <Column flex={1}>
-      <View onLayout={({ nativeEvent }) => setHasNews(nativeEvent.layout.height > 0)}>
-        {signedIn && <AccountNews top={insets.top} />}
-      </View>
-      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
-    </Column>
-  );
+  const { top } = useSafeAreaInsets();
+  return <BelowBanner banner={signedIn && <AccountNews top={top} />}>{children}</BelowBanner>;
 }

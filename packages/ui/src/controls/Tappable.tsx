@@ -1,5 +1,6 @@
-import { type GetProps, isWeb, styled } from "@tamagui/core";
+import { type GetProps, styled } from "@tamagui/core";
 import type { ReactNode } from "react";
+import { readAsOne } from "../display/screenReader";
 import { Frame } from "../layout/stacks";
 import { TOUCH_SIZE } from "../theme/config";
 import { flattened } from "../theme/flattened";
@@ -8,7 +9,7 @@ import { flattened } from "../theme/flattened";
 export const TappableFrame = styled(Frame, {
   render: "button",
   role: "button",
-  ...(isWeb ? {} : { accessible: true }),
+  ...readAsOne,
   minHeight: TOUCH_SIZE,
   minWidth: TOUCH_SIZE,
   justifyContent: "center",

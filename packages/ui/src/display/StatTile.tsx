@@ -4,6 +4,7 @@ import { Tappable } from "../controls/Tappable";
 import { Card } from "../layout/Card";
 import { Column } from "../layout/stacks";
 import type { ColorName } from "../theme/palette";
+import { readAsOne } from "./screenReader";
 import { Text } from "./Text";
 
 interface StatTileProps {
@@ -44,7 +45,7 @@ export function StatTile({ value, label, color, onNavy = false, onPress }: StatT
       {content}
     </Tappable>
   ) : (
-    <Column {...tile} role="group" aria-label={name}>
+    <Column {...tile} {...readAsOne} role="group" aria-label={name}>
       {content}
     </Column>
   );

@@ -10,6 +10,7 @@ import { useLabels } from "../theme/context";
 import { tones } from "../theme/tones";
 import { Avatar } from "./Badge";
 import { type Glyph, Icon } from "./Icon";
+import { useAlert } from "./screenReader";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 
@@ -72,6 +73,7 @@ interface NoticeProps {
 
 export function Notice({ children, title, tone = "info", icon, actions }: NoticeProps): ReactNode {
   const { text, tint, icon: toneIcon } = notices[tone];
+  useAlert(tone === "danger" ? children : undefined);
   return (
     <Column
       role={tone === "danger" ? "alert" : "status"}

@@ -1,6 +1,7 @@
 import { isWeb, styled } from "@tamagui/core";
 import type { ReactNode } from "react";
 import type { TextStyle } from "react-native";
+import { useAlert } from "../display/screenReader";
 import { Text } from "../display/Text";
 import { Column, Frame, Row } from "../layout/stacks";
 import { fontFamily, TOUCH_SIZE } from "../theme/config";
@@ -24,6 +25,7 @@ interface FrameProps extends FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hideLabel, hint, error, messageId, aside, children }: FrameProps): ReactNode {
+  useAlert(error);
   return (
     <Column gap={6}>
       {!hideLabel && <Text variant="label">{label}</Text>}

@@ -72,6 +72,8 @@ export function TextField({
           placeholderTextColor={colors.muted}
           secureTextEntry={password && !revealed}
           {...(password && { autoCapitalize: "none", autoCorrect: false })}
+          // A box that scrolls by itself keeps the screen from following the caret on iOS.
+          {...(input.multiline && { scrollEnabled: false })}
           style={[inputStyle(colors), input.multiline && multilineStyle]}
           onChangeText={onChange}
           onFocus={(event) => {

@@ -1,11 +1,11 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ComponentRef, ReactNode, Ref } from "react";
+import { type ComponentRef, type ReactNode, type Ref, use } from "react";
 import { KeyboardAvoidingView, ScrollView, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../controls/IconButton";
 import { Heading, Text } from "../display/Text";
 import { COLUMN_WIDTH, space } from "../theme/config";
-import { useLabels } from "../theme/context";
+import { BannerHeightContext, useLabels } from "../theme/context";
 import { Column, Row } from "./stacks";
 
 const FAB_CLEARANCE = 92;
@@ -80,6 +80,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const bannerHeight = use(BannerHeightContext);
   return (
     <Column
       role="main"
@@ -90,7 +91,7 @@ export function Screen({
       paddingLeft={left}
       paddingRight={right}
     >
-      <KeyboardAvoidingView behavior="padding" style={fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={bannerHeight} style={fill}>
         {(header.title !== undefined || header.onBack) && <Header {...header} />}
         {toolbar ? (
           <Column {...centred} gap="sm" paddingHorizontal="lg" paddingBottom="md">

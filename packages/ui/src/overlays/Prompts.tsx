@@ -1,15 +1,21 @@
 import { type ReactNode, useEffect, useId } from "react";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../controls/Button";
 import { Notice } from "../display/states";
 import { Text } from "../display/Text";
 import { Column } from "../layout/stacks";
 import { useLabels } from "../theme/context";
-import { DialogPanel, Overlay } from "./Overlay";
+import { DialogPanel } from "./DialogPanel";
+import { Dimmed } from "./Dimmed";
+import { InlineFrame, ModalFrame } from "./ModalFrame";
 import { usePrompts } from "./store";
 
 const TOAST_MS = 3500;
 const TOAST_WITH_ACTION_MS = 8000;
+
+// iOS presents and dismisses one modal at a time, and an answer often closes the sheet under its question.
+const QuestionFrame = Platform.OS === "ios" ? InlineFrame : ModalFrame;
 
 const dismissToast = (): void => usePrompts.setState({ toast: null });
 
@@ -63,9 +69,10 @@ function Confirmation(): ReactNode {
   if (!question) return null;
 
   const { title, message, confirmLabel, cancelLabel = labels.cancel, destructive, answer } = question;
+  const decline = (): void => answer(false);
   const actions = (
     <>
-      <Button variant="ghost" compact onPress={() => answer(false)}>
+      <Button variant="ghost" compact onPress={decline}>
         {cancelLabel}
       </Button>
       <Button variant={destructive ? "danger" : "primary"} compact onPress={() => answer(true)}>
@@ -74,18 +81,17 @@ function Confirmation(): ReactNode {
     </>
   );
   return (
-    <Overlay title={title} onClose={() => answer(false)}>
-      <DialogPanel title={title} actions={actions}>
-        {message ? <Text color="muted">{message}</Text> : null}
-      </DialogPanel>
-    </Overlay>
+    <QuestionFrame title={title} onClose={decline}>
+      <Dimmed onPressOutside={decline}>
+        <DialogPanel title={title} actions={actions}>
+          {message ? <Text color="muted">{message}</Text> : null}
+        </DialogPanel>
+      </Dimmed>
+    </QuestionFrame>
   );
 }
 
-/**
- * Shows questions and toasts. The root and every modal hold one, and only the topmost speaks:
- * iOS cannot present a second modal from beneath the first.
- */
+/** Shows questions and toasts. A modal covers the root, so each holds one too, and only the topmost speaks. */
 export function Prompts(): ReactNode {
   const id = useId();
   const topmost = usePrompts((state) => state.layers.at(-1) === id);

@@ -18,7 +18,7 @@ export interface ToastOptions {
 interface PromptState {
   questions: (Question & { answer: (yes: boolean) => void })[];
   toast: (ToastOptions & { message: string }) | null;
-  /** Open dialogs and sheets, the topmost last. */
+  /** The root and the open modals, the topmost last. */
   layers: string[];
 }
 
@@ -38,8 +38,13 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+export function declineQuestions(): void {
+  for (const question of usePrompts.getState().questions) question.answer(false);
+}
+
 /** A short message at the top of the screen; it replaces the one before. */
 export function toast(message: string, options: ToastOptions = {}): void {
   usePrompts.setState({ toast: { message, ...options } });
-  AccessibilityInfo.announceForAccessibility(message);
+  // An error notice announces itself.
+  if (options.tone !== "danger") AccessibilityInfo.announceForAccessibility(message);
 }

@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions } from "react-native";
 import { Button } from "../controls/Button";
 import { Tappable } from "../controls/Tappable";
 import { Icon } from "../display/Icon";
+import { readAsOne } from "../display/screenReader";
 import { Text } from "../display/Text";
 import { Card } from "../layout/Card";
 import { Column, Divider, Row } from "../layout/stacks";
@@ -35,6 +36,7 @@ function HeadingCell({ column, index, fontScale, sort, onSort }: HeadingCellProp
       role="columnheader"
       aria-label={name}
       aria-sort={sorted && (sorted.descending ? "descending" : "ascending")}
+      {...(!column.compare && readAsOne)}
       {...cellLayout(column, index, fontScale)}
     >
       {column.compare ? (

@@ -1,4 +1,5 @@
 import { createContext, use } from "react";
+import type { EdgeInsets } from "react-native-safe-area-context";
 import { type Palette, palettes } from "./palette";
 
 /** The few words that the kit says by itself. */
@@ -21,6 +22,10 @@ export interface KitLabels {
 
 export const LabelsContext = createContext<KitLabels | null>(null);
 export const PaletteContext = createContext<Palette>(palettes.light);
+export const BannerHeightContext = createContext(0);
+
+/** A screen's own insets leave out what a banner or the tab bar already clears. A modal covers those too. */
+export const WindowInsetsContext = createContext<EdgeInsets | null>(null);
 
 export function useLabels(): KitLabels {
   const labels = use(LabelsContext);

@@ -1,0 +1,32 @@
+import { expect, test } from "./support/fixtures";
+
+test("a double tap on a sheet's Save presses nothing on the form under it", async ({ page, open }) => {
+  await page.clock.install();
+  await open("/match/new");
+  await page.getByRole("button", { name: "New venue" }).click();
+  await page.getByRole("dialog").getByRole("textbox").first().fill("Hilltop");
+  const save = page.getByRole("dialog").getByRole("button", { name: "Save" });
+  await save.hover();
+
+  // With the clock stopped, the second tap follows at once however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(page.getByRole("checkbox", { name: "Hilltop" })).toBeChecked();
+  await page.getByRole("button", { name: "Increase Our goals" }).click({ force: true });
+  await page.clock.resume();
+
+  await page.getByRole("button", { name: "Increase Our goals" }).click();
+  await expect(page.getByRole("textbox", { name: "Our goals", exact: true })).toHaveValue("1");
+});
+
+test("the browser's Back withdraws an open question", async ({ page, team, open }) => {
+  await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
+  await open();
+  await page.getByRole("button", { name: /Red FC/ }).click();
+  await page.getByRole("button", { name: "Delete match" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("button", { name: /Red FC/ })).toBeVisible();
+});
