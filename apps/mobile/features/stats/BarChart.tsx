@@ -1,9 +1,7 @@
 import { type ColorName, Card, Column, COLUMN_WIDTH, readAsOne, Row, space, Text } from "@ysr/ui";
-import { Fragment, lazy, type ReactNode, Suspense, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-
-// A browser that lost its signal before fetching the bars still shows the totals and the rest of the screen.
-const Bars = lazy(() => import("./Bars").catch(() => ({ default: (): ReactNode => null })));
+import { useBars } from "./useBars";
 
 const PLOT_HEIGHT = 130;
 const LABEL_WIDTH = 26;
@@ -60,6 +58,7 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
   // A guess that is right on most screens saves drawing the chart twice.
   const likelyWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (space.lg + space.md + 1);
   const [width, setWidth] = useState(likelyWidth);
+  const { Bars } = useBars();
   const slot = width / bars.length;
   const totals = bars.map((bar) => bar.values.reduce((sum, value) => sum + value, 0));
   const highest = Math.max(1, ...totals);
@@ -77,9 +76,7 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
         {slot > 0 && bars.length > 0 && (
           <>
             <Column position="absolute" top={18} width={width} height={PLOT_HEIGHT}>
-              <Suspense>
-                <Bars series={series} bars={bars} slot={slot} height={PLOT_HEIGHT} highest={highest} />
-              </Suspense>
+              {Bars && <Bars {...{ series, bars, slot, highest }} height={PLOT_HEIGHT} />}
             </Column>
             {bars.map((bar, index) => {
               const total = totals[index] ?? 0;

@@ -5,7 +5,7 @@ import type { Bar, Series } from "./BarChart";
 
 const WIDEST_BAR = 44;
 
-interface BarsProps {
+export interface BarsProps {
   series: readonly Series[];
   bars: readonly Bar[];
   /** The width of a bar and its gap. */
@@ -15,7 +15,7 @@ interface BarsProps {
 }
 
 /** The only importer of the chart library, which is loaded when a chart is first drawn. */
-export default function Bars({ series, bars, slot, height, highest }: BarsProps): ReactNode {
+export function Bars({ series, bars, slot, height, highest }: BarsProps): ReactNode {
   const colors = useColors();
   const barWidth = Math.min(WIDEST_BAR, slot * 0.66);
   const stackData = bars.map(({ values }) => ({
