@@ -36,14 +36,18 @@ test("check 7: twenty photos disable the button, and a photo opens and swipes", 
   await tile(page, "Photo 1 of 20").click();
   const viewer = page.getByRole("dialog", { name: "Photos" });
   await expect(viewer.getByRole("img", { name: "Photo 1 of 20" })).toBeInViewport();
-  await viewer.getByRole("button", { name: "Next photo" }).hover();
+  const next = viewer.getByRole("button", { name: "Next photo" });
+  // Screen readers scroll to what they read, which must not slide the viewer aside.
+  await next.evaluate((button) => button.scrollIntoView({ inline: "start" }));
+  await expect(viewer.getByRole("button", { name: "Close" })).toBeInViewport();
+  await next.hover();
   await page.mouse.move(340, 400);
   await page.mouse.down();
   await page.mouse.move(20, 400, { steps: 12 });
   await page.mouse.up();
   await expect(viewer.getByText("Photo 2 of 20")).toBeVisible();
   await expect(viewer.getByRole("img", { name: "Photo 2 of 20" })).toBeInViewport({ ratio: 0.9 });
-  await viewer.getByRole("button", { name: "Next photo" }).click();
+  await next.click();
   await expect(viewer.getByRole("img", { name: "Photo 3 of 20" })).toBeInViewport({ ratio: 0.9 });
   await expectAccessible(page);
 

@@ -68,21 +68,24 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
   return (
     <FullScreen title={t("photos.title")} onClose={onClose}>
       <StatusBar style="light" />
-      <Column flex={1} position="relative" overflow="hidden">
-        <Gallery
-          // It keeps its place by index, so it starts afresh when someone adds or deletes a photo.
-          key={photos.map(({ id }) => id).join()}
-          ref={gallery}
-          data={[...photos]}
-          keyExtractor={({ id }) => id}
-          initialIndex={index}
-          numToRender={3}
-          onIndexChange={show}
-          onSwipeToClose={onClose}
-          renderItem={(page) => (
-            <FullPhoto photo={page.item} label={labelAt(page.index)} onSize={page.setImageDimensions} />
-          )}
-        />
+      <Column flex={1} position="relative">
+        {/* The buttons stay outside, since a browser scrolls even a clipped box to show one. */}
+        <Column flex={1} overflow="hidden">
+          <Gallery
+            // It keeps its place by index, so it starts afresh when someone adds or deletes a photo.
+            key={photos.map(({ id }) => id).join()}
+            ref={gallery}
+            data={[...photos]}
+            keyExtractor={({ id }) => id}
+            initialIndex={index}
+            numToRender={3}
+            onIndexChange={show}
+            onSwipeToClose={onClose}
+            renderItem={(page) => (
+              <FullPhoto photo={page.item} label={labelAt(page.index)} onSize={page.setImageDimensions} />
+            )}
+          />
+        </Column>
         <Bar edge="top">
           <IconButton icon={X} label={t("common.close")} variant="filled" onPress={onClose} />
           <Column paddingHorizontal="md" paddingVertical="xs" borderRadius="full" backgroundColor="track">
