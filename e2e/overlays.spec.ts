@@ -30,3 +30,30 @@ test("the browser's Back withdraws an open question", async ({ page, team, open 
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByRole("button", { name: /Red FC/ })).toBeVisible();
 });
+
+for (const name of ["", "Aoi"]) {
+  test(`the browser's Back asks once about a filled sheet over ${name ? "a filled" : "an empty"} form`, async ({
+    page,
+    team,
+    open,
+  }) => {
+    await team.buyPlan();
+    await open("/players");
+    await page.getByRole("button", { name: "Add player" }).click();
+    await page.getByRole("textbox", { name: "Name" }).fill(name);
+    await page.getByRole("button", { name: "Add club" }).click();
+    const club = page.getByRole("textbox", { name: "Club" });
+    await club.fill("Minami SC");
+
+    await page.goBack();
+    await page.getByRole("button", { name: "Keep editing" }).click();
+    await expect(page.getByRole("button", { name: "Discard" })).toBeHidden();
+    await expect(club).toHaveValue("Minami SC");
+
+    await page.goBack();
+    await page.getByRole("button", { name: "Discard" }).click();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue(name);
+    await expect(page).toHaveURL(/player\/new/);
+  });
+}

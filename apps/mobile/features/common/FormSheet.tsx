@@ -1,7 +1,7 @@
 import { Button, Sheet } from "@ysr/ui";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { confirmDiscard } from "./useLeaveGuard";
+import { confirmDiscard, useSheetGuard } from "./useLeaveGuard";
 import type { Submission } from "./useSubmit";
 
 interface FormSheetProps {
@@ -27,6 +27,8 @@ export function FormSheet({
   async function close(): Promise<void> {
     if (!dirty || (await confirmDiscard())) onClose();
   }
+  // A submission may itself leave the screen.
+  useSheetGuard(dirty && focused && !submission.busy, close);
   const button = (
     <Button loading={submission.busy} onPress={submission.submit}>
       {submitLabel}

@@ -1,6 +1,10 @@
 import { confirm } from "@ysr/ui";
 import { usePreventRemove } from "expo-router";
+import { useEffect } from "react";
 import { t } from "@/locales";
+
+// Every guard on a screen hears the same Back, and only the sheet on top should ask.
+let guardedSheets = 0;
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -18,8 +22,20 @@ export function confirmDiscard(): Promise<boolean> {
  */
 export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): () => void {
   return usePreventRemove(dirty, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
+    if (guardedSheets > 0 || !(await confirmDiscard())) return;
     onDiscard?.();
     repeat();
   });
+}
+
+/** Turns the browser's Back into `close` while a sheet has unsaved input, as Android's Back is. */
+export function useSheetGuard(dirty: boolean, close: () => void): void {
+  usePreventRemove(dirty, close);
+  useEffect(() => {
+    if (!dirty) return undefined;
+    guardedSheets += 1;
+    return () => {
+      guardedSheets -= 1;
+    };
+  }, [dirty]);
 }
