@@ -31,6 +31,13 @@ test("check 12: a non-video link shows Invalid link and saves nothing", async ({
   expect(await owner.get(`/matches/${match.id}/videos`)).toEqual([]);
 });
 
+test("text with two links is refused with the cause", async ({ page, open, team }) => {
+  const match = await team.addMatch();
+  await open(`/match/${match.id}`);
+  await addLink(page, `First half ${watch} second half https://vimeo.com/918273645`);
+  await expect(page.getByText("Invalid link: add one link at a time")).toBeVisible();
+});
+
 test("a pasted link plays from a time in its memo, and is edited, moved and deleted", async ({
   page,
   context,

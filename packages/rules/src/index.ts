@@ -27,6 +27,7 @@ export * from "./sync/changes";
 export * from "./sync/feed";
 export * from "./sync/kinds";
 export * from "./sync/plan-limits";
+export { hasSeveralAddresses } from "./video/find-address";
 export * from "./video/link";
 export * from "./video/memo-times";
 export * from "./video/order";

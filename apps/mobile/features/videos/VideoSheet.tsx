@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor } from "@ysr/client";
-import { inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
+import { hasSeveralAddresses, inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
 import { Button, Column } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import * as z from "zod";
 import { t } from "@/locales";
 import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
@@ -24,7 +25,13 @@ interface VideoSheetProps {
   onClose: () => void;
 }
 
-const formSchema = videoSchema.pick({ url: true, title: true, memo: true });
+// The API has one message for every refused link; a person is told the cause.
+const oneLink = z
+  .string()
+  .refine((text) => text.length > inputLimits.link || !hasSeveralAddresses(text), "severalLinks");
+const formSchema = videoSchema
+  .pick({ title: true, memo: true })
+  .extend({ url: oneLink.pipe(videoSchema.shape.url) });
 
 export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps): ReactNode {
   const editor = useEditor();

@@ -42,6 +42,7 @@ export const problems: Translation<"problems"> = {
   tooManySpells: `再出場は1ピリオドに${limits.returnsPerPeriod}回までです`,
   cutsUnconfirmed: "この試合に収まらない出場時間があります。先に短縮を確認してください",
   invalidLink: "無効なリンクです",
+  severalLinks: "無効なリンクです。リンクは1つずつ追加してください",
   linkTooLong: `リンクは${limits.link}文字までです`,
   linkAlreadyAdded: "このリンクは追加済みです",
   tooManyLinks: `リンクは1試合に${limits.videosPerMatch}件までです`,

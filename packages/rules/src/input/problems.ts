@@ -43,6 +43,7 @@ export const problems = {
   tooManySpells: `A player can come back on at most ${limits.returnsPerPeriod} times in a period`,
   cutsUnconfirmed: "Some players' minutes no longer fit this match. Confirm the cuts first",
   invalidLink: "Invalid link",
+  severalLinks: "Invalid link: add one link at a time",
   linkTooLong: `A link can have at most ${limits.link} characters`,
   linkAlreadyAdded: "This link is already added",
   tooManyLinks: `A match can have at most ${limits.videosPerMatch} links`,

@@ -21,11 +21,18 @@ function addressIn(word: string): string | null | undefined {
   return isWebLink ? `https://${rest[0]}` : null;
 }
 
+function addressesIn(text: string): Set<string | null> {
+  const words = text.normalize("NFKC").split(separators).map(withoutClosingPunctuation);
+  return new Set(words.map(addressIn).filter((address) => address !== undefined));
+}
+
+export function hasSeveralAddresses(text: string): boolean {
+  return addressesIn(text).size > 1;
+}
+
 /** The one web address in pasted text. Null when there is none, or more than one. */
 export function findAddress(text: string): URL | null {
-  const words = text.normalize("NFKC").split(separators).map(withoutClosingPunctuation);
-  const addresses = new Set(words.map(addressIn));
-  addresses.delete(undefined);
+  const addresses = addressesIn(text);
   const [address] = addresses;
   if (addresses.size > 1 || !address) return null;
   try {
