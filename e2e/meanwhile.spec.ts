@@ -94,6 +94,24 @@ test.describe("a match deleted under what is being typed becomes a new match", (
       .toMatchObject([{ memo: "Worth keeping" }]);
   });
 
+  test("with its new video link", async ({ page, open, owner, team }) => {
+    const { id } = await team.addMatch();
+    await open(`/match/${id}`);
+    await button(page, "Add video link").click();
+    await field(page, "Link").fill("https://vimeo.com/918273645");
+    await field(page, "Title (optional)").fill("First half");
+    await owner.delete(`/teams/${team.id}/matches/${id}`);
+    await expect(page.getByRole("dialog")).toContainText("Someone deleted this match.");
+    await button(page, "Save").click();
+    await button(page, "1 not saved. Tap to fix.").click();
+    await button(page, "Save as a new match").click();
+    await expect.poll(() => owner.get(`/teams/${team.id}/matches`)).toHaveLength(1);
+    const [match] = await owner.get(`/teams/${team.id}/matches`);
+    await expect
+      .poll(() => owner.get(`/matches/${match.id}/videos`))
+      .toMatchObject([{ title: "First half" }]);
+  });
+
   test("with its line-up", async ({ page, open, owner, team }) => {
     await team.buyPlan();
     for (const name of ["Aoi", "Ben"]) await team.addPlayer({ name });
@@ -109,6 +127,35 @@ test.describe("a match deleted under what is being typed becomes a new match", (
     await button(page, "Save as a new match").click();
     await expect.poll(() => owner.get(`/teams/${team.id}/stats`)).toHaveLength(2);
   });
+});
+
+test("a player deleted under an open form is added again with what was typed", async ({
+  page,
+  open,
+  owner,
+  team,
+}) => {
+  await team.buyPlan();
+  const { id } = await team.addPlayer();
+  await open("/players");
+  await button(page, /Aoi/).click();
+  await button(page, "Edit player").click();
+  await field(page, "Number").fill("9");
+  await button(page, "Add club").click();
+  await field(page, "Club").fill("Minami SC");
+  await page.getByLabel("From", { exact: true }).fill("2024-04-01");
+  await button(page, "Done").click();
+  await owner.delete(`/teams/${team.id}/players/${id}`);
+  await expect(page.getByText("Someone deleted this player.")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Save").click();
+
+  await expect(button(page, /^9 ?Aoi/)).toBeVisible();
+  await expect.poll(() => owner.get(`/teams/${team.id}/players`)).toMatchObject([{ name: "Aoi", number: 9 }]);
+  const [player] = await owner.get(`/teams/${team.id}/players`);
+  await expect
+    .poll(() => owner.get(`/teams/${team.id}/club-history`))
+    .toMatchObject([{ playerId: player.id, club: "Minami SC" }]);
 });
 
 test("a match saves without the venue that was refused and discarded", async ({

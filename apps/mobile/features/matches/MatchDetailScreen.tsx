@@ -11,14 +11,14 @@ import { HeadToHead } from "../stats/HeadToHead";
 import { LastEdited } from "../sync/LastEdited";
 import { MemoSection } from "../videos/MemoSection";
 import { VideoSection } from "../videos/VideoSection";
+import { VideoSheetHost } from "../videos/VideoSheetHost";
 import { DeleteMatch } from "./detail/DeleteMatch";
 import { MatchFacts } from "./detail/MatchFacts";
 import { ScoreBreakdown } from "./detail/ScoreBreakdown";
 import { Scoreboard } from "./detail/Scoreboard";
 import { MatchGone } from "./MatchGone";
 
-export function MatchDetailScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function MatchDetail({ id }: { id: string }): ReactNode {
   const entry = useMatchLog().find(({ match }) => match.id === id);
   if (!entry) return <MatchGone id={id} />;
   const { match } = entry;
@@ -51,5 +51,14 @@ export function MatchDetailScreen(): ReactNode {
         <LastEdited record={match} />
       </InTurn>
     </Screen>
+  );
+}
+
+export function MatchDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <VideoSheetHost key={id} matchId={id}>
+      <MatchDetail id={id} />
+    </VideoSheetHost>
   );
 }

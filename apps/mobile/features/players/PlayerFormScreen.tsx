@@ -1,6 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useRecord } from "@ysr/client";
 import { type Player, playerSchema, positions, readNumber } from "@ysr/rules";
 import { Notice, Screen, toast } from "@ysr/ui";
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { t } from "@/locales";
@@ -23,6 +25,7 @@ interface PlayerFormProps {
 
 function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
   const profile = useProfileEdits(id);
+  const isDeleted = useRecord("player", id) === null && from !== undefined;
   const form = useForm({
     resolver: zodResolver(playerSchema),
     defaultValues: {
@@ -37,9 +40,11 @@ function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
   const leave = (): void => goBack(from ? `/player/${from.id}` : "/players");
 
   const save = useSubmit(form, async (to) => {
-    if (!(await profile.saveWith({ kind: "player", id, from, to, isReviewed: true }))) return;
+    const target = isDeleted ? { id: newId() } : { id, from, isReviewed: true };
+    if (!(await profile.saveWith({ kind: "player", to, ...target }))) return;
     allowLeaving();
-    leave();
+    if (isDeleted) router.dismissTo("/players");
+    else leave();
   });
   const saveAndAdd = useSubmit(form, async (to) => {
     if (!(await profile.saveWith({ kind: "player", id, to }))) return;
@@ -64,6 +69,7 @@ function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
         />
       }
     >
+      {isDeleted && <Notice tone="warning">{t("players.form.deleted")}</Notice>}
       <FormText
         control={control}
         name="name"

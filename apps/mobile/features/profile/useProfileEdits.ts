@@ -16,13 +16,15 @@ export interface FaceEdits {
   choose: (uri: string | null) => void;
 }
 
+type PlayerSave = Save<"player"> & { id: string };
+
 export interface ProfileEdits {
   face: FaceEdits;
   clubs: HistoryEdits<"clubHistory">;
   selections: HistoryEdits<"trainingCentre">;
   dirty: boolean;
   /** Saves the player with the profile. False, and nothing is saved, when the chosen file is no picture. */
-  saveWith: (player: Save<"player">) => Promise<boolean>;
+  saveWith: (player: PlayerSave) => Promise<boolean>;
 }
 
 /** The paid part of the player form. Nothing is stored until the form is saved. */
@@ -33,17 +35,22 @@ export function useProfileEdits(playerId: string): ProfileEdits {
   const selections = useHistoryEdits("trainingCentre", playerId);
   const [chosen, choose] = useState<string | null>();
   useEffect(() => (chosen ? () => discardPicked(chosen) : undefined), [chosen]);
-  const entries: Save[] = [...clubs.saves, ...selections.saves];
+  const entries = [...clubs.saves, ...selections.saves];
 
-  async function saveWith(player: Save<"player">): Promise<boolean> {
+  async function saveWith(player: PlayerSave): Promise<boolean> {
     const file = chosen ? await prepareUpload(chosen) : undefined;
     if (file === null) {
       toast(t("common.errors.photoUnreadable"), { tone: "danger" });
       choose(undefined);
       return false;
     }
-    const face: Save[] = file ? [{ kind: "photo", to: { matchId: null, playerId }, file }] : [];
-    await editor.saveAll([player, ...entries, ...face]).catch(async (error: unknown) => {
+    const face: Save[] = file ? [{ kind: "photo", to: { matchId: null, playerId: player.id }, file }] : [];
+    // A deleted player comes back under a new id, and their entries as new records.
+    const history: Save[] =
+      player.id === playerId
+        ? entries
+        : entries.map(({ kind, to }) => ({ kind, to: { ...to, playerId: player.id } }));
+    await editor.saveAll([player, ...history, ...face]).catch(async (error: unknown) => {
       if (file) await photoFiles.remove(file.name);
       throw error;
     });

@@ -1,19 +1,19 @@
 import { useRecordsUnder } from "@ysr/client";
-import { inputLimits, inVideoOrder, type Video } from "@ysr/rules";
+import { inputLimits, inVideoOrder } from "@ysr/rules";
 import { Button, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, use } from "react";
 import { t } from "@/locales";
 import { VideoCard } from "./VideoCard";
-import { VideoSheet } from "./VideoSheet";
+import { OpenVideoSheet } from "./VideoSheetHost";
 
 export function VideoSection({ matchId }: { matchId: string }): ReactNode {
   const videos = inVideoOrder(useRecordsUnder("video", matchId));
-  const [sheet, setSheet] = useState<{ video?: Video }>();
+  const openSheet = use(OpenVideoSheet);
   const isFull = videos.length >= inputLimits.videosPerMatch;
   const invitation = videos.length === 0 ? t("videos.empty") : undefined;
   const add = (
-    <Button compact variant="ghost" icon={Plus} disabled={isFull} onPress={() => setSheet({})}>
+    <Button compact variant="ghost" icon={Plus} disabled={isFull} onPress={() => openSheet({})}>
       {t("videos.add")}
     </Button>
   );
@@ -24,16 +24,8 @@ export function VideoSection({ matchId }: { matchId: string }): ReactNode {
       action={add}
     >
       {videos.map((video) => (
-        <VideoCard key={video.id} video={video} videos={videos} onEdit={() => setSheet({ video })} />
+        <VideoCard key={video.id} video={video} videos={videos} onEdit={() => openSheet({ video })} />
       ))}
-      {sheet && (
-        <VideoSheet
-          matchId={matchId}
-          video={sheet.video}
-          videos={videos}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
     </Section>
   );
 }

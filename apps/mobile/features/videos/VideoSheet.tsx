@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor } from "@ysr/client";
+import { useEditor, useRecord } from "@ysr/client";
 import { hasSeveralAddresses, inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
-import { Button, Column } from "@ysr/ui";
+import { Button, Column, Notice } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import type { ReactNode } from "react";
@@ -35,6 +35,7 @@ const formSchema = videoSchema
 
 export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps): ReactNode {
   const editor = useEditor();
+  const isMatchDeleted = useRecord("match", matchId) === null;
   const others = videos.filter(({ id }) => id !== video?.id);
   const form = useForm({
     resolver: zodResolver(
@@ -79,6 +80,7 @@ export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps)
       dirty={form.formState.isDirty}
       onClose={close}
     >
+      {isMatchDeleted && <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>}
       {draft.restored && <DraftNotice draft={draft} saved={video} />}
       <Column gap="sm">
         <FormText

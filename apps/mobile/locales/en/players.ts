@@ -44,6 +44,7 @@ export const players = {
     numberTaken: "{{name}} also wears {{number}}. You can still save.",
     position: "Position",
     added: "{{name}} added",
+    deleted: "Someone deleted this player. Save to add them again with what is shown here.",
   },
   delete: {
     action: "Delete player",

@@ -42,6 +42,7 @@ export const players: Translation<"players"> = {
     numberTaken: "{{name}}も{{number}}番です。このまま保存できます。",
     position: "ポジション",
     added: "{{name}}を追加しました",
+    deleted: "この選手は削除されました。保存すると、表示中の内容でもう一度追加されます。",
   },
   delete: {
     action: "選手を削除",

@@ -3,5 +3,5 @@ import { PlayerFormScreen } from "@/features/players/PlayerFormScreen";
 import { WithPlayer } from "@/features/players/WithPlayer";
 
 export default function EditPlayerRoute(): ReactNode {
-  return <WithPlayer screen={PlayerFormScreen} />;
+  return <WithPlayer screen={PlayerFormScreen} outlastsDeletion />;
 }

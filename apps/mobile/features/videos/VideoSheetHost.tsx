@@ -1,0 +1,26 @@
+import { useRecordsUnder } from "@ysr/client";
+import { inVideoOrder, type Video } from "@ysr/rules";
+import { createContext, type ReactNode, useState } from "react";
+import { VideoSheet } from "./VideoSheet";
+
+/** Opens the sheet on a link, or on a new one. */
+export const OpenVideoSheet = createContext<(sheet: { video?: Video }) => void>(() => undefined);
+
+/** Holds the sheet outside the match's screen, so what is typed outlasts the match's deletion. */
+export function VideoSheetHost({ matchId, children }: { matchId: string; children: ReactNode }): ReactNode {
+  const videos = useRecordsUnder("video", matchId);
+  const [sheet, setSheet] = useState<{ video?: Video }>();
+  return (
+    <OpenVideoSheet value={setSheet}>
+      {children}
+      {sheet && (
+        <VideoSheet
+          matchId={matchId}
+          video={sheet.video}
+          videos={inVideoOrder(videos)}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </OpenVideoSheet>
+  );
+}
