@@ -15,7 +15,7 @@ test("scores start empty, and the first plus gives 1–0", async () => {
   expect(screen.queryByRole("switch", { name: "Penalty shoot-out" })).toBeNull();
   await press("Save");
   await screen.findByRole("button", { name: "Edit match" });
-  expect(await app.queued()).toMatchObject([
+  expect(app.queued()).toMatchObject([
     { changes: { type: "subOfficial", opponent: "Red FC", goalsFor: 1, goalsAgainst: 0 } },
   ]);
 });
@@ -28,7 +28,7 @@ test("bad input is named beside its field, saves nothing, and clears once fixed"
   await type("Opponent", "Kita");
   await press("Save");
   await sees("Enter both scores");
-  expect(await app.queued()).toEqual([]);
+  expect(app.queued()).toEqual([]);
   await press("Clear score");
   await sees("No result");
   expect(screen.queryByText("Enter both scores")).toBeNull();
@@ -40,7 +40,7 @@ test("an edit sends only what changed, and keeps the kick-off's seconds", async 
   await type("Opponent", " Kita ");
   await press("Save");
   await screen.findByRole("button", { name: "Edit match" });
-  expect((await app.queued()).map((write) => write.changes)).toEqual([{ opponent: "Kita" }]);
+  expect(app.queued().map((write) => write.changes)).toEqual([{ opponent: "Kita" }]);
 });
 
 test("the draft of an edit keeps a whole score, and none of the fields that were left alone", async () => {
@@ -59,7 +59,7 @@ test("turning the result off asks first, and leaving practice turns it back on",
   await press("Save");
   await sees("• The result: Won 3–1");
   await press("Keep editing");
-  expect(await app.queued()).toEqual([]);
+  expect(app.queued()).toEqual([]);
   await press("Official", "radio");
   expect(await screen.findByLabelText("Our goals")).toHaveDisplayValue("3");
 });
@@ -100,7 +100,7 @@ test("minutes that are read-only on the free plan are never cut", async () => {
   await type("Minutes per period", "15");
   await press("Save");
   await sees(/read-only without the family plan/);
-  expect(await app.queued()).toEqual([]);
+  expect(app.queued()).toEqual([]);
 });
 
 test("the kick-off is entered in the team's zone, which the form names", async () => {

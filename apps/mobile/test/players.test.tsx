@@ -21,7 +21,7 @@ test("a stepper tap redraws only its row, and only that figure is saved", async 
   expect(screen.getByText("Goals entered: 1 of 2")).toBeOnTheScreen();
 
   await press("Save");
-  await waitFor(async () => expect((await queued()).map(({ changes }) => changes)).toEqual([{ goals: 1 }]));
+  await waitFor(() => expect(queued().map(({ changes }) => changes)).toEqual([{ goals: 1 }]));
 });
 
 test("a substitution at an impossible minute is flagged and changes neither row", async () => {

@@ -49,10 +49,7 @@ test("a rename with no signal queues only the name, for each spelling", async ()
   await press(/^red\s+fc$/i, "radio");
   await userEvent.type(screen.getByLabelText("New name"), "Reds");
   await press("Rename");
-  await waitFor(async () =>
-    expect((await queued()).map((write) => write.changes)).toEqual([
-      { opponent: "Reds" },
-      { opponent: "Reds" },
-    ]),
+  await waitFor(() =>
+    expect(queued().map((write) => write.changes)).toEqual([{ opponent: "Reds" }, { opponent: "Reds" }]),
   );
 });
