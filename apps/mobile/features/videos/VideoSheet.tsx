@@ -1,6 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor, useRecord } from "@ysr/client";
-import { hasSeveralAddresses, inputLimits, parseVideoLink, type Video, videoSchema } from "@ysr/rules";
+import { useEditor, useRecord, useRecordsUnder } from "@ysr/client";
+import {
+  hasSeveralAddresses,
+  inputLimits,
+  inVideoOrder,
+  parseVideoLink,
+  type Video,
+  videoSchema,
+} from "@ysr/rules";
 import { Button, Column, Notice } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
@@ -20,8 +27,6 @@ interface VideoSheetProps {
   matchId: string;
   /** The link as it was when the sheet opened; left out for a new one. */
   video?: Video | undefined;
-  /** All of the match's links, in order. */
-  videos: readonly Video[];
   onClose: () => void;
 }
 
@@ -33,9 +38,10 @@ const formSchema = videoSchema
   .pick({ title: true, memo: true })
   .extend({ url: oneLink.pipe(videoSchema.shape.url) });
 
-export function VideoSheet({ matchId, video, videos, onClose }: VideoSheetProps): ReactNode {
+export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactNode {
   const editor = useEditor();
   const isMatchDeleted = useRecord("match", matchId) === null;
+  const videos = inVideoOrder(useRecordsUnder("video", matchId));
   const others = videos.filter(({ id }) => id !== video?.id);
   const form = useForm({
     resolver: zodResolver(

@@ -1,5 +1,4 @@
-import { useRecordsUnder } from "@ysr/client";
-import { inVideoOrder, type Video } from "@ysr/rules";
+import type { Video } from "@ysr/rules";
 import { createContext, type ReactNode, useState } from "react";
 import { VideoSheet } from "./VideoSheet";
 
@@ -8,19 +7,11 @@ export const OpenVideoSheet = createContext<(sheet: { video?: Video }) => void>(
 
 /** Holds the sheet outside the match's screen, so what is typed outlasts the match's deletion. */
 export function VideoSheetHost({ matchId, children }: { matchId: string; children: ReactNode }): ReactNode {
-  const videos = useRecordsUnder("video", matchId);
   const [sheet, setSheet] = useState<{ video?: Video }>();
   return (
     <OpenVideoSheet value={setSheet}>
       {children}
-      {sheet && (
-        <VideoSheet
-          matchId={matchId}
-          video={sheet.video}
-          videos={inVideoOrder(videos)}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
+      {sheet && <VideoSheet matchId={matchId} video={sheet.video} onClose={() => setSheet(undefined)} />}
     </OpenVideoSheet>
   );
 }
