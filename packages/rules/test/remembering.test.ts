@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import * as fc from "fast-check";
 import { filterLog, matchLogger, matchTypes, newestFirst, playerTotaller, playerTotals } from "../src";
 import { anyHalves, ids, row } from "./rows";
-import { anyMatch, seeded } from "./support";
+import { anyMatch, later, seeded } from "./support";
 
 const calendar = { timeZone: "Asia/Tokyo", seasonStartMonth: 4 };
 const anyRows = fc
@@ -50,7 +50,9 @@ test("after any edits, a log and totals that remember equal ones worked out afre
         expect(log.map(({ match }) => match)).toEqual(matches.toSorted(newestFirst));
         expect(log).toEqual(matchLogger(calendar)(matches));
         const filtered = filterLog(log, { type });
-        expect(byPlayer(totalsOf(filtered, rowsOf))).toEqual(byPlayer(playerTotals(filtered, rowsOf)));
+        expect(byPlayer(totalsOf(filtered, rowsOf, later))).toEqual(
+          byPlayer(playerTotals(filtered, rowsOf, later)),
+        );
       }
     }),
     seeded,

@@ -10,7 +10,7 @@ import {
   statistics,
   teamRecord,
 } from "../src";
-import { anyCalendar, anyMatch, match, seeded } from "./support";
+import { anyCalendar, anyMatch, later, match, seeded } from "./support";
 
 const tokyo = { timeZone: "Asia/Tokyo", seasonStartMonth: 4 };
 const noRows = () => [];
@@ -69,8 +69,8 @@ test("spellings of one name are one opponent, shown as most often typed under an
     ...names.map((opponent) => match({ opponent, ...win })),
     match({ opponent: "red fc", type: "practice", ...win }),
   ]);
-  expect(statistics(log, {}, noRows).opponents.map(({ played }) => played)).toEqual([4, 2, 1, 1]);
-  expect(statistics(log, { opponent: " rEd  fC", type: "practice" }, noRows).opponents).toMatchObject([
+  expect(statistics(log, {}, noRows, later).opponents.map(({ played }) => played)).toEqual([4, 2, 1, 1]);
+  expect(statistics(log, { opponent: " rEd  fC", type: "practice" }, noRows, later).opponents).toMatchObject([
     { opponent: "Red FC", played: 1 },
   ]);
 });

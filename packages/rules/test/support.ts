@@ -3,6 +3,9 @@ import { matchSchema, matchTypes, problemsByField } from "../src";
 
 export const seeded = { seed: 20270106, numRuns: 200 };
 
+/** After every match in these tests. */
+export const later = Date.UTC(2030, 0);
+
 export const fixture = {
   type: "official",
   opponent: "Red FC",

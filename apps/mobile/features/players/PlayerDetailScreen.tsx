@@ -1,5 +1,5 @@
 import { useEditor, useMatchLog, useTable } from "@ysr/client";
-import { kicksOf, type Player } from "@ysr/rules";
+import { isAppearance, kicksOf, type Player } from "@ysr/rules";
 import { Button, confirm, IconButton, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -20,7 +20,8 @@ function DeleteButton({ player }: { player: Player }): ReactNode {
 
   async function remove(): Promise<void> {
     const hasRecord =
-      stats.all().some((row) => row.playerId === player.id) || kicksOf(player.id, log).taken.length > 0;
+      stats.all().some((row) => row.playerId === player.id && isAppearance(row)) ||
+      kicksOf(player.id, log).taken.length > 0;
     const action = hasRecord ? "archive" : "delete";
     const agreed = await confirm({
       title: t(`players.${action}.title`, { name: player.name }),

@@ -6,6 +6,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { useWarmUp } from "../common/useWarmUp";
+import { useNow } from "../matches/useNow";
 import { UpsellCard } from "../plan/UpsellCard";
 import { shareCsv } from "../stats/csv";
 import { PlayingShares } from "./totals/PlayingShares";
@@ -37,12 +38,14 @@ export function PlayerTotalsSection({ matches }: { matches: readonly LoggedMatch
   const players = useAllPlayers();
   const stats = useTable("stat");
   const { under } = stats;
+  const now = useNow();
   const [view, setView] = useState<(typeof views)[number]>("table");
   const [playerTotals] = useState(playerTotaller);
-  const loaded = useWarmUp(useMatchLog(), (turn) => playerTotals(turn, under), stats.loaded) && stats.loaded;
+  const loaded =
+    useWarmUp(useMatchLog(), (turn) => playerTotals(turn, under, now), stats.loaded) && stats.loaded;
   const lines = useMemo(
-    () => (loaded ? linesOf(players, playerTotals(matches, under)) : []),
-    [loaded, players, playerTotals, matches, under],
+    () => (loaded ? linesOf(players, playerTotals(matches, under, now)) : []),
+    [loaded, players, playerTotals, matches, under, now],
   );
 
   return (
@@ -70,7 +73,11 @@ export function PlayerTotalsSection({ matches }: { matches: readonly LoggedMatch
               </Text>
             </>
           ) : (
-            <PlayingShares players={players} lines={lines} available={minutesWithLineUp(matches, under)} />
+            <PlayingShares
+              players={players}
+              lines={lines}
+              available={minutesWithLineUp(matches, under, now)}
+            />
           )}
           <Button
             variant="outline"

@@ -35,23 +35,25 @@ async function readRowsByMatch(db: Db, matchIds: string[]): Promise<Map<string, 
   return byMatch;
 }
 
-async function count(db: Db, team: TeamRow, filter: MatchFilter): Promise<Statistics> {
+async function count(db: Db, team: TeamRow, filter: MatchFilter, now: number): Promise<Statistics> {
   const log = matchLogger(team)(await listRecords(db, "match", { teamId: team.id }));
   const matchIds = filterLog(log, filter).map(({ match }) => match.id);
   const rows = await readRowsByMatch(db, matchIds);
-  const counted = statistics(log, filter, (matchId) => rows.get(matchId) ?? []);
+  const counted = statistics(log, filter, (matchId) => rows.get(matchId) ?? [], now);
   // The rows came in no order, and the same question should get the same answer.
   return { ...counted, players: counted.players.toSorted((a, b) => a.playerId.localeCompare(b.playerId)) };
 }
 
 /** A snapshot would hold SQLite's one connection throughout, so it is taken only if the team changed meanwhile. */
 export async function readStatistics(
-  { db }: Parts,
+  { db, clock }: Parts,
   teamId: string,
   filter: MatchFilter,
 ): Promise<Statistics> {
   const team = await readTeamRow(db, teamId);
-  const counted = await count(db, team, filter);
+  const counted = await count(db, team, filter, clock());
   if ((await readTeamRow(db, teamId)).revision === team.revision) return counted;
-  return inSnapshot(db, async (snapshot) => count(snapshot, await readTeamRow(snapshot, teamId), filter));
+  return inSnapshot(db, async (snapshot) =>
+    count(snapshot, await readTeamRow(snapshot, teamId), filter, clock()),
+  );
 }

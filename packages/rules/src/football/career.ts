@@ -27,10 +27,12 @@ export function appearancesOf(
   playerId: string,
   log: readonly LoggedMatch[],
   rowsOf: RowsOfMatch,
+  now: number,
 ): Appearance[] {
   const appearances: Appearance[] = [];
   for (const entry of log) {
-    const row = countsForPlayers(entry) && rowsOf(entry.match.id).find((own) => own.playerId === playerId);
+    const row =
+      countsForPlayers(entry, now) && rowsOf(entry.match.id).find((own) => own.playerId === playerId);
     if (row && isAppearance(row)) appearances.push({ entry, totals: totalsInMatch(row, entry.match) });
   }
   return appearances;

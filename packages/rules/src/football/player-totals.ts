@@ -14,11 +14,12 @@ export interface PlayerTotals {
 
 export type RowsOfMatch = (matchId: string) => readonly StatFields[];
 
-/** A practice without a result was still played; a fixture's line-up counts once the score is in. */
-export function countsForPlayers({ match, result }: LoggedMatch): boolean {
-  return result !== null || !match.recordResult;
+/** A line-up counts once the score is in or, in a practice that gets none, once it has kicked off. */
+export function countsForPlayers({ match, result }: LoggedMatch, now: number): boolean {
+  return result !== null || (!match.recordResult && Date.parse(match.startsAt) <= now);
 }
 
+/** Any other row has nothing in it, as when a player was tapped by mistake and untapped. */
 export function isAppearance(row: StatFields): boolean {
   return row.goals + row.assists + row.blocks > 0 || row.periods.some((period) => period.start !== "none");
 }
@@ -40,7 +41,11 @@ export function totalsInMatch(row: StatFields, match: MatchLength): PlayerTotals
   };
 }
 
-export type PlayerTotaller = (log: readonly LoggedMatch[], rowsOf: RowsOfMatch) => PlayerTotals[];
+export type PlayerTotaller = (
+  log: readonly LoggedMatch[],
+  rowsOf: RowsOfMatch,
+  now: number,
+) => PlayerTotals[];
 
 /** For each appearance: the player's place, the start, goals, assists, blocks and minutes. */
 const PACKED = 6;
@@ -71,8 +76,10 @@ export function playerTotaller(): PlayerTotaller {
     return numbers;
   }
 
-  return (log, rowsOf) => {
-    const matches = log.filter(countsForPlayers).map((entry) => packed(entry, rowsOf(entry.match.id)));
+  return (log, rowsOf, now) => {
+    const matches = log
+      .filter((entry) => countsForPlayers(entry, now))
+      .map((entry) => packed(entry, rowsOf(entry.match.id)));
     const byPlace = Array.from(places.keys(), noTotals);
     for (const numbers of matches) {
       for (let at = 0; at < numbers.length; at += PACKED) {
@@ -89,4 +96,4 @@ export function playerTotaller(): PlayerTotaller {
   };
 }
 
-export const playerTotals: PlayerTotaller = (log, rowsOf) => playerTotaller()(log, rowsOf);
+export const playerTotals: PlayerTotaller = (log, rowsOf, now) => playerTotaller()(log, rowsOf, now);

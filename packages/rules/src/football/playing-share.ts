@@ -6,10 +6,10 @@ import { matchMinutes } from "./playing-time";
  * What a player's minutes are a share of. A match without a line-up says nothing about who played,
  * so it lowers nobody's share.
  */
-export function minutesWithLineUp(log: readonly LoggedMatch[], rowsOf: RowsOfMatch): number {
+export function minutesWithLineUp(log: readonly LoggedMatch[], rowsOf: RowsOfMatch, now: number): number {
   let minutes = 0;
   for (const entry of log) {
-    if (!countsForPlayers(entry)) continue;
+    if (!countsForPlayers(entry, now)) continue;
     const hasLineUp = rowsOf(entry.match.id).some((row) => row.periods.some(({ start }) => start !== "none"));
     if (hasLineUp) minutes += matchMinutes(entry.match);
   }

@@ -11,11 +11,12 @@ export function statistics(
   log: readonly LoggedMatch[],
   filter: MatchFilter,
   rowsOf: RowsOfMatch,
+  now: number,
 ): Statistics {
   const matches = filterLog(log, filter);
   return {
     ...teamRecord(matches),
     opponents: opponentRecords(matches, opponentNames(log)),
-    players: playerTotals(matches, rowsOf),
+    players: playerTotals(matches, rowsOf, now),
   };
 }

@@ -3,6 +3,7 @@ import { appearancesOf, careerOf, matchesWith, type Player, playerFigures, sumOf
 import { Column, EmptyState, InTurn, Loading, StatStrip, StatTile } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
+import { useNow } from "../../matches/useNow";
 import { UpsellCard } from "../../plan/UpsellCard";
 import { useMatchesSheet } from "../../stats/useMatchesSheet";
 import { Seasons } from "./Seasons";
@@ -15,7 +16,11 @@ export function Career({ player }: { player: Player }): ReactNode {
   const isPaid = usePlan() === "family";
   const log = useMatchLog();
   const { loaded, under } = useTable("stat");
-  const career = useMemo(() => careerOf(appearancesOf(player.id, log, under)), [player.id, log, under]);
+  const now = useNow();
+  const career = useMemo(
+    () => careerOf(appearancesOf(player.id, log, under, now)),
+    [player.id, log, under, now],
+  );
   const { show: showPicked, sheet } = useMatchesSheet(log);
   const show: ShowMatches = (title, matches) => {
     const ids = new Set(matches.map(({ match }) => match.id));

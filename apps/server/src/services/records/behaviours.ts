@@ -1,4 +1,4 @@
-import { idSchema, inputLimits, type Kind } from "@ysr/rules";
+import { idSchema, inputLimits, isAppearance, type Kind } from "@ysr/rules";
 import { listRecords } from "../../database/records";
 import { invalid } from "../../errors";
 import { deletePhotos, discardFiles } from "../photos/files";
@@ -18,13 +18,13 @@ const venue: Behaviour<"venue"> = {
 };
 
 async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Promise<boolean> {
-  const stats = trx.selectFrom("stats").select("id").where("playerId", "=", playerId);
+  if ((await listRecords(trx, "stat", { playerId })).some(isAppearance)) return true;
   const kicks = trx
     .selectFrom("matches")
     .select("id")
     .where("teamId", "=", team.id)
     .where("kicks", "like", `%${playerId}%`);
-  return (await stats.unionAll(kicks).limit(1).executeTakeFirst()) !== undefined;
+  return (await kicks.limit(1).executeTakeFirst()) !== undefined;
 }
 
 const player: Behaviour<"player"> = {
@@ -34,6 +34,7 @@ const player: Behaviour<"player"> = {
       return record.archived ? record : write.update("player", record, { archived: true });
     }
     await deletePhotos(write, { playerId });
+    await write.deleteAll("stat", { playerId });
     await write.deleteAll("clubHistory", { playerId });
     await write.deleteAll("trainingCentre", { playerId });
   },
