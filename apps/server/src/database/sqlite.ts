@@ -26,7 +26,14 @@ function prepare(database: Database, sql: string): SqliteStatement {
 
 function openFile(path: string): SqliteDatabase {
   const database = new Database(path, { create: true });
-  const pragmas = ["busy_timeout = 5000", "journal_mode = wal", "synchronous = full", "foreign_keys = on"];
+  const pragmas = [
+    "busy_timeout = 5000",
+    "journal_mode = wal",
+    "synchronous = full",
+    "foreign_keys = on",
+    // Overwrites what is deleted, which would otherwise stay readable in the file's free space.
+    "secure_delete = on",
+  ];
   for (const pragma of pragmas) database.run(`pragma ${pragma}`);
   const statements = new Map<string, SqliteStatement>();
   return {
