@@ -36,11 +36,23 @@ export function stale(current: unknown): Refusal {
   return new Refusal(409, { error: { code: "stale", message }, current });
 }
 
+const mostFieldsNamed = 100;
+const longestFieldPath = 100;
+
+/** Stays small whatever was sent. A path can hold the sender's own text, as the key of an object. */
 export function invalid(found: Record<string, Problem>): Refusal {
-  const texts = Object.entries(found).map(([field, problem]) => [field, problems[problem]] as const);
+  const named = Object.entries(found)
+    .slice(-mostFieldsNamed)
+    .map(([field, problem]) => [field.slice(0, longestFieldPath), problem] as const);
+  const texts = named.map(([field, problem]) => [field, problems[problem]] as const);
   const message = texts.at(-1)?.[1] ?? problems.invalid;
   return new Refusal(400, {
-    error: { code: "invalid", message, fields: Object.fromEntries(texts), problems: found },
+    error: {
+      code: "invalid",
+      message,
+      fields: Object.fromEntries(texts),
+      problems: Object.fromEntries(named),
+    },
   });
 }
 

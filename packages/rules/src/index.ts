@@ -9,7 +9,13 @@ export * from "./football/result";
 export * from "./football/statistics";
 export * from "./football/team-record";
 export * from "./football/time";
-export { id as idSchema, memo as memoSchema, name as nameSchema, year as yearSchema } from "./input/fields";
+export {
+  id as idSchema,
+  list as listSchema,
+  memo as memoSchema,
+  name as nameSchema,
+  year as yearSchema,
+} from "./input/fields";
 export * from "./input/limits";
 export * from "./input/problems";
 export * from "./input/text";

@@ -50,6 +50,18 @@ export const memo = orEmpty(
   boundedText((text) => text.replace(/\r\n?/g, "\n"), inputLimits.memo, "memoTooLong"),
 );
 
+/** The length is checked first: zod's own `max` reads every item, and reports the problems of each. */
+export function list<Item extends z.ZodType>(
+  item: Item,
+  max: number,
+  tooMany: Problem,
+  notAList: Problem = "invalid",
+): Field<z.output<Item>[], z.input<Item>[]> {
+  return z
+    .custom<z.input<Item>[]>((value) => !Array.isArray(value) || value.length <= max, say(tooMany))
+    .pipe(z.array(item, say(notAList)));
+}
+
 export const id = z.guid(say("invalid")).toLowerCase();
 export const optionalId = id.nullish().transform((value) => value ?? null);
 

@@ -30,9 +30,8 @@ const resultSchema = z.object({
   hasPk: flag,
   pkFor: field.optionalCount,
   pkAgainst: field.optionalCount,
-  kicks: z
-    .array(kickSchema, say("invalid"))
-    .max(inputLimits.kicks, say("tooManyKicks"))
+  kicks: field
+    .list(kickSchema, inputLimits.kicks, "tooManyKicks")
     .nullish()
     .transform((kicks) => kicks ?? []),
 });

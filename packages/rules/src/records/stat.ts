@@ -18,17 +18,15 @@ const periodSchema = z.object({
     .nullish()
     .transform((end) => end ?? "full"),
   offMin: minute,
-  returns: z
-    .array(spellSchema, say("invalid"))
-    .max(inputLimits.returnsPerPeriod, say("tooManySpells"))
+  returns: field
+    .list(spellSchema, inputLimits.returnsPerPeriod, "tooManySpells")
     .nullish()
     .transform((spells) => spells ?? []),
 });
 
-const periodsSchema = z
-  .array(periodSchema, say("periodCount"))
-  .min(1, say("periodCount"))
-  .max(2, say("periodCount"));
+const periodsSchema = field
+  .list(periodSchema, 2, "periodCount", "periodCount")
+  .refine((periods) => periods.length > 0, say("periodCount"));
 
 /** Each field alone. `statSchemaFor` also checks the minutes, which depend on the match. */
 export const statSchema = z.object({
@@ -49,7 +47,11 @@ export type StatFields = z.output<typeof statSchema>;
 export interface Stat extends StatFields, Stored {}
 
 /** A player's periods as the user saw them when agreeing that a shorter match may cut them. */
-export const confirmedCutsSchema = z.array(z.object({ playerId: field.id, periods: periodsSchema }));
+export const confirmedCutsSchema = field.list(
+  z.object({ playerId: field.id, periods: periodsSchema }),
+  inputLimits.statRows,
+  "tooManyRows",
+);
 export type ConfirmedCuts = z.output<typeof confirmedCutsSchema>;
 
 /** Two devices that start the same row offline must arrive at the same record. */

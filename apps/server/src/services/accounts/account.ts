@@ -1,4 +1,4 @@
-import { displayNameSchema, idSchema, type User } from "@ysr/rules";
+import { displayNameSchema, idSchema, inputLimits, type User } from "@ysr/rules";
 import * as z from "zod";
 import type { Db } from "../../database/tables";
 import { invalid, parse } from "../../errors";
@@ -13,7 +13,11 @@ import { findAppleGrant, revokeAppleGrant } from "./apple-grant";
 import { readUser } from "./sessions";
 
 const choiceSchema = z.xor([z.object({ handOverTo: idSchema }), z.object({ delete: z.literal(true) })]);
-const deletionSchema = z.object({ teams: z.record(z.string(), choiceSchema).default({}) });
+const choicesSchema = z
+  .unknown()
+  .refine((teams) => Object.keys(Object(teams)).length <= inputLimits.teamsInDeletion)
+  .pipe(z.record(z.string(), choiceSchema));
+const deletionSchema = z.object({ teams: choicesSchema.default({}) });
 
 async function lockTeamsOf(trx: Db, lockTeam: LockTeam, userId: string): Promise<TeamWrite[]> {
   const teams = await trx

@@ -1,6 +1,8 @@
 import {
   blankStat,
   idSchema,
+  inputLimits,
+  listSchema,
   type Match,
   minutesPlayed,
   type Problem,
@@ -24,7 +26,9 @@ export interface StatWithMinutes extends Stat {
   minutesPlayed: number;
 }
 
-const rowsSchema = z.object({ rows: z.array(z.looseObject({ playerId: idSchema })) });
+const rowsSchema = z.object({
+  rows: listSchema(z.looseObject({ playerId: idSchema }), inputLimits.statRows, "tooManyRows"),
+});
 
 function withMinutes(row: Stat, match: Match): StatWithMinutes {
   return { ...row, minutesPlayed: minutesPlayed(row.periods, match) };
