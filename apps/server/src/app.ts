@@ -22,7 +22,12 @@ function apiRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
     .use(apiHeaders(parts), requireSession(parts))
     .get("/health", (c) =>
-      c.json({ status: "ok", billing: parts.settings.billing, stores: storesOn(parts.settings) }),
+      c.json({
+        status: "ok",
+        billing: parts.settings.billing,
+        stores: storesOn(parts.settings),
+        links: parts.settings.links,
+      }),
     )
     .route("/billing", notificationRoutes(parts))
     .route("/auth", authRoutes(parts))

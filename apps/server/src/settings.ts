@@ -3,6 +3,12 @@ import * as z from "zod";
 
 const rate = (fallback: number): z.ZodType<number> => z.coerce.number().int().min(1).default(fallback);
 
+const webPage = z.url({ protocol: /^https?$/, error: "must be an https:// address" });
+const contact = z.union(
+  [z.email().transform((email) => `mailto:${email}`), z.url({ protocol: /^(https?|mailto)$/ })],
+  "must be an email or an https:// address",
+);
+
 const variables = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default("127.0.0.1"),
@@ -21,8 +27,10 @@ const variables = z.object({
   APPLE_KEY_ID: z.string().optional(),
   APPLE_KEY_FILE: z.string().optional(),
   APPLE_ROOT_CERTIFICATE_FILE: z.string().optional(),
-  APPLE_ENVIRONMENT: z.enum(["Production", "Sandbox"]).default("Production"),
   GOOGLE_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  PRIVACY_URL: webPage.optional(),
+  TERMS_URL: webPage.optional(),
+  SUPPORT_CONTACT: contact.optional(),
   CORS_ORIGINS: z.string().optional(),
   FAILED_SIGN_INS_PER_15_MINUTES: rate(10),
   WRONG_CODES_PER_ACCOUNT_HOUR: rate(10),
@@ -50,9 +58,10 @@ export interface Settings {
   appleKey: { teamId: string; id: string; file: string } | undefined;
   /** Each store sells only when its file is set. */
   appleRootFile: string | undefined;
-  appleEnvironment: "Production" | "Sandbox";
   googleAccountFile: string | undefined;
   googlePlayUrl: string;
+  /** The operator's own pages, to which the app links. */
+  links: Record<"privacy" | "terms" | "support", string | undefined>;
   failedSignIns: number;
   wrongCodesPerAccount: number;
   wrongCodesPerAddress: number;
@@ -89,9 +98,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     appleAuthUrl: "https://appleid.apple.com/auth",
     appleKey: readAppleKey(set),
     appleRootFile: set.APPLE_ROOT_CERTIFICATE_FILE,
-    appleEnvironment: set.APPLE_ENVIRONMENT,
     googleAccountFile: set.GOOGLE_SERVICE_ACCOUNT_FILE,
     googlePlayUrl: "https://androidpublisher.googleapis.com",
+    links: { privacy: set.PRIVACY_URL, terms: set.TERMS_URL, support: set.SUPPORT_CONTACT },
     failedSignIns: set.FAILED_SIGN_INS_PER_15_MINUTES,
     wrongCodesPerAccount: set.WRONG_CODES_PER_ACCOUNT_HOUR,
     wrongCodesPerAddress: set.WRONG_CODES_PER_ADDRESS_HOUR,

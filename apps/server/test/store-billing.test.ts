@@ -94,7 +94,7 @@ describe("the App Store", () => {
       [header, (await sign({ ...real, expiresDate: day(999) })).split(".")[1], signature].join("."),
       ...(await Promise.all(spoiled.map(async (flaw) => (await appStoreSigner(root, flaw))(real)))),
       ...(await Promise.all(
-        [{ bundleId: "other" }, { environment: "Sandbox" }, { productId: "coins" }].map((more) =>
+        [{ bundleId: "other" }, { environment: "Xcode" }, { productId: "coins" }].map((more) =>
           sign({ ...real, ...more }),
         ),
       )),
@@ -115,6 +115,59 @@ describe("the App Store", () => {
       expect((await report(second, "apple", await sign(transaction))).error.code).toBe("purchase_other_team");
     }
     expect((await entitlement(second)).plan).toBe("free");
+  });
+
+  test.each(["receipt", "notification"])(
+    "a later purchase moves to the team that its %s names",
+    async (way) => {
+      const [first, second] = [await newTeam(server), await newTeam(server)];
+      const old = transactionFor(first);
+      await report(first, "apple", await sign(old));
+      const { latest } = await first.changes();
+
+      const later = transactionFor(second, {
+        originalTransactionId: first.id,
+        purchaseDate: day(0),
+        expiresDate: day(30),
+      });
+      if (way === "receipt") expect((await report(second, "apple", await sign(later))).status).toBe(200);
+      else expect(await notify(day(0), later)).toBe(200);
+      expect((await first.changes(latest)).changes).toMatchObject([
+        { record: { entitlement: { plan: "free" } } },
+      ]);
+
+      // Late news of the old period is taken, so that Apple stops sending it, and moves nothing back.
+      expect(await notify(day(1), old)).toBe(200);
+      expect((await report(first, "apple", await sign(old))).error.code).toBe("purchase_other_team");
+      expect((await entitlement(first)).plan).toBe("free");
+      expect(await entitlement(second)).toMatchObject({ plan: "family", expiresAt: iso(30) });
+    },
+  );
+
+  test("a sandbox purchase counts for a day however it renews, and leaves real ones alone", async () => {
+    const [reviewer, customer] = [await newTeam(server), await newTeam(server)];
+    await report(customer, "apple", await sign(transactionFor(customer)));
+    const bought = transactionFor(reviewer, {
+      environment: "Sandbox",
+      originalTransactionId: customer.id,
+      originalPurchaseDate: day(-100),
+      purchaseDate: day(0),
+      expiresDate: day(0.5),
+    });
+    expect((await report(reviewer, "apple", await sign(bought))).body).toMatchObject({
+      plan: "family",
+      expiresAt: iso(0.5),
+    });
+    for (const at of [0.5, 3]) {
+      await notify(day(at), {
+        ...bought,
+        transactionReason: "RENEWAL",
+        purchaseDate: day(at),
+        expiresDate: day(365),
+      });
+      expect(await entitlement(reviewer)).toMatchObject({ expiresAt: iso(1), renews: false });
+    }
+    expect(await entitlement(customer)).toMatchObject({ plan: "family", expiresAt: iso(7) });
   });
 });
 
@@ -155,6 +208,12 @@ describe("Google Play", () => {
     await report(team, "google", old);
     const replacement = subscribe(team, uuid(), "ACTIVE", 30, { linkedPurchaseToken: old });
     expect((await report(team, "google", replacement)).body.expiresAt).toBe(iso(30));
+  });
+
+  test("a licence tester's purchase counts for a day", async () => {
+    const team = await newTeam(server);
+    const token = subscribe(team, uuid(), "ACTIVE", 300, { testPurchase: {}, startTime: iso(0) });
+    expect((await report(team, "google", token)).body).toMatchObject({ plan: "family", expiresAt: iso(1) });
   });
 
   test("the server asks again, and so learns of a renewal and of a refund", async () => {

@@ -4,6 +4,7 @@ import * as teams from "./migrations/20270106070100-teams";
 import * as records from "./migrations/20270106070200-records";
 import * as purchases from "./migrations/20270106092500-purchases";
 import * as uploads from "./migrations/20270106103500-uploads";
+import * as sandboxPurchases from "./migrations/20270110054936-sandbox-purchases";
 import type { Db } from "./tables";
 
 /** Listed here, not read from the folder, so that the server can be bundled into one file. */
@@ -13,6 +14,7 @@ const migrations: Record<string, Migration> = {
   "20270106070200-records": records,
   "20270106092500-purchases": purchases,
   "20270106103500-uploads": uploads,
+  "20270110054936-sandbox-purchases": sandboxPurchases,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -48,6 +48,8 @@ export interface PurchaseRow {
   asOf: string;
   /** When to ask Google again. */
   checkAt: string | null;
+  /** Null for a real purchase. One from a store's sandbox cost nothing, and counts no longer than this. */
+  sandboxUntil: string | null;
 }
 
 export interface Tables {

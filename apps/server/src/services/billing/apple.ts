@@ -12,16 +12,20 @@ import {
   readOwnersReceipt,
   recordPurchase,
   requireStore,
+  sandboxLimit,
 } from "./purchases";
 
 const transactionSchema = z.object({
   originalTransactionId: z.string(),
   bundleId: z.string(),
-  environment: z.string(),
+  // App Review and TestFlight buy in the sandbox, against the same server as everyone else.
+  environment: z.enum(["Production", "Sandbox"]),
   productId: z.string(),
   /** The app buys with the team's id here. */
   appAccountToken: z.guid().toLowerCase(),
   purchaseDate: z.number(),
+  originalPurchaseDate: z.number().optional(),
+  transactionReason: z.string().optional(),
   expiresDate: z.number(),
   revocationDate: z.number().optional(),
   offerType: z.number().optional(),
@@ -49,12 +53,15 @@ async function readPurchase(
   notifiedAt = 0,
   renewal?: z.output<typeof renewalSchema>,
 ): Promise<PurchaseRow> {
-  const { appId, appleEnvironment } = parts.settings;
   const transaction = await readSigned(parts, jws, transactionSchema);
-  if (transaction.bundleId !== appId || transaction.environment !== appleEnvironment) throw badReceipt();
+  if (transaction.bundleId !== parts.settings.appId) throw badReceipt();
   const { revocationDate, expiresDate, offerType, offerDiscountType, purchaseDate } = transaction;
+  const { environment, originalTransactionId, originalPurchaseDate = 0, transactionReason } = transaction;
+  const isSandbox = environment === "Sandbox";
+  const boughtAt = transactionReason === "RENEWAL" ? originalPurchaseDate : purchaseDate;
   return {
-    id: transaction.originalTransactionId,
+    // Each environment numbers its own transactions.
+    id: isSandbox ? `sandbox ${originalTransactionId}` : originalTransactionId,
     teamId: transaction.appAccountToken,
     source: "apple",
     productId: productNamed(transaction.productId),
@@ -64,6 +71,7 @@ async function readPurchase(
     // The period comes first, so that the refund of an old one leaves the current one alone.
     asOf: `${iso(purchaseDate)} ${iso(Math.max(notifiedAt, revocationDate ?? 0))}`,
     checkAt: null,
+    sandboxUntil: isSandbox ? sandboxLimit(boughtAt) : null,
   };
 }
 
@@ -71,10 +79,11 @@ export async function reportAppleTransaction(
   parts: Parts,
   caller: TeamCaller,
   input: unknown,
-): Promise<Entitlement | undefined> {
+): Promise<Entitlement> {
   const purchase = await readPurchase(parts, await readOwnersReceipt(parts, caller, "apple", input));
-  if (purchase.teamId !== caller.teamId) throw otherTeam();
-  return recordPurchase(parts, purchase);
+  const entitlement = purchase.teamId === caller.teamId && (await recordPurchase(parts, purchase));
+  if (!entitlement) throw otherTeam();
+  return entitlement;
 }
 
 export async function takeAppleNotification(parts: Parts, input: unknown): Promise<void> {

@@ -17,6 +17,9 @@ const lineItem = z.object({
 
 const subscriptionSchema = z.object({
   subscriptionState: z.string(),
+  startTime: z.string().optional(),
+  /** Present when a licence tester bought it, for nothing. */
+  testPurchase: z.object({}).optional(),
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
   externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),

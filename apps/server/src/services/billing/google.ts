@@ -4,7 +4,14 @@ import type { Parts } from "../../parts";
 import { dayMs } from "../accounts/auth";
 import type { TeamCaller } from "../write-path";
 import { fetchSubscription } from "./google-play";
-import { otherTeam, productNamed, readOwnersReceipt, recordPurchase, storesOn } from "./purchases";
+import {
+  otherTeam,
+  productNamed,
+  readOwnersReceipt,
+  recordPurchase,
+  sandboxLimit,
+  storesOn,
+} from "./purchases";
 
 const hourMs = dayMs / 24;
 
@@ -22,6 +29,7 @@ async function refresh(parts: Parts, teamId: string, token: string): Promise<Ent
   const mustAcknowledge = grants && subscription.acknowledgementState === "ACKNOWLEDGEMENT_STATE_PENDING";
   // Daily, to notice a refund; at expiry, to see the renewal; hourly while a payment is awaited.
   const nextCheck = grants && !mustAcknowledge ? Math.min(now + dayMs, expiry) : now + hourMs;
+  const { testPurchase, startTime } = subscription;
   const purchase: PurchaseRow = {
     id: token,
     teamId,
@@ -32,6 +40,7 @@ async function refresh(parts: Parts, teamId: string, token: string): Promise<Ent
     renews: Number(grants && item.autoRenewingPlan?.autoRenewEnabled === true),
     asOf: new Date(now).toISOString(),
     checkAt: ended.includes(state) ? null : new Date(nextCheck).toISOString(),
+    sandboxUntil: testPurchase ? sandboxLimit(startTime ? Date.parse(startTime) : 0) : null,
   };
   const entitlement = await recordPurchase(
     parts,

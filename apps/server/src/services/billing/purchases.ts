@@ -1,11 +1,13 @@
 import { type Entitlement, type ProductId, productIds, storeProductIds } from "@ysr/rules";
 import * as z from "zod";
-import type { PurchaseRow } from "../../database/tables";
+import type { Db, PurchaseRow } from "../../database/tables";
 import { notFound, parse, type Refusal, refusal } from "../../errors";
 import type { Parts } from "../../parts";
 import type { Settings } from "../../settings";
+import { dayMs } from "../accounts/auth";
+import type { TeamWrite } from "../team-write";
 import { requireOwner } from "../teams/admin";
-import { entitlementOf, readTeamRow } from "../teams/read";
+import { entitlementOf, noPlan, readTeamRow } from "../teams/read";
 import { type TeamCaller, transact } from "../write-path";
 import { setEntitlement } from "./entitlement";
 
@@ -44,44 +46,76 @@ export async function readOwnersReceipt(
   return parse(reportSchema, input).receipt;
 }
 
+/** Long enough for a store's review. Renewals add nothing to it, so a sandbox is no way to a free plan. */
+export function sandboxLimit(boughtAt: number): string {
+  return new Date(boughtAt + dayMs).toISOString();
+}
+
+function limitedIfSandbox(purchase: PurchaseRow, known: PurchaseRow | undefined): PurchaseRow {
+  if (purchase.sandboxUntil === null) return purchase;
+  const earlier = known?.sandboxUntil;
+  const sandboxUntil = earlier && earlier > purchase.sandboxUntil ? earlier : purchase.sandboxUntil;
+  const expiresAt = purchase.expiresAt < sandboxUntil ? purchase.expiresAt : sandboxUntil;
+  return { ...purchase, sandboxUntil, expiresAt, renews: 0 };
+}
+
+/** Gives the team its longest-lasting subscription. */
+async function settlePlan(write: TeamWrite): Promise<Entitlement> {
+  const { parts, trx, team, now } = write;
+  const best = await trx
+    .selectFrom("purchases")
+    .selectAll()
+    .where("teamId", "=", team.id)
+    .orderBy("expiresAt", "desc")
+    .executeTakeFirst();
+  if (!best) return setEntitlement(write, noPlan);
+  const plan = Date.parse(best.expiresAt) > now ? "family" : "free";
+  const terms = ["expiresAt", "productId", "source", "inTrial", "renews"] as const;
+  if (team.plan === plan && terms.every((term) => team[term] === best[term]))
+    return entitlementOf(parts, team);
+  return setEntitlement(write, { ...best, plan, inTrial: best.inTrial === 1, renews: best.renews === 1 });
+}
+
+function findPurchase(db: Db, id: string): Promise<PurchaseRow | undefined> {
+  return db.selectFrom("purchases").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
 /**
  * Keeps what a store says of a subscription, unless a later statement is kept already, so that repeats and
- * statements out of order change nothing. The team gets its longest-lasting subscription.
+ * statements out of order change nothing. A subscription pays for the team that its latest statement names.
+ * Undefined when the named team is gone, or the subscription has moved on from it.
  */
 export function recordPurchase(
   parts: Parts,
   purchase: PurchaseRow,
   replaces?: string,
 ): Promise<Entitlement | undefined> {
+  const { id, teamId } = purchase;
   return transact(parts, async (trx, lockTeam) => {
-    const write = await lockTeam(purchase.teamId, null);
+    const paidFor = (await findPurchase(trx, id))?.teamId ?? teamId;
+    const writes = new Map<string, TeamWrite | undefined>();
+    for (const each of new Set([paidFor, teamId].sort())) writes.set(each, await lockTeam(each, null));
+    const write = writes.get(teamId);
     if (!write) return undefined;
-    const purchases = trx.selectFrom("purchases").selectAll();
-    const known = await purchases.where("id", "=", purchase.id).executeTakeFirst();
-    if (known && known.teamId !== purchase.teamId) throw otherTeam();
+
+    const known = await findPurchase(trx, id);
+    const moves = known !== undefined && known.teamId !== teamId;
+    if (moves && known.asOf >= purchase.asOf) return undefined;
+    const left = moves ? writes.get(known.teamId) : undefined;
+    if (moves && !left)
+      throw refusal(503, "store_unavailable", "This subscription has just changed. Try again");
+
     if (!known || known.asOf <= purchase.asOf) {
+      const row = limitedIfSandbox(purchase, known);
       await trx
         .insertInto("purchases")
-        .values(purchase)
-        .onConflict((conflict) => conflict.column("id").doUpdateSet(purchase))
+        .values(row)
+        .onConflict((conflict) => conflict.column("id").doUpdateSet(row))
         .execute();
     }
-    if (replaces) {
-      await trx
-        .deleteFrom("purchases")
-        .where("id", "=", replaces)
-        .where("teamId", "=", purchase.teamId)
-        .execute();
-    }
-    const best = await purchases
-      .where("teamId", "=", purchase.teamId)
-      .orderBy("expiresAt", "desc")
-      .executeTakeFirstOrThrow();
-    const { team, now } = write;
-    const plan = Date.parse(best.expiresAt) > now ? "family" : "free";
-    const terms = ["expiresAt", "productId", "source", "inTrial", "renews"] as const;
-    if (team.plan === plan && terms.every((term) => team[term] === best[term]))
-      return entitlementOf(parts, team);
-    return setEntitlement(write, { ...best, plan, inTrial: best.inTrial === 1, renews: best.renews === 1 });
+    if (replaces)
+      await trx.deleteFrom("purchases").where("id", "=", replaces).where("teamId", "=", teamId).execute();
+    if (left) await settlePlan(left);
+    return settlePlan(write);
   });
 }
