@@ -6,6 +6,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
+import { OperatorLinks } from "../plan/OperatorLinks";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
 import { NameSheet } from "./NameSheet";
 import { PasswordSheet } from "./PasswordSheet";
@@ -34,6 +35,7 @@ export function AccountScreen(): ReactNode {
       <List>
         <ListRow icon={Trash} title={t("account.delete.title")} danger onPress={() => setSheet("delete")} />
       </List>
+      <OperatorLinks />
       {sheet === "name" && <NameSheet onClose={close} />}
       {sheet === "password" && <PasswordSheet onClose={close} />}
       {sheet === "delete" && <DeleteAccountSheet onClose={close} />}

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
 import { useConfirmed } from "../common/useConfirmed";
+import { SubscriptionWarning } from "../plan/SubscriptionWarning";
 
 const DELETE = "delete";
 
@@ -66,6 +67,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   return (
     <Sheet open title={t("account.delete.title")} onClose={onClose} footer={button}>
       <Text>{t("account.delete.message")}</Text>
+      {/* Every team, since whoever bought a plan goes on paying after handing the team over. */}
+      <SubscriptionWarning teams={teams} />
       {owned.length > 0 && <Text>{t("account.delete.choose")}</Text>}
       {owned.map((team) => (
         <Select

@@ -9,6 +9,7 @@ import { t } from "@/locales";
 import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
 import { useSubmit } from "../common/useSubmit";
+import { OperatorLinks } from "../plan/OperatorLinks";
 import { AppleSignIn } from "./AppleSignIn";
 import { emailInput } from "./credentials";
 import { Welcome } from "./Welcome";
@@ -60,6 +61,7 @@ export function SignInScreen(): ReactNode {
         {t("auth.forgot")}
       </Button>
       {forgot && <Notice>{t("auth.forgotHelp")}</Notice>}
+      <OperatorLinks />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack } from "../common/navigation";
 import { Offers } from "./Offers";
+import { OperatorLinks } from "./OperatorLinks";
+import { ManageSubscription } from "./SubscriptionWarning";
 import { limitInWords, renewalInWords } from "./words";
 
 const benefits = ["stats", "photos", "profiles", "unlimited", "everyone"] as const;
@@ -50,11 +52,13 @@ export function PaywallScreen(): ReactNode {
       )}
       {!paid && isLimit(limit) && <Notice tone="warning">{limitInWords(limit)}</Notice>}
       <Benefits />
+      {isOwner && <ManageSubscription entitlement={team.entitlement} />}
       {isOwner && <Offers />}
       {!isOwner && !paid && <Notice>{t("plan.askOwner", { name: owner?.displayName })}</Notice>}
       <Text variant="note" color="muted">
         {t("plan.kept")}
       </Text>
+      <OperatorLinks />
     </Screen>
   );
 }

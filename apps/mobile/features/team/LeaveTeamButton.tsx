@@ -5,13 +5,15 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { useConfirmed } from "../common/useConfirmed";
+import { SubscriptionWarning } from "../plan/SubscriptionWarning";
 import { useIsOwner } from "./useIsOwner";
 
 /** A member leaves; the owner, who cannot, deletes the team. */
 export function LeaveTeamButton(): ReactNode {
   const account = useAccount();
   const user = useUser();
-  const { id, name } = useTeam();
+  const team = useTeam();
+  const { id, name } = team;
   const { queue } = useOpenTeam();
   const isOwner = useIsOwner();
   const { run, busy } = useConfirmed();
@@ -30,6 +32,7 @@ export function LeaveTeamButton(): ReactNode {
       {
         title: t(`${words}.title`, { name }),
         message,
+        detail: isOwner && <SubscriptionWarning teams={[team]} />,
         confirmLabel: t(`${words}.confirm`),
         destructive: true,
       },

@@ -45,6 +45,15 @@ export const plan = {
   unavailable: "Purchases are unavailable here.",
   askOwner: "Ask the owner, {{name}}, to get the family plan. It covers everyone in the team.",
   kept: "If the plan ends, nothing is deleted: what you recorded stays readable.",
+  keepsCharging:
+    "Deleting does not cancel the family plan of {{name}}. If you pay for it, the store goes on charging you until you cancel it there.",
+  manage: { apple: "App Store subscriptions", google: "Google Play subscriptions" },
+  links: {
+    privacy: "Privacy policy",
+    terms: "Terms of use",
+    support: "Get help",
+    failed: "This device could not open {{address}}",
+  },
   test: {
     title: "Test billing",
     hint: "This server takes test purchases. Nobody is charged.",

@@ -47,6 +47,15 @@ export const plan: Translation<"plan"> = {
   unavailable: "ここでは購入できません。",
   askOwner: "オーナーの{{name}}さんにファミリープランの購入を依頼してください。チーム全員が使えます。",
   kept: "プランが終了してもデータは削除されず、記録した内容は引き続き閲覧できます。",
+  keepsCharging:
+    "削除しても「{{name}}」のファミリープランは解約されません。お支払い中の方は、ストアで解約するまで請求が続きます。",
+  manage: { apple: "App Storeで管理", google: "Google Playで管理" },
+  links: {
+    privacy: "プライバシーポリシー",
+    terms: "利用規約",
+    support: "お問い合わせ",
+    failed: "この端末では {{address}} を開けませんでした。",
+  },
   test: {
     title: "テスト課金",
     hint: "このサーバーはテスト購入を受け付けます。料金はかかりません。",

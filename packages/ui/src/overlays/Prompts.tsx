@@ -68,7 +68,7 @@ function Confirmation(): ReactNode {
   const question = usePrompts((state) => state.questions[0]);
   if (!question) return null;
 
-  const { title, message, confirmLabel, cancelLabel = labels.cancel, destructive, answer } = question;
+  const { title, message, detail, confirmLabel, cancelLabel = labels.cancel, destructive, answer } = question;
   const decline = (): void => answer(false);
   const actions = (
     <>
@@ -85,6 +85,7 @@ function Confirmation(): ReactNode {
       <Dimmed onPressOutside={decline}>
         <DialogPanel title={title} actions={actions}>
           {message ? <Text color="muted">{message}</Text> : null}
+          {detail}
         </DialogPanel>
       </Dimmed>
     </QuestionFrame>

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 import type { NoticeTone } from "../display/states";
@@ -5,6 +6,8 @@ import type { NoticeTone } from "../display/states";
 export interface Question {
   title: string;
   message?: string;
+  /** Shown under the message, such as a warning with a link. */
+  detail?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
