@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { name, say } from "../input/fields";
+import { list, name, say } from "../input/fields";
 import { inputLimits } from "../input/limits";
 import { plainText } from "../input/text";
 
@@ -14,6 +14,8 @@ export interface User {
 export interface Session {
   token: string;
   user: User;
+  /** Comes with a password sign-in. Sent with the next, it shows that this device has signed in before. */
+  devicePass?: string;
 }
 
 const email = z
@@ -32,6 +34,9 @@ const typedPassword = z
 const newPassword = typedPassword.min(inputLimits.passwordMin, say("passwordLength"));
 
 export const signInSchema = z.object({ email, password: typedPassword });
+export const devicePassesSchema = z.object({
+  devicePasses: list(z.string(), inputLimits.devicePasses, "invalid").default([]),
+});
 export const registrationSchema = z.object({ email, password: newPassword, displayName: name });
 export const appleSignInSchema = z.object({
   identityToken: z.string(say("required")),

@@ -4,6 +4,7 @@ import { signedOut } from "../../errors";
 import type { Parts } from "../../parts";
 import { isSigned, sign } from "../../secret";
 import { dayMs, sessionMs } from "./auth";
+import { endSurplusSessions } from "./surplus-sessions";
 
 export interface ActiveSession {
   id: string;
@@ -27,11 +28,9 @@ export async function readUser(db: Db, userId: string): Promise<User> {
 }
 
 /** better-auth stores its token as it is, so ours adds a signature: a copy of the database signs nobody in. */
-export async function issueSession(
-  { db, secret }: Parts,
-  userId: string,
-  storedToken: string,
-): Promise<Session> {
+export async function issueSession(parts: Parts, userId: string, storedToken: string): Promise<Session> {
+  const { db, secret } = parts;
+  await endSurplusSessions(parts, userId, storedToken);
   return {
     token: `${storedToken}.${sign(secret, "session", storedToken)}`,
     user: await readUser(db, userId),

@@ -1,10 +1,11 @@
-import { registrationSchema, type Session, signInSchema } from "@ysr/rules";
+import { devicePassesSchema, registrationSchema, type Session, signInSchema } from "@ysr/rules";
 import { isAPIError } from "better-auth/api";
 import type { Db } from "../../database/tables";
 import { parse, Refusal, refusal } from "../../errors";
 import type { Parts } from "../../parts";
+import { isSigned, sign } from "../../secret";
 import { claimKey, findRepeat } from "../idempotency";
-import { limitGuesses, spend } from "../rate-limits";
+import { type Counter, limitGuesses, spend } from "../rate-limits";
 import { issueSession } from "./sessions";
 
 const signUpGraceMs = 60_000;
@@ -14,16 +15,40 @@ export async function findUserId(db: Db, email: string): Promise<string | undefi
   return user?.id;
 }
 
+async function issueWithPass(parts: Parts, userId: string, storedToken: string): Promise<Session> {
+  return {
+    ...(await issueSession(parts, userId, storedToken)),
+    devicePass: sign(parts.secret, "device", userId),
+  };
+}
+
+/**
+ * Behind a proxy or on a club's Wi-Fi a stranger has the coach's address. So the devices that have signed in to
+ * an account have a count of their own, which only they can use up.
+ */
+async function wrongPasswordCounter(
+  parts: Parts,
+  email: string,
+  address: string,
+  passes: string[],
+): Promise<Counter> {
+  const userId = await findUserId(parts.db, email);
+  const isKnown = userId && passes.some((pass) => isSigned(parts.secret, "device", userId, pass));
+  return parts.rateLimits.failedSignIns(isKnown ? `devices:${userId}` : `${email} ${address}`);
+}
+
 export async function signIn(parts: Parts, address: string, input: unknown): Promise<Session> {
   const body = parse(signInSchema, input);
-  const signedIn = await limitGuesses([parts.rateLimits.failedSignIns(`${body.email} ${address}`)], () =>
+  const { devicePasses } = parse(devicePassesSchema, input);
+  const counter = await wrongPasswordCounter(parts, body.email, address, devicePasses);
+  const signedIn = await limitGuesses([counter], () =>
     parts.auth.api.signInEmail({ body }).catch((error: unknown) => {
       if (isAPIError(error) && error.body?.code === "INVALID_EMAIL_OR_PASSWORD") return undefined;
       throw error;
     }),
   );
   if (!signedIn) throw refusal(401, "wrong_credentials", "Wrong email or password");
-  return issueSession(parts, signedIn.user.id, signedIn.token);
+  return issueWithPass(parts, signedIn.user.id, signedIn.token);
 }
 
 /** Sign-up is two writes. One that was cut off between them must not hold its email address for good. */
@@ -57,7 +82,7 @@ export async function register(
     });
   if (created?.token) {
     await claimKey(db, { userId: created.user.id, key });
-    return issueSession(parts, created.user.id, created.token);
+    return issueWithPass(parts, created.user.id, created.token);
   }
 
   const userId = await findUserId(db, email);
