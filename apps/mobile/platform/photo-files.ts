@@ -47,6 +47,10 @@ export const photoFiles: PhotoFiles = {
     const file = new File(waiting, name);
     if (file.exists) file.delete();
   },
+  async copyToDownloads(name, downloadName) {
+    downloads.create({ idempotent: true });
+    await new File(waiting, name).copy(new File(downloads, downloadName), { overwrite: true });
+  },
   async removeDownloads(isUnwanted) {
     for (const file of downloads.exists ? downloads.list() : []) if (isUnwanted(file.name)) file.delete();
   },

@@ -79,6 +79,11 @@ export const photoFiles: PhotoFiles = {
     form.append("photo", await read("waiting", name), name);
   },
   remove: (name) => remove("waiting", name),
+  async copyToDownloads(name, downloadName) {
+    const bytes = await (await read("waiting", name)).arrayBuffer();
+    await (await database()).put("downloads", { bytes, savedAt: Date.now() }, downloadName);
+    await removeOldestDownloads();
+  },
   async removeDownloads(isUnwanted) {
     const names = await (await database()).getAllKeys("downloads");
     await Promise.all(names.filter(isUnwanted).map((name) => remove("downloads", name)));

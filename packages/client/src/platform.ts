@@ -12,6 +12,8 @@ export interface PhotoFiles {
   /** Adds the file to the form as its `photo` field. */
   attach(form: FormData, name: string): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Copies a waiting file among the downloads. */
+  copyToDownloads(name: string, downloadName: string): Promise<void>;
   removeDownloads(isUnwanted: (name: string) => boolean): Promise<void>;
 }
 

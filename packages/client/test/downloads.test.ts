@@ -19,13 +19,21 @@ async function teamWithPhotos() {
   return { ...team, matchId, photos };
 }
 
+test("an uploaded photo stays on its sender's device in both sizes, and its waiting file goes", async () => {
+  const { coach, team, photos } = await teamWithPhotos();
+  const names = photos.flatMap((id) => ["url", "thumbnailUrl"].map((size) => `${team.id}_${id}_${size}.jpg`));
+  expect(coach.hardware.downloads).toEqual(new Set(names));
+  expect(coach.hardware.files.size).toBe(0);
+});
+
 test("a deleted photo leaves every device, as do those of a deleted match", async () => {
   const { coach, parent, syncAll, matchId, photos } = await teamWithPhotos();
   const held = () => [coach, parent].map((device) => [...device.hardware.downloads]);
   for (const device of [coach, parent]) for (const id of photos) await download(device, id);
   await coach.remove("photo", photos[0]);
   await syncAll();
-  expect(held()).toEqual(Array(2).fill([expect.stringContaining(photos[1])]));
+  const kept = expect.stringContaining(photos[1]);
+  expect(held()).toEqual([[kept, kept], [kept]]);
 
   await parent.start();
   await parent.sync();

@@ -142,10 +142,10 @@ export class OpenTeam {
 
   private showQueue(touched: readonly Write[]): void {
     this.copy.showQueue(this.queue.writes, touched);
-    for (const { file } of touched) {
+    for (const { recordId, file } of touched) {
       const isDone =
         file && !this.closed && !this.queue.writes.some((write) => write.file?.name === file.name);
-      if (isDone) void this.context.platform.photoFiles.remove(file.name);
+      if (isDone) void this.downloads.takeOver(recordId, file.name);
     }
     this.publish();
   }

@@ -51,6 +51,7 @@ export function newHardware() {
     photoFiles: {
       attach: async (form, name) => form.append("photo", files.get(name), name),
       remove: async (name) => void files.delete(name),
+      copyToDownloads: async (name, downloadName) => void (files.has(name) && downloads.add(downloadName)),
       removeDownloads: async (isUnwanted) =>
         [...downloads].filter(isUnwanted).forEach((name) => downloads.delete(name)),
     },
