@@ -8,7 +8,7 @@ import {
   type Video,
   videoSchema,
 } from "@ysr/rules";
-import { Button, Column, Notice } from "@ysr/ui";
+import { Button, Column, Notice, Text } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import type { ReactNode } from "react";
@@ -99,6 +99,11 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
           autoCorrect={false}
           onSubmitEditing={submission.submit}
         />
+        {form.formState.errors.url && !link && (
+          <Text variant="note" color="muted">
+            {t("videos.sites")}
+          </Text>
+        )}
         <Button compact variant="secondary" icon={ClipboardPaste} alignSelf="flex-start" onPress={paste}>
           {t("videos.paste")}
         </Button>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type Glyph, Icon } from "../display/Icon";
 import { Text } from "../display/Text";
+import { TOUCH_SIZE } from "../theme/config";
 import { Tappable, type TappableProps } from "./Tappable";
 
 interface ChipProps extends Omit<TappableProps, "children"> {
@@ -22,14 +23,15 @@ export function Chip({ children, selected, icon, ...props }: ChipProps): ReactNo
       gap={6}
       maxWidth="100%"
       paddingHorizontal="md"
-      borderRadius="full"
+      paddingVertical={6}
+      borderRadius={TOUCH_SIZE / 2}
       borderWidth={1}
       borderColor={selected ? "accent" : "border"}
       backgroundColor={selected ? "accent-tint" : "surface"}
       {...props}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>
+      <Text variant="label" color={color} flexShrink={1}>
         {children}
       </Text>
     </Tappable>
