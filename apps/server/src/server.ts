@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { inputLimits } from "@ysr/rules";
 import { createApp } from "./app";
+import { keepErasing } from "./database/erasure";
+import { lockFolder } from "./database/folder";
 import { Relay } from "./live/relay";
 import { Sockets } from "./live/sockets";
 import { openParts, type Parts, type StandIns } from "./parts";
@@ -23,8 +25,9 @@ export interface RunningServer {
 const stopGraceMs = 5000;
 const choresEveryMs = 60_000;
 
-async function serve(parts: Parts): Promise<RunningServer> {
+async function serve(parts: Parts, held: AsyncDisposableStack): Promise<RunningServer> {
   const { settings } = parts;
+  held.defer(await keepErasing(parts.db, parts.log));
   await announceBillingMode(parts);
   await removeDiscardedFiles(parts);
 
@@ -53,7 +56,7 @@ async function serve(parts: Parts): Promise<RunningServer> {
     await Promise.race([server.stop(), sleep(stopGraceMs, undefined, { ref: false })]);
     void server.stop(true);
     await relay?.stop();
-    await parts.close();
+    await held.disposeAsync();
   }
 
   let stopping: Promise<void> | undefined;
@@ -61,10 +64,16 @@ async function serve(parts: Parts): Promise<RunningServer> {
 }
 
 /** Settings that are left out take their defaults, whatever the environment says. */
-export async function startServer({ clock, logTo, ...settings }: ServerOptions = {}): Promise<RunningServer> {
-  const parts = await openParts({ ...readSettings({}), ...settings }, { clock, logTo });
-  return serve(parts).catch(async (error: unknown) => {
-    await parts.close();
+export async function startServer({ clock, logTo, ...given }: ServerOptions = {}): Promise<RunningServer> {
+  const settings = { ...readSettings({}), ...given };
+  const held = new AsyncDisposableStack();
+  try {
+    if (!settings.databaseUrl && !settings.inMemory) held.use(lockFolder(settings.dataDir));
+    const parts = await openParts(settings, { clock, logTo });
+    held.defer(parts.close);
+    return await serve(parts, held);
+  } catch (error) {
+    await held.disposeAsync();
     throw error;
-  });
+  }
 }

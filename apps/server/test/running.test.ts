@@ -33,7 +33,7 @@ test("settings have safe defaults, and a wrong one is named", () => {
   expect(() => readSettings({ APPLE_KEY_ID: "KEY1234567" })).toThrow("APPLE_KEY_FILE");
 });
 
-test("two processes can start at once on an empty installation, and stop cleanly", async () => {
+test.if(postgresUrl !== undefined)("two processes can start at once on an empty PostgreSQL", async () => {
   await using site = await installation();
   const started = await times(2, () => spawnServer(site));
   using first = started[0];
@@ -41,10 +41,22 @@ test("two processes can start at once on an empty installation, and stop cleanly
   const team = await newTeam(first);
   expect(await clientOf(second, team.api.token).get("/teams")).toHaveLength(1);
   expect(statSync(join(site.dataDir, "secret")).mode & 0o077).toBe(0);
+});
 
-  const socket = await readySocket(first, team.id, team.api.token);
-  first.child.kill("SIGTERM");
-  expect([await socket.closed, await first.child.exited]).toEqual([1001, 0]);
+test.if(postgresUrl === undefined)("a second server on one SQLite folder is refused", async () => {
+  await using site = await installation();
+  using first = await spawnServer(site);
+  await expect(site.start()).rejects.toThrow(`already running on ${site.dataDir}`);
+  expect(await (await newTeam(first)).list("matches")).toEqual([]);
+});
+
+test("a server stops cleanly", async () => {
+  await using site = await installation();
+  using server = await spawnServer(site);
+  const team = await newTeam(server);
+  const socket = await readySocket(server, team.id, team.api.token);
+  server.child.kill("SIGTERM");
+  expect([await socket.closed, await server.child.exited]).toEqual([1001, 0]);
 });
 
 test("a killed server keeps every write that it acknowledged", async () => {

@@ -1,15 +1,16 @@
 import { Database } from "bun:sqlite";
-import { existsSync, readdirSync } from "node:fs";
-import { cp, mkdir } from "node:fs/promises";
-import { join } from "node:path";
+import { existsSync, readdirSync, statSync } from "node:fs";
+import { mkdir, open, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
 import { renewEpoch } from "../database/epoch";
-import { sqlitePath } from "../database/open";
+import { createPrivately, refuseIfMovedToPostgres, sqlitePath } from "../database/folder";
 import { openParts, type Parts } from "../parts";
 import { thumbnailPath } from "../services/photos/files";
 import type { Settings } from "../settings";
 
-function requireSqlite({ databaseUrl }: Settings): void {
+function requireSqlite({ databaseUrl, dataDir }: Settings): void {
   if (databaseUrl) throw new Error("This works on SQLite. For PostgreSQL, see docs/server.md.");
+  refuseIfMovedToPostgres(dataDir);
 }
 
 export function requireComplete(folder: string): void {
@@ -28,9 +29,53 @@ async function makeEmpty(folder: string): Promise<void> {
   if (readdirSync(folder).length > 0) throw new Error(`${folder} is not empty. Nothing was changed.`);
 }
 
-function photoPaths(database: Database): string[] {
+/** Other users cannot read the copy at any moment, whatever the mode of the original. */
+async function copyPrivately(from: string, to: string): Promise<void> {
+  await using source = await open(from);
+  await mkdir(dirname(to), { recursive: true, mode: 0o700 });
+  await writeFile(to, source.createReadStream({ autoClose: false }), { mode: 0o600, flush: true });
+}
+
+function photoPaths(database: Database): Set<string> {
   const photos = database.query<{ storagePath: string }, []>("select storagePath from photos").all();
-  return photos.flatMap(({ storagePath }) => [storagePath, thumbnailPath(storagePath)]);
+  return new Set(photos.flatMap(({ storagePath }) => [storagePath, thumbnailPath(storagePath)]));
+}
+
+function without(paths: Iterable<string>, others: Set<string>): string[] {
+  return [...paths].filter((path) => !others.has(path));
+}
+
+/** Returns the paths of the photos that the snapshot lists. */
+async function takeSnapshot(live: Database, path: string): Promise<Set<string>> {
+  await rm(path, { force: true });
+  createPrivately(path);
+  live.run("vacuum into ?", [path]);
+  using snapshot = new Database(path, { readonly: true });
+  return photoPaths(snapshot);
+}
+
+/**
+ * Copies the database and the photos that it lists. If one of them is deleted before its turn, the snapshot is
+ * taken again, and only photos that are new since then are left to copy. Returns the files that are missing.
+ */
+async function copyInStep(dataDir: string, target: string): Promise<string[]> {
+  using live = new Database(sqlitePath(dataDir), { readonly: true });
+  const copied = new Set<string>();
+  for (;;) {
+    const listed = await takeSnapshot(live, sqlitePath(target));
+    for (const path of without(listed, copied)) {
+      await copyPrivately(join(dataDir, "photos", path), join(target, "photos", path)).then(
+        () => copied.add(path),
+        (error: NodeJS.ErrnoException) => {
+          if (error.code !== "ENOENT") throw error;
+        },
+      );
+    }
+    const missing = without(listed, copied);
+    if (without(missing, photoPaths(live)).length > 0) continue;
+    for (const path of without(copied, listed)) await rm(join(target, "photos", path));
+    return missing;
+  }
 }
 
 /** Safe while the server runs. The secret is copied last, so a backup that has it is whole. */
@@ -39,23 +84,8 @@ export async function backUp(settings: Settings, target: string): Promise<void> 
   requireSqlite(settings);
   requireComplete(dataDir);
   await makeEmpty(target);
-
-  using live = new Database(sqlitePath(dataDir), { readonly: true });
-  live.run("vacuum into ?", [sqlitePath(target)]);
-  using snapshot = new Database(sqlitePath(target), { readonly: true });
-  const missing = new Set<string>();
-  for (const path of photoPaths(snapshot)) {
-    await cp(join(dataDir, "photos", path), join(target, "photos", path)).catch(
-      (error: NodeJS.ErrnoException) => {
-        if (error.code !== "ENOENT") throw error;
-        missing.add(path);
-      },
-    );
-  }
-  await cp(join(dataDir, "secret"), join(target, "secret"));
-
-  // A photo that someone deleted during the copy is no loss.
-  const lost = photoPaths(live).filter((path) => missing.has(path));
+  const lost = await copyInStep(dataDir, target);
+  await copyPrivately(join(dataDir, "secret"), join(target, "secret"));
   if (lost.length > 0)
     throw new Error(`The backup was made, but DATA_DIR lacks these photos:\n${lost.join("\n")}`);
 }
@@ -71,6 +101,9 @@ export async function restore(settings: Settings, backup: string): Promise<void>
   requireSqlite(settings);
   requireComplete(backup);
   await makeEmpty(settings.dataDir);
-  await cp(backup, settings.dataDir, { recursive: true });
+  for (const path of readdirSync(backup, { recursive: true, encoding: "utf8" })) {
+    const from = join(backup, path);
+    if (statSync(from).isFile()) await copyPrivately(from, join(settings.dataDir, path));
+  }
   await markRestored(settings);
 }

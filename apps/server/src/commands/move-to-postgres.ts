@@ -1,5 +1,6 @@
 import { Database } from "bun:sqlite";
-import { openDatabase, sqlitePath } from "../database/open";
+import { lockFolder, markMovedToPostgres, sqlitePath } from "../database/folder";
+import { hasAccounts, openDatabase } from "../database/open";
 import type { Db, Tables } from "../database/tables";
 import { createLog } from "../log";
 import type { Settings } from "../settings";
@@ -44,22 +45,23 @@ async function copyTable(source: Database, target: Db, table: keyof Tables): Pro
 export async function moveToPostgres(settings: Settings): Promise<void> {
   if (!settings.databaseUrl) throw new Error("Set DATABASE_URL to the empty PostgreSQL database.");
   requireComplete(settings.dataDir);
+  using _lock = lockFolder(settings.dataDir);
   const log = createLog(settings.logLevel, process.stdout);
-  // Opening migrates it, so that both sides have the same columns.
-  await (await openDatabase({ ...settings, databaseUrl: undefined }, log)).db.destroy();
-
-  using source = new Database(sqlitePath(settings.dataDir));
-  // Holding the write lock keeps a server that is still running from changing it halfway.
-  source.run("begin immediate");
   const { db } = await openDatabase(settings, log);
   await db
     .transaction()
     .execute(async (trx) => {
-      if (await trx.selectFrom("users").select("id").limit(1).executeTakeFirst()) {
+      if (await hasAccounts(trx))
         throw new Error("The PostgreSQL database already has accounts. Nothing was changed.");
-      }
+      // Opening migrates it, so that both sides have the same columns.
+      await (await openDatabase({ ...settings, databaseUrl: undefined }, log)).db.destroy();
+      using source = new Database(sqlitePath(settings.dataDir));
+      // Holding the write lock keeps another command from changing it halfway.
+      source.run("begin immediate");
       await trx.deleteFrom("serverState").execute();
       for (const table of Object.keys(order) as (keyof Tables)[]) await copyTable(source, trx, table);
     })
     .finally(() => db.destroy());
+  markMovedToPostgres(settings.dataDir);
+  log.info(`Moved. Once the server runs well on PostgreSQL, delete ${sqlitePath(settings.dataDir)}`);
 }

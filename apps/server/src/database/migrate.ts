@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator } from "kysely/migration";
 import * as accounts from "./migrations/20270106070000-accounts";
 import * as teams from "./migrations/20270106070100-teams";
@@ -5,16 +6,19 @@ import * as records from "./migrations/20270106070200-records";
 import * as purchases from "./migrations/20270106092500-purchases";
 import * as uploads from "./migrations/20270106103500-uploads";
 import * as sandboxPurchases from "./migrations/20270110054936-sandbox-purchases";
+import * as erasure from "./migrations/20270110055131-erasure";
+import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
 /** Listed here, not read from the folder, so that the server can be bundled into one file. */
-const migrations: Record<string, Migration> = {
+export const migrations: Record<string, Migration> = {
   "20270106070000-accounts": accounts,
   "20270106070100-teams": teams,
   "20270106070200-records": records,
   "20270106092500-purchases": purchases,
   "20270106103500-uploads": uploads,
   "20270110054936-sandbox-purchases": sandboxPurchases,
+  "20270110055131-erasure": erasure,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {
@@ -26,10 +30,32 @@ async function isNewerThanServer(db: Db): Promise<boolean> {
   return applied.some(({ name }) => !Object.hasOwn(migrations, name));
 }
 
-export async function migrate(db: Db): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return;
-  if (!(await isNewerThanServer(db).catch(() => false))) throw error;
-  throw new Error("This database was written by a newer version of Youth Soccer Record. Update the server.");
+/** Answers whether there was any to run. */
+async function runPending(db: Db, all: Record<string, Migration>): Promise<boolean> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => all } });
+  const { error, results = [] } = await migrator.migrateToLatest();
+  if (error) throw error;
+  return results.length > 0;
+}
+
+/** Foreign keys are off, so that a migration can rebuild a table, and are checked before the commit instead. */
+function migrateSqlite(db: Db, all: Record<string, Migration>): Promise<void> {
+  return withoutForeignKeys(db, async (trx) => {
+    if (!(await runPending(trx, all))) return;
+    const [orphan] = (await sql<{ table: string }>`pragma foreign_key_check`.execute(trx)).rows;
+    if (orphan)
+      throw new Error(`Migrating would leave ${orphan.table} with a broken reference. Nothing was changed.`);
+  });
+}
+
+/** All or nothing. On SQLite nothing cascades in a migration: one that deletes rows must delete their children. */
+export async function migrate(db: Db, all = migrations): Promise<void> {
+  try {
+    await (isSqlite(db) ? migrateSqlite(db, all) : runPending(db, all));
+  } catch (error) {
+    if (!(await isNewerThanServer(db).catch(() => false))) throw error;
+    throw new Error(
+      "This database was written by a newer version of Youth Soccer Record. Update the server.",
+    );
+  }
 }

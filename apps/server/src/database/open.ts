@@ -1,14 +1,27 @@
-import { join } from "node:path";
 import { Kysely, PostgresDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
 import type { Logger } from "pino";
 import type { Settings } from "../settings";
+import {
+  createPrivately,
+  keepPrivate,
+  markMovedToPostgres,
+  refuseIfMovedToPostgres,
+  sqlitePath,
+} from "./folder";
 import { migrate } from "./migrate";
 import { sqliteDialect } from "./sqlite";
 import type { Db } from "./tables";
 
-export function sqlitePath(dataDir: string): string {
-  return join(dataDir, "database.sqlite");
+function prepareSqliteFile({ dataDir, inMemory }: Settings): string {
+  if (inMemory) return ":memory:";
+  refuseIfMovedToPostgres(dataDir);
+  createPrivately(sqlitePath(dataDir));
+  return sqlitePath(dataDir);
+}
+
+export async function hasAccounts(db: Db): Promise<boolean> {
+  return (await db.selectFrom("users").select("id").limit(1).executeTakeFirst()) !== undefined;
 }
 
 function openPool(connectionString: string, log: Logger): Pool {
@@ -23,13 +36,14 @@ function openPool(connectionString: string, log: Logger): Pool {
 
 /** Migrated and ready. The pool is null on SQLite. */
 export async function openDatabase(settings: Settings, log: Logger): Promise<{ db: Db; pool: Pool | null }> {
+  keepPrivate(settings.dataDir);
   const pool = settings.databaseUrl ? openPool(settings.databaseUrl, log) : null;
-  const dialect = pool
-    ? new PostgresDialect({ pool })
-    : sqliteDialect(settings.inMemory ? ":memory:" : sqlitePath(settings.dataDir));
+  const dialect = pool ? new PostgresDialect({ pool }) : sqliteDialect(prepareSqliteFile(settings));
   const db: Db = new Kysely({ dialect });
   try {
     await migrate(db);
+    // Not for an empty one, which may have been named before its `move-to-postgres`.
+    if (pool && (await hasAccounts(db))) markMovedToPostgres(settings.dataDir);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -64,7 +64,7 @@ export interface Tables {
   };
   verifications: AuthRow & { identifier: string; value: string; expiresAt: string };
   idempotencyKeys: { userId: string; key: string; recordId: string };
-  serverState: { epoch: string; billing: string | null };
+  serverState: { epoch: string; billing: string | null; erasuresDue: number };
   /** Files to remove. Those of an upload that is still on its way have a `keepUntil`. */
   discardedFiles: { path: string; keepUntil: string | null };
 
