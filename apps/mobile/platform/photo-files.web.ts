@@ -1,5 +1,5 @@
 import type { PhotoFiles } from "@ysr/client";
-import { type IDBPDatabase, openDB } from "idb";
+import { connectTo } from "@ysr/client/connection";
 import { newId } from "./ids";
 
 // Bytes, since Safari's private windows refuse to store a Blob.
@@ -9,27 +9,26 @@ type Folders = { waiting: Folder; downloads: Folder };
 // A phone's system empties a full cache, but a browser would refuse to store the next edit.
 const mostDownloads = 500;
 
-let opening: Promise<IDBPDatabase<Folders>> | undefined;
 const shown = new Map<string, string>();
 
-function database(): Promise<IDBPDatabase<Folders>> {
-  return (opening ??= openDB<Folders>("youth-soccer-record-pictures", 1, {
-    upgrade(created) {
-      created.createObjectStore("waiting");
-      created.createObjectStore("downloads").createIndex("savedAt", "savedAt");
-    },
-  }));
+const run = connectTo<Folders>("youth-soccer-record-pictures", (created) => {
+  created.createObjectStore("waiting");
+  created.createObjectStore("downloads").createIndex("savedAt", "savedAt");
+});
+
+async function write(folder: keyof Folders, name: string, bytes: ArrayBuffer): Promise<void> {
+  await run((database) => database.put(folder, { bytes, savedAt: Date.now() }, name));
 }
 
 async function copyInto(folder: keyof Folders, name: string, uri: string): Promise<void> {
   const response = await fetch(uri, { cache: "no-store" });
   // A Wi-Fi login page answers 200 to anything.
   if (response.headers.get("Content-Type") !== "image/jpeg") throw new Error("The answer is not a photo");
-  await (await database()).put(folder, { bytes: await response.arrayBuffer(), savedAt: Date.now() }, name);
+  await write(folder, name, await response.arrayBuffer());
 }
 
 async function read(folder: keyof Folders, name: string): Promise<Blob> {
-  const file = await (await database()).get(folder, name);
+  const file = await run((database) => database.get(folder, name));
   if (!file) throw new Error("The photo is no longer on this device");
   return new Blob([file.bytes], { type: "image/jpeg" });
 }
@@ -43,11 +42,11 @@ async function show(folder: keyof Folders, name: string): Promise<string> {
 async function remove(folder: keyof Folders, name: string): Promise<void> {
   URL.revokeObjectURL(shown.get(name) ?? "");
   shown.delete(name);
-  await (await database()).delete(folder, name);
+  await run((database) => database.delete(folder, name));
 }
 
 async function removeOldestDownloads(): Promise<void> {
-  const oldestFirst = await (await database()).getAllKeysFromIndex("downloads", "savedAt");
+  const oldestFirst = await run((database) => database.getAllKeysFromIndex("downloads", "savedAt"));
   await Promise.all(oldestFirst.slice(0, -mostDownloads).map((name) => remove("downloads", name)));
 }
 
@@ -67,7 +66,7 @@ export function waitingUri(name: string): Promise<string> {
 }
 
 export async function downloadedUri(name: string, address: () => Promise<string>): Promise<string> {
-  if (!(await (await database()).getKey("downloads", name))) {
+  if (!(await run((database) => database.getKey("downloads", name)))) {
     await copyInto("downloads", name, await address());
     await removeOldestDownloads();
   }
@@ -81,11 +80,11 @@ export const photoFiles: PhotoFiles = {
   remove: (name) => remove("waiting", name),
   async copyToDownloads(name, downloadName) {
     const bytes = await (await read("waiting", name)).arrayBuffer();
-    await (await database()).put("downloads", { bytes, savedAt: Date.now() }, downloadName);
+    await write("downloads", downloadName, bytes);
     await removeOldestDownloads();
   },
   async removeDownloads(isUnwanted) {
-    const names = await (await database()).getAllKeys("downloads");
+    const names = await run((database) => database.getAllKeys("downloads"));
     await Promise.all(names.filter(isUnwanted).map((name) => remove("downloads", name)));
   },
 };

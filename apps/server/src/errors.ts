@@ -26,6 +26,8 @@ export function refusal(status: ContentfulStatusCode, code: string, message: str
 
 export const signedOut = (): Refusal => refusal(401, "signed_out", "Sign in to continue");
 export const teamNotFound = (): Refusal => refusal(404, "team_not_found", "Team not found");
+export const teamDeleted = (): Refusal =>
+  new Refusal(404, { error: { code: "team_not_found", message: "This team was deleted", deleted: true } });
 export const teamLost = (): Refusal =>
   refusal(404, "team_lost", "The server was restored from a backup in which you are not in this team");
 export const notFound = (): Refusal => refusal(404, "not_found", "Not found");

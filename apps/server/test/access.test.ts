@@ -34,6 +34,7 @@ const table = {
   "POST /auth/apple/nonce": [anyone],
   "POST /auth/apple": [anyone, () => appleId.signInBody(server)],
   "POST /auth/logout": [signedIn],
+  "GET /auth/deletions/:userId": [anyone],
   "GET /account": [signedIn],
   "PATCH /account": [signedIn, () => ({ displayName: "Renamed" })],
   "POST /account/password": [

@@ -1,5 +1,6 @@
 export type { Account } from "./account/account";
 export { Client, type SessionState } from "./account/client";
+export type { Backlog, News } from "./account/news";
 export { unsentVersion } from "./copy/overlay";
 export type { TableView } from "./copy/table";
 export { PauseWhile } from "./hooks/pause";
@@ -22,4 +23,5 @@ export {
   type Write,
 } from "./queue/write";
 export type { DeviceStore } from "./storage/device-store";
+export { StoreError } from "./storage/store-error";
 export type { OpenTeam, SyncStatus } from "./sync/open-team";

@@ -146,7 +146,9 @@ test.each(["removal", "deletion"])(
     );
     await failureOf(parent);
     await until(() => !parent.team);
-    expect(parent.account.state.getState().removedFrom).toEqual({ name: "Blue U10", unsent: 1 });
+    expect(parent.account.news.departures.all()).toEqual([
+      { teamId: team.id, name: "Blue U10", unsent: 1, wasDeleted: end === "deletion" },
+    ]);
     expect(await parent.account.fetchTeams()).toEqual([]);
   },
 );

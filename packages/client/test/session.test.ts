@@ -49,6 +49,8 @@ test("signing out leaves nothing on the device", async () => {
   await parent.team.drafts.set("match", { opponent: "Half typed" });
   expect(parent.account.unsentWrites()).toHaveLength(1);
   await parent.client.signOut();
+  parent.isOnline = true;
+  await parent.client.leftovers.settle();
   expect([await parent.hardware.store.list(""), await parent.hardware.secret.read()]).toEqual([[], null]);
 });
 
@@ -58,7 +60,9 @@ test("removal from a team wipes its copy at once", async () => {
   await until(() => parent.view("player").all().length === 1);
   await coach.account.api("DELETE", `/teams/${team.id}/members/${parent.userId}`);
   await until(() => !parent.team);
-  expect(parent.account.state.getState().removedFrom).toEqual({ name: "Blue U10", unsent: 0 });
+  expect(parent.account.news.departures.all()).toEqual([
+    { teamId: team.id, name: "Blue U10", unsent: 0, wasDeleted: false },
+  ]);
   expect(JSON.stringify(await parent.hardware.store.list(""))).not.toContain("Aoi");
 });
 

@@ -1,6 +1,6 @@
 import { useAccount, useClient, useTeams, useUser } from "@ysr/client";
 import type { Team } from "@ysr/rules";
-import { Button, ErrorCard, Loading, type Option, Select, Sheet, Text, toast } from "@ysr/ui";
+import { Button, ErrorCard, Loading, type Option, Select, Sheet, Text } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
@@ -36,11 +36,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       id,
       fates[id] === DELETE ? { delete: true } : { handOverTo: fates[id] },
     ]);
-    await account.api("DELETE", "/account", { teams: Object.fromEntries(choices) });
-    await client.signOut();
-    // The server may have ended the session first, and then signing out finds no account to wipe.
-    await account.wipe();
-    toast(t("account.delete.done"));
+    await client.deleteAccount(account, Object.fromEntries(choices));
   }
 
   async function ask(): Promise<void> {

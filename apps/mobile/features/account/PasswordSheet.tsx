@@ -8,11 +8,13 @@ import { t } from "@/locales";
 import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
+import { useRepeatable } from "../common/useRepeatable";
 import { useSubmit } from "../common/useSubmit";
 import { newPasswordInput } from "./new-password";
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { api } = useAccount();
+  const repeatable = useRepeatable();
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: "", newPassword: "" },
@@ -20,7 +22,9 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const submission = useSubmit(
     form,
     async (passwords) => {
-      await api("POST", "/account/password", passwords);
+      await repeatable(passwords, (key) =>
+        api("POST", "/account/password", passwords, { headers: { "Idempotency-Key": key } }),
+      );
       onClose();
       toast(t("account.password.changed"));
     },

@@ -8,6 +8,7 @@ import { t } from "@/locales";
 import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
 import { goBack } from "../common/navigation";
+import { useRepeatable } from "../common/useRepeatable";
 import { useSubmit } from "../common/useSubmit";
 import { emailInput } from "./credentials";
 
@@ -18,9 +19,10 @@ export function RegisterScreen(): ReactNode {
     defaultValues: { displayName: "", email: "", password: "" },
   });
   const { control } = form;
+  const repeatable = useRepeatable();
   const { submit, busy, failure } = useSubmit(
     form,
-    (registration) => client.register(registration),
+    (registration) => repeatable(registration, (key) => client.register(registration, key)),
     ({ code }) => code === "email_taken" && showWorded(form, "email", t("auth.emailTaken")),
   );
   return (

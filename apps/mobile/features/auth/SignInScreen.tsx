@@ -28,6 +28,7 @@ export function SignInScreen(): ReactNode {
     <Screen>
       <Welcome />
       {session.status === "signedOut" && session.expired && <Notice>{t("common.errors.signedOut")}</Notice>}
+      {session.status === "signedOut" && session.deleted && <Notice>{t("account.delete.done")}</Notice>}
       <FormText
         control={form.control}
         name="email"

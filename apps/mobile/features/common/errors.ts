@@ -1,4 +1,4 @@
-import { ApiError } from "@ysr/client";
+import { ApiError, StoreError } from "@ysr/client";
 import { toast } from "@ysr/ui";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { t } from "@/locales";
@@ -13,6 +13,7 @@ const byCode: Partial<Record<string, Sentence>> = {
   too_large: "tooLarge",
   team_full: "teamFull",
   photo_unreadable: "photoUnreadable",
+  storage_failed: "serverStorage",
   storage_full: "serverFull",
 };
 
@@ -27,6 +28,8 @@ const byStatus: Partial<Record<number, Sentence>> = {
 
 /** Any failure as a sentence in the user's language. */
 export function errorMessage(error: unknown): string {
+  if (error instanceof StoreError)
+    return t(error.reason === "full" ? "common.errors.deviceFull" : "common.errors.deviceFailed");
   if (!(error instanceof ApiError)) return t("common.errors.unexpected");
   const [problem] = Object.values(error.problems);
   if (problem) return t(`problems.${problem}`);

@@ -7,7 +7,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
 import { Image, StyleSheet } from "react-native";
 import { t } from "@/locales";
-import { toastError } from "../common/errors";
+import { useRetry } from "../sync/useRetry";
 import { usePicture, useUpload } from "./usePhotos";
 
 const SIZE = 132;
@@ -15,6 +15,7 @@ const SIZE = 132;
 /** Nothing once the server has the photo. */
 export function UploadBadge({ photo, label }: { photo: Photo; label: string }): ReactNode {
   const team = useOpenTeam();
+  const retry = useRetry();
   const upload = useUpload(photo);
   const { isRetryingUploads, failure } = useSyncStatus();
   if (!upload || photo.storagePath) return null;
@@ -28,7 +29,7 @@ export function UploadBadge({ photo, label }: { photo: Photo; label: string }): 
   return (
     <Tappable
       aria-label={t("photos.retryUpload", { label })}
-      onPress={() => (upload.refusal ? team.editor.retry([upload]).catch(toastError) : team.wake())}
+      onPress={() => (upload.refusal ? retry(upload) : team.wake())}
     >
       <Badge tone={upload.refusal ? "danger" : "warning"} icon={RotateCw}>
         {t("common.retry")}

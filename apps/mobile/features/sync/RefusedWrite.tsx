@@ -3,12 +3,15 @@ import { Button, Card, Row, Text } from "@ysr/ui";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { errorMessage, toastError } from "../common/errors";
+import { errorMessage } from "../common/errors";
 import { limitInWords } from "../plan/words";
 import { DiscardButton } from "./DiscardButton";
 import { useRecordWords } from "./useRecordWords";
+import { useRetry } from "./useRetry";
+import { WaitingPhoto } from "./WaitingPhoto";
 
-function reasonFor({ code, message, problems, limit }: Refusal): string {
+function reasonFor({ file }: Write, { code, message, problems, limit }: Refusal): string {
+  if (code === "device" && file) return t("sync.photoUnread");
   if (code === "not_found") return t("sync.wasDeleted");
   return limit ? limitInWords(limit) : errorMessage(new ApiError(400, { code, message, problems }));
 }
@@ -30,12 +33,14 @@ function canBeFixed({ kind }: Write, { code, problems }: Refusal): boolean {
 
 export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusal }): ReactNode {
   const editor = useEditor();
+  const retry = useRetry();
   const words = useRecordWords();
   return (
     <Card>
       <Text variant="strong">{words.titleOf(write)}</Text>
+      <WaitingPhoto write={write} size={88} />
       <Text variant="small" color="danger">
-        {reasonFor(refusal)}
+        {reasonFor(write, refusal)}
       </Text>
       <Text variant="small" color="muted" userSelect="text">
         {words.changesOf(write).join("\n")}
@@ -45,7 +50,7 @@ export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusa
         <DiscardButton writes={write.action === "create" ? editor.writesWithin(write.recordId) : [write]} />
         {canBeFixed(write, refusal) && (
           <>
-            <Button variant="outline" compact onPress={() => void editor.retry([write]).catch(toastError)}>
+            <Button variant="outline" compact onPress={() => retry(write)}>
               {t("common.retry")}
             </Button>
             <Button

@@ -1,11 +1,11 @@
 import {
-  type SyncStatus,
+  useAccount,
+  useAccountNews,
   useAccountState,
   useNotices,
+  useOpenTeam,
   useSession,
   useSyncStatus,
-  useWrites,
-  type Write,
 } from "@ysr/client";
 import { BelowBanner, Column, Icon, Row, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
@@ -14,10 +14,13 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
+import { toastError } from "../common/errors";
 import { ChangedNotice } from "./ChangedNotice";
+import { NewsCard } from "./NewsCard";
+import { type Trouble, troubleIn } from "./trouble";
 import { useRestoredNotice } from "./useRestoredNotice";
 
-function StatusBar({ text, urgent }: { text: string; urgent: boolean }): ReactNode {
+function StatusBar({ text, urgent }: Trouble): ReactNode {
   const color = urgent ? "danger" : "muted";
   return (
     <Tappable backgroundColor={urgent ? "danger-tint" : "track"} onPress={() => router.navigate("/sync")}>
@@ -31,40 +34,62 @@ function StatusBar({ text, urgent }: { text: string; urgent: boolean }): ReactNo
   );
 }
 
-function statusBarFor({ failure, isLost }: SyncStatus, writes: readonly Write[]): ReactNode {
-  const refused = writes.filter((write) => write.refusal).length;
-  if (isLost) return <StatusBar urgent text={t("sync.lost.bar")} />;
-  if (refused > 0) return <StatusBar urgent text={t("sync.refusedBar", { total: refused })} />;
-  if (!failure) return null;
-  const text = writes.length > 0 ? t("sync.offlineWaiting", { total: writes.length }) : t("sync.offline");
-  return <StatusBar urgent={false} text={text} />;
+/** That the device was cleared, or that a team has left it. */
+function useAccountCard(): ReactNode {
+  const { news } = useAccount();
+  const { wasCleared, departures } = useAccountNews();
+  const [departure] = departures;
+  if (wasCleared) {
+    return (
+      <NewsCard title={t("sync.cleared.title")} onDismiss={() => news.showCleared(false)}>
+        {t("sync.cleared.message")}
+      </NewsCard>
+    );
+  }
+  if (!departure) return null;
+  const { teamId, name, unsent, wasDeleted } = departure;
+  return (
+    <NewsCard
+      title={t(wasDeleted ? "teams.deleted" : "teams.removed", { name })}
+      onDismiss={() => void news.departures.remove(teamId).catch(toastError)}
+    >
+      {unsent > 0 ? t("teams.wipedWithEdits", { count: unsent }) : t("teams.wiped")}
+    </NewsCard>
+  );
 }
 
-function TeamNews({ top }: { top: number }): ReactNode {
-  const bar = statusBarFor(useSyncStatus(), useWrites());
-  const [notice] = useNotices();
-  const restored = useRestoredNotice();
-  if (!bar && !notice && !restored) return null;
+function Banner({ trouble, card }: { trouble?: Trouble; card: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  if (!trouble && !card) return null;
   return (
     <Column role="region" aria-label={t("sync.title")} paddingTop={top}>
-      {bar}
-      {restored ?? (notice && <ChangedNotice notice={notice} />)}
+      {trouble && <StatusBar {...trouble} />}
+      {card}
     </Column>
   );
 }
 
-function OpenTeamNews({ top }: { top: number }): ReactNode {
-  return useSyncStatus().stage === "ready" && <TeamNews top={top} />;
+function TeamNews({ card }: { card: ReactNode }): ReactNode {
+  const trouble = troubleIn(useOpenTeam().id, useSyncStatus(), useAccountNews());
+  const [notice] = useNotices();
+  const restored = useRestoredNotice();
+  return (
+    <Banner trouble={trouble} card={card ?? restored ?? (notice && <ChangedNotice notice={notice} />)} />
+  );
 }
 
-function AccountNews({ top }: { top: number }): ReactNode {
+function OpenTeamNews({ card }: { card: ReactNode }): ReactNode {
+  return useSyncStatus().stage === "ready" ? <TeamNews card={card} /> : <Banner card={card} />;
+}
+
+function AccountNews(): ReactNode {
   const { selected } = useAccountState();
-  return selected && <OpenTeamNews key={selected.id} top={top} />;
+  const card = useAccountCard();
+  return selected ? <OpenTeamNews key={selected.id} card={card} /> : <Banner card={card} />;
 }
 
-/** Puts the offline bar and the "changed" notice above every screen, where they cover nothing. */
+/** Puts the status bar and the notices above every screen, where they cover nothing. */
 export function SyncFrame({ children }: { children: ReactNode }): ReactNode {
   const signedIn = useSession().status === "signedIn";
-  const { top } = useSafeAreaInsets();
-  return <BelowBanner banner={signedIn && <AccountNews top={top} />}>{children}</BelowBanner>;
+  return <BelowBanner banner={signedIn && <AccountNews />}>{children}</BelowBanner>;
 }

@@ -1,13 +1,26 @@
-import { type TableView, useOpenTeam, useSyncStatus, useTable, useWrites, type Write } from "@ysr/client";
-import { Button, EmptyState, List, ListRow, Screen, Section } from "@ysr/ui";
+import {
+  type TableView,
+  useAccount,
+  useAccountNews,
+  useOpenTeam,
+  useSyncStatus,
+  useTable,
+  useWrites,
+  type Write,
+} from "@ysr/client";
+import { Button, EmptyState, List, ListRow, Notice, Screen, Section } from "@ysr/ui";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { errorMessage } from "../common/errors";
 import { goBack } from "../common/navigation";
 import { LostTeam } from "./LostTeam";
 import { DeletedMatch, matchOf } from "./DeletedMatch";
+import { OtherTeams } from "./OtherTeams";
 import { RefusedWrite } from "./RefusedWrite";
+import { failureOf } from "./trouble";
 import { useRecordWords } from "./useRecordWords";
+import { WaitingPhoto } from "./WaitingPhoto";
 
 const pageSize = 30;
 
@@ -25,21 +38,27 @@ function refusedCards(writes: readonly Write[], matches: TableView<"match">): Re
 }
 
 export function SyncScreen(): ReactNode {
+  const account = useAccount();
   const team = useOpenTeam();
   const writes = useWrites();
   const words = useRecordWords();
   const [shown, setShown] = useState(pageSize);
   const refused = refusedCards(writes, useTable("match"));
   const waiting = writes.filter((write) => !write.refusal);
-  const { isLost } = useSyncStatus();
-  const sendNow = waiting.length > 0 && !isLost && (
-    <Button onPress={() => team.wake()}>{t("sync.sendNow")}</Button>
+  const status = useSyncStatus();
+  const { isLost } = status;
+  const news = useAccountNews();
+  const failure = isLost ? null : failureOf(status, news);
+  const others = news.backlogs.filter(({ teamId }) => teamId !== team.id);
+  const sendNow = news.backlogs.some((backlog) => backlog.waiting > 0 && !backlog.isLost) && (
+    <Button onPress={() => account.wake()}>{t("sync.sendNow")}</Button>
   );
 
   return (
     <Screen title={t("sync.title")} onBack={() => goBack()} footer={sendNow}>
       {isLost && <LostTeam />}
-      {writes.length === 0 && !isLost && (
+      {failure !== null && <Notice tone="warning">{errorMessage(failure)}</Notice>}
+      {news.backlogs.length === 0 && !news.storeFailure && (
         <EmptyState icon={CloudCheck} title={t("sync.allSaved")} message={t("sync.allSavedHint")} />
       )}
       {refused.length > 0 && <Section title={t("sync.refused")}>{refused.slice(0, shown)}</Section>}
@@ -47,7 +66,11 @@ export function SyncScreen(): ReactNode {
         <Section title={t("sync.waitingSection")}>
           <List>
             {waiting.slice(0, shown).map((write) => (
-              <ListRow key={write.id} title={words.titleOf(write)} />
+              <ListRow
+                key={write.id}
+                title={words.titleOf(write)}
+                leading={<WaitingPhoto write={write} size={44} />}
+              />
             ))}
           </List>
         </Section>
@@ -57,6 +80,7 @@ export function SyncScreen(): ReactNode {
           {t("common.showMore")}
         </Button>
       )}
+      {others.length > 0 && <OtherTeams backlogs={others} />}
     </Screen>
   );
 }

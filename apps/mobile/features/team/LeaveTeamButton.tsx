@@ -1,4 +1,4 @@
-import { useAccount, useOpenTeam, useTeam, useUser } from "@ysr/client";
+import { useAccount, useOpenTeam, useTeam } from "@ysr/client";
 import { Button } from "@ysr/ui";
 import DoorOpen from "lucide-react-native/icons/door-open";
 import Trash from "lucide-react-native/icons/trash";
@@ -11,18 +11,12 @@ import { useIsOwner } from "./useIsOwner";
 /** A member leaves; the owner, who cannot, deletes the team. */
 export function LeaveTeamButton(): ReactNode {
   const account = useAccount();
-  const user = useUser();
   const team = useTeam();
   const { id, name } = team;
   const { queue } = useOpenTeam();
   const isOwner = useIsOwner();
   const { run, busy } = useConfirmed();
   const words = isOwner ? "team.delete" : "team.leave";
-
-  async function end(): Promise<void> {
-    await account.api("DELETE", isOwner ? `/teams/${id}` : `/teams/${id}/members/${user.id}`);
-    await account.forgetTeam(id);
-  }
 
   function ask(): void {
     const count = isOwner ? 0 : queue.writes.length;
@@ -36,7 +30,7 @@ export function LeaveTeamButton(): ReactNode {
         confirmLabel: t(`${words}.confirm`),
         destructive: true,
       },
-      end,
+      () => account.quitTeam(id, isOwner ? "delete" : "leave"),
     );
   }
 

@@ -1,16 +1,20 @@
 import { useTeam, useUser } from "@ysr/client";
-import type { Member } from "@ysr/rules";
 import { Avatar, List, ListRow, Section } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { MemberSheet } from "./MemberSheet";
 import { useIsOwner } from "./useIsOwner";
+import { useNewCode } from "./useNewCode";
 
 export function MemberSection(): ReactNode {
   const { members } = useTeam();
   const user = useUser();
   const isOwner = useIsOwner();
-  const [managed, setManaged] = useState<Member | null>(null);
+  const [managedId, setManagedId] = useState<string | null>(null);
+  const newCode = useNewCode();
+  const managed = isOwner ? members.find(({ userId }) => userId === managedId) : undefined;
+  // Otherwise the sheet would open again if the member came back.
+  if (managedId !== null && !managed) setManagedId(null);
   return (
     <Section title={t("team.members.title")}>
       <List>
@@ -25,11 +29,17 @@ export function MemberSection(): ReactNode {
               .filter(Boolean)
               .join(" · ")}
             leading={<Avatar text={Array.from(member.displayName)[0]?.toUpperCase()} />}
-            onPress={isOwner && member.userId !== user.id ? () => setManaged(member) : undefined}
+            onPress={isOwner && member.userId !== user.id ? () => setManagedId(member.userId) : undefined}
           />
         ))}
       </List>
-      {managed && <MemberSheet member={managed} onClose={() => setManaged(null)} />}
+      {managed && (
+        <MemberSheet
+          member={managed}
+          onClose={() => setManagedId(null)}
+          onRemoved={() => void newCode.offer(t("team.members.knowsCode", { name: managed.displayName }))}
+        />
+      )}
     </Section>
   );
 }

@@ -7,17 +7,21 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatInstant } from "../common/dates";
 import { useConfirmed } from "../common/useConfirmed";
-import { useNewCode } from "./useNewCode";
 import { useTeamCall } from "./useTeamCall";
 
+interface MemberSheetProps {
+  member: Member;
+  onClose: () => void;
+  onRemoved: () => void;
+}
+
 /** What the owner can do about another member. */
-export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactNode {
+export function MemberSheet({ member, onClose, onRemoved }: MemberSheetProps): ReactNode {
   const { userId, displayName: name, joinedAt } = member;
   const { timeZone } = useTeam();
   const call = useTeamCall();
   const handing = useConfirmed();
   const removing = useConfirmed();
-  const newCode = useNewCode();
 
   async function handOver(): Promise<void> {
     const question = {
@@ -36,8 +40,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       destructive: true,
     };
     if (!(await removing.run(question, () => call("DELETE", `/members/${userId}`)))) return;
-    await newCode.offer(t("team.members.knowsCode", { name }));
     onClose();
+    onRemoved();
   }
 
   return (
@@ -46,7 +50,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       <Button icon={Crown} variant="secondary" loading={handing.busy} onPress={handOver}>
         {t("team.members.handOver")}
       </Button>
-      <Button icon={UserMinus} variant="danger" loading={removing.busy || newCode.busy} onPress={remove}>
+      <Button icon={UserMinus} variant="danger" loading={removing.busy} onPress={remove}>
         {t("team.members.remove")}
       </Button>
     </Sheet>

@@ -1,4 +1,5 @@
 import { type Api, useAccount, useOpenTeam } from "@ysr/client";
+import { useRepeatable } from "../common/useRepeatable";
 
 type TeamCall = (method: Parameters<Api>[0], path: string, body?: unknown) => Promise<void>;
 
@@ -6,8 +7,11 @@ type TeamCall = (method: Parameters<Api>[0], path: string, body?: unknown) => Pr
 export function useTeamCall(): TeamCall {
   const { api } = useAccount();
   const team = useOpenTeam();
+  const repeatable = useRepeatable();
   return async (method, path, body) => {
-    await api(method, `/teams/${team.id}${path}`, body);
+    await repeatable([method, path, body], (key) =>
+      api(method, `/teams/${team.id}${path}`, body, { headers: { "Idempotency-Key": key } }),
+    );
     // The change is made. If the signal goes now, the next sync brings it.
     await team.sync().catch(() => {});
   };

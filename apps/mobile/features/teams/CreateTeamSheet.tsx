@@ -1,13 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useAccount } from "@ysr/client";
 import { teamSchema } from "@ysr/rules";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
-import { newId } from "@/platform/ids";
 import { deviceTimeZone, monthOptions } from "../common/dates";
 import { FormSelect, FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
+import { useRepeatable } from "../common/useRepeatable";
 import { useSubmit } from "../common/useSubmit";
 
 export interface TeamSheetProps {
@@ -19,14 +19,14 @@ const APRIL = 4;
 
 export function CreateTeamSheet({ onClose, onEntered }: TeamSheetProps): ReactNode {
   const account = useAccount();
-  // Retrying the same input repeats its key, so a lost answer makes no second team.
-  const [key, setKey] = useState(() => newId());
+  const repeatable = useRepeatable();
   const form = useForm({
     resolver: zodResolver(teamSchema),
     defaultValues: { name: "", seasonStartMonth: APRIL, timeZone: deviceTimeZone() },
   });
-  const submission = useSubmit(form, (fields) => account.createTeam(fields, key).then(onEntered));
-  const field = { control: form.control, onChanged: (): void => setKey(newId()) };
+  const submission = useSubmit(form, (fields) =>
+    repeatable(fields, (key) => account.createTeam(fields, key)).then(onEntered),
+  );
   return (
     <FormSheet
       title={t("teams.create")}
@@ -36,14 +36,14 @@ export function CreateTeamSheet({ onClose, onEntered }: TeamSheetProps): ReactNo
       onClose={onClose}
     >
       <FormText
-        {...field}
+        control={form.control}
         name="name"
         label={t("teams.name")}
         autoFocus
         onSubmitEditing={submission.submit}
       />
       <FormSelect
-        {...field}
+        control={form.control}
         name="seasonStartMonth"
         label={t("teams.seasonStartMonth")}
         hint={t("teams.seasonStartHint")}

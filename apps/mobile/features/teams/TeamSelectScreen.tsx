@@ -1,5 +1,5 @@
 import { useAccountState, useUser } from "@ysr/client";
-import { Button, IconButton, Notice, Screen } from "@ysr/ui";
+import { Button, IconButton, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -16,7 +16,7 @@ import { TeamList } from "./TeamList";
 export function TeamSelectScreen(): ReactNode {
   const user = useUser();
   const signOut = useSignOut();
-  const { selected, removedFrom } = useAccountState();
+  const { selected } = useAccountState();
   const [sheet, setSheet] = useState<"create" | "join" | null>(null);
   const close = (): void => setSheet(null);
 
@@ -52,14 +52,6 @@ export function TeamSelectScreen(): ReactNode {
         </>
       }
     >
-      {removedFrom && (
-        <Notice tone="warning">
-          {t(removedFrom.unsent > 0 ? "teams.removedWithEdits" : "teams.removed", {
-            name: removedFrom.name,
-            count: removedFrom.unsent,
-          })}
-        </Notice>
-      )}
       <TeamList onEntered={enter} />
       {sheet === "create" && <CreateTeamSheet onClose={close} onEntered={enter} />}
       {sheet === "join" && <JoinTeamSheet onClose={close} onEntered={enter} />}

@@ -14,7 +14,7 @@ export const account = {
     submit: "Set password",
     done: "Password changed. Sign in with the new one.",
     spent:
-      "This link is incomplete, has expired or was already used. Ask whoever runs your server for a new one.",
+      "This link is incomplete, has expired or was already used. If you have just set a password with it, sign in with that. Otherwise ask whoever runs your server for a new link.",
   },
   delete: {
     title: "Delete account",
@@ -27,6 +27,6 @@ export const account = {
     submit: "Delete my account",
     confirmTitle: "Delete your account?",
     final: "This cannot be undone.",
-    done: "Your account was deleted.",
+    done: "Your account was deleted. Its data was removed from this device.",
   },
 };

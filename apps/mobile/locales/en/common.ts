@@ -48,6 +48,10 @@ export const common = {
     tooLarge: "This is too large to send.",
     teamFull: "This team has as many members as it can hold.",
     photoUnreadable: "This file cannot be read as a picture.",
+    deviceFull: "This device's storage is full. Free some space to save edits.",
+    deviceFailed:
+      "This device's storage is not working, so edits cannot be saved. Try again, or restart the app.",
+    serverStorage: "The server cannot use its storage just now.",
     serverFull: "The server's disk is full. Tell whoever runs it.",
     tooMany: "Too many attempts. Wait a while and try again.",
     unexpected: "Something went wrong. Try again.",

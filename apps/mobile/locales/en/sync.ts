@@ -5,6 +5,21 @@ export const sync = {
   offline: "Offline. Edits are kept on this device.",
   offlineWaiting: "Offline · {{total}} waiting to be sent",
   refusedBar: "{{total}} not saved. Tap to fix.",
+  heldUp: "{{total}} waiting · {{reason}}",
+  elsewhere: {
+    title: "Your other teams",
+    waiting: "{{name}}: {{total}} waiting to be sent",
+    refused: "{{name}}: {{total}} not saved. Tap to fix.",
+    lost: "{{name}} is only on this device. Tap to fix.",
+    unsent: "Unsent edits: {{total}}",
+    onlyHere: "Only on this device",
+  },
+  cleared: {
+    title: "This device's storage was cleared",
+    message:
+      "Your unsent edits were stored again, except photos. Reload the page with a signal to get the records back on this device. You may have to sign in.",
+  },
+  photoUnread: "This device could not read the photo. Discard it and add it again.",
   allSaved: "Everything is saved",
   allSavedHint: "Edits made without a signal wait here until they are sent.",
   waitingSection: "Waiting to be sent",

@@ -19,10 +19,10 @@ export const teams = {
   members_other: "{{count}} members",
   opening: "Loading your team…",
   progress: "Loading your team… {{percent}}%",
-  removed: "You are no longer in {{name}}. Its records were removed from this device.",
-  removedWithEdits_one:
-    "You are no longer in {{name}}. Its records, and {{count}} unsent edit, were removed from this device.",
-  removedWithEdits_other:
-    "You are no longer in {{name}}. Its records, and {{count}} unsent edits, were removed from this device.",
+  removed: "You are no longer in {{name}}.",
+  deleted: "{{name}} was deleted.",
+  wiped: "Its records were removed from this device.",
+  wipedWithEdits_one: "Its records, and {{count}} unsent edit, were removed from this device.",
+  wipedWithEdits_other: "Its records, and {{count}} unsent edits, were removed from this device.",
   chooseAnother: "Choose another team",
 };

@@ -7,6 +7,21 @@ export const sync: Translation<"sync"> = {
   offline: "オフラインです。編集はこの端末に保存されます。",
   offlineWaiting: "オフライン · 送信待ち{{total}}件",
   refusedBar: "{{total}}件が未保存です。タップして確認してください。",
+  heldUp: "送信待ち{{total}}件 · {{reason}}",
+  elsewhere: {
+    title: "ほかのチーム",
+    waiting: "{{name}}: 送信待ち{{total}}件",
+    refused: "{{name}}: {{total}}件が未保存です。タップして確認してください。",
+    lost: "{{name}}はこの端末にしかありません。タップして確認してください。",
+    unsent: "未送信の編集: {{total}}件",
+    onlyHere: "この端末にのみ保存",
+  },
+  cleared: {
+    title: "この端末の保存データが消去されました",
+    message:
+      "写真以外の未送信の編集は保存し直しました。通信できる場所でページを再読み込みすると、記録がこの端末に戻ります。ログインが必要な場合があります。",
+  },
+  photoUnread: "この端末から写真を読み込めませんでした。破棄して、もう一度追加してください。",
   allSaved: "すべて保存済みです",
   allSavedHint: "圏外での編集は、送信されるまでここに表示されます。",
   waitingSection: "送信待ち",

@@ -20,8 +20,9 @@ export const teams: Translation<"teams"> = {
   members_other: "メンバー{{count}}人",
   opening: "チームを読み込み中…",
   progress: "チームを読み込み中… {{percent}}%",
-  removed: "{{name}}のメンバーではなくなったため、この端末から記録を削除しました。",
-  removedWithEdits_other:
-    "{{name}}のメンバーではなくなったため、この端末から記録と未送信の編集{{count}}件を削除しました。",
+  removed: "{{name}}のメンバーではなくなりました",
+  deleted: "{{name}}は削除されました",
+  wiped: "この端末から記録を削除しました。",
+  wipedWithEdits_other: "この端末から記録と未送信の編集{{count}}件を削除しました。",
   chooseAnother: "別のチームを選ぶ",
 };

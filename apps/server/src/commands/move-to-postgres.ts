@@ -14,6 +14,7 @@ const order: Record<keyof Tables, true> = {
   sessions: true,
   accounts: true,
   verifications: true,
+  deletedAccounts: true,
   idempotencyKeys: true,
   serverState: true,
   discardedFiles: true,

@@ -7,6 +7,7 @@ import * as purchases from "./migrations/20270106092500-purchases";
 import * as uploads from "./migrations/20270106103500-uploads";
 import * as sandboxPurchases from "./migrations/20270110054936-sandbox-purchases";
 import * as erasure from "./migrations/20270110055131-erasure";
+import * as deletedAccounts from "./migrations/20270110055225-deleted-accounts";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -19,6 +20,7 @@ export const migrations: Record<string, Migration> = {
   "20270106103500-uploads": uploads,
   "20270110054936-sandbox-purchases": sandboxPurchases,
   "20270110055131-erasure": erasure,
+  "20270110055225-deleted-accounts": deletedAccounts,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -63,6 +63,7 @@ export interface Tables {
     refreshToken: string | null;
   };
   verifications: AuthRow & { identifier: string; value: string; expiresAt: string };
+  deletedAccounts: { id: string; deletedAt: string };
   idempotencyKeys: { userId: string; key: string; recordId: string };
   serverState: { epoch: string; billing: string | null; erasuresDue: number };
   /** Files to remove. Those of an upload that is still on its way have a `keepUntil`. */

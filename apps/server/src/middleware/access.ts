@@ -1,15 +1,20 @@
 import type { MiddlewareHandler } from "hono";
-import { notFound, signedOut, teamLost, teamNotFound } from "../errors";
+import { notFound, signedOut, teamDeleted, teamLost, teamNotFound } from "../errors";
 import type { Parts } from "../parts";
 import { findSession } from "../services/accounts/sessions";
+import { wasTeamDeleted } from "../services/deletions";
 import { isLostInRestore } from "../services/teams/lost";
 import { isMember } from "../services/teams/read";
-import { type AppEnv, idParam } from "./context";
+import { type AppEnv, bearerToken, idParam } from "./context";
 
 /** Every other call needs a session. */
 const publicCalls = [
   /^(GET|HEAD) \/api\/health$/,
   /^POST \/api\/auth\/(register|login|apple|apple\/nonce|reset-password)$/,
+  // It checks the token itself.
+  /^POST \/api\/auth\/logout$/,
+  // For a device whose session has ended. It says nothing of an account that exists.
+  /^GET \/api\/auth\/deletions\/[^/]+$/,
   // The body carries Apple's signature.
   /^POST \/api\/billing\/apple\/notifications$/,
   // The address carries a signature.
@@ -22,7 +27,7 @@ export function requireSession(parts: Parts): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     const call = `${c.req.method} ${c.req.path}`;
     if (publicCalls.some((pattern) => pattern.test(call))) return next();
-    const token = /^Bearer +(\S+)$/i.exec(c.req.header("authorization") ?? "")?.[1];
+    const token = bearerToken(c);
     const session = token && (await findSession(parts, token));
     if (!session) throw signedOut();
     c.set("session", session);
@@ -35,6 +40,7 @@ export function requireMembership({ db }: Parts): MiddlewareHandler<AppEnv> {
     const teamId = idParam(c, "teamId");
     const { userId } = c.get("session");
     if (!(await isMember(db, teamId, userId))) {
+      if (await wasTeamDeleted(db, teamId)) throw teamDeleted();
       throw (await isLostInRestore(db, teamId, userId, c.req.query("epoch"))) ? teamLost() : teamNotFound();
     }
     c.set("teamId", teamId);

@@ -43,6 +43,10 @@ export function idParam(c: Call, name: string): string {
   return /^[\da-f:-]+$/.test(id) ? id : "";
 }
 
+export function bearerToken(c: Call): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(c.req.header("authorization") ?? "")?.[1];
+}
+
 export function clientAddress(c: Call, { clientAddressHeader }: Settings): string {
   // The last entry is the one that our own proxy added; the client wrote any before it.
   const forwarded = clientAddressHeader && c.req.header(clientAddressHeader)?.split(",").at(-1)?.trim();

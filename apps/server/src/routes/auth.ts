@@ -1,11 +1,19 @@
 import { Hono } from "hono";
 import { readJson } from "../middleware/body";
-import { type AppEnv, clientAddress, idempotencyKey, type Routes } from "../middleware/context";
+import {
+  type AppEnv,
+  bearerToken,
+  clientAddress,
+  idempotencyKey,
+  idParam,
+  type Routes,
+} from "../middleware/context";
 import type { Parts } from "../parts";
 import { issueAppleNonce, signInWithApple } from "../services/accounts/apple";
 import { resetPassword } from "../services/accounts/password";
 import { endSession } from "../services/accounts/sessions";
 import { register, signIn } from "../services/accounts/sign-in";
+import { wasAccountDeleted } from "../services/deletions";
 
 export function authRoutes(parts: Parts): Routes {
   const { settings } = parts;
@@ -23,7 +31,11 @@ export function authRoutes(parts: Parts): Routes {
       return c.body(null, 204);
     })
     .post("/logout", async (c) => {
-      await endSession(parts, c.get("session"));
+      await endSession(parts, bearerToken(c) ?? "");
       return c.body(null, 204);
+    })
+    .get("/deletions/:userId", async (c) => {
+      const id = idParam(c, "userId");
+      return c.json({ id, deleted: await wasAccountDeleted(parts.db, id) });
     });
 }

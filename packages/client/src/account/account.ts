@@ -7,35 +7,57 @@ import { type Api, createApi } from "../http/api";
 import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
 import type { Write } from "../queue/write";
+import { storeCleared } from "../storage/device-store";
 import { type AccountLayout, accountLayout, teamLayout } from "../storage/layout";
+import { watchedStore } from "../storage/watched-store";
 import { OpenTeam } from "../sync/open-team";
+import { KnownTeams } from "./known-teams";
+import { wipeAccount } from "./leftovers";
+import { AccountNews, countWrites } from "./news";
 
 export interface AccountState {
   selected: OpenTeam | null;
-  /** A team that was just wiped because the account is no longer in it, and how many edits went with it. */
-  removedFrom: { name: string; unsent: number } | null;
+}
+
+interface SessionListener {
+  onRejected(): void;
+  /** The user's name may have been changed on another device. */
+  onUserStale(): void;
 }
 
 /** A signed-in account on this device, and its teams. */
 export class Account {
   readonly api: Api;
-  readonly state = createStore<AccountState>(() => ({ selected: null, removedFrom: null }));
+  readonly state = createStore<AccountState>(() => ({ selected: null }));
+  readonly news: AccountNews;
+  private readonly platform: Platform;
   private readonly layout: AccountLayout;
+  private readonly known: KnownTeams;
   private readonly open = new Map<string, OpenTeam>();
-  private readonly stopWaking: () => void;
+  /** Teams that the user is leaving or deleting on this device, which is no news to them. */
+  private readonly leaving = new Set<string>();
+  private readonly stopListening: (() => void)[];
   private closed = false;
 
   constructor(
-    private readonly platform: Platform,
+    platform: Platform,
     private readonly queryClient: QueryClient,
     readonly session: Session,
-    onRejected: () => void,
+    private readonly listener: SessionListener,
   ) {
-    this.api = createApi(platform, { token: session.token, onRejected });
+    const store = watchedStore(platform.store, (failure) => this.news.showStoreFailure(failure));
+    this.platform = { ...platform, store };
+    this.api = createApi(platform, { token: session.token, onRejected: () => listener.onRejected() });
     this.layout = accountLayout(session.user.id);
-    this.stopWaking = platform.onWake(() => {
-      for (const team of this.open.values()) team.wake();
-    });
+    this.news = new AccountNews(store, this.layout.departures);
+    this.known = new KnownTeams(queryClient, store, this.layout.teams);
+    this.stopListening = [
+      platform.onWake(() => this.wake()),
+      store.watch((announcement) => {
+        if (announcement === storeCleared) this.storeAgain().catch(shownAsNews);
+        if (announcement === this.layout.departures) void this.news.departures.load();
+      }),
+    ];
   }
 
   /** Opens the team last used, and every team with unsent writes, without waiting for the network. */
@@ -45,20 +67,29 @@ export class Account {
       readJson<Team[]>(store, this.layout.teams),
       store.get(this.layout.selectedTeam),
       store.list(this.layout.queues),
+      this.news.departures.load(),
     ]);
     if (this.closed) return;
     if (teams) this.queryClient.setQueryData(keys.teams, teams, { updatedAt: 0 });
     if (selectedId) this.state.setState({ selected: this.openTeam(selectedId) });
     for (const [key] of queued) this.openTeam(key.slice(this.layout.queues.length, key.lastIndexOf("/")));
+    this.checkUnopenedTeams();
+  }
+
+  /** Catches up and sends in every team, without waiting for the next scheduled try. */
+  wake(): void {
+    for (const team of this.open.values()) team.wake();
+    this.checkUnopenedTeams();
   }
 
   async fetchTeams(): Promise<Team[]> {
     const listed = await this.api<Team[]>("GET", "/teams");
+    if (listed.length === 0 || listed.some((team) => this.hasOtherName(team))) this.listener.onUserStale();
     // Only the team's own feed may decide on a wipe: this list could be older than a join, or restored.
-    const unlisted = this.knownTeams().filter(({ id }) => !listed.some((team) => team.id === id));
+    const unlisted = this.known.all().filter(({ id }) => !listed.some((team) => team.id === id));
     await Promise.allSettled(unlisted.map(({ id }) => this.openTeam(id).sync()));
     const teams = [...listed, ...unlisted.filter(({ id }) => this.open.has(id))];
-    await this.storeTeams(teams);
+    await this.known.save(teams).catch(shownAsNews);
     return teams;
   }
 
@@ -93,7 +124,7 @@ export class Account {
   }
 
   async selectTeam(teamId: string): Promise<void> {
-    this.state.setState({ selected: this.openTeam(teamId), removedFrom: null });
+    this.state.setState({ selected: this.openTeam(teamId) });
     await this.platform.store.commit({ put: [[this.layout.selectedTeam, teamId]] });
   }
 
@@ -108,24 +139,39 @@ export class Account {
 
   /** Whether signing out would wipe the last copy of a team. */
   async hasLostTeam(): Promise<boolean> {
-    const marks = [...this.open.values(), ...this.knownTeams()].map(({ id }) =>
+    const marks = [...this.open.values(), ...this.known.all()].map(({ id }) =>
       this.platform.store.get(teamLayout(this.session.user.id, id).lost),
     );
     return (await Promise.all(marks)).some((mark) => mark !== undefined);
+  }
+
+  /** Leaves a team, or deletes it for everyone, and wipes it from the device. */
+  async quitTeam(teamId: string, how: "leave" | "delete"): Promise<void> {
+    this.leaving.add(teamId);
+    try {
+      const path = how === "delete" ? `/teams/${teamId}` : `/teams/${teamId}/members/${this.session.user.id}`;
+      await this.api("DELETE", path).catch((error: unknown) => {
+        // The team is gone already when an earlier try, or this one, worked and lost its answer.
+        const isGone = error instanceof ApiError && error.code === "team_not_found";
+        if (!isGone && this.open.has(teamId)) throw error;
+      });
+      await this.forgetTeam(teamId);
+    } finally {
+      this.leaving.delete(teamId);
+    }
   }
 
   /** Wipes a team from the device, once the account has left it or it is deleted. */
   async forgetTeam(teamId: string): Promise<void> {
     const team = this.open.get(teamId);
     if (!team || this.closed) return;
-    const others = this.knownTeams().filter(({ id }) => id !== teamId);
-    this.queryClient.setQueryData(keys.teams, others);
     const wasSelected = this.state.getState().selected === team;
     if (wasSelected) this.state.setState({ selected: null });
     team.close();
     this.open.delete(teamId);
+    this.showBacklogs();
     const { copy, queue, notices, acknowledged, drafts } = teamLayout(this.session.user.id, teamId);
-    await this.platform.store.commit({
+    const wiping = this.platform.store.commit({
       deletePrefixes: [
         copy,
         queue,
@@ -135,38 +181,28 @@ export class Account {
         ...(wasSelected ? [this.layout.selectedTeam] : []),
       ],
     });
-    await this.storeTeams(this.knownTeams());
-    await this.removeWaitingPhotos(team.queue.writes);
+    await Promise.all([wiping, this.known.set(this.known.without(teamId)).catch(shownAsNews)]);
+    for (const { file } of team.queue.writes) if (file) await this.platform.photoFiles.remove(file.name);
     await team.downloads.removeAll();
   }
 
   /** Stops all work and leaves the data, queue included, for the account's next sign-in. */
   close(): void {
     this.closed = true;
-    this.stopWaking();
+    this.known.close();
+    for (const stop of this.stopListening) stop();
     for (const team of this.open.values()) team.close();
   }
 
   async wipe(): Promise<void> {
     this.close();
-    await this.platform.store.commit({ deletePrefixes: [this.layout.all] });
-    await this.removeWaitingPhotos(this.unsentWrites());
     for (const team of this.open.values()) await team.downloads.removeAll();
-    await this.platform.photoFiles.removeDownloads(() => true);
-  }
-
-  private async removeWaitingPhotos(writes: readonly Write[]): Promise<void> {
-    for (const { file } of writes) if (file) await this.platform.photoFiles.remove(file.name);
+    await wipeAccount(this.platform, this.session.user.id);
   }
 
   private openTeam(teamId: string): OpenTeam {
     const { platform, queryClient, api, session } = this;
-    const onRemoved = (): void => {
-      const name = team.copy.team?.name;
-      if (name) this.state.setState({ removedFrom: { name, unsent: team.queue.writes.length } });
-      void this.forgetTeam(teamId);
-    };
-    const team: OpenTeam =
+    const team =
       this.open.get(teamId) ??
       new OpenTeam(teamId, {
         platform,
@@ -174,28 +210,73 @@ export class Account {
         api,
         token: session.token,
         userId: session.user.id,
-        onRemoved,
+        onRemoved: (wasDeleted) => void this.depart(teamId, wasDeleted).catch(shownAsNews),
+        onDetails: (details) => this.takeDetails(details),
+        onBacklog: () => this.showBacklogs(),
       });
     this.open.set(teamId, team);
     return team;
   }
 
+  private async depart(teamId: string, wasDeleted: boolean): Promise<void> {
+    const team = this.open.get(teamId);
+    if (!team || this.closed) return;
+    const name = this.nameOf(team);
+    const departure = { teamId, name, unsent: team.queue.writes.length, wasDeleted };
+    const isNews = name !== "" && !this.leaving.has(teamId);
+    await Promise.all([isNews && this.news.departures.set(teamId, departure), this.forgetTeam(teamId)]);
+  }
+
+  /** A team that is not open has no feed to say that the account has left it. */
+  private checkUnopenedTeams(): void {
+    if (this.known.all().some(({ id }) => !this.open.has(id)))
+      void this.queryClient.prefetchQuery({ queryKey: keys.teams, queryFn: () => this.fetchTeams() });
+  }
+
+  private takeDetails(team: Team): void {
+    this.known.update(team).catch(shownAsNews);
+    if (this.hasOtherName(team)) this.listener.onUserStale();
+  }
+
+  private hasOtherName({ members }: Team): boolean {
+    const { id, displayName } = this.session.user;
+    return members.some((member) => member.userId === id && member.displayName !== displayName);
+  }
+
+  private nameOf({ id, copy }: OpenTeam): string {
+    return (copy.team ?? this.known.get(id))?.name ?? "";
+  }
+
+  private showBacklogs(): void {
+    this.news.showBacklogs(
+      Array.from(this.open.values(), (team) => ({
+        teamId: team.id,
+        name: this.nameOf(team),
+        ...countWrites(team.queue.writes),
+        isStuck: team.isStuck,
+        isLost: team.copy.isLost,
+      })),
+    );
+  }
+
+  /** Puts back into a cleared store what the server cannot send again. */
+  private async storeAgain(): Promise<void> {
+    this.news.showCleared(true);
+    const { selected } = this.state.getState();
+    await Promise.all([
+      ...Array.from(this.open.values(), (team) => team.storeAgain()),
+      this.known.save(),
+      selected && this.selectTeam(selected.id),
+    ]);
+  }
+
   private async enter(team: Team): Promise<Team> {
-    await this.showTeams([...this.knownTeams().filter(({ id }) => id !== team.id), team]);
+    await this.known.set([...this.known.without(team.id), team]);
+    await this.news.departures.remove(team.id);
     await this.selectTeam(team.id);
     return team;
   }
-
-  private knownTeams(): Team[] {
-    return this.queryClient.getQueryData<Team[]>(keys.teams) ?? [];
-  }
-
-  private async showTeams(teams: Team[]): Promise<void> {
-    if (!this.closed) this.queryClient.setQueryData(keys.teams, teams);
-    await this.storeTeams(teams);
-  }
-
-  private async storeTeams(teams: Team[]): Promise<void> {
-    if (!this.closed) await this.platform.store.commit({ put: [[this.layout.teams, JSON.stringify(teams)]] });
-  }
 }
+
+/** The store has already reported the failed save to `news`, where screens read it. */
+function shownAsNews(): void {}

@@ -1,17 +1,21 @@
 import { QueryClient } from "@tanstack/react-query";
-import type { Registration, Session, SignIn, User } from "@ysr/rules";
+import { type Registration, sameValue, type Session, type SignIn, type User } from "@ysr/rules";
 import { createStore } from "zustand/vanilla";
 import { keys } from "../hooks/keys";
 import { type Api, createApi } from "../http/api";
 import type { Platform } from "../platform";
 import { oneAtATime } from "../sync/turns";
 import { Account } from "./account";
+import { isAccountDeleted, Leftovers, wipeAccount } from "./leftovers";
 
 export type SessionState =
   /** The device's store is being read or wiped. */
   | { status: "changing" }
-  /** `expired`: the server ended the session, and the account's unsent edits wait for its next sign-in. */
-  | { status: "signedOut"; expired: boolean }
+  /**
+   * `expired`: the server ended the session, and the account's unsent edits wait for its next sign-in.
+   * `deleted`: an account was wiped from the device because the server has deleted it.
+   */
+  | { status: "signedOut"; expired: boolean; deleted?: true }
   | { status: "signedIn"; account: Account; user: User };
 
 const sessionChanged = "session";
@@ -29,10 +33,18 @@ export class Client {
     },
   });
   private readonly inTurn = oneAtATime();
+  private readonly leftovers: Leftovers;
   private stopWatching: (() => void) | undefined;
+  private stopWaking: (() => void) | undefined;
 
   constructor(readonly platform: Platform) {
     this.api = createApi(platform);
+    this.leftovers = new Leftovers({
+      platform,
+      api: this.api,
+      signedInUserId: () => this.account?.session.user.id,
+      onDeleted: (userId) => this.wipeDeleted(userId),
+    });
     this.queryClient.setQueryDefaults(keys.local, {
       gcTime: Infinity,
       staleTime: "static",
@@ -51,14 +63,18 @@ export class Client {
     this.stopWatching ??= this.platform.store.watch((announcement) => {
       if (announcement === sessionChanged) void this.start();
     });
+    this.stopWaking ??= this.platform.onWake(this.leftovers.settle);
     return this.inTurn(async () => {
       const stored = await this.platform.secret.read();
       await this.show(stored ? (JSON.parse(stored) as Session) : null);
+      void this.leftovers.settle();
     });
   }
 
   stop(): void {
     this.stopWatching?.();
+    this.stopWaking?.();
+    this.leftovers.stop();
     this.account?.close();
     this.queryClient.clear();
   }
@@ -67,8 +83,10 @@ export class Client {
     await this.adopt(await this.api<Session>("POST", "/auth/login", credentials));
   }
 
-  async register(registration: Registration): Promise<void> {
-    await this.adopt(await this.api<Session>("POST", "/auth/register", registration));
+  /** Repeat `key` when trying again, so that after a lost answer the new account is signed in to. */
+  async register(registration: Registration, key = this.platform.newId()): Promise<void> {
+    const headers = { "Idempotency-Key": key };
+    await this.adopt(await this.api<Session>("POST", "/auth/register", registration, { headers }));
   }
 
   /** Takes a session that the server issued, or the same one with its user changed. */
@@ -88,11 +106,46 @@ export class Client {
       try {
         await account?.wipe();
       } finally {
+        if (account) await this.leftovers.endSession(account.session.token);
         await this.remember(null);
-        // Signing out must work with no signal; the token is gone from the device either way.
-        account?.api("POST", "/auth/logout").catch(() => {});
         await this.show(null);
       }
+    });
+  }
+
+  /** `teams` says what becomes of each team that the account owns. */
+  async deleteAccount(account: Account, teams: Record<string, unknown>): Promise<void> {
+    const userId = account.session.user.id;
+    try {
+      await account.api("DELETE", "/account", { teams });
+    } catch (error) {
+      // An earlier try, or this one, may have worked and lost its answer.
+      if (!(await isAccountDeleted(this.api, userId).catch(() => false))) throw error;
+    }
+    await this.wipeDeleted(userId);
+  }
+
+  private wipeDeleted(userId: string): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.account?.session.user.id === userId) {
+        await this.show(null);
+        await this.remember(null);
+      }
+      await wipeAccount(this.platform, userId);
+      if (!this.account) this.state.setState({ status: "signedOut", expired: false, deleted: true }, true);
+    });
+  }
+
+  /** Takes up a name that was changed on another device. */
+  private async refreshUser(account: Account): Promise<void> {
+    const user = await account.api<User>("GET", "/account");
+    await this.inTurn(async () => {
+      const state = this.state.getState();
+      if (state.status !== "signedIn" || state.account !== account) return;
+      if (user.id !== state.user.id || sameValue(user, state.user)) return;
+      const session = { token: account.session.token, user };
+      await this.remember(session);
+      await this.show(session);
     });
   }
 
@@ -101,6 +154,7 @@ export class Client {
       if (this.account !== account) return;
       await this.show(null, true);
       await this.remember(null);
+      void this.leftovers.settle();
     });
   }
 
@@ -112,6 +166,7 @@ export class Client {
   private async show(session: Session | null, expired = false): Promise<void> {
     const previous = this.account;
     if (previous && previous.session.token === session?.token) {
+      previous.session.user = session.user;
       this.state.setState({ status: "signedIn", account: previous, user: session.user }, true);
       return;
     }
@@ -119,12 +174,11 @@ export class Client {
     previous?.close();
     this.queryClient.clear();
     if (!session) return;
-    const account: Account = new Account(
-      this.platform,
-      this.queryClient,
-      session,
-      () => void this.expire(account),
-    );
+    const account: Account = new Account(this.platform, this.queryClient, session, {
+      onRejected: () => void this.expire(account),
+      // With no signal the old name stays until the next look.
+      onUserStale: () => void this.refreshUser(account).catch(() => {}),
+    });
     await account.resume();
     this.state.setState({ status: "signedIn", account, user: session.user }, true);
   }

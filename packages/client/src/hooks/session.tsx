@@ -4,6 +4,7 @@ import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { useStore } from "zustand";
 import type { Account, AccountState } from "../account/account";
 import type { Client, SessionState } from "../account/client";
+import type { News } from "../account/news";
 import { keys } from "./keys";
 import { useRequired } from "./required";
 
@@ -40,6 +41,10 @@ export function useUser(): User {
 
 export function useAccountState(): AccountState {
   return useStore(useAccount().state);
+}
+
+export function useAccountNews(): News {
+  return useStore(useAccount().news.state);
 }
 
 /** Has the device's last list as its data while the server is out of reach. */

@@ -1,11 +1,13 @@
 import type { ErrorBody, PlanLimit, Problem } from "@ysr/rules";
-import { type AxiosResponse, isAxiosError } from "axios";
+import { type AxiosResponse, isAxiosError, isCancel } from "axios";
 
 /** A refusal by the server, or (with no `status`) a call that never got its answer: "offline" or "timeout". */
 export class ApiError extends Error {
   readonly code: string;
   readonly problems: Record<string, Problem>;
   readonly limit: PlanLimit | null;
+  /** With `team_not_found`: the team is gone for everyone. */
+  readonly wasDeleted: boolean;
 
   constructor(
     readonly status: number | null,
@@ -16,6 +18,7 @@ export class ApiError extends Error {
     this.code = error.code;
     this.problems = error.problems ?? {};
     this.limit = error.limit ?? null;
+    this.wasDeleted = error.deleted ?? false;
   }
 }
 
@@ -34,5 +37,6 @@ function fromResponse({ status, data, headers }: AxiosResponse<Partial<ErrorBody
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return error;
   if (error.response) return fromResponse(error.response);
-  return unanswered(error.code === "ETIMEDOUT" ? "timeout" : "offline");
+  // Only silence cancels a call.
+  return unanswered(isCancel(error) ? "timeout" : "offline");
 }

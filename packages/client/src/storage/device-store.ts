@@ -16,7 +16,10 @@ export interface Page {
   limit: number;
 }
 
-/** Ordered text keys and values that outlive the app. Keys are ASCII. */
+/** Told to the `watch` listeners when the store was emptied from outside the app. */
+export const storeCleared = "cleared";
+
+/** Ordered text keys and values that outlive the app. Keys are ASCII. A failure is a `StoreError`. */
 export interface DeviceStore {
   get(key: string): Promise<string | undefined>;
   list(prefix: string, page?: Page): Promise<Entry[]>;

@@ -7,6 +7,7 @@ export interface AccountLayout {
   selectedTeam: string;
   queues: string;
   drafts: string;
+  departures: string;
 }
 
 export interface TeamLayout {
@@ -23,6 +24,9 @@ export interface TeamLayout {
   drafts: string;
 }
 
+/** Sessions that were signed out of on this device, until the server has ended them. */
+export const signOuts = "sign-outs/";
+
 export function accountLayout(userId: string): AccountLayout {
   const all = `${userId}/`;
   return {
@@ -31,6 +35,7 @@ export function accountLayout(userId: string): AccountLayout {
     selectedTeam: `${all}selected-team`,
     queues: `${all}queue/`,
     drafts: `${all}drafts/`,
+    departures: `${all}departures/`,
   };
 }
 

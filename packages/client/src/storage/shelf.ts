@@ -1,4 +1,4 @@
-import type { DeviceStore } from "./device-store";
+import type { DeviceStore, Entry } from "./device-store";
 
 /** A few small values under one prefix, readable at once and saved as they change. */
 export class Shelf<Value> {
@@ -31,6 +31,15 @@ export class Shelf<Value> {
   async remove(name: string): Promise<void> {
     this.show([...this.values].filter(([other]) => other !== name));
     await this.store.commit({ delete: [this.prefix + name], announce: this.prefix });
+  }
+
+  /** Stores all the values again, after the store was cleared. */
+  async saveAll(): Promise<void> {
+    const put = Array.from(this.values, ([name, value]): Entry => [
+      this.prefix + name,
+      JSON.stringify(value),
+    ]);
+    await this.store.commit({ put, announce: this.prefix });
   }
 
   private show(entries: (readonly [string, Value])[]): void {

@@ -1,5 +1,6 @@
 import { oneAtATime } from "../sync/turns";
 import { type Batch, type DeviceStore, endOfPrefix, type Entry } from "./device-store";
+import { StoreError } from "./store-error";
 
 /** The part of expo-sqlite's `SQLiteDatabase` in use. */
 export interface SqliteDatabase {
@@ -50,7 +51,10 @@ export function sqliteStore(opening: Promise<SqliteDatabase>): DeviceStore {
   // Any query made on the connection while a transaction is open would become part of it.
   const inTurn = oneAtATime();
   const run = <Result>(task: (database: SqliteDatabase) => Promise<Result>): Promise<Result> =>
-    inTurn(async () => task(await ready));
+    inTurn(async () => task(await ready)).catch((error: unknown) => {
+      // expo-sqlite passes on SQLite's message, and has no code of its own for this.
+      throw new StoreError(String(error).includes("database or disk is full") ? "full" : "failed", error);
+    });
 
   return {
     get: (key) => run((database) => read(database, key)),

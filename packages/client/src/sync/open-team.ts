@@ -1,8 +1,9 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { kindNames, planAt, sameValue } from "@ysr/rules";
+import { kindNames, planAt, sameValue, type Team } from "@ysr/rules";
 import { firstScreenKinds, LocalCopy } from "../copy/local-copy";
 import { keys } from "../hooks/keys";
 import type { Api } from "../http/api";
+import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
 import { Editor } from "../queue/editor";
 import { Queue } from "../queue/queue";
@@ -21,6 +22,8 @@ export interface SyncStatus {
   progress: number;
   /** Why the server could not be followed; null when it can. */
   failure: unknown;
+  /** Why the edits that wait could not be sent; null when they can. */
+  sendFailure: unknown;
   /** A restored server lacks the team, or this account in it. */
   isLost: boolean;
   isRetryingUploads: boolean;
@@ -32,7 +35,11 @@ export interface TeamContext {
   api: Api;
   token: string;
   userId: string;
-  onRemoved(teamId: string): void;
+  onRemoved(wasDeleted: boolean): void;
+  /** The team's name, members or plan were read or have changed. */
+  onDetails(team: Team): void;
+  /** What is unsent, or why, may have changed. */
+  onBacklog(): void;
 }
 
 /** One team at work on this device: its copy, its queue, and the sync between them and the server. */
@@ -71,7 +78,10 @@ export class OpenTeam {
     this.drafts = new Shelf(store, layout.drafts);
     this.downloads = new Downloads(id, this.copy, platform.photoFiles);
     const { copy, queue, notices } = this;
-    const onRemoved = (): void => context.onRemoved(id);
+    const onRemoved = (): void => {
+      const { failure } = this.follower;
+      context.onRemoved(failure instanceof ApiError && failure.wasDeleted);
+    };
     this.follower = new Follower({
       platform,
       api,
@@ -102,6 +112,15 @@ export class OpenTeam {
     this.wake();
   }
 
+  /** Whether edits wait because the last try to send them failed. */
+  get isStuck(): boolean {
+    return this.sendFailure !== null;
+  }
+
+  private get sendFailure(): unknown {
+    return this.queue.writes.some((write) => !write.refusal) ? this.follower.failure : null;
+  }
+
   /** Catches up and sends without waiting for the next scheduled try. */
   wake(): void {
     this.whenOpen(() => {
@@ -115,6 +134,15 @@ export class OpenTeam {
     await this.opened;
     await this.sender.send();
     await this.follower.catchUp();
+  }
+
+  /** Puts back into a cleared store what only this device has. The next start fetches the copy again. */
+  async storeAgain(): Promise<void> {
+    await Promise.all([
+      this.queue.change({ add: this.queue.writes }),
+      this.drafts.saveAll(),
+      this.notices.saveAll(),
+    ]);
   }
 
   close(): void {
@@ -159,6 +187,7 @@ export class OpenTeam {
       stage: isRead ? syncStage : "opening",
       progress: cursor?.complete ? 1 : Math.min(1, (cursor?.revision ?? 0) / (latest || Infinity)),
       failure,
+      sendFailure: this.sendFailure,
       isLost: this.copy.isLost,
       isRetryingUploads: this.sender.isRetryingUploads,
     };
@@ -174,11 +203,14 @@ export class OpenTeam {
     ): void => {
       if (!isSame(queryClient.getQueryData(key), value)) queryClient.setQueryData(key, value);
     };
-    set(keys.details(this.id), this.copy.team);
+    const { team } = this.copy;
+    if (team && team !== queryClient.getQueryData(keys.details(this.id))) this.context.onDetails(team);
+    set(keys.details(this.id), team);
     for (const kind of kindNames) set(keys.table(this.id, kind), this.copy.table(kind).view());
     set(keys.writes(this.id), this.queue.writes);
     set(keys.notices(this.id), this.notices.all(), sameValue);
     set(keys.status(this.id), this.status(), sameValue);
+    this.context.onBacklog();
     this.retryAfterUpgrade();
     this.downloads.sweep();
   }

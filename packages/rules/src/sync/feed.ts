@@ -29,6 +29,8 @@ export interface ErrorBody {
     /** `team_not_found` means that the account is not in the team, and `not_found` that a record is gone. */
     code: string;
     message: string;
+    /** With `team_not_found`, when the team was deleted. */
+    deleted?: true;
     /** English text by dotted field path. */
     fields?: Record<string, string>;
     /** The same as keys, for the app to translate. */

@@ -3,6 +3,7 @@ import * as z from "zod";
 import type { Db } from "../../database/tables";
 import { invalid, parse } from "../../errors";
 import type { Parts } from "../../parts";
+import { noteDeletedAccount } from "../deletions";
 import { type Caller, claimKey } from "../idempotency";
 import type { TeamWrite } from "../team-write";
 import { eraseTeam } from "../teams/admin";
@@ -68,6 +69,7 @@ export async function deleteAccount(parts: Parts, userId: string, input: unknown
   const { teams } = parse(deletionSchema, input);
   const appleGrant = await findAppleGrant(parts.db, userId);
   await transact(parts, async (trx, lockTeam) => {
+    await noteDeletedAccount(trx, userId, parts.clock());
     for (const write of await lockTeamsOf(trx, lockTeam, userId))
       await leaveForGood(write, userId, teams[write.team.id]);
     await trx.deleteFrom("verifications").where("value", "=", userId).execute();

@@ -63,7 +63,15 @@ export async function findSession(
   return session;
 }
 
-export async function endSession({ db, events }: Parts, { id, userId }: ActiveSession): Promise<void> {
-  await db.deleteFrom("sessions").where("id", "=", id).execute();
-  events.emit("sessionsEnded", userId);
+/** The token's signature is not needed, so a device that signs out with no signal can destroy it at once. */
+export async function endSession({ db, events }: Parts, token: string): Promise<void> {
+  const [storedToken = ""] = token.split(".");
+  const session = await db
+    .selectFrom("sessions")
+    .select(["id", "userId"])
+    .where("token", "=", storedToken)
+    .executeTakeFirst();
+  if (!session) throw signedOut();
+  await db.deleteFrom("sessions").where("id", "=", session.id).execute();
+  events.emit("sessionsEnded", session.userId);
 }
