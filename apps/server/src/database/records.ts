@@ -1,5 +1,6 @@
 import type { Kind, RecordOf } from "@ysr/rules";
-import type { Kysely, SelectQueryBuilder } from "kysely";
+import { type Kysely, type SelectQueryBuilder, sql } from "kysely";
+import { giveWay } from "./give-way";
 import type { Db, Tables } from "./tables";
 
 interface Storage {
@@ -28,6 +29,10 @@ const storage: Record<Kind, Storage> = {
   stat: { table: "stats", lists: ["periods"] },
 };
 
+export function tableOf(kind: Kind): keyof Tables {
+  return storage[kind].table;
+}
+
 type AnyRow = Record<string, unknown>;
 type AnyTables = Record<string, AnyRow>;
 
@@ -52,13 +57,25 @@ function toRecords<K extends Kind>(kind: K, rows: AnyRow[]): RecordOf<K>[] {
   return rows as unknown as RecordOf<K>[];
 }
 
-/** A record's own id or the id of one that it points to. */
-export type Where = Partial<Record<"id" | "teamId" | "matchId" | "playerId" | "venueId", string | null>>;
+/** A record's own id or the id of one that it points to. A list, which must not be empty, means any of them. */
+export type Where = Partial<
+  Record<"id" | "teamId" | "matchId" | "playerId" | "venueId", string | string[] | null>
+>;
 
-function select(db: Db, kind: Kind, where: Where): SelectQueryBuilder<AnyTables, string, AnyRow> {
-  let query = anyTable(db).selectFrom<string>(storage[kind].table).selectAll();
-  for (const [column, id] of Object.entries(where)) query = query.where(column, id === null ? "is" : "=", id);
+type Query = SelectQueryBuilder<AnyTables, string, AnyRow>;
+
+function matching(db: Db, kind: Kind, where: Where): Query {
+  let query: Query = anyTable(db).selectFrom<string>(storage[kind].table);
+  for (const [column, id] of Object.entries(where)) {
+    query = Array.isArray(id)
+      ? query.where(column, "in", id)
+      : query.where(column, id === null ? "is" : "=", id);
+  }
   return query;
+}
+
+function select(db: Db, kind: Kind, where: Where): Query {
+  return matching(db, kind, where).selectAll();
 }
 
 export async function findRecord<K extends Kind>(
@@ -75,19 +92,76 @@ export interface Paging {
   offset?: number | undefined;
 }
 
+function inListOrder(unsorted: Query, kind: Kind, { limit, offset }: Paging): Query {
+  const { orderBy = [], direction } = storage[kind];
+  let query = unsorted;
+  for (const column of [...orderBy, "createdAt", "id"]) query = query.orderBy(column, direction);
+  if (limit === undefined && !offset) return query;
+  // SQLite takes no offset without a limit.
+  return query.limit(limit ?? Number.MAX_SAFE_INTEGER).offset(offset ?? 0);
+}
+
+/** In one query. For a list that grows with the team's history, use `idsInPages`. */
 export async function listRecords<K extends Kind>(
   db: Db,
   kind: K,
   where: Where,
-  { limit, offset }: Paging = {},
+  paging: Paging = {},
 ): Promise<RecordOf<K>[]> {
-  const { orderBy = [], direction } = storage[kind];
-  let query = select(db, kind, where);
-  for (const column of [...orderBy, "createdAt", "id"]) query = query.orderBy(column, direction);
-  // SQLite takes no offset without a limit.
-  if (limit !== undefined || offset)
-    query = query.limit(limit ?? Number.MAX_SAFE_INTEGER).offset(offset ?? 0);
-  return toRecords(kind, await query.execute());
+  return toRecords(kind, await inListOrder(select(db, kind, where), kind, paging).execute());
+}
+
+const sampleSize = 50;
+
+/** Tries a few records before it reads them all, since one of the first usually passes. */
+export async function someRecord<K extends Kind>(
+  db: Db,
+  kind: K,
+  where: Where,
+  test: (record: RecordOf<K>) => boolean,
+): Promise<boolean> {
+  const all = select(db, kind, where);
+  const sample = toRecords(kind, await all.limit(sampleSize).execute());
+  if (sample.some(test)) return true;
+  return sample.length === sampleSize && toRecords(kind, await all.execute()).some(test);
+}
+
+export async function listIds(db: Db, kind: Kind, where: Where, paging: Paging = {}): Promise<string[]> {
+  const rows = await inListOrder(matching(db, kind, where).select("id"), kind, paging).execute();
+  return rows.map(({ id }) => String(id));
+}
+
+/**
+ * The ids of a list in its order, `pageSize` at a time, giving way to other requests after each page. Writes
+ * may land between pages, but a record that exists throughout comes exactly once.
+ */
+export async function* idsInPages(
+  db: Db,
+  kind: Kind,
+  where: Where,
+  { pageSize, limit, offset }: Paging & { pageSize: number },
+): AsyncGenerator<string[]> {
+  if (storage[kind].orderBy) {
+    // An edit can move a record of this kind across the place that was reached, so the order is read at once.
+    const ids = await listIds(db, kind, where, { limit, offset });
+    for (let start = 0; start < ids.length; start += pageSize) {
+      if (start > 0) await giveWay();
+      yield ids.slice(start, start + pageSize);
+    }
+    return;
+  }
+
+  const all = matching(db, kind, where).select(["createdAt", "id"]);
+  let page = inListOrder(all, kind, { limit: Math.min(pageSize, limit ?? pageSize), offset });
+  for (let left = (limit ?? Infinity) - pageSize; ; left -= pageSize) {
+    const rows = await page.execute();
+    const last = rows.at(-1);
+    if (last) yield rows.map(({ id }) => String(id));
+    if (!last || rows.length < pageSize || left <= 0) return;
+    await giveWay();
+    const rest = all.where(sql<boolean>`("createdAt", "id") > (${last.createdAt}, ${last.id})`);
+    page = inListOrder(rest, kind, { limit: Math.min(pageSize, left) });
+  }
 }
 
 /** The records of a kind whose last change lies in (`since`, `until`]. */
@@ -127,6 +201,47 @@ export async function updateRecord<K extends Kind>(
     .execute();
 }
 
+/** Null if no record matches. */
+export async function lastUpdate(db: Db, kind: Kind, where: Where): Promise<string | null> {
+  const { last } = await matching(db, kind, where)
+    .select(sql<string | null>`max("updatedAt")`.as("last"))
+    .executeTakeFirstOrThrow();
+  return last;
+}
+
+/**
+ * Sets the same fields on any number of records without reading them, and gives each a revision in the feed,
+ * counting on from `afterRevision`. Returns how many there were.
+ */
+export async function updateRecords(
+  db: Db,
+  kind: Kind,
+  where: Where,
+  fields: object,
+  afterRevision: number,
+): Promise<number> {
+  const ids = matching(db, kind, where).select("id");
+  // The feed comes first, since the new fields may stop the records from matching.
+  const { numUpdatedRows } = await anyTable(db)
+    .updateTable("changes")
+    .from(ids.select(sql`row_number() over ()`.as("place")).as("changed"))
+    .set({ revision: sql`${afterRevision} + place` })
+    .whereRef("changes.id", "=", "changed.id")
+    .executeTakeFirstOrThrow();
+  const columns = Object.entries(toRow(kind, fields)).filter(([column]) => column in fields);
+  await anyTable(db)
+    .updateTable<string>(storage[kind].table)
+    .set(Object.fromEntries(columns))
+    .where("id", "in", ids)
+    .execute();
+  return Number(numUpdatedRows);
+}
+
 export async function deleteRecord(db: Db, kind: Kind, id: string): Promise<void> {
   await anyTable(db).deleteFrom<string>(storage[kind].table).where("id", "=", id).execute();
+}
+
+export async function deleteRecords(db: Db, kind: Kind, where: Where): Promise<void> {
+  const ids = matching(db, kind, where).select("id");
+  await anyTable(db).deleteFrom<string>(storage[kind].table).where("id", "in", ids).execute();
 }

@@ -1,6 +1,7 @@
 import { type Change, socketCloseCodes, type SocketMessage } from "@ysr/rules";
 import type { ServerWebSocket } from "bun";
 import { readEpoch } from "../database/epoch";
+import { giveWay } from "../database/give-way";
 import { Refusal } from "../errors";
 import type { Parts } from "../parts";
 import { findSession } from "../services/accounts/sessions";
@@ -91,7 +92,9 @@ export class Room {
       .where("teamId", "=", this.teamId);
     this.keepOnly(await members.execute());
     this.send(page.changes);
-    if (page.revision < page.latest) await this.catchUp(page.revision);
+    if (page.revision >= page.latest) return;
+    await giveWay();
+    await this.catchUp(page.revision);
   }
 
   private send(changes: Change[]): void {

@@ -1,5 +1,14 @@
 import type { Change, Fields, Kind, RecordOf, Stored, Team } from "@ysr/rules";
-import { deleteRecord, insertRecord, listRecords, updateRecord, type Where } from "../database/records";
+import {
+  deleteRecord,
+  deleteRecords,
+  insertRecord,
+  lastUpdate,
+  listIds,
+  updateRecord,
+  updateRecords,
+  type Where,
+} from "../database/records";
 import type { ChangeRow, Db, TeamRow } from "../database/tables";
 import type { Parts } from "../parts";
 import { describeTeam } from "./teams/read";
@@ -14,10 +23,13 @@ function toChangeRow(teamId: string, change: Change): ChangeRow {
 
 /** A locked team inside a transaction. Whatever is saved through it takes the team's next revision. */
 export class TeamWrite {
+  /** The changes since the last `updateAll`. Sockets read any before them from the feed. */
   readonly changes: Change[] = [];
   /** Run once the transaction has committed. They must not throw. */
   readonly afterCommit = new Set<(parts: Parts) => Promise<void>>();
   readonly now: number;
+  /** How many revisions this write took before the first of `changes`. */
+  private earlierRevisions = 0;
 
   /** `team.revision` has been raised by one already, which is what locks it. `userId` is null for the server. */
   constructor(
@@ -30,7 +42,7 @@ export class TeamWrite {
   }
 
   private get nextRevision(): number {
-    return this.team.revision + this.changes.length;
+    return this.team.revision + this.earlierRevisions + this.changes.length;
   }
 
   /** Later than the last, also when the clock stands still or goes back. */
@@ -66,13 +78,25 @@ export class TeamWrite {
     return this.noteSaved(kind, record);
   }
 
+  /** The same edit to any number of records, in a few statements. */
+  async updateAll<K extends Kind>(kind: K, where: Where, fields: Partial<Fields[K]>): Promise<void> {
+    const previous = await lastUpdate(this.trx, kind, where);
+    if (previous === null) return;
+    await this.storeChanges();
+    this.earlierRevisions += this.changes.splice(0).length;
+    const stamped = { ...fields, updatedAt: this.stampAfter(previous), updatedBy: this.userId };
+    this.earlierRevisions += await updateRecords(this.trx, kind, where, stamped, this.nextRevision - 1);
+  }
+
   async delete(kind: Kind, id: string): Promise<void> {
     await deleteRecord(this.trx, kind, id);
     this.changes.push({ type: `${kind}.deleted`, revision: this.nextRevision, id });
   }
 
   async deleteAll(kind: Kind, where: Where): Promise<void> {
-    for (const { id } of await listRecords(this.trx, kind, where)) await this.delete(kind, id);
+    const ids = await listIds(this.trx, kind, where);
+    if (ids.length > 0) await deleteRecords(this.trx, kind, where);
+    for (const id of ids) this.changes.push({ type: `${kind}.deleted`, revision: this.nextRevision, id });
   }
 
   /** Call it last, with no columns if only the members changed. */
@@ -89,22 +113,18 @@ export class TeamWrite {
     return describeTeam(this.parts, this.trx, this.team);
   }
 
-  /** Puts the changes into the feed. */
-  async finish(): Promise<void> {
-    const { trx, team, changes } = this;
-    if (changes.length !== 1) {
-      await trx
-        .updateTable("teams")
-        .set({ revision: this.nextRevision - 1 })
-        .where("id", "=", team.id)
-        .execute();
+  private async storeChanges(): Promise<void> {
+    // The feed keeps a record's last change, and PostgreSQL refuses to set one row twice in a statement.
+    const byId = new Map<string, ChangeRow>();
+    for (const change of this.changes) {
+      const row = toChangeRow(this.team.id, change);
+      byId.set(row.id, row);
     }
-    for (let start = 0; start < changes.length; start += changesPerStatement) {
-      await trx
+    const rows = [...byId.values()];
+    for (let start = 0; start < rows.length; start += changesPerStatement) {
+      await this.trx
         .insertInto("changes")
-        .values(
-          changes.slice(start, start + changesPerStatement).map((change) => toChangeRow(team.id, change)),
-        )
+        .values(rows.slice(start, start + changesPerStatement))
         .onConflict((conflict) =>
           conflict.column("id").doUpdateSet((row) => ({
             revision: row.ref("excluded.revision"),
@@ -113,5 +133,14 @@ export class TeamWrite {
         )
         .execute();
     }
+  }
+
+  /** Puts the changes into the feed. */
+  async finish(): Promise<void> {
+    const revision = this.nextRevision - 1;
+    if (revision !== this.team.revision) {
+      await this.trx.updateTable("teams").set({ revision }).where("id", "=", this.team.id).execute();
+    }
+    await this.storeChanges();
   }
 }

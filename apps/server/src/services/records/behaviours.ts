@@ -1,5 +1,5 @@
 import { idSchema, inputLimits, isAppearance, type Kind } from "@ysr/rules";
-import { listRecords } from "../../database/records";
+import { listRecords, someRecord } from "../../database/records";
 import { invalid } from "../../errors";
 import { deletePhotos, discardFiles } from "../photos/files";
 import type { TeamWrite } from "../team-write";
@@ -10,15 +10,11 @@ const ofMatch = { parent: { kind: "match", field: "matchId" } } as const;
 const ofPlayer = { parent: { kind: "player", field: "playerId" } } as const;
 
 const venue: Behaviour<"venue"> = {
-  async release(write, { id: venueId }) {
-    for (const played of await listRecords(write.trx, "match", { venueId })) {
-      await write.update("match", played, { venueId: null });
-    }
-  },
+  release: (write, { id: venueId }) => write.updateAll("match", { venueId }, { venueId: null }),
 };
 
 async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Promise<boolean> {
-  if ((await listRecords(trx, "stat", { playerId })).some(isAppearance)) return true;
+  if (await someRecord(trx, "stat", { playerId }, isAppearance)) return true;
   const kicks = trx
     .selectFrom("matches")
     .select("id")
