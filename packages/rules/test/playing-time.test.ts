@@ -1,9 +1,10 @@
 import { expect, test } from "bun:test";
 import * as fc from "fast-check";
 import {
+  addedStarters,
   bringOn,
-  carryIntoSecondHalf,
   didNotPlay,
+  finishers,
   fitPeriods,
   isOnAtEnd,
   losesEntries,
@@ -16,7 +17,6 @@ import {
   takeOff,
   withEnd,
   withStart,
-  withStarters,
 } from "../src";
 import { anyHalves, anyPeriod, ids, offAt, row, starter, sub } from "./rows";
 import { match, problemsOf, seeded } from "./support";
@@ -112,16 +112,17 @@ test("changing how a period starts or ends leaves no minute that contradicts it"
   expect(withEnd(period, "full")).toEqual(sub(3));
 });
 
-test("those on at half time start the second half, and entered minutes stay", () => {
+test("those on at half time start the second half, and no entry is replaced", () => {
   const before = [
     [sub(12), didNotPlay],
     [offAt(starter, 12), starter],
     [offAt(starter, 5, [{ onMin: 9, offMin: null }]), didNotPlay],
     [starter, sub(4)],
   ].map((periods, index) => row(periods, { playerId: String(index) }));
-  const after = carryIntoSecondHalf(before);
-  expect(after.map(({ periods }) => periods[1])).toEqual([starter, didNotPlay, starter, sub(4)]);
-  expect(after.map(({ periods }) => periods[0])).toEqual(before.map(({ periods }) => periods[0]));
+  expect(addedStarters(before, 1, finishers(before, 0))).toEqual([
+    { ...before[0], periods: [sub(12), starter] },
+    { ...before[2], periods: [before[2].periods[0], starter] },
+  ]);
 });
 
 test("the last line-up is that of the latest earlier match that has one", () => {
@@ -135,6 +136,6 @@ test("the last line-up is that of the latest earlier match that has one", () => 
   const rowsOf = (id) => rows[id] ?? [];
   expect(previousStarters(log, first.id, rowsOf).size).toBe(0);
   const blank = ids.map((playerId) => row([didNotPlay], { playerId }));
-  const copied = withStarters(blank, 0, previousStarters(log, third.id, rowsOf));
-  expect(copied.map(({ periods }) => periods[0].start)).toEqual(["starter", "none", "none"]);
+  const copied = addedStarters(blank, 0, previousStarters(log, third.id, rowsOf));
+  expect(copied).toEqual([{ ...blank[0], periods: [starter] }]);
 });

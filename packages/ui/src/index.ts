@@ -24,6 +24,7 @@ export { BelowBanner } from "./layout/BelowBanner";
 export { InTurn } from "./layout/InTurn";
 export { List, ListRow } from "./layout/List";
 export { listPadding, Screen, type ScreenProps } from "./layout/Screen";
+export { scrollToError } from "./layout/ScrollArea";
 export { Section } from "./layout/Section";
 export { Column, Divider, Row, type StackProps } from "./layout/stacks";
 export { FullScreen } from "./overlays/FullScreen";

@@ -27,6 +27,13 @@ export function CalendarScreen(): ReactNode {
     setDay(null);
   }
 
+  const dayToAdd = day ?? (month === monthOf(today) ? today : `${month}-01`);
+  const add = (
+    <Button variant="secondary" onPress={() => router.push(`/match/new?day=${dayToAdd}`)}>
+      {t("matches.add")}
+    </Button>
+  );
+
   return (
     <Screen
       title={t("calendar.title")}
@@ -45,16 +52,12 @@ export function CalendarScreen(): ReactNode {
           {day ? formatDay(day, "full") : t("calendar.wholeMonth")}
         </Heading>
         {listed.length > 0 ? (
-          <MatchCards matches={listed} inSight={4} />
+          <>
+            <MatchCards matches={listed} inSight={4} />
+            {add}
+          </>
         ) : (
-          <EmptyState title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}>
-            <Button
-              variant="secondary"
-              onPress={() => router.push(day ? `/match/new?day=${day}` : "/match/new")}
-            >
-              {t("matches.add")}
-            </Button>
-          </EmptyState>
+          <EmptyState title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}>{add}</EmptyState>
         )}
       </Column>
     </Screen>

@@ -5,20 +5,35 @@ import { t } from "@/locales";
 interface SaveButtonsProps {
   failure: ReactNode;
   busy: boolean;
+  /** Nothing is typed yet, as in the fresh form that the second half of a double tap lands on. */
+  isBlank: boolean;
   onSave: () => void;
   onSaveAndAdd: (() => void) | undefined;
   children?: ReactNode;
 }
 
 /** A form's footer. */
-export function SaveButtons({ failure, busy, onSave, onSaveAndAdd, children }: SaveButtonsProps): ReactNode {
+export function SaveButtons({
+  failure,
+  busy,
+  isBlank,
+  onSave,
+  onSaveAndAdd,
+  children,
+}: SaveButtonsProps): ReactNode {
   return (
     <>
       {failure}
       {children}
       <Row gap="sm" alignItems="stretch">
         {onSaveAndAdd && (
-          <Button variant="secondary" compact flexShrink={1} disabled={busy} onPress={onSaveAndAdd}>
+          <Button
+            variant="secondary"
+            compact
+            flexShrink={1}
+            disabled={busy || isBlank}
+            onPress={onSaveAndAdd}
+          >
             {t("common.saveAndAdd")}
           </Button>
         )}

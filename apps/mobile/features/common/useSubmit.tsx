@@ -1,6 +1,6 @@
 import { ApiError } from "@ysr/client";
-import { ErrorCard } from "@ysr/ui";
-import { type ReactNode, useRef, useState } from "react";
+import { ErrorCard, scrollToError } from "@ysr/ui";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { openPaywallFor } from "../plan/paywall";
 import { errorMessage, showProblems } from "./errors";
@@ -22,6 +22,11 @@ export function useSubmit<Values extends FieldValues, Output>(
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [message, setMessage] = useState<string>();
+  const [tries, setTries] = useState(0);
+  // In an effect, since the errors must be drawn before they can be found.
+  useEffect(() => {
+    if (tries > 0) scrollToError();
+  }, [tries]);
 
   async function submit(): Promise<void> {
     if (running.current) return;
@@ -37,6 +42,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     } finally {
       running.current = false;
       setBusy(false);
+      setTries((count) => count + 1);
     }
   }
 

@@ -1,4 +1,4 @@
-import { useRecord, useTeam } from "@ysr/client";
+import { useTable, useTeam } from "@ysr/client";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { MatchEditor } from "./form/MatchEditor";
@@ -8,9 +8,17 @@ import { MatchGone } from "./MatchGone";
 export function EditMatchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { timeZone } = useTeam();
-  const current = useRecord("match", id);
+  const current = useTable("match").lastSeen(id);
   // Others' edits, and even a deletion, leave an open form as it is.
   const [from, setFrom] = useState(current);
   if (!from && current) setFrom(current);
-  return from ? <MatchEditor from={from} start={valuesOf(from, timeZone)} /> : <MatchGone id={id} />;
+  if (!from) return <MatchGone id={id} />;
+  return (
+    <MatchEditor
+      key={from.updatedAt}
+      from={from}
+      start={valuesOf(from, timeZone)}
+      onStartAgain={() => setFrom(current)}
+    />
+  );
 }

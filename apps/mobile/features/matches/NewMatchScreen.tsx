@@ -11,10 +11,14 @@ export function NewMatchScreen(): ReactNode {
   const log = useMatchLog();
   const { timeZone } = useTeam();
   const [{ start, saved }, setForm] = useState(() => ({
-    start: { ...newValues(log, Date.now(), timeZone), ...(isDay(day) && { day }) },
+    start: { ...newValues(log, Date.now(), timeZone), ...(isDay(day) && { day, calendarDay: day }) },
     saved: 0,
   }));
   return (
-    <MatchEditor key={saved} start={start} onAnother={(next) => setForm({ start: next, saved: saved + 1 })} />
+    <MatchEditor
+      key={saved}
+      start={start}
+      onAnother={(next) => setForm({ start: { ...next, calendarDay: start.calendarDay }, saved: saved + 1 })}
+    />
   );
 }

@@ -64,6 +64,7 @@ function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
         <SaveButtons
           failure={save.failure ?? saveAndAdd.failure}
           busy={busy}
+          isBlank={!form.formState.isDirty}
           onSave={save.submit}
           onSaveAndAdd={from ? undefined : saveAndAdd.submit}
         />

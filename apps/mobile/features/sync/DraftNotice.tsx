@@ -1,25 +1,39 @@
 import type { Fields, Kind } from "@ysr/rules";
 import { Button, Notice } from "@ysr/ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useSyncExternalStore } from "react";
 import { t } from "@/locales";
 import type { Draft } from "../common/useDraft";
 import { useRecordWords } from "./useRecordWords";
 
-/** Says that typed input is back, and shows what it would replace in the `saved` record. */
-export function DraftNotice({ draft, saved }: { draft: Draft; saved: Fields[Kind] | undefined }): ReactNode {
+interface DraftNoticeProps {
+  draft: Draft;
+  /** The record as the team has it now. */
+  saved: Fields[Kind] | undefined;
+  /** Lets a form that opened on an older version start again from `saved`. */
+  onDiscarded?: (() => void) | undefined;
+}
+
+/** Says that typed input is back, and shows what it would replace of a teammate's later save. */
+export function DraftNotice({ draft, saved, onDiscarded }: DraftNoticeProps): ReactNode {
   const words = useRecordWords();
-  // The match form has a day where the match has a kick-off.
-  const fields = draft.overtaken.map((field) => (field === "day" ? "startsAt" : field));
-  const newer = saved ? words.linesOf(saved, fields) : [];
-  const discard = (
-    <Button variant="outline" compact backgroundColor="background" onPress={draft.discard}>
+  const newer = useSyncExternalStore(draft.subscribe, () => {
+    // The match form has a day where the match has a kick-off.
+    const fields = draft.overtaken().map((field) => (field === "day" ? "startsAt" : field));
+    return saved ? words.linesOf(saved, fields).join("\n") : "";
+  });
+  function discard(): void {
+    draft.discard();
+    onDiscarded?.();
+  }
+  const button = (
+    <Button variant="outline" compact backgroundColor="background" onPress={discard}>
       {t("common.discardDraft")}
     </Button>
   );
-  if (newer.length === 0) return <Notice actions={discard}>{t("common.draftRestored")}</Notice>;
+  if (newer === "") return draft.restored && <Notice actions={button}>{t("common.draftRestored")}</Notice>;
   return (
-    <Notice tone="warning" title={t("common.draftRestored")} actions={discard}>
-      {[t("common.draftOvertaken"), ...newer].join("\n")}
+    <Notice tone="warning" title={draft.restored ? t("common.draftRestored") : undefined} actions={button}>
+      {`${t("common.draftOvertaken")}\n${newer}`}
     </Notice>
   );
 }

@@ -37,7 +37,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       placeId: from?.placeId ?? null,
     },
   });
-  const draft = useDraft(`venue/${from?.id ?? "new"}`, form, [["lat", "lng"]]);
+  const draft = useDraft(`venue/${from?.id ?? "new"}`, form, { groups: [["lat", "lng"]] });
   const submission = useSubmit(form, async (to) => {
     const id = await editor.save({ kind: "venue", from, to, isReviewed: true });
     draft.clear();

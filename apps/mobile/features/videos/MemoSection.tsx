@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor, useOpenTeam } from "@ysr/client";
+import { useEditor, useOpenTeam, useRecord } from "@ysr/client";
 import { inputLimits, type Match, memoSchema } from "@ysr/rules";
 import { Button, Card, Notice, Row, Section, Text } from "@ysr/ui";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -12,6 +12,7 @@ import { FormText } from "../common/fields";
 import { useDraft } from "../common/useDraft";
 import { confirmDiscard } from "../common/useLeaveGuard";
 import { useSubmit } from "../common/useSubmit";
+import { DraftNotice } from "../sync/DraftNotice";
 
 const formSchema = z.object({ memo: memoSchema });
 
@@ -30,7 +31,8 @@ function SavedMemo({ memo }: { memo: string }): ReactNode {
 function MemoEditor({ from, onClose }: { from: Match; onClose: () => void }): ReactNode {
   const editor = useEditor();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { memo: from.memo } });
-  const draft = useDraft(draftName(from), form);
+  const current = useRecord("match", from.id) ?? from;
+  const draft = useDraft(draftName(from), form, { saved: { memo: current.memo }, about: { match: from } });
 
   function close(): void {
     draft.clear();
@@ -48,13 +50,11 @@ function MemoEditor({ from, onClose }: { from: Match; onClose: () => void }): Re
 
   return (
     <Section title={t("videos.memo.title")}>
-      {/* Someone may have changed the memo since the draft was typed, so both are in view. */}
-      {draft.restored && <SavedMemo memo={from.memo} />}
+      <DraftNotice draft={draft} saved={current} onDiscarded={onClose} />
       <FormText
         control={form.control}
         name="memo"
         label={t("videos.memo.label")}
-        hint={draft.restored ? t("videos.memo.restored") : undefined}
         autoFocus={!draft.restored}
         multiline
         counter={inputLimits.memo}

@@ -94,6 +94,7 @@ export const matches = {
     shootOut: "The shoot-out, {{score}}",
     kicks: "The kick-by-kick record",
     minutes: "{{name}}'s entries that no longer fit: {{before}} min played becomes {{after}}",
+    fall: "{{before}} min played becomes {{after}}",
     readOnly: "This would cut players' minutes, which are read-only without the family plan.",
   },
   kicks: {
@@ -107,6 +108,10 @@ export const matches = {
     undo: "Undo",
     clear: "Clear kicks",
     hint: "Choose who kicks first. Keep going for sudden death.",
+    undecided: "These kicks have not decided the shoot-out yet.",
+    replaces: "They replace the score that was entered, {{score}}.",
+    endTitle: "End the shoot-out at {{score}}?",
+    end: "End here",
     marks: "{{side}}: {{marks}}",
     none: "no kicks",
   },

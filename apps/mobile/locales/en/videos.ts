@@ -29,6 +29,5 @@ export const videos = {
     add: "Add memo",
     edit: "Edit memo",
     save: "Save memo",
-    restored: "This draft has not been saved yet.",
   },
 };

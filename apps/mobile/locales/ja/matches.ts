@@ -94,6 +94,7 @@ export const matches: Translation<"matches"> = {
     shootOut: "PK戦 {{score}}",
     kicks: "1本ごとのキックの記録",
     minutes: "{{name}}の試合時間に収まらない記録: 出場{{before}}分が{{after}}分になります",
+    fall: "出場時間 {{before}}分 → {{after}}分",
     readOnly: "選手の出場時間が削られます。出場時間はファミリープランでないと変更できません。",
   },
   kicks: {
@@ -107,6 +108,10 @@ export const matches: Translation<"matches"> = {
     undo: "1本戻す",
     clear: "キックを消去",
     hint: "先に蹴るチームを選びます。サドンデスもそのまま続けられます。",
+    undecided: "このキックでは、まだPK戦の勝敗が決まっていません。",
+    replaces: "入力済みのスコア {{score}} は置き換えられます。",
+    endTitle: "{{score}} でPK戦を終えますか？",
+    end: "ここで終える",
     marks: "{{side}}: {{marks}}",
     none: "キックなし",
   },

@@ -31,6 +31,5 @@ export const videos: Translation<"videos"> = {
     add: "メモを追加",
     edit: "メモを編集",
     save: "メモを保存",
-    restored: "この下書きはまだ保存されていません。",
   },
 };

@@ -44,22 +44,20 @@ export function bringOn(period: Period, minute: number): Period {
   return { ...period, returns: [...period.returns, { onMin: minute, offMin: null }] };
 }
 
-/** Makes these players the period's starters. A period with minutes entered stays as it is. */
-export function withStarters(
+/** The rows that change when these players start the period. One that has an entry for it never does. */
+export function addedStarters(
   rows: readonly StatFields[],
   index: number,
   starterIds: ReadonlySet<string>,
 ): StatFields[] {
-  return rows.map((row) => {
-    if (hasMinutes(periodAt(row, index))) return row;
-    return withPeriod(row, index, withStart(didNotPlay, starterIds.has(row.playerId) ? "starter" : "none"));
-  });
+  return rows
+    .filter((row) => starterIds.has(row.playerId) && periodAt(row, index).start === "none")
+    .map((row) => withPeriod(row, index, withStart(didNotPlay, "starter")));
 }
 
-/** Those on the pitch at half time start the second half. */
-export function carryIntoSecondHalf(rows: readonly StatFields[]): StatFields[] {
-  const onPitch = rows.filter((row) => isOnAtEnd(periodAt(row, 0)));
-  return withStarters(rows, 1, new Set(onPitch.map((row) => row.playerId)));
+/** The players on the pitch when the period ends. */
+export function finishers(rows: readonly StatFields[], index: number): Set<string> {
+  return new Set(rows.filter((row) => isOnAtEnd(periodAt(row, index))).map((row) => row.playerId));
 }
 
 /** The starters of the latest earlier match that has any. */

@@ -50,6 +50,15 @@ export function countScored(kicks: readonly Kick[]): Score {
   return score;
 }
 
+/** Whether the side that is behind cannot draw level with the kicks that it still has in this round. */
+export function kicksDecide(kicks: readonly Kick[]): boolean {
+  const scored = countScored(kicks);
+  const lead = scored.for - scored.against;
+  const leaders = kicks.filter((kick) => kick.side === (lead > 0 ? "for" : "against")).length;
+  const toCome = Math.max(0, leaders - (kicks.length - leaders));
+  return Math.abs(lead) > toCome;
+}
+
 /** Whose turn it is: the side that has taken fewer kicks or, when they are even, the one that began. */
 export function nextKicker(kicks: readonly Kick[]): Kick["side"] {
   const ours = kicks.filter((kick) => kick.side === "for").length;

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { TextStyle } from "react-native";
 import { useAlert } from "../display/screenReader";
 import { Text } from "../display/Text";
+import { ErrorAnchor } from "../layout/ScrollArea";
 import { Column, Frame, Row } from "../layout/stacks";
 import { fontFamily, TOUCH_SIZE } from "../theme/config";
 import { flattened } from "../theme/flattened";
@@ -27,7 +28,8 @@ interface FrameProps extends FieldProps {
 export function Field({ label, hideLabel, hint, error, messageId, aside, children }: FrameProps): ReactNode {
   useAlert(error);
   return (
-    <Column gap={6}>
+    <Column gap={6} position="relative">
+      {error ? <ErrorAnchor /> : null}
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error || hint || aside ? (

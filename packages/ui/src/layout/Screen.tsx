@@ -1,16 +1,16 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { type ComponentRef, type ReactNode, type Ref, use } from "react";
-import { KeyboardAvoidingView, ScrollView, type ViewStyle } from "react-native";
+import { type ReactNode, type Ref, use } from "react";
+import { KeyboardAvoidingView, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../controls/IconButton";
 import { Heading, Text } from "../display/Text";
 import { COLUMN_WIDTH, space } from "../theme/config";
 import { BannerHeightContext, useLabels } from "../theme/context";
+import { ScrollArea, type ScrollRef } from "./ScrollArea";
 import { Column, Row } from "./stacks";
 
 const FAB_CLEARANCE = 92;
 const fill: ViewStyle = { flex: 1 };
-const grow: ViewStyle = { flexGrow: 1 };
 const centred = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
 
 /** The `contentContainerStyle` of a list that fills a Screen; its last row clears the add button. */
@@ -33,7 +33,7 @@ export interface ScreenProps extends HeaderProps {
   fab?: ReactNode;
   /** Turn off when the child is a list that scrolls by itself; it then gets no padding. */
   scroll?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  scrollRef?: Ref<ScrollRef>;
 }
 
 function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactNode {
@@ -108,12 +108,7 @@ export function Screen({
             </Column>
           ) : null}
           {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              style={fill}
-              contentContainerStyle={grow}
-              keyboardShouldPersistTaps="handled"
-            >
+            <ScrollArea ref={scrollRef} style={fill}>
               <Column
                 {...centred}
                 flexGrow={1}
@@ -124,7 +119,7 @@ export function Screen({
               >
                 {children}
               </Column>
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <Column {...centred} flex={1}>
               {children}

@@ -1,9 +1,9 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../controls/IconButton";
 import { Heading } from "../display/Text";
+import { ScrollArea } from "../layout/ScrollArea";
 import { Column, Row } from "../layout/stacks";
 import { COLUMN_WIDTH } from "../theme/config";
 import { useLabels } from "../theme/context";
@@ -50,11 +50,11 @@ function SheetPanel({ title, onClose, toolbar, footer, children }: Omit<SheetPro
             {toolbar}
           </Column>
         ) : null}
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollArea>
           <Column gap="lg" padding="lg" paddingTop="xs">
             {children}
           </Column>
-        </ScrollView>
+        </ScrollArea>
         {footer ? (
           <Column
             gap="sm"

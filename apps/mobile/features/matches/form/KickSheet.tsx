@@ -5,6 +5,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { useSheetGuard } from "../../common/useLeaveGuard";
 import { playerLabel, useAllPlayers } from "../../players/useRoster";
 import { KickMarks, kickName, sideName, sides } from "../KickMarks";
 import { scoreText } from "../words";
@@ -42,7 +43,13 @@ function Takers({ kicks, onChange }: KicksProps): ReactNode {
   );
 }
 
-export function KickSheet({ kicks, onChange, onClose }: KicksProps & { onClose: () => void }): ReactNode {
+interface KickSheetProps extends KicksProps {
+  onDone: () => void;
+  onCancel: () => void;
+}
+
+export function KickSheet({ kicks, onChange, onDone, onCancel }: KickSheetProps): ReactNode {
+  useSheetGuard(true, onCancel);
   const [chosen, setChosen] = useState<Kick["side"]>();
   const side = chosen ?? nextKicker(kicks);
   const full = kicks.length >= inputLimits.kicks;
@@ -76,14 +83,14 @@ export function KickSheet({ kicks, onChange, onClose }: KicksProps & { onClose: 
         <Button flex={1} variant="ghost" icon={Undo} disabled={kicks.length === 0} onPress={undo}>
           {t("matches.kicks.undo")}
         </Button>
-        <Button flex={1} variant="outline" onPress={onClose}>
+        <Button flex={1} variant="outline" onPress={onDone}>
           {t("common.done")}
         </Button>
       </Row>
     </>
   );
   return (
-    <Sheet open title={t("matches.kicks.title")} onClose={onClose} footer={controls}>
+    <Sheet open title={t("matches.kicks.title")} onClose={onCancel} footer={controls}>
       <Text variant="display" tabular textAlign="center" role="status">
         {scoreText(countScored(kicks))}
       </Text>

@@ -1,10 +1,11 @@
-import { PauseWhile, useTeam } from "@ysr/client";
+import { PauseWhile, useRecord, useTeam } from "@ysr/client";
 import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
 import { Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { memo, type ReactNode, useEffect, useRef, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { t } from "@/locales";
+import { formatDay } from "../../common/dates";
 import { FormSegments } from "../../common/fields";
 import { goBack } from "../../common/navigation";
 import { SaveButtons } from "../../common/SaveButtons";
@@ -15,11 +16,11 @@ import { DraftNotice } from "../../sync/DraftNotice";
 import { typeOptions } from "../filters";
 import { LiveResult, TwinWarning } from "./FormStatus";
 import { OpponentField } from "./OpponentField";
-import { matchResolver } from "./reading";
+import { isDay, matchResolver } from "./reading";
 import { ResultFields } from "./ResultFields";
 import { SettingFields } from "./SettingFields";
 import { useSaveMatch } from "./useSaveMatch";
-import { followingValues, type MatchForm, type MatchValues, setValues } from "./values";
+import { followingValues, type MatchForm, type MatchValues, movedTo, setValues, valuesOf } from "./values";
 
 interface MatchEditorProps {
   /** The match as it was when the form opened; left out for a new one. */
@@ -27,6 +28,8 @@ interface MatchEditorProps {
   start: MatchValues;
   /** Opens a fresh form after "Save and add another". */
   onAnother?: (start: MatchValues) => void;
+  /** Opens the form afresh on the match as it is now. */
+  onStartAgain?: () => void;
 }
 
 // Half of a score, laid over someone else's later edit, would make a result that nobody entered.
@@ -72,7 +75,7 @@ const Fields = memo(function Fields({ form, from, timeZone }: FieldsProps): Reac
   );
 });
 
-export function MatchEditor({ from, start, onAnother }: MatchEditorProps): ReactNode {
+export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEditorProps): ReactNode {
   const team = useTeam();
   // The form holds a time of day, which must keep its meaning if someone changes the team's zone meanwhile.
   const [timeZone] = useState(team.timeZone);
@@ -80,8 +83,15 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
     resolver: matchResolver(timeZone, from),
     defaultValues: start,
   });
-  // A new match has no other editor, and its starting values depend on the moment, so it is kept whole.
-  const draft = useDraft(`match/${from?.id ?? "new"}`, form, from ? togetherInEdit : [Object.keys(start)]);
+  const current = useRecord("match", from?.id) ?? from;
+  const draft = useDraft(`match/${from?.id ?? "new"}`, form, {
+    // A new match has no other editor, and its starting values depend on the moment, so it is kept whole.
+    groups: from ? togetherInEdit : [Object.keys(start)],
+    saved: current && valuesOf(current, timeZone),
+    about: { match: from },
+    onRestore: (typed) => movedTo(start.calendarDay, typed),
+  });
+  const day = useWatch({ control: form.control, name: "day" });
   const [saved, setSaved] = useState(false);
   const allowLeaving = useLeaveGuard(form.formState.isDirty && !saved, draft.clear);
   const saveMatch = useSaveMatch(form, from);
@@ -109,6 +119,7 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
   const footer = (
     <SaveButtons
       {...{ failure, busy }}
+      isBlank={!form.formState.isDirty}
       onSave={() => save(false)}
       onSaveAndAdd={onAnother && (() => save(true))}
     >
@@ -118,10 +129,11 @@ export function MatchEditor({ from, start, onAnother }: MatchEditorProps): React
   return (
     <Screen
       title={t(from ? "matches.form.editTitle" : "matches.form.newTitle")}
+      subtitle={isDay(day) ? formatDay(day) : undefined}
       onBack={() => goBack(from ? `/match/${from.id}` : "/")}
       footer={footer}
     >
-      {draft.restored && <DraftNotice draft={draft} saved={from} />}
+      <DraftNotice draft={draft} saved={current} onDiscarded={onStartAgain} />
       {/* The save itself changes the team, and the form is about to close. */}
       <PauseWhile paused={busy || saved}>
         <Fields form={form} from={from} timeZone={timeZone} />

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { FormDate, FormSegments, FormStepper, FormTime } from "../../common/fields";
 import { zoneNote } from "../words";
-import type { MatchForm } from "./values";
+import { type MatchForm, onDay, setValues } from "./values";
 import { VenueField } from "./VenueField";
 
 export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: string }): ReactNode {
@@ -13,8 +13,18 @@ export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: s
   return (
     <Section title={t("matches.form.whenAndWhere")} description={zoneNote(timeZone)}>
       <FieldRow>
-        <FormDate control={control} name="day" label={t("matches.form.day")} />
-        <FormTime control={control} name="time" label={t("matches.form.time")} />
+        <FormDate
+          control={control}
+          name="day"
+          label={t("matches.form.day")}
+          onChanged={(day) => setValues(form, onDay(day, form.getValues("suggestion")))}
+        />
+        <FormTime
+          control={control}
+          name="time"
+          label={t("matches.form.time")}
+          onChanged={() => setValues(form, { suggestion: null })}
+        />
       </FieldRow>
       <VenueField form={form} />
       <FormSegments control={control} name="format" label={t("matches.form.format")} options={formats} />

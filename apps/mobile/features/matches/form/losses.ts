@@ -1,4 +1,14 @@
-import { losesEntries, type Match, type MatchFields, minutesPlayed, resultOf, type Stat } from "@ysr/rules";
+import {
+  changedFields,
+  groupBy,
+  pickFields,
+  losesEntries,
+  type MatchFields,
+  minutesPlayed,
+  resultOf,
+  sameValue,
+  type Stat,
+} from "@ysr/rules";
 import { confirm } from "@ysr/ui";
 import { t } from "@/locales";
 import { resultInWords, scoreText } from "../words";
@@ -6,7 +16,7 @@ import { typedResult, typedScore } from "./reading";
 import type { MatchValues } from "./values";
 
 /** In words, the parts of the result that are stored or typed and that saving `to` would drop. */
-export function lossesOf(values: MatchValues, from: Match | undefined, to: MatchFields): string[] {
+export function lossesOf(values: MatchValues, from: MatchFields | undefined, to: MatchFields): string[] {
   const stored = from ? resultOf(from) : null;
   const kept = resultOf(to);
   if (!kept) {
@@ -24,18 +34,38 @@ export function lossesOf(values: MatchValues, from: Match | undefined, to: Match
   return losses;
 }
 
+/** The match as it will be once the user's changes are laid over what the team has saved by now. */
+export function afterSave(from: MatchFields, to: MatchFields, current: MatchFields): MatchFields {
+  const after = { ...current, ...pickFields<"match">(to, changedFields("match", from, to)) };
+  const sameShootOut = sameValue(resultOf(after)?.shootOut, resultOf(current)?.shootOut);
+  const leftKicksAlone = from.kicks.length + to.kicks.length === 0;
+  return leftKicksAlone && sameShootOut ? { ...after, kicks: current.kicks } : after;
+}
+
 /** The players' rows whose minutes no longer fit the match. */
 export function rowsCutBy(rows: readonly Stat[], from: MatchFields, to: MatchFields): Stat[] {
   const sameLength = from.format === to.format && from.periodMinutes === to.periodMinutes;
   return sameLength ? [] : rows.filter(({ periods }) => losesEntries(periods, to));
 }
 
-export function cutInWords({ periods }: Stat, name: string, from: MatchFields, to: MatchFields): string {
-  return t("matches.losses.minutes", {
-    name,
+/** A line for each row that is cut, and one for all others whose minutes fall by the same figures. */
+export function minutesLost(
+  rows: readonly Stat[],
+  nameOf: (row: Stat) => string,
+  from: MatchFields,
+  to: MatchFields,
+): string[] {
+  const cut = rowsCutBy(rows, from, to);
+  const figures = ({ periods }: Stat): { before: number; after: number } => ({
     before: minutesPlayed(periods, from),
     after: minutesPlayed(periods, to),
   });
+  const falling = rows.filter((row) => !cut.includes(row) && figures(row).after < figures(row).before);
+  const alike = groupBy(falling, (row) => t("matches.losses.fall", figures(row)));
+  return [
+    ...cut.map((row) => t("matches.losses.minutes", { name: nameOf(row), ...figures(row) })),
+    ...[...alike].map(([fall, same]) => `${same.map(nameOf).join(", ")}: ${fall}`),
+  ];
 }
 
 export function confirmLosses(losses: readonly string[]): Promise<boolean> {

@@ -26,12 +26,21 @@ export interface ResultValues {
   kicks: Kick[];
 }
 
+/** After "Save and add another": the next game of a festival, or the same kick-off on any other day. */
+interface Suggestion extends WallTime {
+  timeOnOtherDays: string;
+}
+
 export interface MatchValues extends ResultValues, WallTime {
   type: MatchType;
   opponent: string;
   venueId: string | null;
   format: MatchFormat;
   periodMinutes: string;
+  /** The day that the calendar opened the form on. */
+  calendarDay: string | null;
+  /** Null once the user has chosen a time. */
+  suggestion: Suggestion | null;
 }
 
 export type MatchForm = UseFormReturn<MatchValues, unknown, MatchFields>;
@@ -40,7 +49,6 @@ type Setting = Pick<MatchFields, "type" | "venueId" | "format" | "periodMinutes"
 
 const firstSetting: Setting = { type: "official", venueId: null, format: "halves", periodMinutes: 20 };
 const BREAK_MINUTES = 10;
-const LAST_MINUTE = 24 * 60 - 1;
 
 export const noScore: ResultValues = {
   recordResult: true,
@@ -56,7 +64,17 @@ export const noScore: ResultValues = {
 };
 
 function blankValues({ type, venueId, format, periodMinutes }: Setting, when: WallTime): MatchValues {
-  return { ...noScore, ...when, type, opponent: "", venueId, format, periodMinutes: String(periodMinutes) };
+  return {
+    ...noScore,
+    ...when,
+    type,
+    opponent: "",
+    venueId,
+    format,
+    periodMinutes: String(periodMinutes),
+    calendarDay: null,
+    suggestion: null,
+  };
 }
 
 /** Starts from the last match played, or from the next fixture when none has been. */
@@ -65,13 +83,29 @@ export function newValues(log: readonly LoggedMatch[], now: number, timeZone: st
   return blankValues(last?.match ?? firstSetting, toWallTime(now, timeZone));
 }
 
-/** The next game of the same day, after this one and a break. */
+/** The next game, after this one and a break. */
 export function followingValues(saved: MatchFields, timeZone: string): MatchValues {
-  const { day, time } = toWallTime(saved.startsAt, timeZone);
-  const [hours = 0, minutes = 0] = time.split(":").map(Number);
-  const next = Math.min(hours * 60 + minutes + matchMinutes(saved) + BREAK_MINUTES, LAST_MINUTE);
-  const clock = [Math.floor(next / 60), next % 60].map((part) => String(part).padStart(2, "0"));
-  return blankValues(saved, { day, time: clock.join(":") });
+  const next = toWallTime(
+    Date.parse(saved.startsAt) + (matchMinutes(saved) + BREAK_MINUTES) * 60_000,
+    timeZone,
+  );
+  return {
+    ...blankValues(saved, next),
+    recordResult: saved.recordResult,
+    suggestion: { ...next, timeOnOtherDays: toWallTime(saved.startsAt, timeZone).time },
+  };
+}
+
+/** A draft moves to a day that was tapped in the calendar, unless it was begun from that same day. */
+export function movedTo(calendarDay: string | null, draft: Partial<MatchValues>): Partial<MatchValues> {
+  if (calendarDay === null || draft.calendarDay === calendarDay) return draft;
+  return { ...draft, ...onDay(calendarDay, draft.suggestion), calendarDay };
+}
+
+/** The new date, and the kick-off that goes with it while that is only suggested. */
+export function onDay(day: string, suggestion: Suggestion | null | undefined): Partial<WallTime> {
+  if (!suggestion) return { day };
+  return { day, time: day === suggestion.day ? suggestion.time : suggestion.timeOnOtherDays };
 }
 
 export function valuesOf(match: Match, timeZone: string): MatchValues {

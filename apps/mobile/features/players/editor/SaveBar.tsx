@@ -1,6 +1,6 @@
 import { useEditor } from "@ysr/client";
 import type { Player } from "@ysr/rules";
-import { Button, toast } from "@ysr/ui";
+import { Button, scrollToError, toast } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 import { t } from "@/locales";
@@ -25,7 +25,7 @@ export function SaveBar({ lineUp, players }: { lineUp: LineUp; players: readonly
     if (faulty.length > 0) {
       const names = faulty.map(({ name }) => name).join(", ");
       toast(t("players.editor.fixFirst", { names }), { tone: "danger" });
-      return;
+      return scrollToError();
     }
     const saves = lineUp.saves(({ id }) => editor.refusedSaves("stat", id).length > 0);
     const losses = players

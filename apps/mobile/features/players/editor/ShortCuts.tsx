@@ -1,6 +1,7 @@
 import { useMatchLog, useTable } from "@ysr/client";
 import {
-  carryIntoSecondHalf,
+  addedStarters,
+  finishers,
   hasMinutes,
   periodAt,
   type Player,
@@ -8,9 +9,8 @@ import {
   type StatFields,
   withPeriod,
   withStart,
-  withStarters,
 } from "@ysr/rules";
-import { Button, Chip, confirm, Row, Section, SegmentedControl, Text } from "@ysr/ui";
+import { Button, Chip, confirm, Row, Section, SegmentedControl, Text, toast } from "@ysr/ui";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
@@ -81,6 +81,22 @@ export function ShortCuts({ lineUp, players }: ShortCutsProps): ReactNode {
   const index = match.format === "halves" ? half : 0;
   const rows = (): StatFields[] => players.map(({ id }) => lineUp.rowOf(id));
 
+  async function addStarters(ids: ReadonlySet<string>): Promise<void> {
+    const added = addedStarters(rows(), index, ids);
+    if (added.length === 0) return toast(t("players.editor.nobodyToAdd"), { tone: "info" });
+    const names = players
+      .filter(({ id }) => added.some((row) => row.playerId === id))
+      .map(({ name }) => name);
+    const question = {
+      title: t("players.editor.addTitle"),
+      message: t("players.editor.addMessage", { names: names.join(", ") }),
+      confirmLabel: t("common.add"),
+    };
+    // Once a period has starters, a player with no entry may have been left out on purpose.
+    const hasLineUp = rows().some((row) => periodAt(row, index).start === "starter");
+    if (!hasLineUp || (await confirm(question))) lineUp.update(added);
+  }
+
   return (
     <Section title={t("players.editor.lineUp")}>
       {match.format === "halves" && (
@@ -93,22 +109,12 @@ export function ShortCuts({ lineUp, players }: ShortCutsProps): ReactNode {
         />
       )}
       {index === 0 && previous.size > 0 && (
-        <Button
-          variant="outline"
-          compact
-          icon={Copy}
-          onPress={() => lineUp.update(withStarters(rows(), 0, previous))}
-        >
+        <Button variant="outline" compact icon={Copy} onPress={() => addStarters(previous)}>
           {t("players.editor.copyLast")}
         </Button>
       )}
       {index === 1 && (
-        <Button
-          variant="outline"
-          compact
-          icon={Copy}
-          onPress={() => lineUp.update(carryIntoSecondHalf(rows()))}
-        >
+        <Button variant="outline" compact icon={Copy} onPress={() => addStarters(finishers(rows(), 0))}>
           {t("players.editor.carry")}
         </Button>
       )}

@@ -6,9 +6,11 @@ import {
   fitPeriods,
   losesEntries,
   type Match,
+  type Period,
   pickFields,
   type Problem,
   problemsByField,
+  sameValue,
   type Stat,
   type StatFields,
   statSchemaFor,
@@ -42,6 +44,18 @@ export interface LineUp {
   clear: () => void;
 }
 
+/** Lets the periods that the user left alone follow `saved`, on both sides of an edit. */
+function followPeriods({ from, changes }: Edit & { from: Stat }, saved: Stat): Edit {
+  const typed = changes.periods;
+  if (!typed) return { from, changes };
+  const follow = (period: Period, index: number): Period =>
+    (sameValue(typed[index], from.periods[index]) && saved.periods[index]) || period;
+  return {
+    from: { ...from, periods: from.periods.map(follow) },
+    changes: { ...changes, periods: typed.map(follow) },
+  };
+}
+
 function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>): LineUp {
   const schema = statSchemaFor(match);
   const records = new Map(saved.map((stat) => [stat.playerId, stat]));
@@ -56,7 +70,8 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
     if (!edit || !record) return edit ?? { from: record, changes: {} };
     const touched = Object.keys(edit.changes) as FieldName<"stat">[];
     const typedOver = pickFields<"stat">(startOf(playerId, edit.from), touched);
-    return { ...edit, from: { ...record, ...typedOver, updatedAt: edit.from?.updatedAt ?? unsentVersion } };
+    const from = { ...record, ...typedOver, updatedAt: edit.from?.updatedAt ?? unsentVersion };
+    return followPeriods({ ...edit, from }, fitted(record));
   }
 
   function isCut(playerId: string): boolean {
