@@ -33,6 +33,10 @@ export const teamLost = (): Refusal =>
 export const notFound = (): Refusal => refusal(404, "not_found", "Not found");
 export const idTaken = (): Refusal => refusal(409, "id_taken", "This id is already in use");
 
+export function tooLarge(what: string, bytes: number): Refusal {
+  return refusal(413, "too_large", `${what} can be at most ${bytes / 1024 ** 2} MB`);
+}
+
 export function stale(current: unknown): Refusal {
   const message = "This record was changed by someone else";
   return new Refusal(409, { error: { code: "stale", message }, current });

@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 import { listRecords } from "../database/records";
-import { readPhotoForm } from "../middleware/body";
 import { answer, type AppEnv, idParam, memberOf, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
 import { openSignedFile, signPhoto } from "../services/photos/addresses";
@@ -16,12 +15,7 @@ export function photoRoutes(parts: Parts, kind: PhotoParent["kind"]): Routes {
       return c.json(photos.map((photo) => signPhoto(parts, photo)));
     })
     .post("/photos", async (c) => {
-      const photo = await uploadPhoto(
-        parts,
-        memberOf(c),
-        { kind, id: idParam(c, "id") },
-        await readPhotoForm(c),
-      );
+      const photo = await uploadPhoto(parts, memberOf(c), { kind, id: idParam(c, "id") }, c.req.raw);
       return answer(c, photo && signPhoto(parts, photo), 201);
     });
 }

@@ -1,5 +1,5 @@
 import { inputLimits } from "@ysr/rules";
-import type Sharp from "sharp";
+import type { Metadata, default as Sharp } from "sharp";
 import { Refusal, refusal } from "../../errors";
 
 export interface Picture {
@@ -29,21 +29,38 @@ function unreadable(): Refusal {
   return new Refusal(400, { error: { code: "photo_unreadable", message, fields: { photo: message } } });
 }
 
-/** Upright JPEGs with no metadata, or why not. The refusal is not thrown, since a plan limit outranks it. */
-export async function readPicture(upload: unknown): Promise<Picture | Refusal> {
-  if (!(upload instanceof Blob)) return unreadable();
+/** A decoder holds many whole rows at once, so a very wide picture costs more than its pixels suggest. */
+const longestSideSent = 20_000;
+const mostBytesHeld = 200e6;
+
+/** An interlaced picture is held whole while it is decoded. A JPEG's samples then take two bytes each. */
+function interlacedBytesPerPixel({ format, channels, depth, chromaSubsampling }: Metadata): number {
+  if (format !== "jpeg") return channels * (depth === "ushort" ? 2 : 1);
+  // "4:2:0" stands for every kind of subsampling, and 4:2:2 keeps the most.
+  return 2 * (chromaSubsampling === "4:2:0" ? 2 : channels);
+}
+
+function requireDecodable(header: Metadata): void {
+  const { width, height, isProgressive } = header;
+  const pixels = isProgressive
+    ? Math.min(inputLimits.photoPixels, mostBytesHeld / interlacedBytesPerPixel(header))
+    : inputLimits.photoPixels;
+  if (width * height > pixels) {
+    const what = pixels < inputLimits.photoPixels ? "An interlaced photo of this kind" : "A photo";
+    throw refusal(413, "too_large", `${what} can have at most ${Math.floor(pixels / 1e6)} megapixels`);
+  }
+  if (Math.max(width, height) > longestSideSent)
+    throw refusal(413, "too_large", `A photo can have at most ${longestSideSent} pixels a side`);
+}
+
+/** Upright JPEGs with no metadata. */
+export async function readPicture(upload: unknown): Promise<Picture> {
+  if (!(upload instanceof Blob)) throw unreadable();
   const sharp = await (loading ??= loadSharp());
   const inside = { fit: "inside", withoutEnlargement: true } as const;
   try {
     const source = sharp(await upload.bytes(), { limitInputPixels: false, failOn: "error" });
-    const { width, height } = await source.metadata();
-    if (width * height > inputLimits.photoPixels) {
-      return refusal(
-        413,
-        "too_large",
-        `A photo can have at most ${inputLimits.photoPixels / 1e6} megapixels`,
-      );
-    }
+    requireDecodable(await source.metadata());
     const { data: full, info } = await source
       .autoOrient()
       .resize(longestSide.full, longestSide.full, inside)
@@ -55,7 +72,7 @@ export async function readPicture(upload: unknown): Promise<Picture | Refusal> {
       .jpeg()
       .toBuffer();
     return { full, thumbnail, width: info.width, height: info.height };
-  } catch {
-    return unreadable();
+  } catch (error) {
+    throw error instanceof Refusal ? error : unreadable();
   }
 }
