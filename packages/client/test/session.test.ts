@@ -42,16 +42,20 @@ test("after a 401 the queue waits for its own account, and another account sees 
   expect(await stored("matches")).toMatchObject([{ createdBy: parent.userId }]);
 });
 
-test("signing out leaves nothing on the device", async () => {
+test("signing out leaves nothing on the device but its pass", async () => {
   const { parent } = await club.team();
   parent.isOnline = false;
   await parent.create("match", fixture);
   await parent.team.drafts.set("match", { opponent: "Half typed" });
   expect(parent.account.unsentWrites()).toHaveLength(1);
+  const passes = ["device-passes", JSON.stringify([parent.account.session.devicePass])];
   await parent.client.signOut();
   parent.isOnline = true;
   await parent.client.leftovers.settle();
-  expect([await parent.hardware.store.list(""), await parent.hardware.secret.read()]).toEqual([[], null]);
+  expect([await parent.hardware.store.list(""), await parent.hardware.secret.read()]).toEqual([
+    [passes],
+    null,
+  ]);
 });
 
 test("removal from a team wipes its copy at once", async () => {

@@ -6,6 +6,7 @@ import { type Api, createApi } from "../http/api";
 import type { Platform } from "../platform";
 import { oneAtATime } from "../sync/turns";
 import { Account } from "./account";
+import { keepDevicePass, readDevicePasses } from "./device-passes";
 import { isAccountDeleted, Leftovers, wipeAccount } from "./leftovers";
 
 export type SessionState =
@@ -80,7 +81,8 @@ export class Client {
   }
 
   async signIn(credentials: SignIn): Promise<void> {
-    await this.adopt(await this.api<Session>("POST", "/auth/login", credentials));
+    const devicePasses = await readDevicePasses(this.platform.store);
+    await this.adopt(await this.api<Session>("POST", "/auth/login", { ...credentials, devicePasses }));
   }
 
   /** Repeat `key` when trying again, so that after a lost answer the new account is signed in to. */
@@ -92,6 +94,7 @@ export class Client {
   /** Takes a session that the server issued, or the same one with its user changed. */
   adopt(session: Session): Promise<void> {
     return this.inTurn(async () => {
+      if (session.devicePass) await keepDevicePass(this.platform.store, session.devicePass);
       await this.remember(session);
       await this.show(session);
     });

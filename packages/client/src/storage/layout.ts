@@ -1,5 +1,8 @@
 import type { Kind } from "@ysr/rules";
 
+/** The one entry that outlasts signing out. It names no account. */
+export const devicePassesKey = "device-passes";
+
 /** Where an account's things lie in the device store. Nothing lies outside its prefix, so one delete wipes it. */
 export interface AccountLayout {
   all: string;
