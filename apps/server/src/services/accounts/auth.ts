@@ -15,7 +15,10 @@ interface AuthParts {
   clock: () => number;
 }
 
-/** Called through `auth.api` only. None of better-auth's own addresses is served. */
+/**
+ * None of better-auth's own addresses is served. We also use its `$context` and its tables, which its API does
+ * not cover, so its version is pinned and test/better-auth.test.ts checks what we assume of them.
+ */
 export function createAuth({ db, secret, log, clock }: AuthParts): Auth {
   const options: BetterAuthOptions = {
     secret,
