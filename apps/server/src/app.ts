@@ -10,25 +10,18 @@ import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
 import { notificationRoutes, receiptRoutes } from "./routes/billing";
 import { openEvents } from "./routes/events";
+import { healthRoutes } from "./routes/health";
 import { matchRoutes } from "./routes/matches";
 import { facePhotoRoutes, photoFileRoutes, photoRoutes } from "./routes/photos";
 import { recordRoutes } from "./routes/records";
 import { teamListRoutes, teamRoutes } from "./routes/teams";
 import { webRoutes } from "./routes/web";
-import { storesOn } from "./services/billing/purchases";
 
 /** A route is guarded by the middleware above it. */
 function apiRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
     .use(apiHeaders(parts), requireSession(parts))
-    .get("/health", (c) =>
-      c.json({
-        status: "ok",
-        billing: parts.settings.billing,
-        stores: storesOn(parts.settings),
-        links: parts.settings.links,
-      }),
-    )
+    .route("/health", healthRoutes(parts))
     .route("/billing", notificationRoutes(parts))
     .route("/auth", authRoutes(parts))
     .route("/account", accountRoutes(parts))

@@ -6,7 +6,10 @@ import type { AppEnv } from "./context";
 /** By the codes of the file system, SQLite and PostgreSQL. */
 const diskFull = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
 const storageDown =
-  /^(E(IO|ROFS|ACCES|PERM|NOTDIR|CONNREFUSED|CONNRESET|PIPE|TIMEDOUT)|SQLITE_(IOERR|BUSY|READONLY|CANTOPEN).*|(08|40|53|57|58)...|25006)$/;
+  /^(E(IO|ROFS|ACCES|PERM|NOTDIR|CONNREFUSED|CONNRESET|CONNABORTED|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)|SQLITE_(IOERR|BUSY|READONLY|CANTOPEN).*|(08|40|53|57|58)...|25006)$/;
+/** The pg driver gives its own errors no code. */
+const connectionLost =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
 function explain(error: Error): Refusal {
   const code = String(Reflect.get(error, "code"));
@@ -17,7 +20,9 @@ function explain(error: Error): Refusal {
       "The server's disk is full, so nothing was saved. Tell whoever runs it",
     );
   }
-  if (storageDown.test(code)) {
+  // A stopped PostgreSQL takes its Unix socket with it.
+  const isSocketGone = code === "ENOENT" && Reflect.get(error, "syscall") === "connect";
+  if (storageDown.test(code) || connectionLost.test(error.message) || isSocketGone) {
     return refusal(503, "storage_failed", "The server cannot use its storage just now. Try again later");
   }
   return refusal(500, "server_error", "Something went wrong on the server");
