@@ -11,7 +11,9 @@ function setUp({ held = [], state = "purchased", serverIsUp = true } = {}) {
     async purchase(id, teamId) {
       steps.push(`buy ${id}`);
       if (state === "failed") throw new Error("Card declined");
-      if (state === "purchased") held.push({ id: "1", receipt: "signed", teamId: teamId.toUpperCase() });
+      if (state === "purchased" || state === "unanswered")
+        held.push({ id: "1", receipt: "signed", teamId: teamId.toUpperCase() });
+      if (state === "unanswered") throw new Error("The connection was lost");
       return { state };
     },
     getPurchases: async () => held,
@@ -32,11 +34,14 @@ test("products carry the store's prices, and the trial", async () => {
   ]);
 });
 
-test("a purchase is finished only after the server has taken it", async () => {
-  const { billing, steps } = setUp();
-  await billing.purchase("yearly");
-  expect(steps).toEqual(["buy family.yearly", "/teams/blue/billing/apple signed", "finish 1"]);
-});
+test.each(["purchased", "unanswered"])(
+  "a charge (%s) is finished only after the server has taken it",
+  async (state) => {
+    const { billing, steps } = setUp({ state });
+    await billing.purchase("yearly");
+    expect(steps).toEqual(["buy family.yearly", "/teams/blue/billing/apple signed", "finish 1"]);
+  },
+);
 
 test("a purchase that could not be reported is restored, and never bought twice", async () => {
   const held = [];

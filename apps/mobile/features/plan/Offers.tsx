@@ -1,17 +1,12 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useAccount, useOpenTeam, usePlan } from "@ysr/client";
-import type { Entitlement } from "@ysr/rules";
 import { Button, Card, ErrorCard, Heading, Loading, Notice, Row, Section, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
-import { type BillingService, LocalBilling, PaymentError, type Product } from "./billing";
+import { type BillingService, LocalBilling, type Product } from "./billing";
 import { findBilling } from "./find-billing";
-
-interface Order {
-  name: string;
-  place: () => Promise<Entitlement>;
-}
+import type { Orders } from "./useOrders";
 
 /** A store gives the trial once to each account. */
 function termsOf({ id, trialDays }: Product): Product["id"] | "yearlyWithoutTrial" {
@@ -33,24 +28,15 @@ function Offer({ product, children }: { product: Product; children: ReactNode })
   );
 }
 
-function Shop({ billing, products }: { billing: BillingService; products: Product[] }): ReactNode {
-  const team = useOpenTeam();
+type OffersProps = Pick<Orders, "buttonFor">;
+
+interface ShopProps extends OffersProps {
+  billing: BillingService;
+  products: Product[];
+}
+
+function Shop({ billing, products, buttonFor }: ShopProps): ReactNode {
   const paid = usePlan() === "family";
-  const { mutate, isPending, error, data, variables } = useMutation({
-    networkMode: "always",
-    async mutationFn({ place }: Order): Promise<Entitlement> {
-      const entitlement = await place();
-      // The order stands even if this fails: the next sync brings the plan.
-      await team.sync().catch(() => undefined);
-      return entitlement;
-    },
-  });
-  const ordering = (order: Order): { disabled: boolean; loading: boolean; onPress: () => void } => ({
-    disabled: isPending,
-    loading: isPending && variables.name === order.name,
-    onPress: () => mutate(order),
-  });
-  const nothingRestored = variables?.name === "restore" && data?.plan === "free";
   const simulations = paid ? (["cancel", "expire"] as const) : (["fail"] as const);
 
   return (
@@ -59,20 +45,14 @@ function Shop({ billing, products }: { billing: BillingService; products: Produc
         <Offer key={product.id} product={product}>
           <Button
             variant={product.trialDays > 0 ? "primary" : "outline"}
-            {...ordering({ name: product.id, place: () => billing.purchase(product.id) })}
+            {...buttonFor({ name: product.id, place: () => billing.purchase(product.id) })}
           >
             {t(`plan.products.${termsOf(product)}.buy`, { days: product.trialDays })}
           </Button>
         </Offer>
       ))}
-      {error && (
-        <ErrorCard
-          message={error instanceof PaymentError ? t(`plan.${error.reason}`) : errorMessage(error)}
-        />
-      )}
-      {nothingRestored && <Notice>{t("plan.nothingToRestore")}</Notice>}
       {!paid && (
-        <Button variant="ghost" {...ordering({ name: "restore", place: () => billing.restore() })}>
+        <Button variant="ghost" {...buttonFor({ name: "restore", place: () => billing.restore() })}>
           {t("plan.restore")}
         </Button>
       )}
@@ -82,7 +62,7 @@ function Shop({ billing, products }: { billing: BillingService; products: Produc
             <Button
               key={name}
               variant="secondary"
-              {...ordering({ name, place: () => billing.simulate(name) })}
+              {...buttonFor({ name, place: () => billing.simulate(name) })}
             >
               {t(`plan.test.${name}`)}
             </Button>
@@ -94,7 +74,7 @@ function Shop({ billing, products }: { billing: BillingService; products: Produc
 }
 
 /** What the owner can buy from this server. */
-export function Offers(): ReactNode {
+export function Offers({ buttonFor }: OffersProps): ReactNode {
   const { api } = useAccount();
   const { id } = useOpenTeam();
   const { data, error, refetch } = useQuery({
@@ -107,7 +87,7 @@ export function Offers(): ReactNode {
       return billing && { billing, products: await billing.getProducts() };
     },
   });
-  if (data) return <Shop {...data} />;
+  if (data) return <Shop {...data} buttonFor={buttonFor} />;
   if (data === null) return <Notice>{t("plan.unavailable")}</Notice>;
   return error ? <ErrorCard message={errorMessage(error)} onRetry={() => void refetch()} /> : <Loading />;
 }

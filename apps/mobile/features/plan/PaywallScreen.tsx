@@ -8,6 +8,8 @@ import { t } from "@/locales";
 import { goBack } from "../common/navigation";
 import { Offers } from "./Offers";
 import { OperatorLinks } from "./OperatorLinks";
+import { outcomeNotice } from "./order-outcome";
+import { useOrders } from "./useOrders";
 import { ManageSubscription } from "./SubscriptionWarning";
 import { limitInWords, renewalInWords } from "./words";
 
@@ -38,12 +40,22 @@ export function PaywallScreen(): ReactNode {
   const paid = usePlan() === "family";
   const isOwner = useUser().id === team.ownerId;
   const owner = team.members.find(({ userId }) => userId === team.ownerId);
+  const { buttonFor, outcome } = useOrders();
+  const notice = outcomeNotice(outcome, paid);
+  const done = paid && <Button onPress={() => goBack()}>{t("common.done")}</Button>;
   return (
     <Screen
       title={t("plan.names.family")}
       subtitle={team.name}
       onBack={() => goBack()}
-      footer={paid ? <Button onPress={() => goBack()}>{t("common.done")}</Button> : undefined}
+      footer={
+        (notice || done) && (
+          <>
+            {notice}
+            {done}
+          </>
+        )
+      }
     >
       {paid && (
         <Notice tone="success" title={t("plan.status.on")}>
@@ -53,7 +65,7 @@ export function PaywallScreen(): ReactNode {
       {!paid && isLimit(limit) && <Notice tone="warning">{limitInWords(limit)}</Notice>}
       <Benefits />
       {isOwner && <ManageSubscription entitlement={team.entitlement} />}
-      {isOwner && <Offers />}
+      {isOwner && <Offers buttonFor={buttonFor} />}
       {!isOwner && !paid && <Notice>{t("plan.askOwner", { name: owner?.displayName })}</Notice>}
       <Text variant="note" color="muted">
         {t("plan.kept")}

@@ -3,6 +3,27 @@ import { type Entitlement, type ProductId, productIds, storeProductIds, trialDay
 import type { NativeStore, StorePurchase } from "@/platform/store-billing";
 import { type BillingService, fetchEntitlement, PaymentError, type Product } from "./billing";
 
+/** A purchase is finished only once the server has it, so one that was cut off can be restored. */
+async function handOver(
+  native: NativeStore,
+  api: Api,
+  teamId: string,
+  { id, receipt }: StorePurchase,
+): Promise<void> {
+  await api("POST", `/teams/${teamId}/billing/${native.store}`, { receipt });
+  await native.finish(id);
+}
+
+/** Reports each live subscription to the team that it names. The store asks the user nothing. */
+export async function reportHeldPurchases(native: NativeStore, api: Api): Promise<void> {
+  const held = await native.getPurchases(false);
+  await Promise.all(
+    held.flatMap((purchase) =>
+      purchase.teamId ? handOver(native, api, purchase.teamId.toLowerCase(), purchase) : [],
+    ),
+  );
+}
+
 /** Buys through the phone's store and reports to the server, which alone decides. */
 export class StoreBilling implements BillingService {
   constructor(
@@ -24,11 +45,14 @@ export class StoreBilling implements BillingService {
     // A store account holds one subscription: buying again would change another team's, or charge twice.
     const held = await this.native.getPurchases(false);
     if (held.length > 0) return this.report(held);
-    const { state } = await this.native.purchase(storeProductIds[productId], this.teamId).catch(() => {
-      throw new PaymentError("failed");
-    });
-    if (state !== "purchased") throw new PaymentError(state);
-    return this.report(await this.native.getPurchases(false));
+    const { state } = await this.native
+      .purchase(storeProductIds[productId], this.teamId)
+      .catch(() => ({ state: "failed" as const }));
+    if (state === "cancelled" || state === "pending") throw new PaymentError(state);
+    // The store's own answer can be lost too, so what it holds now decides.
+    const bought = await this.native.getPurchases(false);
+    if (bought.length === 0) throw new PaymentError(state === "failed" ? "failed" : "pending");
+    return this.report(bought);
   }
 
   async restore(): Promise<Entitlement> {
@@ -39,19 +63,15 @@ export class StoreBilling implements BillingService {
     return fetchEntitlement(this.api, teamId);
   }
 
-  /** A purchase is finished only once the server has it, so one that was cut off can be restored. */
   private async report(purchases: StorePurchase[]): Promise<Entitlement> {
     const own = purchases.filter(({ teamId }) => teamId?.toLowerCase() === this.teamId);
     if (own.length === 0 && purchases.length > 0) throw new PaymentError("otherTeam");
-    for (const { id, receipt } of own) {
-      await this.api("POST", `/teams/${this.teamId}/billing/${this.native.store}`, { receipt }).catch(
-        (error: unknown) => {
-          throw error instanceof ApiError && error.code === "purchase_other_team"
-            ? new PaymentError("otherTeam")
-            : error;
-        },
-      );
-      await this.native.finish(id);
+    for (const purchase of own) {
+      await handOver(this.native, this.api, this.teamId, purchase).catch((error: unknown) => {
+        throw error instanceof ApiError && error.code === "purchase_other_team"
+          ? new PaymentError("otherTeam")
+          : error;
+      });
     }
     return this.getEntitlement(this.teamId);
   }

@@ -40,7 +40,11 @@ export const plan = {
   nothingToRestore: "No active purchase was found for this team.",
   failed: "The payment did not go through. Your plan has not changed.",
   cancelled: "The purchase was cancelled. Your plan has not changed.",
-  pending: "The store is waiting for approval or payment. When it is through, tap Restore purchases.",
+  pending:
+    "The store is waiting for approval or payment. When it is through, open the app and the plan starts.",
+  unconfirmed:
+    "The purchase could not be confirmed, and may have gone through. Retrying never charges twice.",
+  arriving: "Your team has the family plan. It shows here once this device is back online.",
   otherTeam: "Your store account already has this subscription, for another team.",
   unavailable: "Purchases are unavailable here.",
   askOwner: "Ask the owner, {{name}}, to get the family plan. It covers everyone in the team.",
