@@ -10,13 +10,23 @@ export async function writeServiceWorker(dist) {
   await generateSW({
     globDirectory: dist,
     globPatterns: ["**/*.{html,js,css,woff2,png,ico,webmanifest}"],
-    globIgnores: [],
+    globIgnores: ["sw.js", "keep-last-build.js"],
     swDest: join(dist, "sw.js"),
     navigateFallback: "index.html",
     navigateFallbackDenylist: [/^\/api\//],
     dontCacheBustURLsMatching: /[\da-f]{32}/,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    // A waiting worker takes over only when every tab is closed, which on a home screen may be never.
+    skipWaiting: true,
     clientsClaim: true,
+    importScripts: ["keep-last-build.js"],
+    runtimeCaching: [
+      {
+        urlPattern: /\/(_expo|assets)\/.*[\da-f]{32}/,
+        handler: "CacheFirst",
+        options: { cacheName: "last-build" },
+      },
+    ],
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });

@@ -7,8 +7,10 @@ import Shirt from "lucide-react-native/icons/shirt";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReportPurchases } from "@/features/plan/useReportPurchases";
 import { Coverable } from "@/features/shell/Coverable";
 import { t } from "@/locales";
+import { openInNewBuild } from "@/platform/new-build";
 
 function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -22,6 +24,7 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
 }
 
 export default function TabsLayout(): ReactNode {
+  useReportPurchases();
   const tabs = [
     { key: "index", label: t("common.tabs.matches"), icon: Trophy },
     { key: "calendar", label: t("common.tabs.calendar"), icon: CalendarDays },
@@ -37,7 +40,10 @@ export default function TabsLayout(): ReactNode {
         <TabBar
           tabs={tabs}
           active={state.routes[state.index]?.name}
-          onSelect={(name) => navigateToTab(state.routes.find((route) => route.name === name)?.key ?? name)}
+          onSelect={(name) => {
+            navigateToTab(state.routes.find((route) => route.name === name)?.key ?? name);
+            openInNewBuild(name === "index" ? "/" : `/${name}`);
+          }}
         />
       )}
     >
