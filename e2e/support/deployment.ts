@@ -32,7 +32,7 @@ export async function startDeployment() {
   const webDir = join(folder, "web");
   copyBuild(webDir, 1);
   const settings = { PORT: "0", HOST: "127.0.0.1", BILLING: "local", LOG_LEVEL: "info", DATABASE_URL: "" };
-  const server = spawn("node_modules/.bin/bun", ["apps/server/src/main.ts"], {
+  const server = spawn("node_modules/.bin/bun", [join("apps", "server", "src", "main.ts")], {
     env: { ...process.env, ...settings, DATA_DIR: join(folder, "data"), WEB_DIR: webDir },
     stdio: ["ignore", "pipe", "inherit"],
   });
