@@ -32,6 +32,7 @@ function unreadable(): Refusal {
 /** A decoder holds many whole rows at once, so a very wide picture costs more than its pixels suggest. */
 const longestSideSent = 20_000;
 const mostBytesHeld = 200e6;
+const collectFirstFromPixels = 20e6;
 
 /** An interlaced picture is held whole while it is decoded. A JPEG's samples then take two bytes each. */
 function interlacedBytesPerPixel({ format, channels, depth, chromaSubsampling }: Metadata): number {
@@ -60,7 +61,10 @@ export async function readPicture(upload: unknown): Promise<Picture> {
   const inside = { fit: "inside", withoutEnlargement: true } as const;
   try {
     const source = sharp(await upload.bytes(), { limitInputPixels: false, failOn: "error" });
-    requireDecodable(await source.metadata());
+    const header = await source.metadata();
+    requireDecodable(header);
+    // The collector cannot see the decoder's memory, so it would leave earlier uploads' bytes lying beside it.
+    if (header.width * header.height > collectFirstFromPixels) Bun.gc(true);
     const { data: full, info } = await source
       .autoOrient()
       .resize(longestSide.full, longestSide.full, inside)
