@@ -12,6 +12,7 @@ const byCode: Partial<Record<string, Sentence>> = {
   timeout: "timeout",
   too_large: "tooLarge",
   team_full: "teamFull",
+  too_many_teams: "tooManyTeams",
   photo_unreadable: "photoUnreadable",
   storage_failed: "serverStorage",
   storage_full: "serverFull",

@@ -46,6 +46,7 @@ export const common = {
     notFound: "This no longer exists.",
     stale: "Someone else changed this first. Check it and try again.",
     tooLarge: "This is too large to send.",
+    tooManyTeams: "You own as many teams as one account can. Hand one over or delete one first.",
     teamFull: "This team has as many members as it can hold.",
     photoUnreadable: "This file cannot be read as a picture.",
     deviceFull: "This device's storage is full. Free some space to save edits.",
