@@ -9,6 +9,7 @@ import { openParts, type Parts, type StandIns } from "./parts";
 import { announceBillingMode } from "./services/billing/entitlement";
 import { recheckGooglePurchases } from "./services/billing/google";
 import { removeDiscardedFiles } from "./services/photos/files";
+import { noteRevisionsAtStart } from "./services/teams/lost";
 import { readSettings, type Settings } from "./settings";
 
 export type ServerOptions = Partial<Settings> & StandIns;
@@ -28,6 +29,7 @@ const choresEveryMs = 60_000;
 async function serve(parts: Parts, held: AsyncDisposableStack): Promise<RunningServer> {
   const { settings } = parts;
   held.defer(await keepErasing(parts.db, parts.log));
+  await noteRevisionsAtStart(parts);
   await announceBillingMode(parts);
   await removeDiscardedFiles(parts);
 

@@ -1,4 +1,5 @@
 import { expect, setDefaultTimeout, test } from "bun:test";
+import { Database } from "bun:sqlite";
 import { cpSync } from "node:fs";
 import { join } from "node:path";
 import { sql } from "kysely";
@@ -8,6 +9,7 @@ import { allowBetween, allowOneOf } from "../src/database/checks";
 import { migrate, migrations } from "../src/database/migrate";
 import { rebuildTable } from "../src/database/rebuild";
 import { loadSecret } from "../src/secret";
+import { signInAgain } from "./support/client";
 import { postgresUrl } from "./support/database";
 import { installation } from "./support/server";
 
@@ -95,4 +97,26 @@ test.each([
 test.if(postgresUrl === undefined)("a table is never rebuilt while its children would cascade", async () => {
   await using stored = await releasedDatabase();
   await expect(rebuildTable(stored.db, "matches")).rejects.toThrow("withoutForeignKeys");
+});
+
+test("a code that a removed member still knew is replaced, and devices are told", async () => {
+  await using site = await installation();
+  cpSync(released, site.dataDir, { recursive: true });
+  using older = new Database(join(site.dataDir, "database.sqlite"));
+  const { id, shareCode, revision } = older.query("select * from teams").get();
+  older.run(
+    `insert into users (id, name, emailVerified, createdAt, updatedAt) values ('gone', 'Gone', 0, '', '')`,
+  );
+  older.run("insert into removedMembers values (?, 'gone')", [id]);
+  older.close();
+
+  const api = await signInAgain(
+    await site.start({ databaseUrl: undefined }),
+    await Bun.file(join(released, "../expected.json")).json(),
+  );
+  const { changes } = await api.get(`/teams/${id}/changes?since=${revision}`);
+  expect((await api.send("POST", "/teams/join", { code: shareCode })).error.code).toBe("code_not_found");
+  expect(await api.ok("POST", "/teams/join", { code: changes.at(-1).record.shareCode })).toMatchObject({
+    id,
+  });
 });

@@ -44,8 +44,9 @@ test("one who left can come back; one who was removed needs a new code", async (
   expect((await join(member, team.shareCode)).status).toBe(200);
   await team.remove("members", member);
   expect((await member.send("GET", `${team.at}/changes`)).error.code).toBe("team_not_found");
-  expect((await join(member, team.shareCode)).status).toBe(404);
-  const { shareCode } = await team.api.ok("POST", `${team.at}/regenerate-code`);
+  for (const account of [member, await signUp(server)])
+    expect((await join(account, team.shareCode)).status).toBe(404);
+  const { shareCode } = await team.api.get(team.at);
   expect((await join(member, shareCode)).status).toBe(200);
 });
 

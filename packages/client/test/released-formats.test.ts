@@ -1,8 +1,9 @@
 import { expect, test } from "bun:test";
 import { cpSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
+import { kindNames } from "@ysr/rules";
 import { clubForFile } from "./support/club";
-import { newHardware } from "./support/device";
+import { newHardware, noAnswer } from "./support/device";
 import { openSqliteStore } from "./support/sqlite";
 
 const club = clubForFile();
@@ -29,9 +30,25 @@ test.each(readdirSync(fixtures))(
     expect((await fetch(new URL(photo.url, club.server.url))).status).toBe(200);
 
     const old = await club.device({ hardware: { ...newHardware(), store: openSqliteStore(deviceFile) } });
+    // With no feed, whatever the device holds came from its own store.
+    old.intercept = (config, send) =>
+      config.url.startsWith("/teams/") ? Promise.reject(noAnswer(config)) : send();
     await old.client.signIn(login);
+    await expect(old.sync()).rejects.toThrow();
+    for (const { kind, record } of records)
+      expect(old.team.copy.table(kind).confirmed.get(record.id)).toMatchObject(record);
+
+    old.intercept = (_config, send) => send();
     await old.sync();
-    for (const { kind, record } of records) expect(old.view(kind).get(record.id)).toBeDefined();
+    await fresh.sync();
+    const recordsOn = (device, kind) =>
+      new Map(
+        device
+          .view(kind)
+          .all()
+          .map((record) => [record.id, record]),
+      );
+    for (const kind of kindNames) expect(recordsOn(old, kind)).toEqual(recordsOn(fresh, kind));
     expect(old.team.drafts.get("match/new")).toEqual({ opponent: "Half typed" });
     expect(await fresh.account.api("GET", `/teams/${teamId}/matches`)).toMatchObject([
       { opponent: "Unsent FC" },

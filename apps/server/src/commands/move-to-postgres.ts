@@ -21,6 +21,7 @@ const order: Record<keyof Tables, true> = {
   teams: true,
   memberships: true,
   removedMembers: true,
+  revisionsAtStart: true,
   changes: true,
   purchases: true,
   venues: true,

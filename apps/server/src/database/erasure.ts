@@ -74,8 +74,10 @@ export async function keepErasing(db: Db, log: Logger): Promise<() => Promise<vo
   }
   await erase();
   const timer = setInterval(erase, eraseEveryMs);
-  return () => {
+  return async () => {
     clearInterval(timer);
-    return erase();
+    await erase();
+    // So that the database file of a stopped server is whole without its log, should someone copy it.
+    await emptyLog(db).catch((err: unknown) => log.error({ err }, "Could not empty the write-ahead log"));
   };
 }

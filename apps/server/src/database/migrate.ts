@@ -8,6 +8,7 @@ import * as uploads from "./migrations/20270106103500-uploads";
 import * as sandboxPurchases from "./migrations/20270110054936-sandbox-purchases";
 import * as erasure from "./migrations/20270110055131-erasure";
 import * as deletedAccounts from "./migrations/20270110055225-deleted-accounts";
+import * as rewinds from "./migrations/20270110055435-rewinds";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -21,6 +22,7 @@ export const migrations: Record<string, Migration> = {
   "20270110054936-sandbox-purchases": sandboxPurchases,
   "20270110055131-erasure": erasure,
   "20270110055225-deleted-accounts": deletedAccounts,
+  "20270110055435-rewinds": rewinds,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

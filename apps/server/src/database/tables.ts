@@ -15,6 +15,8 @@ export interface TeamRow extends TeamFields, Row<Omit<Entitlement, "teamId">> {
   shareCode: string;
   ownerId: string;
   revision: number;
+  /** Part of the team's epoch, once a device has shown that the database went back in time. */
+  rewindId: string | null;
   createdAt: string;
   updatedAt: string;
 }
@@ -71,8 +73,10 @@ export interface Tables {
 
   teams: TeamRow;
   memberships: { teamId: string; userId: string; joinedAt: string };
-  /** Removed by the owner since the share code last changed. */
-  removedMembers: { teamId: string; userId: string };
+  /** Those who left or were removed, until they join again. Rows from version 0.1.0 have no time. */
+  removedMembers: { teamId: string; userId: string; removedAt: string | null };
+  /** When the server last started with a team at this revision. */
+  revisionsAtStart: { teamId: string; revision: number; startedAt: string };
   changes: ChangeRow;
   purchases: PurchaseRow;
 

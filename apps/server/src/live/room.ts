@@ -43,7 +43,11 @@ export class Room {
         .executeTakeFirst();
       if (!team) return this.dismiss(listener, socketCloseCodes.notMember);
       const type = listener.joinedAt === undefined ? "ready" : "pong";
-      const message: SocketMessage = { type, epoch: await readEpoch(db), revision: team.revision };
+      const message: SocketMessage = {
+        type,
+        epoch: await readEpoch(db, this.teamId),
+        revision: team.revision,
+      };
       listener.joinedAt ??= team.revision;
       this.sent ??= team.revision;
       listener.socket.send(JSON.stringify(message));

@@ -41,7 +41,7 @@ export function requireMembership({ db }: Parts): MiddlewareHandler<AppEnv> {
     const { userId } = c.get("session");
     if (!(await isMember(db, teamId, userId))) {
       if (await wasTeamDeleted(db, teamId)) throw teamDeleted();
-      throw (await isLostInRestore(db, teamId, userId, c.req.query("epoch"))) ? teamLost() : teamNotFound();
+      throw (await isLostInRestore(db, teamId, userId, c.req.query())) ? teamLost() : teamNotFound();
     }
     c.set("teamId", teamId);
     return next();

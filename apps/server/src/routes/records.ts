@@ -9,10 +9,11 @@ import type { Parts } from "../parts";
 import { readChanges } from "../services/feed";
 import { createRecord, editRecord, removeRecord, requireRecord } from "../services/records/write";
 import { readStatistics } from "../services/statistics";
+import { noticeRewind } from "../services/teams/lost";
+import { readPosition } from "./position";
 import { readQuery, wholeNumber } from "./query";
 
 const paging = z.object({ limit: wholeNumber.optional(), offset: wholeNumber.optional() });
-const feedPosition = z.object({ since: wholeNumber.default(0) });
 const matchFilter = z.object({
   type: z.enum(matchTypes).optional(),
   opponent: z.string().optional(),
@@ -43,9 +44,11 @@ function kindRoutes(parts: Parts, kind: Kind): Routes {
 export function recordRoutes(parts: Parts): Routes {
   const routes = new Hono<AppEnv>()
     // A full page is a megabyte of JSON, which a weak signal would not bring before the app's timeout.
-    .get("/changes", compress(), async (c) =>
-      c.json(await readChanges(parts, c.get("teamId"), readQuery(c, feedPosition).since)),
-    )
+    .get("/changes", compress(), async (c) => {
+      const position = readPosition(c);
+      await noticeRewind(parts, c.get("teamId"), position);
+      return c.json(await readChanges(parts, c.get("teamId"), position.since));
+    })
     .get("/statistics", async (c) =>
       c.json(await readStatistics(parts, c.get("teamId"), readQuery(c, matchFilter))),
     );

@@ -30,7 +30,7 @@ async function withRecords(
 
 export function readChanges(parts: Parts, teamId: string, since: number): Promise<ChangePage> {
   return inSnapshot(parts.db, async (db) => {
-    const epoch = await readEpoch(db);
+    const epoch = await readEpoch(db, teamId);
     const team = await readTeamRow(db, teamId);
     const latest = team.revision;
     if (since >= latest) return { epoch, revision: latest, latest, changes: [] };

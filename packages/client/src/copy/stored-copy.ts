@@ -8,6 +8,8 @@ export interface Cursor {
   revision: number;
   /** False until the first sync has reached the end. */
   complete: boolean;
+  /** The newest record that was sent. By it the server can tell that its database has gone back in time. */
+  seen?: { revision: number; at: string };
 }
 
 /** What a change is about. */
@@ -17,11 +19,13 @@ export function subjectOf(change: Change): { kind: Kind | "team"; id: string } {
 }
 
 export function cursorAfter(page: ChangePage, before: Cursor | undefined): Cursor {
-  const wasComplete = before?.epoch === page.epoch && before.complete;
+  const earlier = before?.epoch === page.epoch ? before : undefined;
+  const newest = page.changes.findLast((change) => "record" in change);
   return {
     epoch: page.epoch,
     revision: page.revision,
-    complete: wasComplete || page.revision >= page.latest,
+    complete: earlier?.complete || page.revision >= page.latest,
+    seen: newest ? { revision: newest.revision, at: newest.record.updatedAt } : earlier?.seen,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Change, ChangePage, SocketMessage } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
+import type { Cursor } from "../copy/stored-copy";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
@@ -96,7 +97,8 @@ export class Follower {
     const { cursor } = this.parts.copy;
     const pushed = this.pushed.splice(0);
     if (pushed.length === 0) return true;
-    if (!cursor?.complete || cursor.epoch !== this.socketEpoch) return false;
+    // After a failure the server may be back with an older database, which only the feed can tell.
+    if (this.failure || !cursor?.complete || cursor.epoch !== this.socketEpoch) return false;
     const changes = pushed.filter((change) => change.revision > cursor.revision);
     if (changes.some((change, index) => change.revision !== cursor.revision + index + 1)) return false;
     const revision = cursor.revision + changes.length;
@@ -115,7 +117,7 @@ export class Follower {
     for (let since = copy.cursor?.revision ?? 0; ;) {
       const page = await api<ChangePage>(
         "GET",
-        `/teams/${teamId}/changes?epoch=${copy.cursor?.epoch ?? ""}&since=${since}`,
+        `/teams/${teamId}/changes?${positionQuery(copy.cursor, since)}`,
       );
       if (this.stopped) return;
       if (since > 0 && page.epoch !== copy.cursor?.epoch) {
@@ -139,6 +141,11 @@ export class Follower {
     if (this.stopped || (this.socket.isLive && !this.failure)) return;
     this.poll = setTimeout(() => this.catchUpQuietly(), pollMs);
   }
+}
+
+function positionQuery(cursor: Cursor | undefined, since: number): string {
+  const seen = cursor?.seen ? `&seenRevision=${cursor.seen.revision}&seenAt=${cursor.seen.at}` : "";
+  return `epoch=${cursor?.epoch ?? ""}${seen}&since=${since}`;
 }
 
 /** `follow` has already put the error in `failure`, where screens read it, and set the next try. */

@@ -70,7 +70,6 @@ export function editTeam(parts: Parts, caller: TeamCaller, input: Input): Promis
 export function regenerateCode(parts: Parts, caller: TeamCaller): Promise<Team> {
   return changeTeam(parts, caller, async (write) => {
     requireOwner(write);
-    await write.trx.deleteFrom("removedMembers").where("teamId", "=", caller.teamId).execute();
     return write.updateTeam({ shareCode: await unusedShareCode(write.trx) });
   });
 }

@@ -8,18 +8,12 @@ import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
 import { requireOwner } from "./admin";
 import { isMember, readTeam } from "./read";
+import { unusedShareCode } from "./share-code";
 
 const codeNotFound = (): Refusal => refusal(404, "code_not_found", "Code not found");
 
-/** To an account that the owner removed, the code it knew is as unknown as any other. */
-async function teamOpenedBy(db: Db, code: string, userId: string): Promise<string | undefined> {
-  const team = await db
-    .selectFrom("teams")
-    .leftJoin("removedMembers", (join) => join.onRef("teamId", "=", "id").on("userId", "=", userId))
-    .select("id")
-    .where("shareCode", "=", code)
-    .where("userId", "is", null)
-    .executeTakeFirst();
+async function teamOpenedBy(db: Db, code: string): Promise<string | undefined> {
+  const team = await db.selectFrom("teams").select("id").where("shareCode", "=", code).executeTakeFirst();
   return team?.id;
 }
 
@@ -38,18 +32,23 @@ export async function joinTeam(
 
   const { code } = parse(joinSchema, input);
   const counters = [rateLimits.wrongCodesByAccount(userId), rateLimits.wrongCodesByAddress(address)];
-  const teamId = await limitGuesses(counters, () => teamOpenedBy(db, code, userId));
+  const teamId = await limitGuesses(counters, () => teamOpenedBy(db, code));
   if (!teamId) throw codeNotFound();
 
   return transact(parts, async (trx, lockTeam) => {
     const write = await lockTeam(teamId, userId);
-    if (!write || (await teamOpenedBy(trx, code, userId)) !== teamId) throw codeNotFound();
+    if (!write || (await teamOpenedBy(trx, code)) !== teamId) throw codeNotFound();
     await claimKey(trx, caller, teamId);
     const team = await write.describeTeam();
     if (team.members.some((member) => member.userId === userId)) return team;
     if (team.members.length >= inputLimits.members) {
       throw refusal(400, "team_full", `A team can have at most ${inputLimits.members} members`);
     }
+    await trx
+      .deleteFrom("removedMembers")
+      .where("teamId", "=", teamId)
+      .where("userId", "=", userId)
+      .execute();
     await trx
       .insertInto("memberships")
       .values({ teamId, userId, joinedAt: new Date(write.now).toISOString() })
@@ -78,10 +77,9 @@ export async function dropMembership({ trx, team }: TeamWrite, userId: string): 
 export async function removeMember(write: TeamWrite, userId: string): Promise<void> {
   const { trx, team } = write;
   if (!(await isMember(trx, team.id, userId))) throw notFound();
-  if (userId !== write.userId) {
-    requireOwner(write);
-    await trx.insertInto("removedMembers").values({ teamId: team.id, userId }).execute();
-  } else if (userId === team.ownerId) {
+  const isLeaving = userId === write.userId;
+  if (!isLeaving) requireOwner(write);
+  else if (userId === team.ownerId) {
     throw refusal(
       400,
       "owner_cannot_leave",
@@ -89,7 +87,9 @@ export async function removeMember(write: TeamWrite, userId: string): Promise<vo
     );
   }
   await dropMembership(write, userId);
-  await write.updateTeam();
+  // One who is removed could otherwise register again and join with the code that they know.
+  const { updatedAt } = await write.updateTeam(isLeaving ? {} : { shareCode: await unusedShareCode(trx) });
+  await trx.insertInto("removedMembers").values({ teamId: team.id, userId, removedAt: updatedAt }).execute();
 }
 
 export async function handOver(write: TeamWrite, userId: unknown): Promise<Team> {
