@@ -59,12 +59,15 @@ test("the owner edits the team, removes a member, renews the code and deletes th
   await page.getByRole("button", { name: "Parent" }).click();
   await press(page, "Remove from team");
   await press(page, "Remove");
-  await press(page, "Make new code");
+  await expect(page.getByText("Parent was removed. The share code is new.")).toBeVisible();
   await expect(page.getByText(team.shareCode)).toHaveCount(0);
   const saved = await owner.get(`/teams/${team.id}`);
   expect(saved).toMatchObject({ name: "Blue U11", seasonStartMonth: 1, timeZone: "America/New_York" });
   expect(saved.members).toHaveLength(1);
   await expect(page.getByText(saved.shareCode)).toBeVisible();
+  await press(page, "Regenerate code");
+  await press(page, "Make new code");
+  await expect(page.getByText(saved.shareCode)).toHaveCount(0);
 
   await press(page, "Delete team");
   await press(page, "Delete for everyone");

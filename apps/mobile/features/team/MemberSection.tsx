@@ -4,14 +4,12 @@ import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { MemberSheet } from "./MemberSheet";
 import { useIsOwner } from "./useIsOwner";
-import { useNewCode } from "./useNewCode";
 
 export function MemberSection(): ReactNode {
   const { members } = useTeam();
   const user = useUser();
   const isOwner = useIsOwner();
   const [managedId, setManagedId] = useState<string | null>(null);
-  const newCode = useNewCode();
   const managed = isOwner ? members.find(({ userId }) => userId === managedId) : undefined;
   // Otherwise the sheet would open again if the member came back.
   if (managedId !== null && !managed) setManagedId(null);
@@ -33,13 +31,7 @@ export function MemberSection(): ReactNode {
           />
         ))}
       </List>
-      {managed && (
-        <MemberSheet
-          member={managed}
-          onClose={() => setManagedId(null)}
-          onRemoved={() => void newCode.offer(t("team.members.knowsCode", { name: managed.displayName }))}
-        />
-      )}
+      {managed && <MemberSheet member={managed} onClose={() => setManagedId(null)} />}
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { useTeam } from "@ysr/client";
 import type { Member } from "@ysr/rules";
-import { Button, Sheet, Text } from "@ysr/ui";
+import { Button, Sheet, Text, toast } from "@ysr/ui";
 import Crown from "lucide-react-native/icons/crown";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
@@ -12,11 +12,10 @@ import { useTeamCall } from "./useTeamCall";
 interface MemberSheetProps {
   member: Member;
   onClose: () => void;
-  onRemoved: () => void;
 }
 
 /** What the owner can do about another member. */
-export function MemberSheet({ member, onClose, onRemoved }: MemberSheetProps): ReactNode {
+export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
   const { userId, displayName: name, joinedAt } = member;
   const { timeZone } = useTeam();
   const call = useTeamCall();
@@ -41,7 +40,7 @@ export function MemberSheet({ member, onClose, onRemoved }: MemberSheetProps): R
     };
     if (!(await removing.run(question, () => call("DELETE", `/members/${userId}`)))) return;
     onClose();
-    onRemoved();
+    toast(t("team.members.removed", { name }));
   }
 
   return (

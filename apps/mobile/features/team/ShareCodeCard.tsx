@@ -8,8 +8,9 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { canShareText, shareText } from "@/platform/share-text";
 import { toastError } from "../common/errors";
+import { useConfirmed } from "../common/useConfirmed";
 import { useIsOwner } from "./useIsOwner";
-import { useNewCode } from "./useNewCode";
+import { useTeamCall } from "./useTeamCall";
 
 async function copy(text: string, done: string): Promise<void> {
   if (await setStringAsync(text)) toast(done);
@@ -20,7 +21,18 @@ export function ShareCodeCard(): ReactNode {
   const { name, shareCode } = useTeam();
   const { serverUrl } = useClient().platform;
   const isOwner = useIsOwner();
-  const newCode = useNewCode();
+  const call = useTeamCall();
+  const renewing = useConfirmed();
+
+  function renew(): Promise<boolean> {
+    const question = {
+      title: t("team.code.renewTitle"),
+      message: t("team.code.renewMessage"),
+      confirmLabel: t("team.code.renewConfirm"),
+      cancelLabel: t("team.code.keep"),
+    };
+    return renewing.run(question, () => call("POST", "/regenerate-code"));
+  }
 
   function share(): Promise<void> {
     // The code comes last, which is where "Join with code" looks when the whole invitation is pasted.
@@ -58,13 +70,7 @@ export function ShareCodeCard(): ReactNode {
         </Button>
       </FieldRow>
       {isOwner && (
-        <Button
-          icon={RefreshCw}
-          variant="ghost"
-          compact
-          loading={newCode.busy}
-          onPress={() => newCode.offer(t("team.code.renewMessage"))}
-        >
+        <Button icon={RefreshCw} variant="ghost" compact loading={renewing.busy} onPress={renew}>
           {t("team.code.renew")}
         </Button>
       )}

@@ -25,8 +25,8 @@ export const team = {
     handOverConfirm: "Hand over",
     remove: "Remove from team",
     removeTitle: "Remove {{name}}?",
-    removeMessage: "They lose access at once. What they entered stays.",
-    knowsCode: "{{name}} was removed. They still know the code, and could use it with another account.",
+    removeMessage: "They lose access at once, and the team gets a new share code. What they entered stays.",
+    removed: "{{name}} was removed. The share code is new.",
   },
   settings: {
     title: "Team settings",

@@ -28,8 +28,8 @@ export const team: Translation<"team"> = {
     handOverConfirm: "引き継ぐ",
     remove: "チームから外す",
     removeTitle: "{{name}}さんを外しますか？",
-    removeMessage: "すぐにアクセスできなくなります。入力済みの記録は残ります。",
-    knowsCode: "{{name}}さんを外しました。今のコードは、別のアカウントからならまだ使えます。",
+    removeMessage: "すぐにアクセスできなくなり、共有コードも新しくなります。入力済みの記録は残ります。",
+    removed: "{{name}}さんを外し、共有コードを新しくしました。",
   },
   settings: {
     title: "チームの設定",
