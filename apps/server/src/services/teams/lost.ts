@@ -66,8 +66,8 @@ export async function noticeRewind(parts: Parts, teamId: string, position: Devic
 }
 
 /**
- * For an account that is not in the team, whose device holds a copy. The device wipes that copy unless it is
- * told that the team is lost, so only a deletion or a removal that the database has on record counts against it.
+ * For an account that is not in a team, which is not known to be deleted. A device wipes its copy unless it is
+ * told that the team is lost, so only a removal that the database has on record counts against it.
  */
 export async function isLostInRestore(
   db: Db,
@@ -76,17 +76,12 @@ export async function isLostInRestore(
   { epoch, seenAt = "" }: Pick<DevicePosition, "epoch" | "seenAt">,
 ): Promise<boolean> {
   if (!epoch) return false;
-  const removal = db
+  const removal = await db
     .selectFrom("removedMembers")
-    .select("teamId")
+    .select("removedAt")
     .where("teamId", "=", teamId)
     .where("userId", "=", userId)
-    // A device that was sent something later had joined again, and the database has lost that.
-    .where(({ eb, or }) => or([eb("removedAt", "is", null), eb("removedAt", ">=", seenAt)]));
-  const deletion = db
-    .selectFrom("changes")
-    .select("teamId")
-    .where("id", "=", teamId)
-    .where("deleted", "=", 1);
-  return (await removal.unionAll(deletion).executeTakeFirst()) === undefined;
+    .executeTakeFirst();
+  // A device that was sent something later had joined again, and the database has lost that.
+  return !removal || (removal.removedAt !== null && removal.removedAt < seenAt);
 }
