@@ -2,7 +2,6 @@ import { randomBytes } from "node:crypto";
 import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { Hono } from "hono";
-import { readEpoch } from "../database/epoch";
 import type { AppEnv, Routes } from "../middleware/context";
 import type { Parts } from "../parts";
 import { storesOn } from "../services/billing/purchases";
@@ -11,7 +10,7 @@ const probeBytes = 256 * 1024;
 
 /** Writes a real file, since free space says nothing of a quota or a disk that has turned read-only. */
 async function probeStorage({ db, settings }: Parts): Promise<void> {
-  await readEpoch(db);
+  await db.selectFrom("serverState").select("epoch").execute();
   const path = join(settings.dataDir, "health-probe");
   try {
     await writeFile(path, randomBytes(probeBytes), { mode: 0o600 });
