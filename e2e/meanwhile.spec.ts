@@ -166,7 +166,7 @@ test("a match saves without the venue that was refused and discarded", async ({
 }) => {
   for (const name of "ABCD") await team.addVenue({ name });
   await open("/match/new");
-  await page.route("**/api/teams/*/venues", (route) => team.addVenue().then(() => route.continue()), {
+  await page.route("**/api/teams/*/writes", (route) => team.addVenue().then(() => route.continue()), {
     times: 1,
   });
   await field(page, "Opponent").fill("Kita");

@@ -60,7 +60,7 @@ test("after a 401 the edit waits for its own account, and another account gets n
   await other.post("/teams/join", { code: team.shareCode });
   const stored = () => other.get(`/teams/${team.id}/matches`);
   await open();
-  await page.route("**/api/teams/*/matches", (route) => route.abort());
+  await page.route("**/api/teams/*/writes", (route) => route.abort());
   await logMatch(page, "Green FC");
   await owner.post("/auth/logout");
   await expect(button(page, "Sign in")).toBeVisible();
@@ -202,8 +202,10 @@ test.describe("Fix on a refused edit", () => {
   const lateSub = [{ start: "sub", onMin: 18 }, { start: "starter" }];
 
   /** The other member's write arrives first, while this device's waits. */
-  async function refuseThenFix(page: Page, path: string, theirWrite: () => Promise<unknown>) {
-    await page.route(`**/api${path}`, (route) => theirWrite().then(() => route.continue()), { times: 1 });
+  async function refuseThenFix(page: Page, theirWrite: () => Promise<unknown>) {
+    await page.route("**/api/teams/*/writes", (route) => theirWrite().then(() => route.continue()), {
+      times: 1,
+    });
     await button(page, "Save").click();
     await expect(button(page, "Edit match")).toBeVisible();
     await button(page, "1 not saved. Tap to fix.").click();
@@ -218,7 +220,7 @@ test.describe("Fix on a refused edit", () => {
     await open(`/match/${match.id}/edit`);
     await button(page, "Increase Our goals").click();
     await page.getByRole("textbox", { name: "Minutes per period" }).fill("15");
-    await refuseThenFix(page, path, () =>
+    await refuseThenFix(page, () =>
       owner.put(`/matches/${match.id}/stats`, { rows: [{ playerId: player.id, periods: lateSub }] }),
     );
     await expect(page.getByRole("dialog")).toContainText(/Aoi.*22 min played becomes 15/);
@@ -234,7 +236,7 @@ test.describe("Fix on a refused edit", () => {
     await page.getByRole("checkbox", { name: "Aoi" }).click();
     await button(page, /^Aoi.*min/).click();
     await button(page, "Increase Goals").click();
-    await refuseThenFix(page, `/matches/${id}/stats`, () =>
+    await refuseThenFix(page, () =>
       owner.patch(`/teams/${team.id}/matches/${id}`, { updatedAt, format: "single" }),
     );
     await expect

@@ -16,6 +16,7 @@ import { facePhotoRoutes, photoFileRoutes, photoRoutes } from "./routes/photos";
 import { recordRoutes } from "./routes/records";
 import { teamListRoutes, teamRoutes } from "./routes/teams";
 import { webRoutes } from "./routes/web";
+import { writeRoutes } from "./routes/writes";
 
 /** A route is guarded by the middleware above it. */
 function apiRoutes(parts: Parts): Routes {
@@ -33,6 +34,7 @@ function apiRoutes(parts: Parts): Routes {
     .route("/teams/:teamId", teamRoutes(parts))
     .route("/teams/:teamId", receiptRoutes(parts))
     .route("/teams/:teamId", recordRoutes(parts))
+    .route("/teams/:teamId", writeRoutes(parts))
     .route("/teams/:teamId", facePhotoRoutes(parts))
 
     .use("/matches/:id/*", requireTeamOfRecord(parts))

@@ -59,6 +59,7 @@ const table = {
   [`POST ${team}/billing/google`]: [[401, 404, 403, 404], () => ({})],
   "POST /billing/apple/notifications": [[404, 404, 404, 404], () => ({})],
   [`GET ${team}/changes`]: [members],
+  [`POST ${team}/writes`]: [members, () => ({ writes: [] })],
   [`GET ${team}/statistics`]: [members],
   [`GET ${team}/face-photos`]: [members],
   [`DELETE ${team}/photos/:id`]: [members],

@@ -2,8 +2,8 @@ import { expect, test } from "bun:test";
 import {
   changedFields,
   joinSchema,
-  limitClaimedBy,
   nameKey,
+  placeClaimedBy,
   planAt,
   playerSchema,
   registrationSchema,
@@ -85,6 +85,7 @@ test("a change to one score carries the whole result and nothing else", () => {
 test("only a new match, or one moved to another season, claims a place on the free plan", () => {
   const team = { timeZone: "UTC", seasonStartMonth: 4 };
   const before = match();
+  const limitClaimedBy = (...args) => placeClaimedBy(...args)?.limit ?? null;
   expect(limitClaimedBy("match", before, undefined, team)).toBe("matches");
   expect(limitClaimedBy("match", match({ startsAt: "2027-03-31T00:00:00Z" }), before, team)).toBeNull();
   expect(limitClaimedBy("match", match({ startsAt: "2027-04-01T00:00:00Z" }), before, team)).toBe("matches");

@@ -47,6 +47,7 @@ export const problems: Translation<"problems"> = {
   linkAlreadyAdded: "このリンクは追加済みです",
   tooManyLinks: `リンクは1試合に${limits.videosPerMatch}件までです`,
   tooManyPhotos: `写真は1試合に${limits.photosPerMatch}枚までです`,
+  tooManyWrites: `一度に送信できる変更は${limits.writesPerRequest}件までです`,
   tooManyRows: `一度に保存できる記録は${limits.statRows}人分までです`,
   venueUnknown: "この会場は削除されています",
   playerUnknown: "この選手は削除されています",

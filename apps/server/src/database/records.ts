@@ -1,4 +1,4 @@
-import type { Kind, RecordOf } from "@ysr/rules";
+import type { Condition, Kind, RecordOf } from "@ysr/rules";
 import { type Kysely, type SelectQueryBuilder, sql } from "kysely";
 import { giveWay } from "./give-way";
 import type { Db, Tables } from "./tables";
@@ -109,6 +109,33 @@ export async function listRecords<K extends Kind>(
   paging: Paging = {},
 ): Promise<RecordOf<K>[]> {
   return toRecords(kind, await inListOrder(select(db, kind, where), kind, paging).execute());
+}
+
+/** How many of the team's records of a kind, other than `id`, meet all the conditions. */
+export async function countOthers(
+  db: Db,
+  kind: Kind,
+  teamId: string,
+  id: string,
+  conditions: readonly Condition[],
+): Promise<number> {
+  let query = matching(db, kind, { teamId }).where("id", "!=", id);
+  for (const condition of conditions) {
+    const { field } = condition;
+    query = query.where((row) =>
+      "oneOf" in condition
+        ? row.or(
+            condition.oneOf.map((value) =>
+              row(field, value === null ? "is" : "=", typeof value === "boolean" ? Number(value) : value),
+            ),
+          )
+        : row(field, ">=", condition.from).and(field, "<", condition.until),
+    );
+  }
+  const { count } = await query
+    .select((row) => row.fn.countAll<number>().as("count"))
+    .executeTakeFirstOrThrow();
+  return Number(count);
 }
 
 const sampleSize = 50;

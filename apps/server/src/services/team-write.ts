@@ -30,6 +30,8 @@ export class TeamWrite {
   readonly now: number;
   /** How many revisions this write took before the first of `changes`. */
   private earlierRevisions = 0;
+  /** How many of `changes` are in the feed already. */
+  private storedChanges = 0;
 
   /** `team.revision` has been raised by one already, which is what locks it. `userId` is null for the server. */
   constructor(
@@ -39,6 +41,11 @@ export class TeamWrite {
     readonly userId: string | null,
   ) {
     this.now = parts.clock();
+  }
+
+  /** The revision of the last change so far. */
+  get revision(): number {
+    return this.nextRevision - 1;
   }
 
   private get nextRevision(): number {
@@ -84,8 +91,9 @@ export class TeamWrite {
     if (previous === null) return;
     await this.storeChanges();
     this.earlierRevisions += this.changes.splice(0).length;
+    this.storedChanges = 0;
     const stamped = { ...fields, updatedAt: this.stampAfter(previous), updatedBy: this.userId };
-    this.earlierRevisions += await updateRecords(this.trx, kind, where, stamped, this.nextRevision - 1);
+    this.earlierRevisions += await updateRecords(this.trx, kind, where, stamped, this.revision);
   }
 
   async delete(kind: Kind, id: string): Promise<void> {
@@ -113,13 +121,15 @@ export class TeamWrite {
     return describeTeam(this.parts, this.trx, this.team);
   }
 
-  private async storeChanges(): Promise<void> {
+  /** Puts the changes so far into the feed, which is where ids and deletions are looked up. */
+  async storeChanges(): Promise<void> {
     // The feed keeps a record's last change, and PostgreSQL refuses to set one row twice in a statement.
     const byId = new Map<string, ChangeRow>();
-    for (const change of this.changes) {
+    for (const change of this.changes.slice(this.storedChanges)) {
       const row = toChangeRow(this.team.id, change);
       byId.set(row.id, row);
     }
+    this.storedChanges = this.changes.length;
     const rows = [...byId.values()];
     for (let start = 0; start < rows.length; start += changesPerStatement) {
       await this.trx
@@ -135,9 +145,8 @@ export class TeamWrite {
     }
   }
 
-  /** Puts the changes into the feed. */
   async finish(): Promise<void> {
-    const revision = this.nextRevision - 1;
+    const { revision } = this;
     if (revision !== this.team.revision) {
       await this.trx.updateTable("teams").set({ revision }).where("id", "=", this.team.id).execute();
     }

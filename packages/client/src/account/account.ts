@@ -6,6 +6,7 @@ import { keys } from "../hooks/keys";
 import { type Api, createApi } from "../http/api";
 import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
+import { queueCopy } from "../queue/put-back";
 import type { Write } from "../queue/write";
 import { storeCleared } from "../storage/device-store";
 import { type AccountLayout, accountLayout, teamLayout } from "../storage/layout";
@@ -111,7 +112,7 @@ export class Account {
   async putTeamBack({ id, name, seasonStartMonth, timeZone }: Team): Promise<void> {
     const team = this.openTeam(id);
     // Queued first, because the copy gives way to the server's as soon as the team exists.
-    await team.editor.queueCopy();
+    await queueCopy(team.queue, team.copy, this.platform.newId);
     try {
       await this.api("POST", "/teams", { id, name, seasonStartMonth, timeZone });
     } catch (error) {

@@ -1,9 +1,11 @@
 import {
   type ChangePage,
+  fillDefaults,
   groupBy,
+  isKind,
   type Kind,
   kindNames,
-  matchIdOfStat,
+  kinds,
   type RecordOf,
   type Team,
 } from "@ysr/rules";
@@ -11,14 +13,16 @@ import type { Write } from "../queue/write";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 import { type Author, layOver } from "./overlay";
-import { type Cursor, cursorAfter, readJson, recordsIn, storePage, subjectOf } from "./stored-copy";
+import { type Cursor, cursorAfter, readJson, recordsIn, rowKinds, storePage, subjectOf } from "./stored-copy";
 import { Table } from "./table";
 
 const entriesPerPage = 1000;
-// Stats are read while the app is in use, and an entry holds a whole match's. A page must not hold up a tap.
-const statEntriesPerPage = 50;
+// Late kinds are read while the app is in use, so a page must not hold up a tap. An entry can hold a match's rows.
+const lateEntriesPerPage = 500;
+const rowEntriesPerPage = 50;
 
-export const firstScreenKinds = kindNames.filter((kind) => kind !== "stat");
+export const firstScreenKinds = kindNames.filter((kind) => !kinds[kind].loadsLate);
+const lateKinds = kindNames.filter((kind) => kinds[kind].loadsLate);
 
 /** A team on this device: the records that the change feed confirmed, with the queue laid over them. */
 export class LocalCopy {
@@ -39,7 +43,7 @@ export class LocalCopy {
     return this.tables.get(kind) as Table<K>;
   }
 
-  /** Calls back before the player stats too, so that the list of matches need not wait for years of them. */
+  /** Calls back before the late kinds too, so that the list of matches need not wait for years of them. */
   async load(onProgress: () => void): Promise<void> {
     // The cursor is read first: the feed replays harmlessly whatever another tab stores meanwhile.
     this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
@@ -47,8 +51,10 @@ export class LocalCopy {
     this.isLost = (await this.store.get(this.layout.lost)) !== undefined;
     await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind, entriesPerPage)));
     onProgress();
-    await this.loadKind("stat", statEntriesPerPage);
-    onProgress();
+    for (const kind of lateKinds) {
+      await this.loadKind(kind, kinds[kind].row ? rowEntriesPerPage : lateEntriesPerPage);
+      onProgress();
+    }
   }
 
   /** Only the feed confirms records, so an answer that arrives late can never undo or revive one. */
@@ -59,7 +65,7 @@ export class LocalCopy {
       const { kind, id } = subjectOf(change);
       const record = "record" in change ? change.record : undefined;
       if (kind === "team") this.team = record as Team;
-      else this.confirm(kind, id, record as RecordOf<Kind> | undefined);
+      else if (isKind(kind)) this.confirm(kind, id, record as RecordOf<Kind> | undefined);
     }
     this.cursor = cursorAfter(page, this.cursor);
   }
@@ -75,7 +81,9 @@ export class LocalCopy {
     this.queued = groupBy(writes, (write) => write.recordId);
     for (const { kind, recordId } of touched) {
       this.refresh(kind, recordId);
-      for (const row of this.table("stat").view().under(recordId)) this.refresh("stat", row.id);
+      for (const rowKind of rowKinds) {
+        for (const row of this.table(rowKind).view().under(recordId)) this.refresh(rowKind, row.id);
+      }
     }
   }
 
@@ -109,7 +117,7 @@ export class LocalCopy {
 
   private confirm(kind: Kind, id: string, record: RecordOf<Kind> | undefined): void {
     const { confirmed } = this.table(kind);
-    if (record) confirmed.set(id, record);
+    if (record) confirmed.set(id, fillDefaults(kind, record));
     else confirmed.delete(id);
     this.refresh(kind, id);
   }
@@ -127,7 +135,8 @@ export class LocalCopy {
 
   private writesAffecting(kind: Kind, id: string): Write[] {
     const own = this.queued.get(id) ?? [];
-    const toMatch = kind === "stat" && this.queued.get(matchIdOfStat(id));
+    const { row } = kinds[kind];
+    const toMatch = row && this.queued.get(row.matchIdOf(id));
     return toMatch ? [...own, ...toMatch].sort((a, b) => a.position - b.position) : own;
   }
 }

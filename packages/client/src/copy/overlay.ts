@@ -1,4 +1,4 @@
-import { fitPeriods, type Kind, type RecordOf } from "@ysr/rules";
+import { type Kind, kinds, mergeEdit, type RecordOf } from "@ysr/rules";
 import { fieldsAfter, isTo, type Write } from "../queue/write";
 
 export interface Author {
@@ -24,10 +24,10 @@ function unsentRecord<K extends Kind>(write: Write<K>, { teamId, userId }: Autho
 }
 
 /** When a match's length changes, the server fits its stats rows to it. */
-function refitted<K extends Kind>(row: RecordOf<K>, write: Write): RecordOf<K> {
+function refitted<K extends Kind>(kind: K, row: RecordOf<K>, write: Write): RecordOf<K> {
   const changesLength = !write.refusal && ("format" in write.changes || "periodMinutes" in write.changes);
-  if (!changesLength || !isTo("match", write) || !("periods" in row)) return row;
-  return { ...row, periods: fitPeriods(row.periods, fieldsAfter(write)) };
+  if (!changesLength || !isTo("match", write)) return row;
+  return { ...row, ...kinds[kind].row?.fittedTo(row, fieldsAfter(write)) };
 }
 
 /** What the record will be once these writes, to it and to its match, are through. */
@@ -39,9 +39,9 @@ export function layOver<K extends Kind>(
 ): RecordOf<K> | undefined {
   let record = confirmed;
   for (const write of writes) {
-    if (!isTo(kind, write)) record &&= refitted(record, write);
+    if (!isTo(kind, write)) record &&= refitted(kind, record, write);
     else if (write.action === "delete") record = write.refusal ? record : undefined;
-    else if (record) record = { ...record, ...write.changes };
+    else if (record) record = { ...record, ...mergeEdit(kind, write, record) };
     else if (write.action === "create") record = unsentRecord(write, author);
   }
   return record;

@@ -1,4 +1,4 @@
-import { type Change, type ChangePage, groupBy, type Kind, matchIdOfStat } from "@ysr/rules";
+import { type Change, type ChangePage, groupBy, isKind, type Kind, kindNames, kinds } from "@ysr/rules";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 
@@ -12,9 +12,11 @@ export interface Cursor {
   seen?: { revision: number; at: string };
 }
 
-/** What a change is about. */
-export function subjectOf(change: Change): { kind: Kind | "team"; id: string } {
-  const kind = change.type.slice(0, change.type.indexOf(".")) as Kind | "team";
+export const rowKinds = kindNames.filter((kind) => kinds[kind].row);
+
+/** What a change is about: the team, or a record whose kind may be newer than this app. */
+export function subjectOf(change: Change): { kind: string; id: string } {
+  const kind = change.type.slice(0, change.type.indexOf("."));
   return { kind, id: "record" in change ? change.record.id : change.id };
 }
 
@@ -49,11 +51,14 @@ function entryAfter(entry: string | undefined, changes: readonly Change[]): stri
   return Array.from(records.values(), (record) => JSON.stringify(record)).join("\n");
 }
 
-/** A store pays for each entry, so the stats rows of a match share one. */
+/**
+ * A store pays for each entry, so the stats rows of a match share one. A record of an unknown kind is stored like
+ * any other, where the app finds it after its update.
+ */
 function keyOf(layout: TeamLayout, change: Change): string {
   const { kind, id } = subjectOf(change);
   if (kind === "team") return layout.team;
-  return layout.records(kind) + (kind === "stat" ? matchIdOfStat(id) : id);
+  return layout.records(kind as Kind) + ((isKind(kind) && kinds[kind].row?.matchIdOf(id)) || id);
 }
 
 /** Stores the page that follows revision `since`, less whatever another tab has stored already. */
@@ -74,7 +79,8 @@ export async function storePage(
       Array.from(
         groupBy(unstored, (change) => keyOf(layout, change)),
         async ([key, changes]): Promise<Entry> => {
-          const mayHoldOthers = isSameHistory && key.startsWith(layout.records("stat"));
+          const mayHoldOthers =
+            isSameHistory && rowKinds.some((kind) => key.startsWith(layout.records(kind)));
           return [key, entryAfter(mayHoldOthers ? await store.get(key) : undefined, changes)];
         },
       ),

@@ -1,4 +1,4 @@
-import { type Kind, kinds, type RecordOf, sameValue } from "@ysr/rules";
+import { type Kind, parentOfRecord, type RecordOf, sameValue } from "@ysr/rules";
 
 /** The records of one kind as screens show them. A change makes a new view and keeps unchanged records. */
 export interface TableView<K extends Kind> {
@@ -39,7 +39,7 @@ export class Table<K extends Kind> {
     this.current = undefined;
 
     const either = record ?? previous;
-    const parentId = either && kinds[this.kind].parentId?.(either);
+    const parentId = either && parentOfRecord(this.kind, either)?.id;
     if (!parentId) {
       if (previous && !record) this.gone.set(id, previous);
       return;

@@ -8,6 +8,8 @@ export class ApiError extends Error {
   readonly limit: PlanLimit | null;
   /** With `team_not_found`: the team is gone for everyone. */
   readonly wasDeleted: boolean;
+  /** Of several writes, the one that was refused. */
+  readonly key: string | null;
 
   constructor(
     readonly status: number | null,
@@ -19,6 +21,7 @@ export class ApiError extends Error {
     this.problems = error.problems ?? {};
     this.limit = error.limit ?? null;
     this.wasDeleted = error.deleted ?? false;
+    this.key = error.key ?? null;
   }
 }
 

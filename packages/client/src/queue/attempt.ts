@@ -1,4 +1,4 @@
-import { changedFields, type Kind, type RecordOf } from "@ysr/rules";
+import { changedFields, clashingFields, type Kind, mergeEdit, type RecordOf, sameValue } from "@ysr/rules";
 import { type Attempt, fieldsAfter, type Notice, type Write } from "./write";
 
 function noticeFor<K extends Kind>(write: Write<K>, theirs: RecordOf<K>, userId: string): Notice<K> | null {
@@ -6,7 +6,8 @@ function noticeFor<K extends Kind>(write: Write<K>, theirs: RecordOf<K>, userId:
   const ours = fieldsAfter(write);
   const stillDiffers = changedFields(write.kind, ours, theirs);
   const changed = changedFields(write.kind, write.seen, theirs).filter((name) => stillDiffers.includes(name));
-  const replaced = changed.filter((name) => name in write.changes);
+  const clashing = clashingFields(write.kind, write, theirs);
+  const replaced = changed.filter((name) => clashing.includes(name));
   // After the user's own earlier write, only a replaced value is news.
   if ((theirs.updatedBy === userId ? replaced : changed).length === 0) return null;
   const { kind, recordId, seen } = write;
@@ -20,7 +21,12 @@ export function planAttempt<K extends Kind>(
   userId: string,
 ): Attempt {
   if (!current) return { basedOn: write.seenVersion, notice: null };
-  return { basedOn: current.updatedAt, notice: noticeFor(write, current, userId) };
+  const changes = mergeEdit(write.kind, write, current);
+  return {
+    basedOn: current.updatedAt,
+    notice: noticeFor(write, current, userId),
+    ...(!sameValue(changes, write.changes) && { changes }),
+  };
 }
 
 /** A record has one notice. Values that an earlier write replaced stay in it until the user has read it. */

@@ -1,23 +1,30 @@
 import {
-  blankStat,
   changedFields,
   type ConfirmedCuts,
   fieldNames,
   type Fields,
   type Kind,
-  kindNames,
   kinds,
   type Match,
+  parentOfRecord,
   pickFields,
   type RecordOf,
-  statId,
 } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
 import { planAttempt } from "./attempt";
 import { guardPlan } from "./plan-guard";
 import type { Queue } from "./queue";
 import { salvage } from "./salvage";
-import { isTo, isWithin, type PhotoFile, untried, type Write } from "./write";
+import {
+  creationOf,
+  type Essentials,
+  isTo,
+  isWithin,
+  type PhotoFile,
+  untried,
+  writableFields,
+  type Write,
+} from "./write";
 
 export interface Save<K extends Kind = Kind> {
   kind: K;
@@ -30,17 +37,6 @@ export interface Save<K extends Kind = Kind> {
   isReviewed?: boolean;
   confirmedCuts?: ConfirmedCuts | undefined;
   file?: PhotoFile;
-}
-
-type Essentials<K extends Kind> = Omit<Write<K>, "id" | "position" | "queuedAt">;
-
-function writableFields<K extends Kind>(kind: K, record: Fields[K]): Fields[K] {
-  return pickFields(record, fieldNames(kind)) as Fields[K];
-}
-
-/** Two people may each start the same stats row, so even a new one sends only what was entered. */
-function blankFor<K extends Kind>(fields: Fields[K], match: Match | undefined): Fields[K] | undefined {
-  return "periods" in fields && match ? { ...fields, ...blankStat(match, fields.playerId) } : undefined;
 }
 
 /** Everything that a user can do to a team's records. Each call resolves once the device has it on disk. */
@@ -59,9 +55,10 @@ export class Editor {
     return write.recordId;
   }
 
-  /** All or none. */
-  async saveAll<K extends Kind>(saves: readonly Save<K>[]): Promise<void> {
-    await this.enqueue(saves.map((save) => this.writeFor(save)));
+  /** Queued all or none, and sent in one transaction. If the server refuses one, the others go again without it. */
+  async saveAll(saves: readonly Save[]): Promise<void> {
+    const save = this.newId();
+    await this.enqueue(saves.map((one) => ({ ...this.writeFor(one), save })));
   }
 
   async remove<K extends Kind>(kind: K, record: RecordOf<K>): Promise<void> {
@@ -106,28 +103,16 @@ export class Editor {
     const unsent = this.writesWithin(deletedId);
     const matchId = this.newId();
     const add = salvage(unsent, deletedId).map(({ kind, fields, file }) => {
-      const moved = "matchId" in fields ? { ...fields, matchId } : fields;
-      return { ...this.creation(kind, kind === "match" ? matchId : this.idFor(moved), moved), file };
+      const isUnder = parentOfRecord<Kind>(kind, fields) !== null;
+      const moved: Fields[Kind] = isUnder ? { ...fields, matchId } : fields;
+      return {
+        ...this.stamp(creationOf<Kind>(kind, isUnder ? this.idFor<Kind>(kind, moved) : matchId, moved)),
+        file,
+      };
     });
     if (add.length === 0 || !(await this.queue.change({ remove: unsent, add }))) return null;
     this.onQueued();
     return matchId;
-  }
-
-  /** Queues every confirmed record as a new one, ahead of the edits that wait. A photo has no file to send. */
-  async queueCopy(): Promise<void> {
-    const creating = this.queue.writes.filter(({ action }) => action === "create");
-    const queued = new Set(creating.map((write) => write.recordId));
-    const add: Write[] = [];
-    for (const kind of kindNames.filter((name) => name !== "photo")) {
-      for (const [recordId, record] of this.copy.table(kind).confirmed) {
-        if (queued.has(recordId)) continue;
-        const write = this.creation(kind, recordId, writableFields(kind, record));
-        // The server has none of the versions that this copy knows.
-        add.push({ ...write, position: add.length, isCopy: true, attempt: { basedOn: null, notice: null } });
-      }
-    }
-    await this.queue.change({ add });
   }
 
   private async enqueue(writes: readonly Write[]): Promise<void> {
@@ -156,13 +141,14 @@ export class Editor {
     file,
   }: Save<K>): Write<K> {
     const after = kinds[kind].schema.parse(to);
-    const match = this.matchOver(after);
-    const start = from ? writableFields(kind, from) : blankFor(after, match);
+    const match = this.matchOver(kind, after);
+    // Two people may each start the same row, so even a new one sends only what was entered.
+    const start = from ? writableFields(kind, from) : match && kinds[kind].row?.blank(after, match);
     const refused = isReviewed && from ? this.refusedSaves(kind, from.id) : [];
     const resent = fieldNames(kind).filter((name) => refused.some(({ changes }) => name in changes));
     return this.stamp({
       kind,
-      recordId: from?.id ?? id ?? this.idFor(after),
+      recordId: from?.id ?? id ?? this.idFor(kind, after),
       action: from ? "edit" : "create",
       seen: start ?? after,
       seenVersion: from?.updatedAt || null,
@@ -173,21 +159,13 @@ export class Editor {
     });
   }
 
-  private creation<K extends Kind>(kind: K, recordId: string, fields: Fields[K]): Write<K> {
-    return this.stamp({ kind, recordId, action: "create", seen: fields, seenVersion: null, changes: fields });
+  private matchOver<K extends Kind>(kind: K, fields: Fields[K]): Match | undefined {
+    const parent = parentOfRecord(kind, fields);
+    return parent?.kind === "match" ? this.copy.table("match").view().lastSeen(parent.id) : undefined;
   }
 
-  private matchOver(fields: Fields[Kind]): Match | undefined {
-    return "matchId" in fields
-      ? this.copy
-          .table("match")
-          .view()
-          .lastSeen(fields.matchId ?? "")
-      : undefined;
-  }
-
-  private idFor(fields: Fields[Kind]): string {
-    return "periods" in fields ? statId(fields) : this.newId();
+  private idFor<K extends Kind>(kind: K, fields: Fields[K]): string {
+    return kinds[kind].row?.idOf(fields) ?? this.newId();
   }
 
   private stamp<K extends Kind>(essentials: Essentials<K>): Write<K> {

@@ -1,3 +1,4 @@
+import { fillDefaults, isKind } from "@ysr/rules";
 import type { DeviceStore, Entry } from "../storage/device-store";
 import { oneAtATime } from "../sync/turns";
 import type { Write } from "./write";
@@ -11,6 +12,8 @@ export interface QueueChange {
 export class Queue {
   writes: readonly Write[] = [];
   private lastPosition = 0;
+  /** The stored text of each write that was read, which may lack fields that the write has been given since. */
+  private readonly storedAs = new WeakMap<Write, string>();
   private readonly inTurn = oneAtATime();
 
   constructor(
@@ -51,19 +54,25 @@ export class Queue {
     });
   }
 
-  replace(write: Write, next: Write): Promise<boolean> {
-    return this.change({ remove: [write], add: [next] });
-  }
-
   private async read(): Promise<void> {
     const entries = await this.store.list(this.prefix);
     const previous = this.writes;
-    this.writes = entries.map(([, json]) => JSON.parse(json) as Write).sort(inQueueOrder);
+    this.writes = entries.flatMap(([, json]) => this.parse(json)).sort(inQueueOrder);
     this.onChange([...previous, ...this.writes]);
   }
 
+  /** A write of a kind that only a newer tab knows is left for that tab to send. */
+  private parse(json: string): Write[] {
+    const write = JSON.parse(json) as Write;
+    if (!isKind(write.kind)) return [];
+    fillDefaults(write.kind, write.seen);
+    if (write.match) fillDefaults("match", write.match);
+    this.storedAs.set(write, json);
+    return [write];
+  }
+
   private entryOf(write: Write): Entry {
-    return [this.prefix + write.id, JSON.stringify(write)];
+    return [this.prefix + write.id, this.storedAs.get(write) ?? JSON.stringify(write)];
   }
 }
 

@@ -1,44 +1,65 @@
-import { kinds } from "@ysr/rules";
+import { defaultsOf, kinds, parentOfRecord, type Receipt, sameValue, type SentWrite } from "@ysr/rules";
 import type { Api } from "../http/api";
+import { ApiError, unanswered } from "../http/api-error";
 import type { PhotoFiles } from "../platform";
-import { fieldsAfter, type Write } from "./write";
+import { changesToSend, type Write } from "./write";
 
 const uploadTimeoutMs = 120_000;
 
-// No record has this version, so the server answers 404 or 409 and the device learns which.
-const unknownVersion = new Date(0).toISOString();
+/** So that a server older than a field can still take a new record that does not use it. */
+function withoutDefaults(write: Write): object {
+  const defaults = new Map(defaultsOf(write.kind));
+  const given = Object.entries(write.changes).filter(
+    ([name, value]) => !sameValue(value, defaults.get(name)),
+  );
+  return Object.fromEntries(given);
+}
 
-/** Sends a write as the call that the API has for it. */
-export async function request(api: Api, teamId: string, write: Write, files: PhotoFiles): Promise<unknown> {
-  const headers = { "Idempotency-Key": write.id };
-  const collection = `/teams/${teamId}/${kinds[write.kind].path}`;
-  const address = `${collection}/${write.recordId}`;
+function asSent(write: Write): SentWrite {
+  const { id: key, kind, recordId: id, action, confirmedCuts } = write;
   const updatedAt = write.attempt?.basedOn ?? undefined;
-  const fields = fieldsAfter(write);
+  if (action === "delete") return { key, kind, id, action };
+  if (action === "create" && !updatedAt) return { key, kind, id, action, fields: withoutDefaults(write) };
+  return { key, kind, id, action: "edit", fields: changesToSend(write), updatedAt, confirmedCuts };
+}
 
-  if (write.action === "delete") return api("DELETE", address, undefined, { headers });
-
-  if ("periods" in fields) {
-    const rows = [{ ...write.changes, playerId: fields.playerId, updatedAt }];
-    return api("PUT", `/matches/${fields.matchId}/stats`, { rows }, { headers });
+/** Null unless the answer names every write as saved, which no proxy's answer does. */
+async function send(api: Api, teamId: string, writes: readonly Write[]): Promise<Receipt | null> {
+  try {
+    const receipt = await api<Receipt | null>("POST", `/teams/${teamId}/writes`, {
+      writes: writes.map(asSent),
+    });
+    const saved = new Set(Array.isArray(receipt?.saved) ? receipt.saved : []);
+    return writes.every(({ id }) => saved.has(id)) ? receipt : null;
+  } catch (error) {
+    const lacksTheCall = error instanceof ApiError && error.code === "not_found" && error.key === null;
+    if (!lacksTheCall) throw error;
+    throw new ApiError(501, { code: "server_outdated", message: "The server is older than this app" });
   }
+}
 
-  if (write.file && "matchId" in fields && "playerId" in fields) {
-    const form = new FormData();
-    form.append("id", write.recordId);
-    await files.attach(form, write.file.name);
-    const owner = fields.matchId ? `matches/${fields.matchId}` : `players/${fields.playerId}`;
-    return api("POST", `/${owner}/photos`, form, { headers, timeout: uploadTimeoutMs });
+async function upload(api: Api, write: Write, fileName: string, files: PhotoFiles): Promise<void> {
+  const form = new FormData();
+  form.append("id", write.recordId);
+  await files.attach(form, fileName);
+  const parent = parentOfRecord(write.kind, write.seen);
+  const path = `/${parent && kinds[parent.kind].path}/${parent?.id}/${kinds[write.kind].path}`;
+  await api("POST", path, form, { headers: { "Idempotency-Key": write.id }, timeout: uploadTimeoutMs });
+}
+
+/** Sends writes all or none. An upload goes alone, and its file only if the server does not have it yet. */
+export async function request(
+  api: Api,
+  teamId: string,
+  writes: readonly Write[],
+  files: PhotoFiles,
+): Promise<Receipt> {
+  const [first] = writes;
+  let receipt = await send(api, teamId, writes);
+  if (!receipt && first?.file) {
+    await upload(api, first, first.file.name, files);
+    receipt = await send(api, teamId, writes);
   }
-
-  if (write.action === "create" && !updatedAt) {
-    return api("POST", collection, { ...fields, id: write.recordId }, { headers });
-  }
-
-  const body = {
-    ...write.changes,
-    updatedAt: updatedAt ?? unknownVersion,
-    confirmedCuts: write.confirmedCuts,
-  };
-  return api("PATCH", address, body, { headers });
+  if (!receipt) throw unanswered("offline");
+  return receipt;
 }

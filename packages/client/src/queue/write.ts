@@ -1,4 +1,15 @@
-import { type ConfirmedCuts, type Fields, type Kind, kinds, type PlanLimit, type Problem } from "@ysr/rules";
+import {
+  type ConfirmedCuts,
+  fieldNames,
+  pickFields,
+  type Fields,
+  type Kind,
+  kinds,
+  parentOfRecord,
+  type PlanLimit,
+  type Problem,
+  type WriteAction,
+} from "@ysr/rules";
 
 /** A resized photo that waits in `PhotoFiles`. */
 export interface PhotoFile {
@@ -25,6 +36,8 @@ export interface Notice<K extends Kind = Kind> {
 export interface Attempt {
   /** Null while the record is not known to exist. */
   basedOn: string | null;
+  /** The write's changes merged into that version, where that alters them. */
+  changes?: object;
   notice: Notice | null;
 }
 
@@ -41,10 +54,12 @@ export interface Write<K extends Kind = Kind> {
   /** Also its Idempotency-Key. */
   id: string;
   position: number;
+  /** Shared by the writes of one save of several records, which reach the server in one transaction. */
+  save?: string;
   queuedAt: string;
   kind: K;
   recordId: string;
-  action: "create" | "edit" | "delete";
+  action: WriteAction;
   /** The record as the user saw it, and its `updatedAt` if the server had issued one. */
   seen: Fields[K];
   seenVersion: string | null;
@@ -59,6 +74,17 @@ export interface Write<K extends Kind = Kind> {
   refusal?: Refusal;
 }
 
+/** A write before it is given its key and its place in the queue. */
+export type Essentials<K extends Kind> = Omit<Write<K>, "id" | "position" | "queuedAt">;
+
+export function writableFields<K extends Kind>(kind: K, record: Fields[K]): Fields[K] {
+  return pickFields(record, fieldNames(kind)) as Fields[K];
+}
+
+export function creationOf<K extends Kind>(kind: K, recordId: string, fields: Fields[K]): Essentials<K> {
+  return { kind, recordId, action: "create", seen: fields, seenVersion: null, changes: fields };
+}
+
 export function isTo<K extends Kind>(kind: K, write: Write): write is Write<K> {
   return write.kind === kind;
 }
@@ -68,8 +94,12 @@ export function fieldsAfter<K extends Kind>(write: Write<K>): Fields[K] {
   return { ...write.seen, ...write.changes };
 }
 
+export function changesToSend(write: Write): object {
+  return write.attempt?.changes ?? write.changes;
+}
+
 export function parentOf<K extends Kind>(write: Write<K>): string | null {
-  return kinds[write.kind].parentId?.(write.seen) ?? null;
+  return parentOfRecord(write.kind, write.seen)?.id ?? null;
 }
 
 /** The records that must reach the server before this write can. */

@@ -1,15 +1,16 @@
+import type { Receipt } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
-import { ApiError } from "../http/api-error";
+import { ApiError, unanswered } from "../http/api-error";
 import { joinNotices, planAttempt } from "../queue/attempt";
-import { type Lane, laneOf, nextTidying, nextToSend } from "../queue/order";
+import { type Lane, nextBatch, nextUpload } from "../queue/order";
 import type { Queue } from "../queue/queue";
+import { nextTidying } from "../queue/tidying";
 import { type Notice, type Refusal, untried, type Write } from "../queue/write";
 import type { Shelf } from "../storage/shelf";
 import { backoffMs, sharedRuns } from "./turns";
 
-const settleEvery = 50;
-
-// A write that always fails in the same way must not hold up those behind it for ever.
+// A write that always fails in the same way must not hold up the others for ever.
+const faultsBeforeGoingAlone = 2;
 const faultsBeforeRefusal = 5;
 
 export interface SenderParts {
@@ -17,7 +18,7 @@ export interface SenderParts {
   queue: Queue;
   copy: LocalCopy;
   notices: Shelf<Notice>;
-  request(write: Write): Promise<unknown>;
+  request(writes: readonly Write[]): Promise<Receipt>;
   catchUp(): Promise<void>;
   onChange(): void;
 }
@@ -25,29 +26,34 @@ export interface SenderParts {
 interface LaneState {
   run: () => Promise<void>;
   failures: number;
+  failure: unknown;
   retry?: ReturnType<typeof setTimeout>;
 }
 
-/** Sends the queue in order. A write leaves it only once the change feed shows its effect. */
+/** Sends the queue in order. A write leaves it only once the change feed has reached the server's receipt for it. */
 export class Sender {
-  /** Writes that the server took, with the epoch that they were sent in. */
-  private readonly accepted = new Map<string, string | undefined>();
   private readonly faults = new Map<string, number>();
   private readonly lanes: Record<Lane, LaneState> = {
-    records: { run: sharedRuns(() => this.runLane("records")), failures: 0 },
-    uploads: { run: sharedRuns(() => this.runLane("uploads")), failures: 0 },
+    records: { run: sharedRuns(() => this.runLane("records")), failures: 0, failure: null },
+    uploads: { run: sharedRuns(() => this.runLane("uploads")), failures: 0, failure: null },
   };
   private stopped = false;
 
   constructor(private readonly parts: SenderParts) {}
 
+  /** Why the last try to send failed; null when it did not. */
+  get failure(): unknown {
+    return this.lanes.records.failure ?? this.lanes.uploads.failure;
+  }
+
   get isRetryingUploads(): boolean {
-    return this.lanes.uploads.failures > 0;
+    return this.failure !== null;
   }
 
   /** Resolves when all that can be sent now is sent, or the next try is scheduled. Never rejects. */
   async send(): Promise<void> {
-    await Promise.all([this.lanes.records.run(), this.lanes.uploads.run()]);
+    await this.lanes.records.run();
+    await this.lanes.uploads.run();
   }
 
   stop(): void {
@@ -59,95 +65,118 @@ export class Sender {
     const lane = this.lanes[name];
     clearTimeout(lane.retry);
     try {
+      if (name === "records") await this.askAgainAfterUpdate();
       await this.drain(name);
       lane.failures = 0;
+      lane.failure = null;
     } catch (error) {
       lane.failures += 1;
+      lane.failure = error;
       const askedMs = error instanceof ApiError ? 1000 * error.retryAfterSeconds : 0;
-      if (!this.stopped) lane.retry = setTimeout(lane.run, Math.max(askedMs, backoffMs(lane.failures)));
+      const waitMs = Math.max(askedMs, backoffMs(lane.failures));
+      if (!this.stopped) lane.retry = setTimeout(() => void this.send(), waitMs);
     }
     this.parts.onChange();
+  }
+
+  /** Writes that the server was too old for are offered at each turn, as nothing says when it has been updated. */
+  private async askAgainAfterUpdate(): Promise<void> {
+    const { queue } = this.parts;
+    const waiting = queue.writes.filter(({ refusal }) => refusal?.code === "server_outdated");
+    if (waiting.length > 0 && !this.stopped)
+      await queue.change({ remove: waiting, add: waiting.map(untried) });
   }
 
   private async drain(lane: Lane): Promise<void> {
     const { queue } = this.parts;
     while (!this.stopped) {
-      const unsent = queue.writes.filter((write) => !this.accepted.has(write.id));
-      const taken = queue.writes.filter((write) => this.accepted.has(write.id) && laneOf(write) === lane);
-      const tidying = nextTidying(unsent);
-      const next = nextToSend(unsent, lane);
-      const mustSettle =
-        !next || taken.length >= settleEvery || taken.some((w) => w.recordId === next.recordId);
+      const tidying = nextTidying(queue.writes);
+      const batch = this.nextIn(lane);
+      const unprepared = batch.filter((write) => !write.attempt);
 
       if (tidying) await queue.change(tidying);
-      else if (taken.length > 0 && mustSettle) await this.settle(taken);
-      else if (!next) return;
-      else if (!next.attempt) await this.prepare(next);
-      else {
-        await this.deliver(next);
-        // The other lane may have been waiting for this write.
-        const other = lane === "records" ? "uploads" : "records";
-        if (this.lanes[other].failures === 0) void this.lanes[other].run();
-      }
+      else if (batch.length === 0) return;
+      else if (unprepared.length > 0) await this.prepare(unprepared);
+      else await this.deliver(batch);
     }
   }
 
-  private async prepare(write: Write): Promise<void> {
+  private nextIn(lane: Lane): Write[] {
+    const { writes } = this.parts.queue;
+    const batch = lane === "uploads" ? nextUpload(writes) : nextBatch(writes);
+    const isSuspect = (this.faults.get(batch[0]?.id ?? "") ?? 0) >= faultsBeforeGoingAlone;
+    return isSuspect ? batch.slice(0, 1) : batch;
+  }
+
+  private async prepare(writes: readonly Write[]): Promise<void> {
     const { queue, copy, userId } = this.parts;
-    const current = copy.recordBefore(write);
-    if (write.isCopy && current) await queue.change({ remove: [write] });
-    else await queue.replace(write, { ...write, attempt: planAttempt(write, current, userId) });
+    const add = writes.flatMap((write) => {
+      const current = copy.recordBefore(write);
+      return write.isCopy && current ? [] : [{ ...write, attempt: planAttempt(write, current, userId) }];
+    });
+    await queue.change({ remove: writes, add });
   }
 
-  private async deliver(write: Write): Promise<void> {
-    const epoch = this.parts.copy.cursor?.epoch;
+  private async deliver(batch: readonly Write[]): Promise<void> {
+    let receipt: Receipt;
     try {
-      await this.parts.request(write);
+      receipt = await this.parts.request(batch);
     } catch (error) {
-      const wasGoneAlready =
-        write.action === "delete" && error instanceof ApiError && error.code === "not_found";
-      if (!wasGoneAlready) return this.handleFailure(write, error);
+      const refused = this.refusedBy(error, batch);
+      if (!refused) throw error;
+      return this.handleRefusal(refused, batch.slice(batch.indexOf(refused) + 1), error);
     }
-    this.accepted.set(write.id, epoch);
+    await this.settle(batch, receipt);
   }
 
-  private async handleFailure(write: Write, error: unknown): Promise<void> {
+  /** The write that the failure is about, or undefined when the same request is worth repeating. */
+  private refusedBy(error: unknown, batch: readonly Write[]): Write | undefined {
+    const { status, key } = error instanceof ApiError ? error : { status: 500, key: null };
+    if (status === null || status > 500 || [401, 426, 429].includes(status)) return undefined;
+    const named = batch.find(({ id }) => id === key);
+    if (named) return named;
+    const only = batch.length === 1 ? batch[0] : undefined;
+    for (const { id } of batch) this.faults.set(id, (this.faults.get(id) ?? 0) + 1);
+    return only && (status < 500 || (this.faults.get(only.id) ?? 0) >= faultsBeforeRefusal)
+      ? only
+      : undefined;
+  }
+
+  /** The writes `behind` it were not saved either, and are aimed again at what the feed now shows. */
+  private async handleRefusal(write: Write, behind: readonly Write[], error: unknown): Promise<void> {
     const { queue, copy } = this.parts;
-    if (this.isWorthRepeating(write, error)) throw error;
     // The feed explains a refusal: it brings the newer version, the deletion, the plan or the removal.
     await this.parts.catchUp();
     if (this.stopped) return;
     const current = copy.recordBefore(write);
     const isStale = error instanceof ApiError && error.status === 409;
-    if (isStale && current && current.updatedAt !== write.attempt?.basedOn) {
-      await queue.replace(write, untried(write));
-      return;
-    }
+    const hasNewerVersion = isStale && current && current.updatedAt !== write.attempt?.basedOn;
     // A record that was stale a moment ago and is not in the feed has been deleted since.
     const refusal = { ...refusalFor(error), ...(isStale && !current && { code: "not_found" }) };
-    await queue.replace(write, { ...untried(write), refusal });
+    await queue.change({
+      remove: [write, ...behind],
+      add: [hasNewerVersion ? untried(write) : { ...untried(write), refusal }, ...behind.map(untried)],
+    });
   }
 
-  private isWorthRepeating(write: Write, error: unknown): boolean {
-    const status = error instanceof ApiError ? error.status : 500;
-    if (status !== 500) return status === null || status === 401 || status === 429 || status > 500;
-    const faults = (this.faults.get(write.id) ?? 0) + 1;
-    this.faults.set(write.id, faults);
-    return faults < faultsBeforeRefusal;
-  }
-
-  private async settle(taken: readonly Write[]): Promise<void> {
+  private async settle(batch: readonly Write[], receipt: Receipt): Promise<void> {
     const { queue, copy, notices, userId } = this.parts;
+    const epochBefore = copy.cursor?.epoch;
     await this.parts.catchUp();
     if (this.stopped) return;
-    // A server restored from a backup may have lost what it took, so that is sent again.
-    const confirmed = taken.filter((write) => this.accepted.get(write.id) === copy.cursor?.epoch);
-    for (const { attempt } of confirmed) {
+    const { cursor } = copy;
+    if (cursor?.epoch !== receipt.epoch || cursor.revision < receipt.revision) {
+      // A server restored from a backup may have lost what it took, so that is sent again at once.
+      if (cursor?.epoch !== epochBefore) return;
+      throw unanswered("offline");
+    }
+    for (const { attempt } of batch) {
       const notice = attempt?.notice;
       if (notice)
         await notices.set(notice.recordId, joinNotices(notices.get(notice.recordId), notice, userId));
     }
-    if (await queue.change({ remove: confirmed })) for (const write of taken) this.accepted.delete(write.id);
+    await queue.change({ remove: batch });
+    for (const { id } of batch) this.faults.delete(id);
   }
 }
 

@@ -21,6 +21,7 @@ export const inputLimits = {
   teamsOwned: 50,
   teamsInDeletion: 1000,
   devicePasses: 10,
+  writesPerRequest: 500,
   jsonBytes: 1024 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,

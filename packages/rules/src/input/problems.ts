@@ -48,6 +48,7 @@ export const problems = {
   linkAlreadyAdded: "This link is already added",
   tooManyLinks: `A match can have at most ${limits.videosPerMatch} links`,
   tooManyPhotos: `A match can have at most ${limits.photosPerMatch} photos`,
+  tooManyWrites: `Send at most ${limits.writesPerRequest} writes at once`,
   tooManyRows: `Save at most ${limits.statRows} players' stats at once`,
   venueUnknown: "This venue no longer exists",
   playerUnknown: "This player no longer exists",

@@ -3,6 +3,7 @@ import { countScored, totalGoals } from "../football/result";
 import * as field from "../input/fields";
 import { type Report, reportTo, say } from "../input/fields";
 import { inputLimits } from "../input/limits";
+import type { Edit } from "../sync/kind-rules";
 import type { Stored } from "./stored";
 
 export const matchTypes = ["official", "subOfficial", "practice"] as const;
@@ -112,4 +113,18 @@ export function withImpliedChanges<Changes extends { type?: unknown; recordResul
 ): Changes {
   const leavesPractice = changes.type !== undefined && changes.type !== "practice";
   return leavesPractice ? { recordResult: true, ...changes } : changes;
+}
+
+/** A typed shoot-out score keeps kicks that add up to it, and a result switched off keeps the match a practice. */
+export function mergeMatchEdit(
+  { seen, changes }: Edit<MatchFields>,
+  current: MatchFields,
+): Partial<MatchFields> {
+  const merged = { ...withImpliedChanges(changes) };
+  const hasScoreOf = (match: MatchFields): boolean =>
+    changes.pkFor === match.pkFor && changes.pkAgainst === match.pkAgainst;
+  const clearsKicks = seen.kicks.length > 0 && hasScoreOf(seen);
+  if (changes.kicks?.length === 0 && !clearsKicks && hasScoreOf(current)) merged.kicks = current.kicks;
+  if (changes.recordResult === false && current.type !== "practice") merged.type = "practice";
+  return merged;
 }

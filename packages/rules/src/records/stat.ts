@@ -1,8 +1,10 @@
 import * as z from "zod";
-import { type MatchLength, periodCount } from "../football/playing-time";
+import { didNotPlay, type MatchLength, periodCount } from "../football/playing-time";
 import * as field from "../input/fields";
 import { type Report, reportTo, say } from "../input/fields";
 import { inputLimits } from "../input/limits";
+import { sameValue } from "../input/same-value";
+import type { Edit } from "../sync/kind-rules";
 import type { Stored } from "./stored";
 
 const minute = field.optionalInteger(0, inputLimits.periodMinutes, "minuteRange");
@@ -61,6 +63,23 @@ export function statId({ matchId, playerId }: Pick<StatFields, "matchId" | "play
 
 export function matchIdOfStat(id: string): string {
   return id.slice(0, id.indexOf(":"));
+}
+
+/** Each period merges on its own. One that the match has lost since is still sent, so that it is refused, not dropped. */
+export function mergeStatEdit({ seen, changes }: Edit<StatFields>, current: StatFields): Partial<StatFields> {
+  if (!changes.periods) return changes;
+  const entered = changes.periods.map((period, index) =>
+    sameValue(period, seen.periods[index] ?? didNotPlay) ? undefined : period,
+  );
+  const length = Math.max(
+    current.periods.length,
+    ...entered.map((period, index) => (period ? index + 1 : 0)),
+  );
+  const periods = Array.from(
+    { length },
+    (_, index) => entered[index] ?? current.periods[index] ?? didNotPlay,
+  );
+  return { ...changes, periods };
 }
 
 function checkPeriod(period: Period, length: number, report: Report): void {

@@ -1,14 +1,6 @@
-import { type FieldName, fieldNames, type Fields, type Kind, kinds } from "./kinds";
-
-/** Compares JSON values, whatever the order of their keys. */
-export function sameValue(a: unknown, b: unknown): boolean {
-  if (typeof a !== "object" || typeof b !== "object" || !a || !b) return a === b;
-  const entries = Object.entries(a);
-  return (
-    entries.length === Object.keys(b).length &&
-    entries.every(([key, value]) => sameValue(value, Reflect.get(b, key)))
-  );
-}
+import { sameValue } from "../input/same-value";
+import type { Edit, FieldName, Fields, Kind } from "./kind-rules";
+import { fieldNames, kinds } from "./kinds";
 
 /** The fields in which two versions differ, each with the rest of its group. */
 export function changedFields<K extends Kind>(kind: K, before: Fields[K], after: Fields[K]): FieldName<K>[] {
@@ -27,4 +19,27 @@ export function pickFields<K extends Kind>(
   const picked: Partial<Fields[K]> = {};
   for (const name of names) picked[name] = fields[name];
   return picked;
+}
+
+/** What to write so that an edit keeps its meaning on top of the record as it now stands. */
+export function mergeEdit<K extends Kind>(
+  kind: K,
+  edit: Edit<Fields[K]>,
+  current: Fields[K],
+): Partial<Fields[K]> {
+  return kinds[kind].merge?.(edit, current) ?? edit.changes;
+}
+
+/** The fields in which the edit overrules what someone else did since: those where the order of the two matters. */
+export function clashingFields<K extends Kind>(
+  kind: K,
+  edit: Edit<Fields[K]>,
+  theirs: Fields[K],
+): FieldName<K>[] {
+  const { seen } = edit;
+  const ours = { ...seen, ...edit.changes };
+  const theirEdit = { seen, changes: pickFields(theirs, changedFields(kind, seen, theirs)) };
+  const oursLast = { ...theirs, ...mergeEdit(kind, edit, theirs) };
+  const theirsLast = { ...ours, ...mergeEdit(kind, theirEdit, ours) };
+  return changedFields(kind, theirsLast, oursLast);
 }

@@ -1,7 +1,7 @@
 import type { Problem } from "../input/problems";
 import type { PlanLimit } from "../records/plan";
 import type { Team } from "../records/team";
-import type { Kind, Records } from "./kinds";
+import type { Kind, Records } from "./kind-rules";
 
 /** One record as it now stands. Each changed record takes the team's next revision, so there are no gaps. */
 export type Change =
@@ -37,5 +37,7 @@ export interface ErrorBody {
     problems?: Record<string, Problem>;
     /** With 402. */
     limit?: PlanLimit;
+    /** In a request that saves several records, the key of the write that was refused. */
+    key?: string;
   };
 }

@@ -1,92 +1,130 @@
 import type * as z from "zod";
-import { type Match, type MatchFields, matchSchema, resultFieldNames } from "../records/match";
-import { type Photo, type PhotoFields, photoSchema } from "../records/photo";
-import {
-  type ClubHistory,
-  type ClubHistoryFields,
-  clubHistorySchema,
-  type Player,
-  type PlayerFields,
-  playerSchema,
-  type TrainingCentre,
-  type TrainingCentreFields,
-  trainingCentreSchema,
-} from "../records/player";
-import { type Stat, type StatFields, statSchema } from "../records/stat";
-import type { Stored } from "../records/stored";
-import { type Venue, type VenueFields, venueSchema } from "../records/venue";
-import { type Video, type VideoFields, videoSchema } from "../records/video";
+import { blankStat, fitPeriods } from "../football/playing-time";
+import { seasonBounds, seasonOf } from "../football/time";
+import { inputLimits } from "../input/limits";
+import { matchSchema, mergeMatchEdit, resultFieldNames } from "../records/match";
+import { photoSchema } from "../records/photo";
+import { clubHistorySchema, playerSchema, trainingCentreSchema } from "../records/player";
+import { matchIdOfStat, mergeStatEdit, statId, statSchema } from "../records/stat";
+import { venueSchema } from "../records/venue";
+import { videoSchema } from "../records/video";
+import type { FieldName, Fields, Kind, KindRules, ParentKind } from "./kind-rules";
 
-/** Each kind of record that a team syncs. */
-export interface Records {
-  match: Match;
-  venue: Venue;
-  player: Player;
-  video: Video;
-  photo: Photo;
-  clubHistory: ClubHistory;
-  trainingCentre: TrainingCentre;
-  stat: Stat;
-}
-
-/** The part of each that users write. */
-export interface Fields {
-  match: MatchFields;
-  venue: VenueFields;
-  player: PlayerFields;
-  video: VideoFields;
-  photo: PhotoFields;
-  clubHistory: ClubHistoryFields;
-  trainingCentre: TrainingCentreFields;
-  stat: StatFields;
-}
-
-export type Kind = keyof Records;
-export type RecordOf<K extends Kind> = Records[K] & Fields[K] & Stored;
-export type FieldName<K extends Kind> = keyof Fields[K] & string;
-
-export interface KindRules<K extends Kind> {
-  /** Its segment under `/teams/:id/`. */
-  path: string;
-  schema: z.ZodType<Fields[K]> & { shape: Record<FieldName<K>, unknown> };
-  /** Fields that an edit carries together or not at all. */
-  groups?: readonly (readonly FieldName<K>[])[];
-  /** A change that fits whatever the rest of its group holds, and so need not carry it. */
-  standsAlone?: (name: FieldName<K>, after: Fields[K]) => boolean;
-  /** The record that it is listed under and deleted with. Fixed once it is made. */
-  parentId?: (fields: Fields[K]) => string | null;
-  /** The other records that must exist before it can be saved. */
-  needs?: (fields: Fields[K]) => (string | null)[];
-}
-
-const ofPlayer = { parentId: ({ playerId }: { playerId: string }): string => playerId };
-const ofMatch = { parentId: ({ matchId }: { matchId: string }): string => matchId };
-
-/** In the order in which a device loads them: the largest last. */
+/** The registry. A kind comes after those that it points to. */
 export const kinds: { [K in Kind]: KindRules<K> } = {
+  venue: {
+    path: "venues",
+    schema: venueSchema,
+    groups: [["lat", "lng"]],
+    place: () => ({ limit: "venues", among: [] }),
+  },
+  player: {
+    path: "players",
+    schema: playerSchema,
+    place: () => ({ limit: "players", among: [{ field: "archived", oneOf: [false] }] }),
+  },
   match: {
     path: "matches",
     schema: matchSchema,
+    needs: ({ venueId, kicks }) => [venueId, ...kicks.map((kick) => kick.playerId)],
     groups: [resultFieldNames],
     standsAlone: (name, after) => name === "recordResult" && after.recordResult,
-    needs: ({ venueId, kicks }) => [venueId, ...kicks.map((kick) => kick.playerId)],
+    merge: mergeMatchEdit,
+    place: ({ startsAt }, team) =>
+      startsAt
+        ? {
+            limit: "matches",
+            among: [{ field: "startsAt", ...seasonBounds(seasonOf(startsAt, team), team) }],
+          }
+        : null,
   },
-  venue: { path: "venues", schema: venueSchema, groups: [["lat", "lng"]] },
-  player: { path: "players", schema: playerSchema },
-  video: { path: "videos", schema: videoSchema, ...ofMatch },
-  photo: { path: "photos", schema: photoSchema, parentId: ({ matchId, playerId }) => matchId ?? playerId },
+  video: {
+    path: "videos",
+    schema: videoSchema,
+    parents: ["match"],
+    checkAmong({ url }, others) {
+      if (others.some((other) => other.url === url)) return { url: "linkAlreadyAdded" };
+      return others.length >= inputLimits.videosPerMatch ? { url: "tooManyLinks" } : null;
+    },
+  },
+  photo: {
+    path: "photos",
+    schema: photoSchema,
+    parents: ["match", "player"],
+    isUpload: true,
+    place: ({ matchId }) =>
+      matchId
+        ? { limit: "photos", among: [{ field: "matchId", oneOf: [matchId] }] }
+        : { limit: "profile", among: [] },
+    checkAmong: (_, others) =>
+      others.length >= inputLimits.photosPerMatch ? { photo: "tooManyPhotos" } : null,
+  },
   clubHistory: {
     path: "club-history",
     schema: clubHistorySchema,
+    parents: ["player"],
     groups: [["fromDate", "toDate"]],
-    ...ofPlayer,
+    place: () => ({ limit: "profile", among: [] }),
   },
-  trainingCentre: { path: "training-centres", schema: trainingCentreSchema, ...ofPlayer },
-  stat: { path: "stats", schema: statSchema, needs: ({ playerId }) => [playerId], ...ofMatch },
+  trainingCentre: {
+    path: "training-centres",
+    schema: trainingCentreSchema,
+    parents: ["player"],
+    place: () => ({ limit: "profile", among: [] }),
+  },
+  stat: {
+    path: "stats",
+    schema: statSchema,
+    parents: ["match"],
+    needs: ({ playerId }) => [playerId],
+    merge: mergeStatEdit,
+    place: () => ({ limit: "playerStats", among: [] }),
+    loadsLate: true,
+    row: {
+      idOf: statId,
+      matchIdOf: matchIdOfStat,
+      blank: ({ playerId }, match) => blankStat(match, playerId),
+      fittedTo: ({ periods }, match) => ({ periods: fitPeriods(periods, match) }),
+    },
+  },
 };
 
 export const kindNames = Object.keys(kinds) as Kind[];
 
+/** False for a kind that only a newer version knows. */
+export function isKind(name: string): name is Kind {
+  return Object.hasOwn(kinds, name);
+}
+
 export function fieldNames<K extends Kind>(kind: K): FieldName<K>[] {
   return Object.keys(kinds[kind].schema.shape) as FieldName<K>[];
+}
+
+/** Reads one field by itself. Undefined if the value is not valid. */
+export function readField<K extends Kind>(kind: K, name: FieldName<K>, value: unknown): unknown {
+  return (kinds[kind].schema.shape[name] as z.ZodType).safeParse(value).data;
+}
+
+export const parentFields = { match: "matchId", player: "playerId" } as const;
+
+export interface Parent {
+  kind: ParentKind;
+  id: string;
+}
+
+export function parentOfRecord<K extends Kind>(kind: K, fields: Partial<Fields[K]>): Parent | null {
+  for (const parent of kinds[kind].parents ?? []) {
+    const id: unknown = Reflect.get(fields, parentFields[parent]);
+    if (typeof id === "string") return { kind: parent, id };
+  }
+  return null;
+}
+
+/** The kinds that are listed under a record of this kind and deleted with it, each with the field that names it. */
+export function kindsUnder(kind: Kind): { child: Kind; field: (typeof parentFields)[ParentKind] }[] {
+  return kindNames.flatMap((child) =>
+    (kinds[child].parents ?? [])
+      .filter((parent) => parent === kind)
+      .map((parent) => ({ child, field: parentFields[parent] })),
+  );
 }

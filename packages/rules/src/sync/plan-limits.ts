@@ -1,34 +1,29 @@
-import { seasonOf, type TeamCalendar } from "../football/time";
-import type { PlanLimit } from "../records/plan";
-import type { Fields, Kind } from "./kinds";
+import type { TeamCalendar } from "../football/time";
+import { freeLimits } from "../records/plan";
+import type { Condition, Fields, Kind, Place } from "./kind-rules";
+import { kinds } from "./kinds";
 
-type Claim<K extends Kind> = (
-  after: Fields[K],
-  before: Fields[K] | undefined,
-  team: TeamCalendar,
-) => PlanLimit | null;
+function meets(fields: object, condition: Condition): boolean {
+  const value: unknown = Reflect.get(fields, condition.field);
+  if ("oneOf" in condition) return condition.oneOf.some((allowed) => allowed === value);
+  return typeof value === "string" && value >= condition.from && value < condition.until;
+}
 
-const claims: { [K in Kind]: Claim<K> } = {
-  match: (after, before, team) =>
-    before && seasonOf(before.startsAt, team) === seasonOf(after.startsAt, team) ? null : "matches",
-  venue: (_, before) => (before ? null : "venues"),
-  player: (after, before) => (!after.archived && (before?.archived ?? true) ? "players" : null),
-  video: () => null,
-  photo: (after) => (after.matchId ? "photos" : "profile"),
-  clubHistory: () => "profile",
-  trainingCentre: () => "profile",
-  stat: () => "playerStats",
-};
+export function holdsPlace(fields: object, place: Place): boolean {
+  return place.among.every((condition) => meets(fields, condition));
+}
 
 /**
- * The limit under which a create or an edit takes up one more place. On the free plan it is refused when
- * `freeLimits` of them are taken, so records above a limit stay editable.
+ * The place that a create or an edit newly takes. On the free plan it is refused when others hold `freeLimits`
+ * such places. So records above a limit stay editable, except of the kinds that the free plan has none of.
  */
-export function limitClaimedBy<K extends Kind>(
+export function placeClaimedBy<K extends Kind>(
   kind: K,
-  after: Fields[K],
+  after: Partial<Fields[K]>,
   before: Fields[K] | undefined,
   team: TeamCalendar,
-): PlanLimit | null {
-  return claims[kind](after, before, team);
+): Place | null {
+  const place = kinds[kind].place?.(after, team);
+  if (!place || !holdsPlace(after, place)) return null;
+  return before && holdsPlace(before, place) && freeLimits[place.limit] > 0 ? null : place;
 }

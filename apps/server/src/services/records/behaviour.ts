@@ -12,12 +12,10 @@ export interface Saving<K extends Kind> {
 
 /** What a kind of record adds to the shared create, edit and delete. */
 export interface Behaviour<K extends Kind> {
-  /** The kind that it is listed under, and the field that names that record. */
-  parent?: { kind: Kind; field: "matchId" | "playerId" };
   /** Fills in what the request implies, before it is validated. */
   complete?: (write: TeamWrite, input: Input, before: RecordOf<K> | undefined) => Promise<Input> | Input;
   /** Checks it against other records, changes those that follow from it, and answers what to store. */
   settle?: (write: TeamWrite, saving: Saving<K>) => Promise<Fields[K]>;
-  /** Deals with what depends on it. Answering a record keeps it in place of deleting it. */
+  /** Deals with what depends on it, other than the records under it. Answering a record keeps it in place of deleting it. */
   release?: (write: TeamWrite, record: RecordOf<K>) => Promise<RecordOf<K> | void>;
 }

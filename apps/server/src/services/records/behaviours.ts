@@ -1,13 +1,9 @@
-import { idSchema, inputLimits, isAppearance, type Kind } from "@ysr/rules";
+import { idSchema, isAppearance, type Kind } from "@ysr/rules";
 import { listRecords, someRecord } from "../../database/records";
-import { invalid } from "../../errors";
-import { deletePhotos, discardFiles } from "../photos/files";
+import { discardFiles } from "../photos/files";
 import type { TeamWrite } from "../team-write";
 import type { Behaviour } from "./behaviour";
 import { match } from "./match";
-
-const ofMatch = { parent: { kind: "match", field: "matchId" } } as const;
-const ofPlayer = { parent: { kind: "player", field: "playerId" } } as const;
 
 const venue: Behaviour<"venue"> = {
   release: (write, { id: venueId }) => write.updateAll("match", { venueId }, { venueId: null }),
@@ -29,40 +25,23 @@ const player: Behaviour<"player"> = {
     if (await hasStatsOrKicks(write, playerId)) {
       return record.archived ? record : write.update("player", record, { archived: true });
     }
-    await deletePhotos(write, { playerId });
     await write.deleteAll("stat", { playerId });
-    await write.deleteAll("clubHistory", { playerId });
-    await write.deleteAll("trainingCentre", { playerId });
   },
 };
 
 const video: Behaviour<"video"> = {
-  ...ofMatch,
-
   async complete({ trx }, input, before) {
     if (before || input.sortOrder !== undefined) return input;
     const matchId = idSchema.safeParse(input.matchId).data;
     const last = matchId ? (await listRecords(trx, "video", { matchId })).at(-1) : undefined;
     return { ...input, sortOrder: last ? last.sortOrder + 1 : 0 };
   },
-
-  async settle({ trx }, { id, fields }) {
-    const others = (await listRecords(trx, "video", { matchId: fields.matchId })).filter(
-      (link) => link.id !== id,
-    );
-    if (others.some((link) => link.url === fields.url)) throw invalid({ url: "linkAlreadyAdded" });
-    if (others.length >= inputLimits.videosPerMatch) throw invalid({ url: "tooManyLinks" });
-    return fields;
-  },
 };
 
-export const behaviours: { [K in Kind]: Behaviour<K> } = {
+export const behaviours: { [K in Kind]?: Behaviour<K> } = {
   match,
   venue,
   player,
   video,
   photo: { release: (write, photo) => discardFiles(write, photo) },
-  clubHistory: ofPlayer,
-  trainingCentre: ofPlayer,
-  stat: ofMatch,
 };

@@ -1,5 +1,4 @@
-import { fieldNames, type Fields, type Kind, kinds, problemsByField } from "@ysr/rules";
-import type * as z from "zod";
+import { fieldNames, type Fields, type Kind, kinds, problemsByField, readField } from "@ysr/rules";
 import { invalid } from "../../errors";
 
 export type Input = Record<string, unknown>;
@@ -16,10 +15,7 @@ export function readDraft<K extends Kind>(kind: K, input: Input): Draft<K> {
   const { schema } = kinds[kind];
   const whole = schema.safeParse(input);
   if (whole.success) return { readable: whole.data, requireValid: () => whole.data };
-  const fields = fieldNames(kind).map((name) => [
-    name,
-    (schema.shape[name] as z.ZodType).safeParse(input[name]).data,
-  ]);
+  const fields = fieldNames(kind).map((name) => [name, readField(kind, name, input[name])]);
   return {
     readable: Object.fromEntries(fields),
     requireValid: () => {

@@ -9,7 +9,6 @@ import {
 import * as z from "zod";
 import { listRecords } from "../../database/records";
 import { beyondFreePlan, invalid, parse } from "../../errors";
-import { deletePhotos } from "../photos/files";
 import { isOnFreePlan } from "../plan-limits";
 import type { TeamWrite } from "../team-write";
 import type { Behaviour, Saving } from "./behaviour";
@@ -69,11 +68,5 @@ export const match: Behaviour<"match"> = {
     const sameReferences = before?.venueId === fields.venueId && sameValue(before.kicks, fields.kicks);
     const settled = sameReferences ? fields : await withLivingReferences(write, fields);
     return before ? settled : { ...settled, createdBy: write.userId };
-  },
-
-  async release(write, { id: matchId }) {
-    await deletePhotos(write, { matchId });
-    await write.deleteAll("video", { matchId });
-    await write.deleteAll("stat", { matchId });
   },
 };

@@ -46,7 +46,9 @@ interface RowEdit {
 }
 
 /** Lays each sent row over the stored one. Throws 400 with the problems of all rows. */
-async function readRowEdits({ trx, team }: TeamWrite, match: Match, input: unknown): Promise<RowEdit[]> {
+async function readRowEdits(write: TeamWrite, match: Match, input: unknown): Promise<RowEdit[]> {
+  if (isOnFreePlan(write)) throw beyondFreePlan("playerStats");
+  const { trx, team } = write;
   const { rows } = parse(rowsSchema, input);
   const stored = new Map(
     (await listRecords(trx, "stat", { matchId: match.id })).map((row) => [row.playerId, row]),
@@ -76,6 +78,19 @@ async function readRowEdits({ trx, team }: TeamWrite, match: Match, input: unkno
   return [...edits.values()].filter((edit) => edit !== undefined);
 }
 
+async function storeRows(write: TeamWrite, edits: readonly RowEdit[]): Promise<void> {
+  for (const { fields, before } of edits) {
+    await (before ? write.update("stat", before, fields) : write.insert("stat", statId(fields), fields));
+  }
+}
+
+/** Saves one row by its id, whether or not it exists yet. Whoever calls it checks the version. */
+export async function applyRow(write: TeamWrite, id: string, fields: object): Promise<void> {
+  const [matchId = "", playerId] = id.split(":");
+  const match = await requireRecord(write.trx, "match", write.team.id, matchId);
+  await storeRows(write, await readRowEdits(write, match, { rows: [{ ...fields, playerId }] }));
+}
+
 /** Answers all the match's rows; undefined for a repeat when the match is gone. */
 export function saveStats(
   parts: Parts,
@@ -86,13 +101,10 @@ export function saveStats(
   return writeAsMember<StatWithMinutes[] | undefined>(parts, caller, {
     async apply(write) {
       const match = await requireRecord(write.trx, "match", caller.teamId, matchId);
-      if (isOnFreePlan(write)) throw beyondFreePlan("playerStats");
       const edits = await readRowEdits(write, match, input);
       const outdated = edits.find(({ before, basedOn }) => before && before.updatedAt !== basedOn)?.before;
       if (outdated) throw stale(withMinutes(outdated, match));
-      for (const { fields, before } of edits) {
-        await (before ? write.update("stat", before, fields) : write.insert("stat", statId(fields), fields));
-      }
+      await storeRows(write, edits);
       return listStats(write.trx, match);
     },
     async repeat({ trx }) {

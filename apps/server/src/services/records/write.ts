@@ -1,14 +1,25 @@
-import type { Kind, RecordOf } from "@ysr/rules";
-import { findRecord } from "../../database/records";
+import {
+  type Fields,
+  type Kind,
+  kinds,
+  kindsUnder,
+  parentFields,
+  parentOfRecord,
+  type RecordOf,
+} from "@ysr/rules";
+import { findRecord, listRecords } from "../../database/records";
 import type { ChangeRow, Db } from "../../database/tables";
 import { idTaken, notFound, type Refusal, stale } from "../../errors";
 import type { Parts } from "../../parts";
+import { discardFiles } from "../photos/files";
 import { enforcePlan } from "../plan-limits";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, writeAsMember } from "../write-path";
+import type { Saving } from "./behaviour";
 import { behaviours } from "./behaviours";
 import { type Input, readDraft } from "./draft";
 import { NewId } from "./new-id";
+import { requireFitAmongOthers } from "./siblings";
 
 /** Undefined when the record is gone: after a delete, or in the answer to a repeat. */
 type Written<K extends Kind> = Promise<RecordOf<K> | undefined>;
@@ -46,28 +57,82 @@ export function writeRecord<K extends Kind>(
 
 // In each write the checks run in the order of their statuses: 404, 402, 400, 409.
 
+/** Checks the record against those under its parent, and lets its kind's behaviour have the last word. */
+async function settled<K extends Kind>(write: TeamWrite, kind: K, saving: Saving<K>): Promise<Fields[K]> {
+  await requireFitAmongOthers(write.trx, kind, saving.id, saving.fields);
+  return (await behaviours[kind]?.settle?.(write, saving)) ?? saving.fields;
+}
+
+export async function applyCreate<K extends Kind>(
+  write: TeamWrite,
+  kind: K,
+  newId: NewId,
+  input: Input,
+): Promise<RecordOf<K>> {
+  const { trx, team } = write;
+  const id = newId.value;
+  const holder = await newId.findHolder(trx, team.id);
+  const draft = readDraft(kind, (await behaviours[kind]?.complete?.(write, input, undefined)) ?? input);
+  const parent = parentOfRecord(kind, draft.readable);
+  if (parent) await requireRecord(trx, parent.kind, team.id, parent.id);
+  await enforcePlan(write, kind, id, draft.readable);
+  const fields = draft.requireValid();
+  newId.requireReadable();
+  const stored = await settled(write, kind, { id, fields, before: undefined, input });
+  if (holder) throw await takenBy(write, kind, holder);
+  return write.insert(kind, id, stored);
+}
+
+/** Whoever calls it checks the version. */
+export async function applyEdit<K extends Kind>(
+  write: TeamWrite,
+  kind: K,
+  before: RecordOf<K>,
+  input: Input,
+): Promise<RecordOf<K>> {
+  const { id } = before;
+  const changes = (await behaviours[kind]?.complete?.(write, input, before)) ?? input;
+  const parent = parentOfRecord(kind, before);
+  const draft = readDraft(kind, {
+    ...before,
+    ...changes,
+    ...(parent && { [parentFields[parent.kind]]: parent.id }),
+  });
+  await enforcePlan(write, kind, id, draft.readable, before);
+  return write.update(
+    kind,
+    before,
+    await settled(write, kind, { id, fields: draft.requireValid(), before, input }),
+  );
+}
+
+/** Deletes the record with those under it, unless its kind's behaviour keeps it. */
+export async function applyRemoval<K extends Kind>(
+  write: TeamWrite,
+  kind: K,
+  record: RecordOf<K>,
+): Written<K> {
+  const kept = await behaviours[kind]?.release?.(write, record);
+  if (kept) return kept;
+  for (const { child, field } of kindsUnder(kind)) {
+    const where = { [field]: record.id };
+    if (kinds[child].isUpload) {
+      for (const photo of await listRecords(write.trx, "photo", where)) await discardFiles(write, photo);
+    }
+    await write.deleteAll(child, where);
+  }
+  await write.delete(kind, record.id);
+  return undefined;
+}
+
 export function createRecord<K extends Kind>(
   parts: Parts,
   caller: TeamCaller,
   kind: K,
   input: Input,
 ): Written<K> {
-  const { parent, complete, settle } = behaviours[kind];
   const newId = new NewId(input.id);
-  const id = newId.value;
-  return writeRecord(parts, caller, kind, id, async (write) => {
-    const holder = await newId.findHolder(write.trx, caller.teamId);
-    const draft = readDraft(kind, (await complete?.(write, input, undefined)) ?? input);
-    const parentId: unknown = parent && Reflect.get(draft.readable, parent.field);
-    if (parent && typeof parentId === "string")
-      await requireRecord(write.trx, parent.kind, caller.teamId, parentId);
-    await enforcePlan(write, kind, id, draft.readable);
-    const fields = draft.requireValid();
-    newId.requireReadable();
-    const settled = (await settle?.(write, { id, fields, before: undefined, input })) ?? fields;
-    if (holder) throw await takenBy(write, kind, holder);
-    return write.insert(kind, id, settled);
-  });
+  return writeRecord(parts, caller, kind, newId.value, (write) => applyCreate(write, kind, newId, input));
 }
 
 export function editRecord<K extends Kind>(
@@ -77,17 +142,11 @@ export function editRecord<K extends Kind>(
   id: string,
   input: Input,
 ): Written<K> {
-  const { parent, complete, settle } = behaviours[kind];
   return writeRecord(parts, caller, kind, id, async (write) => {
     const before = await requireRecord(write.trx, kind, caller.teamId, id);
-    const changes = (await complete?.(write, input, before)) ?? input;
-    const fixedParent = parent && { [parent.field]: Reflect.get(before, parent.field) };
-    const draft = readDraft(kind, { ...before, ...changes, ...fixedParent });
-    await enforcePlan(write, kind, id, draft.readable, before);
-    const fields = draft.requireValid();
-    const settled = (await settle?.(write, { id, fields, before, input })) ?? fields;
+    const after = await applyEdit(write, kind, before, input);
     if (input.updatedAt !== before.updatedAt) throw stale(before);
-    return write.update(kind, before, settled);
+    return after;
   });
 }
 
@@ -97,11 +156,7 @@ export function removeRecord<K extends Kind>(
   kind: K,
   id: string,
 ): Written<K> {
-  return writeRecord(parts, caller, kind, id, async (write) => {
-    const record = await requireRecord(write.trx, kind, caller.teamId, id);
-    const kept = await behaviours[kind].release?.(write, record);
-    if (kept) return kept;
-    await write.delete(kind, id);
-    return undefined;
-  });
+  return writeRecord(parts, caller, kind, id, async (write) =>
+    applyRemoval(write, kind, await requireRecord(write.trx, kind, caller.teamId, id)),
+  );
 }

@@ -1,0 +1,43 @@
+import { groupBy } from "@ysr/rules";
+import type { QueueChange } from "./queue";
+import { parentOf, untried, type Write } from "./write";
+
+function corrects(later: Write, refused: Write): boolean {
+  if (later.recordId !== refused.recordId || later.action === "delete" || later.attempt) return false;
+  return refused.action === "create" || Object.keys(later.changes).some((name) => name in refused.changes);
+}
+
+/** Takes the later write's key, because a stray repeat of the refused one must not pass for both. */
+function merge(refused: Write, later: Write): Write {
+  const changes = { ...refused.changes, ...later.changes };
+  if (refused.action === "create") return { ...untried(refused), id: later.id, changes, isCopy: false };
+  const firstSeen = Object.entries(refused.seen).filter(([name]) => name in refused.changes);
+  return {
+    ...untried(later),
+    seen: { ...later.seen, ...Object.fromEntries(firstSeen) },
+    changes,
+    confirmedCuts: later.confirmedCuts ?? refused.confirmedCuts,
+  };
+}
+
+/**
+ * One step of tidying, if any is due. A refused write or an upload is dropped when the user has since deleted its
+ * record; the deletion is still sent, in case a try got through. A refused write joins the edit that corrects it.
+ */
+export function nextTidying(writes: readonly Write[]): QueueChange | undefined {
+  const byRecord = groupBy(writes, (write) => write.recordId);
+  const passed = new Set<Write>();
+  const stillToCome = (recordId: string | null): Write[] =>
+    byRecord.get(recordId ?? "")?.filter((write) => !passed.has(write)) ?? [];
+  for (const write of writes) {
+    passed.add(write);
+    if (!write.refusal && !write.file) continue;
+    const later = stillToCome(write.recordId);
+    if ([...later, ...stillToCome(parentOf(write))].some(({ action }) => action === "delete")) {
+      return { remove: [write] };
+    }
+    const correction = write.refusal && later.find((candidate) => corrects(candidate, write));
+    if (correction) return { remove: [write, correction], add: [merge(write, correction)] };
+  }
+  return undefined;
+}

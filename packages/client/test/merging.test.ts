@@ -1,0 +1,102 @@
+import { expect, test } from "bun:test";
+import { blankStat, didNotPlay, minutesPlayed } from "@ysr/rules";
+import { clubForFile } from "./support/club";
+import { fixture } from "./support/device";
+
+const club = clubForFile();
+const starter = { start: "starter", end: "full" };
+const kick = (side, scored, playerId = null) => ({ side, scored, playerId });
+const level = { goalsFor: 1, goalsAgainst: 1, hasPk: true };
+
+async function teamWithMatch(fields = {}) {
+  const setting = await club.team();
+  const id = await setting.coach.create("match", { ...fixture, ...fields });
+  const playerId = await setting.coach.create("player", { name: "Aoi", position: "FW" });
+  await setting.syncAll();
+  setting.parent.isOnline = false;
+  return { ...setting, id, playerId, blank: blankStat({ ...fixture, id }, playerId) };
+}
+
+test("two people's different halves for one child both count, on screen at once and on the server", async () => {
+  const { coach, parent, id, blank, stored } = await teamWithMatch();
+  await parent.create("stat", { ...blank, periods: [didNotPlay, starter] });
+  await coach.create("stat", { ...blank, periods: [starter, didNotPlay] });
+  await coach.sync();
+  const shown = new Set();
+  parent.intercept = (_, send) => {
+    shown.add(minutesPlayed(parent.view("stat").under(id)[0].periods, fixture));
+    return send();
+  };
+  await parent.reconnect();
+  expect(minutesPlayed((await stored("stats"))[0].periods, fixture)).toBe(40);
+  expect([...shown]).toEqual([20, 40]);
+  expect(parent.team.notices.all()).toMatchObject([{ changed: ["periods"], replaced: [] }]);
+});
+
+test("of two entries for the same half the later wins, and its saver is told", async () => {
+  const { coach, parent, blank, stored } = await teamWithMatch();
+  await parent.create("stat", { ...blank, periods: [{ start: "sub", onMin: 15 }, didNotPlay] });
+  await coach.create("stat", { ...blank, periods: [starter, starter] });
+  await coach.sync();
+  await parent.reconnect();
+  expect(minutesPlayed((await stored("stats"))[0].periods, fixture)).toBe(25);
+  expect(parent.team.notices.all()).toMatchObject([{ replaced: ["periods"] }]);
+});
+
+test("a half that the match has lost meanwhile is refused, not dropped", async () => {
+  const { coach, parent, id, blank } = await teamWithMatch();
+  await parent.create("stat", { ...blank, periods: [didNotPlay, starter] });
+  await coach.create("stat", { ...blank, goals: 1 });
+  await coach.edit("match", id, { format: "single" });
+  await coach.sync();
+  await parent.reconnect();
+  expect(Object.values(parent.writes[0].refusal.problems)).toEqual(["periodCount"]);
+});
+
+test("a typed shoot-out score keeps the kicks that add up to it", async () => {
+  const { coach, parent, id, playerId, stored } = await teamWithMatch();
+  const kicks = [kick("for", true, playerId), kick("against", false)];
+  await parent.edit("match", id, { ...level, pkFor: 1, pkAgainst: 0 });
+  await coach.edit("match", id, { ...level, pkFor: 1, pkAgainst: 0, kicks });
+  await coach.sync();
+  await parent.reconnect();
+  expect((await stored(`matches/${id}`)).kicks).toEqual(kicks);
+  expect(parent.team.notices.all().flatMap((notice) => notice.replaced)).toEqual([]);
+});
+
+test("another typed score replaces the kicks, and the notice holds them", async () => {
+  const { coach, parent, id, playerId, stored } = await teamWithMatch();
+  const kicks = [kick("for", true, playerId), kick("against", false)];
+  await parent.edit("match", id, { ...level, pkFor: 4, pkAgainst: 3 });
+  await coach.edit("match", id, { ...level, pkFor: 1, pkAgainst: 0, kicks });
+  await coach.sync();
+  await parent.reconnect();
+  expect(await stored(`matches/${id}`)).toMatchObject({ pkFor: 4, kicks: [] });
+  expect(parent.team.notices.all()).toMatchObject([
+    { theirs: { kicks }, replaced: expect.arrayContaining(["kicks"]) },
+  ]);
+});
+
+test("kicks that the user saw and removed are removed", async () => {
+  const kicks = [kick("for", true), kick("against", false)];
+  const { parent, id, stored } = await teamWithMatch({ ...level, pkFor: 1, pkAgainst: 0, kicks });
+  await parent.edit("match", id, { kicks: [] });
+  await parent.reconnect();
+  expect(await stored(`matches/${id}`)).toMatchObject({ pkFor: 1, kicks: [] });
+});
+
+test("a result switched off while the match was made official leaves a valid match, and says so", async () => {
+  const { coach, parent, id, stored } = await teamWithMatch({ type: "practice" });
+  await parent.edit("match", id, { recordResult: false });
+  await coach.edit("match", id, { type: "official" });
+  await coach.sync();
+  await parent.reconnect();
+  await parent.edit("match", id, { memo: "Rain" });
+  await parent.sync();
+  expect(await stored(`matches/${id}`)).toMatchObject({
+    type: "practice",
+    recordResult: false,
+    memo: "Rain",
+  });
+  expect(parent.team.notices.all()).toMatchObject([{ theirs: { type: "official" }, replaced: ["type"] }]);
+});
