@@ -47,16 +47,21 @@ async function upload(api: Api, write: Write, fileName: string, files: PhotoFile
   await api("POST", path, form, { headers: { "Idempotency-Key": write.id }, timeout: uploadTimeoutMs });
 }
 
-/** Sends writes all or none. An upload goes alone, and its file only if the server does not have it yet. */
+/**
+ * Sends writes all or none. An upload goes alone, and its file only if the server does not have it yet.
+ * Null when the user deleted the photo while the server was being asked that.
+ */
 export async function request(
   api: Api,
   teamId: string,
   writes: readonly Write[],
   files: PhotoFiles,
-): Promise<Receipt> {
+  isWithdrawn: (upload: Write) => boolean,
+): Promise<Receipt | null> {
   const [first] = writes;
   let receipt = await send(api, teamId, writes);
   if (!receipt && first?.file) {
+    if (isWithdrawn(first)) return null;
     await upload(api, first, first.file.name, files);
     receipt = await send(api, teamId, writes);
   }

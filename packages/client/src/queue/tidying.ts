@@ -1,6 +1,6 @@
 import { groupBy } from "@ysr/rules";
 import type { QueueChange } from "./queue";
-import { parentOf, untried, type Write } from "./write";
+import { isWithin, parentOf, untried, type Write } from "./write";
 
 function corrects(later: Write, refused: Write): boolean {
   if (later.recordId !== refused.recordId || later.action === "delete" || later.attempt) return false;
@@ -40,4 +40,13 @@ export function nextTidying(writes: readonly Write[]): QueueChange | undefined {
     if (correction) return { remove: [write, correction], add: [merge(write, correction)] };
   }
   return undefined;
+}
+
+/** Whether an upload has left the queue, or will at the next tidying. */
+export function isWithdrawn(upload: Write, writes: readonly Write[]): boolean {
+  const place = writes.findIndex(({ id }) => id === upload.id);
+  return (
+    place < 0 ||
+    writes.slice(place).some((later) => later.action === "delete" && isWithin(upload, later.recordId))
+  );
 }

@@ -8,6 +8,7 @@ import type { Platform } from "../platform";
 import { Editor } from "../queue/editor";
 import { Queue } from "../queue/queue";
 import { request } from "../queue/request";
+import { isWithdrawn } from "../queue/tidying";
 import type { Notice, Write } from "../queue/write";
 import { teamLayout } from "../storage/layout";
 import { Shelf } from "../storage/shelf";
@@ -97,7 +98,8 @@ export class OpenTeam {
       queue,
       copy,
       notices,
-      request: (write) => request(api, id, write, platform.photoFiles),
+      request: (writes) =>
+        request(api, id, writes, platform.photoFiles, (upload) => isWithdrawn(upload, queue.writes)),
       catchUp: () => this.follower.catchUp(),
       onChange,
     });

@@ -18,7 +18,8 @@ export interface SenderParts {
   queue: Queue;
   copy: LocalCopy;
   notices: Shelf<Notice>;
-  request(writes: readonly Write[]): Promise<Receipt>;
+  /** Null when there turned out to be nothing to send. */
+  request(writes: readonly Write[]): Promise<Receipt | null>;
   catchUp(): Promise<void>;
   onChange(): void;
 }
@@ -118,15 +119,20 @@ export class Sender {
   }
 
   private async deliver(batch: readonly Write[]): Promise<void> {
-    let receipt: Receipt;
+    const epoch = this.parts.copy.cursor?.epoch;
+    let receipt: Receipt | null;
     try {
       receipt = await this.parts.request(batch);
     } catch (error) {
       const refused = this.refusedBy(error, batch);
       if (!refused) throw error;
+      // The feed explains a refusal: it brings the newer version, the deletion, the plan or the removal.
+      await this.parts.catchUp();
+      // A server that was restored meanwhile may take what it refused before, so that is sent again.
+      if (this.stopped || this.parts.copy.cursor?.epoch !== epoch) return;
       return this.handleRefusal(refused, batch.slice(batch.indexOf(refused) + 1), error);
     }
-    await this.settle(batch, receipt);
+    if (receipt) await this.settle(batch, receipt);
   }
 
   /** The write that the failure is about, or undefined when the same request is worth repeating. */
@@ -145,9 +151,6 @@ export class Sender {
   /** The writes `behind` it were not saved either, and are aimed again at what the feed now shows. */
   private async handleRefusal(write: Write, behind: readonly Write[], error: unknown): Promise<void> {
     const { queue, copy } = this.parts;
-    // The feed explains a refusal: it brings the newer version, the deletion, the plan or the removal.
-    await this.parts.catchUp();
-    if (this.stopped) return;
     const current = copy.recordBefore(write);
     const isStale = error instanceof ApiError && error.status === 409;
     const hasNewerVersion = isStale && current && current.updatedAt !== write.attempt?.basedOn;
