@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import manifest from "../../package.json";
 
 const APP_ID = process.env.APP_ID ?? "app.youthsoccerrecord";
 const icon = "./assets/icon.png";
@@ -8,7 +9,7 @@ const config: ExpoConfig = {
   name: "Youth Soccer Record",
   slug: "youth-soccer-record",
   scheme: "youthsoccerrecord",
-  version: "0.1.0",
+  version: manifest.version,
   icon,
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },

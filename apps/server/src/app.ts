@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { notFound } from "./errors";
 import { requireMembership, requireSession, requireTeamOfRecord } from "./middleware/access";
+import { requireRecentApp } from "./middleware/app-version";
 import type { AppEnv, Routes } from "./middleware/context";
 import { answerFailure } from "./middleware/failures";
 import { apiHeaders } from "./middleware/headers";
@@ -21,8 +22,9 @@ import { writeRoutes } from "./routes/writes";
 /** A route is guarded by the middleware above it. */
 function apiRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
-    .use(apiHeaders(parts), requireSession(parts))
+    .use(apiHeaders(parts), requireRecentApp(parts), requireSession(parts))
     .route("/health", healthRoutes(parts))
+    .get("/app-version", (c) => c.json({ oldest: parts.settings.oldestApp }))
     .route("/billing", notificationRoutes(parts))
     .route("/auth", authRoutes(parts))
     .route("/account", accountRoutes(parts))

@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import { oldestSafeApp } from "@ysr/rules";
 import * as z from "zod";
 
 const rate = (fallback: number): z.ZodType<number> => z.coerce.number().int().min(1).default(fallback);
@@ -31,6 +32,10 @@ const variables = z.object({
   PRIVACY_URL: webPage.optional(),
   TERMS_URL: webPage.optional(),
   SUPPORT_CONTACT: contact.optional(),
+  OLDEST_APP: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 1.2.0")
+    .default(oldestSafeApp),
   CORS_ORIGINS: z.string().optional(),
   FAILED_SIGN_INS_PER_15_MINUTES: rate(10),
   WRONG_CODES_PER_ACCOUNT_HOUR: rate(10),
@@ -51,6 +56,7 @@ export interface Settings {
   /** Set only behind a proxy, since any client can send such a header. */
   clientAddressHeader: string | undefined;
   corsOrigins: string[];
+  oldestApp: string;
   /** The iOS bundle identifier, to which Apple addresses its tokens. */
   appId: string;
   appleAuthUrl: string;
@@ -94,6 +100,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     logLevel: set.LOG_LEVEL,
     clientAddressHeader: set.CLIENT_ADDRESS_HEADER,
     corsOrigins: set.CORS_ORIGINS?.split(/[\s,]+/) ?? [],
+    oldestApp: set.OLDEST_APP,
     appId: set.APP_ID,
     appleAuthUrl: "https://appleid.apple.com/auth",
     appleKey: readAppleKey(set),

@@ -25,6 +25,7 @@ async function resetToken() {
 /** Route → who may call it, and a body that is right for them. */
 const table = {
   "GET /health": [anyone],
+  "GET /app-version": [anyone],
   "POST /auth/register": [
     anyone,
     () => ({ email: `${uuid()}@example.test`, password: uuid(), displayName: "New" }),

@@ -83,3 +83,22 @@ test("a server without the call for writes is not taken to have deleted the reco
   expect(parent.writes.map((write) => write.refusal)).toEqual([undefined]);
   expect(parent.team.sender.failure.code).toBe("server_outdated");
 });
+
+test("an app that is too old keeps its copy and its queue, and goes on after its update", async () => {
+  const { parent, syncAll, stored } = await club.team();
+  await parent.create("venue", { name: "Riverside" });
+  await syncAll();
+  parent.intercept = (config, send) => {
+    config.headers.set("App-Version", "0.0.1");
+    return send();
+  };
+  await parent.create("match", fixture);
+  expect(await parent.sync().catch((error) => error.code)).toBe("app_outdated");
+  expect([parent.view("venue").all().length, parent.writes.map((write) => write.refusal)]).toEqual([
+    1,
+    [undefined],
+  ]);
+  parent.intercept = passOn;
+  await parent.sync();
+  expect(await stored("matches")).toHaveLength(1);
+});

@@ -9,7 +9,7 @@ import { type AppEnv, bearerToken, idParam } from "./context";
 
 /** Every other call needs a session. */
 const publicCalls = [
-  /^(GET|HEAD) \/api\/health$/,
+  /^(GET|HEAD) \/api\/(health|app-version)$/,
   /^POST \/api\/auth\/(register|login|apple|apple\/nonce|reset-password)$/,
   // It checks the token itself.
   /^POST \/api\/auth\/logout$/,

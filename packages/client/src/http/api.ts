@@ -1,3 +1,4 @@
+import { appVersion } from "@ysr/rules";
 import axios, { type AxiosRequestConfig } from "axios";
 import type { Platform } from "../platform";
 import { ApiError, toApiError, unanswered } from "./api-error";
@@ -26,7 +27,10 @@ export interface Credentials {
 export function createApi(platform: Platform, credentials?: Credentials): Api {
   const http = axios.create({
     baseURL: `${platform.serverUrl}/api`,
-    headers: credentials ? { Authorization: `Bearer ${credentials.token}` } : {},
+    headers: {
+      "App-Version": appVersion,
+      ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
+    },
     ...(platform.adapter && { adapter: platform.adapter }),
   });
 

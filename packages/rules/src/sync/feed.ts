@@ -41,3 +41,15 @@ export interface ErrorBody {
     key?: string;
   };
 }
+
+/** The app sends it as the header `App-Version`. */
+export const appVersion = "0.2.0";
+
+/** Raise it when records gain values that older apps would misread, such as a new match format. */
+export const oldestSafeApp = "0.2.0";
+
+export function isOlderVersion(version: string, than: string): boolean {
+  const [ours, theirs] = [version.split("."), than.split(".")];
+  const differences = theirs.map((part, index) => Number(ours[index] ?? 0) - Number(part));
+  return (differences.find((difference) => difference !== 0) ?? 0) < 0;
+}
