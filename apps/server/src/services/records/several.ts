@@ -118,7 +118,7 @@ export function saveSeveral(parts: Parts, caller: TeamCaller, input: unknown): P
       // A later write may point to this record.
       await write.storeChanges();
     }
-    return { epoch: await readEpoch(write.trx), revision: write.revision, saved };
+    return { epoch: await readEpoch(write.trx, caller.teamId), revision: write.revision, saved };
   }
 
   return writeAsMember(parts, { ...caller, key: undefined }, { apply: saveAll, repeat: saveAll });
