@@ -10,6 +10,7 @@ import { announceBillingMode } from "./services/billing/entitlement";
 import { recheckGooglePurchases } from "./services/billing/google";
 import { removeDiscardedFiles } from "./services/photos/files";
 import { noteRevisionsAtStart } from "./services/teams/lost";
+import { purgeDeleted } from "./services/purge";
 import { readSettings, type Settings } from "./settings";
 
 export type ServerOptions = Partial<Settings> & StandIns;
@@ -32,6 +33,7 @@ async function serve(parts: Parts, held: AsyncDisposableStack): Promise<RunningS
   await noteRevisionsAtStart(parts);
   await announceBillingMode(parts);
   await removeDiscardedFiles(parts);
+  await purgeDeleted(parts);
 
   const sockets = new Sockets(parts);
   const server = Bun.serve({
@@ -50,6 +52,7 @@ async function serve(parts: Parts, held: AsyncDisposableStack): Promise<RunningS
   const chores = setInterval(() => {
     void recheckGooglePurchases(parts);
     void removeDiscardedFiles(parts);
+    void purgeDeleted(parts);
   }, choresEveryMs);
 
   async function stop(): Promise<void> {

@@ -9,6 +9,7 @@ import * as sandboxPurchases from "./migrations/20270110054936-sandbox-purchases
 import * as erasure from "./migrations/20270110055131-erasure";
 import * as deletedAccounts from "./migrations/20270110055225-deleted-accounts";
 import * as rewinds from "./migrations/20270110055435-rewinds";
+import * as stepwiseDeletion from "./migrations/20270110060442-stepwise-deletion";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -23,6 +24,7 @@ export const migrations: Record<string, Migration> = {
   "20270110055131-erasure": erasure,
   "20270110055225-deleted-accounts": deletedAccounts,
   "20270110055435-rewinds": rewinds,
+  "20270110060442-stepwise-deletion": stepwiseDeletion,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -10,7 +10,12 @@ export type Row<Value> = {
       : Value[Field];
 };
 
-export interface TeamRow extends TeamFields, Row<Omit<Entitlement, "teamId">> {
+interface Purgeable {
+  /** Set from the moment of deletion until services/purge.ts has removed the row and all that refers to it. */
+  deletedAt?: string | null;
+}
+
+export interface TeamRow extends TeamFields, Purgeable, Row<Omit<Entitlement, "teamId">> {
   id: string;
   shareCode: string;
   ownerId: string;
@@ -21,7 +26,7 @@ export interface TeamRow extends TeamFields, Row<Omit<Entitlement, "teamId">> {
   updatedAt: string;
 }
 
-/** The last change of a record or a team. It outlives both, so that no id is used twice. */
+/** The last change of a record or a team. It outlives a record, so that its id is not used again. */
 export interface ChangeRow {
   id: string;
   teamId: string;
@@ -55,7 +60,7 @@ export interface PurchaseRow {
 }
 
 export interface Tables {
-  users: AuthRow & { name: string; email: string | null; emailVerified: 0 | 1 };
+  users: AuthRow & Purgeable & { name: string; email: string | null; emailVerified: 0 | 1 };
   sessions: { id: string; userId: string; token: string; expiresAt: string };
   accounts: AuthRow & {
     userId: string;

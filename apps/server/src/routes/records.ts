@@ -2,11 +2,11 @@ import { type Kind, kindNames, kinds, matchTypes, yearSchema } from "@ysr/rules"
 import { Hono } from "hono";
 import { compress } from "hono/compress";
 import * as z from "zod";
-import { listRecords } from "../database/records";
 import { readJson } from "../middleware/body";
 import { answer, type AppEnv, idParam, memberOf, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
 import { readChanges } from "../services/feed";
+import { listAsJson } from "../services/lists";
 import { createRecord, editRecord, removeRecord, requireRecord } from "../services/records/write";
 import { readStatistics } from "../services/statistics";
 import { noticeRewind } from "../services/teams/lost";
@@ -25,7 +25,9 @@ function kindRoutes(parts: Parts, kind: Kind): Routes {
   const { db } = parts;
   const reading = new Hono<AppEnv>()
     .get("/", async (c) =>
-      c.json(await listRecords(db, kind, { teamId: c.get("teamId") }, readQuery(c, paging))),
+      c.body(await listAsJson(db, c.get("teamId"), kind, readQuery(c, paging)), 200, {
+        "Content-Type": "application/json",
+      }),
     )
     .get("/:id", async (c) => c.json(await requireRecord(db, kind, c.get("teamId"), idParam(c, "id"))));
   if (kind === "stat") return reading;

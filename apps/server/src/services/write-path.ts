@@ -28,6 +28,7 @@ export async function transact<Result>(
         .updateTable("teams")
         .set({ revision: sql`revision + 1` })
         .where("id", "=", teamId)
+        .where("deletedAt", "is", null)
         .returningAll()
         .executeTakeFirst();
       const write = team && new TeamWrite(parts, trx, team, userId);

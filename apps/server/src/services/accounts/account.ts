@@ -5,6 +5,7 @@ import { invalid, parse } from "../../errors";
 import type { Parts } from "../../parts";
 import { noteDeletedAccount } from "../deletions";
 import { type Caller, claimKey } from "../idempotency";
+import { purgeDeleted } from "../purge";
 import type { TeamWrite } from "../team-write";
 import { eraseTeam } from "../teams/admin";
 import { dropMembership } from "../teams/members";
@@ -73,8 +74,13 @@ export async function deleteAccount(parts: Parts, userId: string, input: unknown
     for (const write of await lockTeamsOf(trx, lockTeam, userId))
       await leaveForGood(write, userId, teams[write.team.id]);
     await trx.deleteFrom("verifications").where("value", "=", userId).execute();
-    await trx.deleteFrom("users").where("id", "=", userId).execute();
+    for (const table of ["sessions", "accounts"] as const) {
+      await trx.deleteFrom(table).where("userId", "=", userId).execute();
+    }
+    const shut = { name: "", email: null, deletedAt: new Date(parts.clock()).toISOString() };
+    await trx.updateTable("users").set(shut).where("id", "=", userId).execute();
   });
   parts.events.emit("sessionsEnded", userId);
   if (appleGrant) await revokeAppleGrant(parts, appleGrant);
+  await purgeDeleted(parts);
 }

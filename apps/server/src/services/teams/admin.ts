@@ -3,6 +3,7 @@ import { idTaken, parse, refusal, stale } from "../../errors";
 import type { Parts } from "../../parts";
 import { type Caller, claimKey } from "../idempotency";
 import { discardTeamFiles } from "../photos/files";
+import { purgeDeleted } from "../purge";
 import { NewId } from "../records/new-id";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
@@ -74,10 +75,17 @@ export function regenerateCode(parts: Parts, caller: TeamCaller): Promise<Team> 
   });
 }
 
+/** Shuts the team at once: nobody is in it, and no code opens it. Its records go after the commit. */
 export async function eraseTeam(write: TeamWrite): Promise<void> {
   const { trx, team } = write;
   requireOwner(write);
   await discardTeamFiles(write);
-  await trx.updateTable("changes").set({ deleted: 1 }).where("teamId", "=", team.id).execute();
-  await trx.deleteFrom("teams").where("id", "=", team.id).execute();
+  for (const table of ["memberships", "removedMembers", "purchases"] as const) {
+    await trx.deleteFrom(table).where("teamId", "=", team.id).execute();
+  }
+  await trx.updateTable("changes").set({ deleted: 1 }).where("id", "=", team.id).execute();
+  // The column must be unique, and no code is as long as an id.
+  const shut = { shareCode: team.id, deletedAt: new Date(write.now).toISOString() };
+  await trx.updateTable("teams").set(shut).where("id", "=", team.id).execute();
+  write.afterCommit.add(purgeDeleted);
 }

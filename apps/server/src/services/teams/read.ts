@@ -67,7 +67,7 @@ export async function describeTeam(parts: Parts, db: Db, team: TeamRow): Promise
 
 export async function readTeamRow(db: Db, teamId: string): Promise<TeamRow> {
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirst();
-  if (!team) throw teamNotFound();
+  if (!team || team.deletedAt) throw teamNotFound();
   return team;
 }
 
