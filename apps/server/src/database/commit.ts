@@ -5,7 +5,7 @@ import type { Db } from "./tables";
 export type Commit = <Result>(work: (trx: Db) => Promise<Result>) => Promise<Result>;
 
 interface Waiting {
-  /** Answers what tells the caller of the result. */
+  /** Returns a function to call after the commit, which resolves the caller's promise. */
   run: (trx: Db) => Promise<() => void>;
   reject: (error: unknown) => void;
 }

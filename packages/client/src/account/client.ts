@@ -33,7 +33,7 @@ export class Client {
       mutations: { networkMode: "always" },
     },
   });
-  private readonly inTurn = oneAtATime();
+  private readonly inOrder = oneAtATime();
   private readonly leftovers: Leftovers;
   private stopWatching: (() => void) | undefined;
   private stopWaking: (() => void) | undefined;
@@ -65,7 +65,7 @@ export class Client {
       if (announcement === sessionChanged) void this.start();
     });
     this.stopWaking ??= this.platform.onWake(this.leftovers.settle);
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       const stored = await this.platform.secret.read();
       await this.show(stored ? (JSON.parse(stored) as Session) : null);
       void this.leftovers.settle();
@@ -93,7 +93,7 @@ export class Client {
 
   /** Takes a session that the server issued, or the same one with its user changed. */
   adopt(session: Session): Promise<void> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       if (session.devicePass) await keepDevicePass(this.platform.store, session.devicePass);
       await this.remember(session);
       await this.show(session);
@@ -103,7 +103,7 @@ export class Client {
   /** Wipes the account's data, unsent edits included: ask first when `account.unsentWrites()` has any. */
   signOut(): Promise<void> {
     const { account } = this;
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       // Whoever sees Sign-in may close the app at once, so it shows only after the wipe.
       this.state.setState({ status: "changing" }, true);
       try {
@@ -129,7 +129,7 @@ export class Client {
   }
 
   private wipeDeleted(userId: string): Promise<void> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       if (this.account?.session.user.id === userId) {
         await this.show(null);
         await this.remember(null);
@@ -142,7 +142,7 @@ export class Client {
   /** Takes up a name that was changed on another device. */
   private async refreshUser(account: Account): Promise<void> {
     const user = await account.api<User>("GET", "/account");
-    await this.inTurn(async () => {
+    await this.inOrder(async () => {
       const state = this.state.getState();
       if (state.status !== "signedIn" || state.account !== account) return;
       if (user.id !== state.user.id || sameValue(user, state.user)) return;
@@ -153,7 +153,7 @@ export class Client {
   }
 
   private expire(account: Account): Promise<void> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       if (this.account !== account) return;
       await this.show(null, true);
       await this.remember(null);

@@ -14,7 +14,7 @@ export class Queue {
   private lastPosition = 0;
   /** The stored text of each write that was read, which may lack fields that the write has been given since. */
   private readonly storedAs = new WeakMap<Write, string>();
-  private readonly inTurn = oneAtATime();
+  private readonly inOrder = oneAtATime();
 
   constructor(
     private readonly store: DeviceStore,
@@ -30,12 +30,12 @@ export class Queue {
   }
 
   load(): Promise<void> {
-    return this.inTurn(() => this.read());
+    return this.inOrder(() => this.read());
   }
 
   /** False, and the queue is read again, when one of `remove` is no longer as it was: another tab got there first. */
   change({ remove = [], add = [] }: QueueChange): Promise<boolean> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       const removed = remove.map((write) => this.entryOf(write));
       const done = await this.store.commit({
         expect: removed,

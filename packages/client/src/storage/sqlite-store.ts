@@ -49,9 +49,9 @@ export function sqliteStore(opening: Promise<SqliteDatabase>): DeviceStore {
     return database;
   });
   // Any query made on the connection while a transaction is open would become part of it.
-  const inTurn = oneAtATime();
+  const inOrder = oneAtATime();
   const run = <Result>(task: (database: SqliteDatabase) => Promise<Result>): Promise<Result> =>
-    inTurn(async () => task(await ready)).catch((error: unknown) => {
+    inOrder(async () => task(await ready)).catch((error: unknown) => {
       // expo-sqlite passes on SQLite's message, and has no code of its own for this.
       throw new StoreError(String(error).includes("database or disk is full") ? "full" : "failed", error);
     });

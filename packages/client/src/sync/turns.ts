@@ -1,7 +1,7 @@
-export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type RunInOrder = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks in the order given, each after the one before has ended. */
-export function oneAtATime(): InTurn {
+export function oneAtATime(): RunInOrder {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = last.then(task);
@@ -12,10 +12,10 @@ export function oneAtATime(): InTurn {
 
 /** Every call is answered by a run that starts after it; calls that wait together share one run. */
 export function sharedRuns(task: () => Promise<void>): () => Promise<void> {
-  const inTurn = oneAtATime();
+  const inOrder = oneAtATime();
   let waiting: Promise<void> | undefined;
   return () =>
-    (waiting ??= inTurn(() => {
+    (waiting ??= inOrder(() => {
       waiting = undefined;
       return task();
     }));

@@ -1,10 +1,10 @@
-import { inputLimits, type Photo, type PhotoFields } from "@ysr/rules";
+import type { Photo, PhotoFields } from "@ysr/rules";
 import { listRecords } from "../../database/records";
 import type { ChangeRow } from "../../database/tables";
-import { invalid } from "../../errors";
 import type { Parts } from "../../parts";
 import { enforcePlan } from "../plan-limits";
 import { NewId } from "../records/new-id";
+import { requireFitAmongOthers } from "../records/siblings";
 import { requireRecord, takenBy, writeRecord } from "../records/write";
 import type { TeamWrite } from "../team-write";
 import type { TeamCaller } from "../write-path";
@@ -24,10 +24,8 @@ async function makeRoom(write: TeamWrite, parent: PhotoParent, id: string): Prom
     await deletePhotos(write, { playerId: parent.id });
     return 0;
   }
-  const others = (await listRecords(write.trx, "photo", { matchId: parent.id })).filter(
-    (photo) => photo.id !== id,
-  );
-  if (others.length >= inputLimits.photosPerMatch) throw invalid({ photo: "tooManyPhotos" });
+  await requireFitAmongOthers(write.trx, "photo", id, { matchId: parent.id, playerId: null });
+  const others = await listRecords(write.trx, "photo", { matchId: parent.id });
   return (others.at(-1)?.sortOrder ?? -1) + 1;
 }
 

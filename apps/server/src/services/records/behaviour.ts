@@ -1,6 +1,6 @@
 import type { Fields, Kind, RecordOf } from "@ysr/rules";
 import type { TeamWrite } from "../team-write";
-import type { Input } from "./draft";
+import type { Input } from "./candidate";
 
 export interface Saving<K extends Kind> {
   id: string;

@@ -16,8 +16,8 @@ import { enforcePlan } from "../plan-limits";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, writeAsMember } from "../write-path";
 import type { Saving } from "./behaviour";
-import { behaviours } from "./behaviours";
-import { type Input, readDraft } from "./draft";
+import { behaviours } from "./by-kind";
+import { type Input, readCandidate } from "./candidate";
 import { NewId } from "./new-id";
 import { requireFitAmongOthers } from "./siblings";
 
@@ -72,11 +72,14 @@ export async function applyCreate<K extends Kind>(
   const { trx, team } = write;
   const id = newId.value;
   const holder = await newId.findHolder(trx, team.id);
-  const draft = readDraft(kind, (await behaviours[kind]?.complete?.(write, input, undefined)) ?? input);
-  const parent = parentOfRecord(kind, draft.readable);
+  const candidate = readCandidate(
+    kind,
+    (await behaviours[kind]?.complete?.(write, input, undefined)) ?? input,
+  );
+  const parent = parentOfRecord(kind, candidate.readable);
   if (parent) await requireRecord(trx, parent.kind, team.id, parent.id);
-  await enforcePlan(write, kind, id, draft.readable);
-  const fields = draft.requireValid();
+  await enforcePlan(write, kind, id, candidate.readable);
+  const fields = candidate.requireValid();
   newId.requireReadable();
   const stored = await settled(write, kind, { id, fields, before: undefined, input });
   if (holder) throw await takenBy(write, kind, holder);
@@ -93,16 +96,16 @@ export async function applyEdit<K extends Kind>(
   const { id } = before;
   const changes = (await behaviours[kind]?.complete?.(write, input, before)) ?? input;
   const parent = parentOfRecord(kind, before);
-  const draft = readDraft(kind, {
+  const candidate = readCandidate(kind, {
     ...before,
     ...changes,
     ...(parent && { [parentFields[parent.kind]]: parent.id }),
   });
-  await enforcePlan(write, kind, id, draft.readable, before);
+  await enforcePlan(write, kind, id, candidate.readable, before);
   return write.update(
     kind,
     before,
-    await settled(write, kind, { id, fields: draft.requireValid(), before, input }),
+    await settled(write, kind, { id, fields: candidate.requireValid(), before, input }),
   );
 }
 

@@ -4,14 +4,14 @@ import { invalid } from "../../errors";
 export type Input = Record<string, unknown>;
 
 /** Input read by its kind's schema. A missing parent and a plan limit outrank invalid fields, so those wait. */
-export interface Draft<K extends Kind> {
+export interface Candidate<K extends Kind> {
   /** Each field that is valid by itself. */
   readable: Partial<Fields[K]>;
   /** Throws 400 unless the whole is valid. */
   requireValid: () => Fields[K];
 }
 
-export function readDraft<K extends Kind>(kind: K, input: Input): Draft<K> {
+export function readCandidate<K extends Kind>(kind: K, input: Input): Candidate<K> {
   const { schema } = kinds[kind];
   const whole = schema.safeParse(input);
   if (whole.success) return { readable: whole.data, requireValid: () => whole.data };
