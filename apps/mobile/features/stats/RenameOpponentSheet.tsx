@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor, useMatchLog } from "@ysr/client";
-import { filterLog, nameKey, nameSchema } from "@ysr/rules";
-import { confirm, toast } from "@ysr/ui";
+import { filterLog, nameKey, nameSchema, searchKey } from "@ysr/rules";
+import { Chip, confirm, Row, toast } from "@ysr/ui";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 import { t } from "@/locales";
 import { FormSelect, FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
 import { useSubmit } from "../common/useSubmit";
+
+const SUGGESTIONS = 5;
 
 const renameSchema = z.object({ opponent: nameSchema, name: nameSchema });
 
@@ -33,8 +35,11 @@ export function RenameOpponentSheet({
     defaultValues: { opponent: names.get(nameKey(initial ?? "")) ?? "", name: "" },
   });
 
-  async function mayMerge(opponent: string, name: string): Promise<boolean> {
-    if (nameKey(name) === nameKey(opponent) || !names.has(nameKey(name))) return true;
+  const [chosen, typed] = useWatch({ control: form.control, name: ["opponent", "name"] });
+  const wanted = searchKey(typed);
+  const others = [...names.values()].filter((name) => name !== chosen && searchKey(name).includes(wanted));
+
+  function mayMerge(opponent: string, name: string): Promise<boolean> {
     return confirm({
       title: t("stats.rename.mergeTitle", { name }),
       message: t("stats.rename.mergeMessage", { opponent, name }),
@@ -42,8 +47,11 @@ export function RenameOpponentSheet({
     });
   }
 
-  const submission = useSubmit(form, async ({ opponent, name }) => {
-    if (!(await mayMerge(opponent, name))) return;
+  const submission = useSubmit(form, async ({ opponent, name: given }) => {
+    // The opponent that is merged into keeps its own spelling.
+    const other = nameKey(given) === nameKey(opponent) ? undefined : names.get(nameKey(given));
+    if (other && !(await mayMerge(opponent, other))) return;
+    const name = other ?? given;
     const matches = filterLog(log, { opponent });
     await editor.saveAll(
       matches.map(({ match }) => ({ kind: "match", from: match, to: { ...match, opponent: name } })),
@@ -75,6 +83,17 @@ export function RenameOpponentSheet({
         autoCorrect={false}
         onSubmitEditing={submission.submit}
       />
+      <Row gap="sm" flexWrap="wrap">
+        {others.slice(0, SUGGESTIONS).map((name) => (
+          <Chip
+            key={name}
+            selected={name === typed}
+            onPress={() => form.setValue("name", name, { shouldDirty: true, shouldValidate: true })}
+          >
+            {name}
+          </Chip>
+        ))}
+      </Row>
     </FormSheet>
   );
 }

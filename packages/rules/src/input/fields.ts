@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { inputLimits } from "./limits";
 import type { Problem } from "./problems";
-import { collapseSpaces, countCodePoints, readNumber } from "./text";
+import { collapseSpaces, countCodePoints, plainText, readNumber } from "./text";
 
 type TypedNumber = string | number | null | undefined;
 type Field<Output, Input> = z.ZodType<Output, Input>;
@@ -39,8 +39,13 @@ function orNull(field: z.ZodString): Field<string | null, string | null | undefi
   return field.nullish().transform((text) => text || null);
 }
 
-const line = boundedText(collapseSpaces, inputLimits.name, "nameTooLong");
-const longLine = boundedText(collapseSpaces, inputLimits.address, "addressTooLong");
+/** A line of nothing but invisible marks is empty. */
+function tidyLine(text: string): string {
+  return plainText(text).trim() === "" ? "" : collapseSpaces(text);
+}
+
+const line = boundedText(tidyLine, inputLimits.name, "nameTooLong");
+const longLine = boundedText(tidyLine, inputLimits.address, "addressTooLong");
 
 export const name = line.min(1, say("required"));
 export const optionalName = orNull(line);

@@ -1,4 +1,5 @@
-import { searchKey } from "../input/text";
+import { inputLimits } from "../input/limits";
+import { searchKey, searchText } from "../input/text";
 import type { Match } from "../records/match";
 import type { Video } from "../records/video";
 
@@ -8,35 +9,45 @@ const keys = new WeakMap<Match | Video, string>();
 export function recordSearchKey(record: Match | Video): string {
   let key = keys.get(record);
   if (key === undefined) {
-    key = searchKey(`${"opponent" in record ? record.opponent : (record.title ?? "")} ${record.memo}`);
+    key = searchText(`${"opponent" in record ? record.opponent : (record.title ?? "")} ${record.memo}`);
     keys.set(record, key);
   }
   return key;
 }
 
-export function searchWords(query: string): string[] {
-  return searchKey(query).split(" ").filter(Boolean);
+/**
+ * Ignores spaces in the text. Latin words join only from the start of one,
+ * so "redfc" finds "Red FC" but "ten" does not find "great energy".
+ */
+function finderOf(word: string): RegExp {
+  const letters = Array.from(word, (letter) => letter.replace(/[$()*+?[\\\]^{|}]/, "\\$&"));
+  const spaced = letters.join(" ?");
+  const latinUnspaced = spaced.replace(/(\w) \?(?=\w)/g, "$1");
+  return new RegExp(`${latinUnspaced}|\\b${spaced}`);
+}
+
+export function searchWords(query: string): RegExp[] {
+  return query.slice(0, inputLimits.memo).split(/\s+/).map(searchKey).filter(Boolean).map(finderOf);
 }
 
 /** Every word is somewhere in the opponent, the memo, or a link's title or memo. */
-export function matchHasWords(match: Match, videos: readonly Video[], words: readonly string[]): boolean {
+export function matchHasWords(match: Match, videos: readonly Video[], words: readonly RegExp[]): boolean {
   return words.every(
-    (word) =>
-      recordSearchKey(match).includes(word) || videos.some((video) => recordSearchKey(video).includes(word)),
+    (word) => word.test(recordSearchKey(match)) || videos.some((video) => word.test(recordSearchKey(video))),
   );
 }
 
 const leadLength = 20;
 
 /** Drops the start of a long line, so that a card which shows only its beginning still shows the word. */
-function fromJustBefore(word: string, line: string): string {
+function fromJustBefore(word: RegExp, line: string): string {
   const letters = Array.from(line);
-  const wordStart = searchKey(line).indexOf(word);
+  const wordStart = searchText(line).search(word);
   // Folding changes lengths, so the place in the original is found by bisection.
   let [low, high] = [0, letters.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (searchKey(letters.slice(0, middle + 1).join("")).length > wordStart) high = middle;
+    if (searchText(letters.slice(0, middle + 1).join("")).length > wordStart) high = middle;
     else low = middle + 1;
   }
   return low > 2 * leadLength ? `…${letters.slice(low - leadLength).join("")}` : line;
@@ -46,15 +57,15 @@ function fromJustBefore(word: string, line: string): string {
 export function matchingLine(
   match: Match,
   videos: readonly Video[],
-  words: readonly string[],
+  words: readonly RegExp[],
 ): string | null {
   const lines = [match.memo, ...videos.flatMap(({ title, memo }) => [title ?? "", memo])]
     .join("\n")
     .split("\n");
-  let best = { line: "", found: [] as string[] };
+  let best = { line: "", found: [] as RegExp[] };
   for (const line of lines) {
-    const key = searchKey(line);
-    const found = words.filter((word) => key.includes(word));
+    const key = searchText(line);
+    const found = words.filter((word) => word.test(key));
     if (found.length > best.found.length) best = { line: line.trim(), found };
   }
   const [word] = best.found;
