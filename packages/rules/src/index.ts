@@ -9,6 +9,8 @@ export * from "./football/result";
 export * from "./football/statistics";
 export * from "./football/team-record";
 export * from "./football/time";
+export * from "./input/cell-text";
+export * from "./input/coordinates";
 export {
   id as idSchema,
   list as listSchema,

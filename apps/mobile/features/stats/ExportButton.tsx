@@ -32,13 +32,17 @@ function sides(score: Score | null | undefined): CsvRow {
   return [score?.for ?? null, score?.against ?? null];
 }
 
-function rowOf({ match, day, time, season, result }: LoggedMatch, venue: string | undefined): CsvRow {
+function rowOf(
+  { match, day, time, season, result }: LoggedMatch,
+  opponent: string | undefined,
+  venue: string | undefined,
+): CsvRow {
   return [
-    day,
-    time,
+    { when: day },
+    { when: time },
     season,
     typeName(match.type),
-    match.opponent,
+    opponent ?? match.opponent,
     venue ?? null,
     result && resultName(result),
     ...[result?.goals, result?.regulation, result?.extraTime, result?.shootOut].flatMap(sides),
@@ -46,11 +50,19 @@ function rowOf({ match, day, time, season, result }: LoggedMatch, venue: string 
   ];
 }
 
-export function ExportButton({ matches }: { matches: readonly LoggedMatch[] }): ReactNode {
+interface ExportButtonProps {
+  matches: readonly LoggedMatch[];
+  /** Each opponent's spelling, by its key. */
+  names: ReadonlyMap<string, string>;
+}
+
+export function ExportButton({ matches, names }: ExportButtonProps): ReactNode {
   const team = useTeam();
   const venues = useTable("venue");
   function share(): void {
-    const rows = matches.map((entry) => rowOf(entry, venues.get(entry.match.venueId ?? "")?.name));
+    const rows = matches.map((entry) =>
+      rowOf(entry, names.get(entry.opponentKey), venues.get(entry.match.venueId ?? "")?.name),
+    );
     shareCsv(t("stats.csv.fileName", { team: team.name }), [headings(), ...rows]).catch(toastError);
   }
   return (

@@ -87,7 +87,7 @@ export function StatsScreen(): ReactNode {
         log.length > 0 && (
           <>
             <IconButton icon={PencilLine} label={t("stats.rename.title")} onPress={() => setRenaming(true)} />
-            <ExportButton matches={matches} />
+            <ExportButton matches={matches} names={names} />
           </>
         )
       }

@@ -1,17 +1,25 @@
+import { toCellText } from "@ysr/rules";
 import { shareTextFile } from "@/platform/share-file";
 
-export type CsvRow = readonly (string | number | null)[];
+/** A string stays text in a spreadsheet. Pass figures as numbers, and a day or a time as `when`. */
+type CsvCell = string | number | null | { when: string };
+export type CsvRow = readonly CsvCell[];
 
 // Without it, Excel reads UTF-8 in the system's own encoding.
 const BYTE_ORDER_MARK = "\uFEFF";
 
-// Text that Excel would run as a formula (Japanese Excel takes full-width signs too) or turn into a date ("2-1").
-const MISREAD_TEXT = /^(?:[\t\r]|\s*[=+\-@＝＋－＠]|\s*\d{1,2}\s*[-/]\s*\d{1,2}\s*$)/;
+function written(cell: CsvCell): string | number | null {
+  if (typeof cell === "string") return toCellText(cell);
+  return cell !== null && typeof cell === "object" ? cell.when : cell;
+}
 
-/** The first row holds the headings. Pass figures as numbers: text that a spreadsheet would misread gets an apostrophe. */
+/** The first row holds the headings. */
 export async function shareCsv(fileName: string, rows: readonly CsvRow[]): Promise<void> {
   const { default: papa } = await import("papaparse");
-  const text = papa.unparse([...rows], { escapeFormulae: MISREAD_TEXT });
+  const text = papa.unparse(
+    rows.map((row) => row.map(written)),
+    { quotes: (value: unknown) => String(value).startsWith("'") },
+  );
   const safeName = fileName.replace(/\.csv$/, "").replace(/[^\p{L}\p{N}]+/gu, "-");
   await shareTextFile(`${safeName}.csv`, BYTE_ORDER_MARK + text, "text/csv");
 }

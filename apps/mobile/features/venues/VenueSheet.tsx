@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor } from "@ysr/client";
-import { type Venue, venueSchema } from "@ysr/rules";
-import { Button, confirm, FieldRow, Text } from "@ysr/ui";
+import { useEditor, useTable } from "@ysr/client";
+import { nameKey, readCoordinates, type Venue, venueSchema } from "@ysr/rules";
+import { Button, confirm, FieldRow, Notice, Text } from "@ysr/ui";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { FormText } from "../common/fields";
@@ -45,6 +45,20 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
   });
   const field = { control: form.control, onSubmitEditing: submission.submit };
 
+  const key = nameKey(useWatch({ control: form.control, name: "name" }));
+  const namesake = useTable("venue")
+    .all()
+    .find(({ id, name }) => id !== from?.id && nameKey(name) === key);
+
+  function splitPair(typed: unknown): void {
+    const pair = readCoordinates(String(typed));
+    if (!pair) return;
+    for (const name of ["lat", "lng"] as const) form.setValue(name, pair[name], { shouldDirty: true });
+    form.clearErrors(["lat", "lng"]);
+    // Someone who types the pair by hand has more digits of the longitude to come.
+    form.setFocus("lng");
+  }
+
   function close(): void {
     draft.clear();
     onClose();
@@ -70,10 +84,25 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
     >
       {draft.restored && <DraftNotice draft={draft} saved={from} />}
       <FormText {...field} name="name" label={t("venues.name")} autoFocus={!from} />
+      {namesake && !submission.busy && (
+        <Notice tone="warning">{t("venues.nameTaken", { name: namesake.name })}</Notice>
+      )}
       <FormText {...field} name="address" label={t("venues.address")} hint={t("venues.addressHint")} />
       <FieldRow least={120}>
-        <FormText {...field} {...coordinateInput} name="lat" label={t("venues.latitude")} />
-        <FormText {...field} {...coordinateInput} name="lng" label={t("venues.longitude")} />
+        <FormText
+          {...field}
+          {...coordinateInput}
+          onChanged={splitPair}
+          name="lat"
+          label={t("venues.latitude")}
+        />
+        <FormText
+          {...field}
+          {...coordinateInput}
+          onChanged={splitPair}
+          name="lng"
+          label={t("venues.longitude")}
+        />
       </FieldRow>
       <Text variant="note" color="muted">
         {t("venues.coordinatesHint")}

@@ -7,6 +7,7 @@ export const venues = {
   edit: "Edit venue",
   save: "Save venue",
   name: "Venue name",
+  nameTaken: "There is already a venue called {{name}}.",
   address: "Address",
   addressHint: "Your map app looks it up.",
   latitude: "Latitude",

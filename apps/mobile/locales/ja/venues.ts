@@ -9,6 +9,7 @@ export const venues: Translation<"venues"> = {
   edit: "会場を編集",
   save: "会場を保存",
   name: "会場名",
+  nameTaken: "「{{name}}」という会場はすでにあります。",
   address: "住所",
   addressHint: "地図アプリがこの住所を検索します。",
   latitude: "緯度",

@@ -1,3 +1,5 @@
+import { readersByHost } from "./sites";
+
 // Japanese and Korean share text puts no space between words and a link, so their scripts end one too.
 const separators = /[\s"<>\u2000-\u2bff\u3000-\ud7ff\u{1f000}-\u{2ffff}]+/u;
 const closingPunctuation = ".,;:!?)]}'*";
@@ -15,7 +17,9 @@ function addressIn(word: string): string | null | undefined {
   const [label = "", ...rest] = word.split("://");
   if (rest.length === 0) {
     const bare = word.replace(/^[([{:'*]+/, "");
-    return /^[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\//i.test(bare) ? `https://${bare}` : undefined;
+    // Without a scheme, only a video site's host tells an address from words such as "vs.Minami/1st".
+    const host = /^([^/]+)\//.exec(bare)?.[1] ?? "";
+    return readersByHost.has(host.toLowerCase()) ? `https://${bare}` : undefined;
   }
   const isWebLink = rest.length === 1 && /(?:^|[^a-z0-9])https?$/i.test(label) && !/[/=@]/.test(label);
   return isWebLink ? `https://${rest[0]}` : null;

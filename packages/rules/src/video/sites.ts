@@ -48,6 +48,10 @@ const readVimeo: PageReader = (path, query) => {
   // A showcase can unlock a video that is private elsewhere, so its path stays.
   const showcased = /^\/(?:showcase|album)\/\d{1,12}\/video\/(\d{1,12})$/.exec(path)?.[1];
   if (showcased) return vimeoVideo(address, showcased);
+  const chosen = query.get("video") ?? "";
+  if (/^\/(?:showcase|album)\/\d{1,12}$/.test(path) && /^\d{1,12}$/.test(chosen)) {
+    return vimeoVideo(`${address}?video=${chosen}`, chosen);
+  }
   const [, videoId, hash = unlistedHash(query)] =
     /^(?:\/channels\/[\w-]+|\/groups\/[\w-]+\/videos)?\/(\d{1,12})(?:\/([0-9a-f]{6,20}))?$/i.exec(path) ?? [];
   return videoId ? vimeoVideo(`https://vimeo.com/${videoId}${hash ? `/${hash}` : ""}`, videoId) : null;
