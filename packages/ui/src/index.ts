@@ -4,6 +4,7 @@ export { Fab, IconButton } from "./controls/IconButton";
 export { TabBar } from "./controls/TabBar";
 export { Tappable } from "./controls/Tappable";
 export { Avatar, Badge } from "./display/Badge";
+export { figureWidth } from "./display/figureWidth";
 export { type Glyph, Icon } from "./display/Icon";
 export { readAsOne } from "./display/screenReader";
 export { Spinner } from "./display/Spinner";

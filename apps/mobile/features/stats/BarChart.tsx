@@ -1,4 +1,14 @@
-import { type ColorName, Card, Column, COLUMN_WIDTH, readAsOne, Row, space, Text } from "@ysr/ui";
+import {
+  type ColorName,
+  Card,
+  Column,
+  COLUMN_WIDTH,
+  figureWidth,
+  readAsOne,
+  Row,
+  space,
+  Text,
+} from "@ysr/ui";
 import { Fragment, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useBars } from "./useBars";
@@ -53,7 +63,7 @@ function Legend({ series }: Pick<BarChartProps, "series">): ReactNode {
   );
 }
 
-/** Stacked bars, each under its total. A screen reader gets every figure in words. */
+/** Stacked bars, each under its total if that fits. A screen reader gets every figure in words. */
 export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
   // A guess that is right on most screens saves drawing the chart twice.
   const likelyWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (space.lg + space.md + 1);
@@ -69,6 +79,8 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
     maxFontSizeMultiplier: 1.1,
     numberOfLines: 1,
   } as const;
+  // Totals that touch would read as one number.
+  const hasRoomForTotals = figureWidth(highest, caption.fontSize) + 3 <= slot;
 
   return (
     <Card role="img" {...readAsOne} aria-label={inWords({ label, series, bars })} padding="md" gap="sm">
@@ -86,7 +98,7 @@ export function BarChart({ label, series, bars }: BarChartProps): ReactNode {
                   {/* Plain views, since each position would otherwise become a CSS rule of its own. */}
                   <View style={{ ...column, bottom: (total / highest) * PLOT_HEIGHT + 25 }}>
                     <Text {...caption} fontWeight="600">
-                      {total || ""}
+                      {hasRoomForTotals && total > 0 ? total : ""}
                     </Text>
                   </View>
                   <View style={{ ...column, bottom: 0 }}>

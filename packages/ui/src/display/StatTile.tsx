@@ -35,7 +35,13 @@ export function StatTile({ value, label, color, onNavy = false, onPress }: StatT
       <Text variant="caption" color={onNavy ? "on-navy-muted" : "muted"} textAlign="center" maxWidth="100%">
         {label}
       </Text>
-      <Text variant="figure" tabular unbroken color={color ?? (onNavy ? "on-navy" : "color")}>
+      <Text
+        variant="figure"
+        tabular
+        unbroken
+        marginHorizontal={2}
+        color={color ?? (onNavy ? "on-navy" : "color")}
+      >
         {value}
       </Text>
     </>

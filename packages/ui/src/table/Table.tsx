@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactNode, useMemo, useState } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "../controls/Button";
 import { Tappable } from "../controls/Tappable";
 import { Icon } from "../display/Icon";
@@ -9,23 +9,31 @@ import { readAsOne } from "../display/screenReader";
 import { Text } from "../display/Text";
 import { Card } from "../layout/Card";
 import { Column, Divider, Row } from "../layout/stacks";
+import { COLUMN_WIDTH, space } from "../theme/config";
 import { useLabels } from "../theme/context";
-import { cellLayout, columnWidth, type TableColumn, type TableSort } from "./columns";
+import { type CellLayout, cellLayouts, neededWidths, type TableColumn, type TableSort } from "./columns";
 import { TableRow } from "./TableRow";
 
 interface HeadingCellProps {
-  column: Pick<TableColumn<never>, "key" | "title" | "label" | "width" | "compare">;
+  column: Pick<TableColumn<never>, "key" | "title" | "label" | "compare">;
   index: number;
-  fontScale: number;
+  layout: CellLayout | undefined;
   sort: TableSort | undefined;
   onSort: (sort: TableSort) => void;
 }
 
-function HeadingCell({ column, index, fontScale, sort, onSort }: HeadingCellProps): ReactNode {
+function HeadingCell({ column, index, layout, sort, onSort }: HeadingCellProps): ReactNode {
   const sorted = sort?.key === column.key ? sort : undefined;
   const name = column.label ?? column.title;
+  // Voice control goes by the word on screen, which a single letter is not.
+  const spoken = column.title.length > 1 && column.title !== name ? `${name} (${column.title})` : name;
   const title = (
-    <Text variant="tag" color={sorted ? "accent-text" : "muted"} textAlign={index === 0 ? "left" : "center"}>
+    <Text
+      variant="tag"
+      marginVertical="xs"
+      color={sorted ? "accent-text" : "muted"}
+      textAlign={index === 0 ? "left" : "center"}
+    >
       {column.title}
     </Text>
   );
@@ -37,11 +45,11 @@ function HeadingCell({ column, index, fontScale, sort, onSort }: HeadingCellProp
       aria-label={name}
       aria-sort={sorted && (sorted.descending ? "descending" : "ascending")}
       {...(!column.compare && readAsOne)}
-      {...cellLayout(column, index, fontScale)}
+      {...layout}
     >
       {column.compare ? (
         <Tappable
-          aria-label={name}
+          aria-label={spoken}
           minWidth={0}
           position="relative"
           alignItems={index === 0 ? "flex-start" : "center"}
@@ -73,7 +81,7 @@ interface TableProps<Item> {
   pageSize?: number;
 }
 
-/** Scrolls sideways when its columns need more room than the screen has (278 on the narrowest phone). */
+/** A name and its figures in each row. It never scrolls sideways, since a figure cut by the edge reads as another. */
 export function Table<Item>({
   label,
   columns,
@@ -84,39 +92,44 @@ export function Table<Item>({
   pageSize = 25,
 }: TableProps<Item>): ReactNode {
   const labels = useLabels();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  // A guess that is right on most screens saves drawing the table twice.
+  const [width, setWidth] = useState(Math.min(windowWidth, COLUMN_WIDTH) - 2 * (space.lg + 1));
   const [sort, setSort] = useState(initialSort);
   const [pages, setPages] = useState(1);
   const sorted = useMemo(() => {
     const compare = columns.find((column) => column.key === sort?.key)?.compare;
     return compare ? [...rows].sort((a, b) => (sort?.descending ? compare(b, a) : compare(a, b))) : rows;
   }, [columns, rows, sort]);
-  const leastWidth = columns.reduce((sum, column, index) => sum + columnWidth(column, index) * fontScale, 4);
-  const shared = { columns, fontScale, sortedBy: sort?.key };
+  const shown = sorted.slice(0, pages * pageSize);
+  const needed = neededWidths(columns, total === undefined ? shown : [...shown, total]);
+  const layouts = cellLayouts(needed, width - space.xs, fontScale);
+  const shared = { columns, layouts, sortedBy: sort?.key };
 
   return (
     <Card padding={0} gap={0} overflow="hidden">
-      <ScrollView horizontal contentContainerStyle={{ flexGrow: 1 }}>
-        <Column role="table" aria-label={label} width={Math.round(leastWidth)} flexGrow={1}>
-          <Row role="row" minHeight={44} paddingRight="xs">
+      {/* A hidden screen reports no width. */}
+      <View onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}>
+        <Column role="table" aria-label={label}>
+          <Row role="row" flexWrap="wrap" minHeight={44} paddingRight="xs">
             {columns.map((column, index) => (
               <HeadingCell
                 key={column.key}
                 column={column}
                 index={index}
-                fontScale={fontScale}
+                layout={layouts[index]}
                 sort={sort}
                 onSort={setSort}
               />
             ))}
           </Row>
           {/* Keyed by place, so that a new filter or order changes the text and keeps the rows. */}
-          {sorted.slice(0, pages * pageSize).map((item, place) => (
+          {shown.map((item, place) => (
             <TableRow key={place} item={item} onPress={onRowPress} {...shared} />
           ))}
           {total !== undefined && <TableRow item={total} total {...shared} />}
         </Column>
-      </ScrollView>
+      </View>
       {sorted.length > pages * pageSize && (
         <>
           <Divider />

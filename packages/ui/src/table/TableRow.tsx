@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { Tappable } from "../controls/Tappable";
 import { Text } from "../display/Text";
 import { Column, Row } from "../layout/stacks";
-import { cellLayout, type TableColumn } from "./columns";
+import type { CellLayout, TableColumn } from "./columns";
 
 interface TableRowProps<Item> {
   item: Item;
   columns: readonly TableColumn<Item>[];
-  fontScale: number;
+  layouts: readonly CellLayout[];
   sortedBy?: string;
   total?: boolean;
   onPress?: (item: Item) => void;
@@ -17,7 +17,7 @@ interface TableRowProps<Item> {
 export function TableRow<Item>({
   item,
   columns,
-  fontScale,
+  layouts,
   sortedBy,
   total = false,
   onPress,
@@ -26,11 +26,12 @@ export function TableRow<Item>({
 
   function cell(column: TableColumn<Item>, index: number): ReactNode {
     const first = index === 0;
-    const layout = cellLayout(column, index, fontScale);
+    const layout = layouts[index];
     const action = column.action?.(item);
     const look = {
       variant: first || total || action || column.key === sortedBy ? "label" : "small",
       tabular: !first,
+      unbroken: !first,
       color: action ? "accent-text" : "color",
       textAlign: first ? "left" : "center",
       marginVertical: "xs",
@@ -57,8 +58,10 @@ export function TableRow<Item>({
   return (
     <Row
       role="row"
+      flexWrap="wrap"
       minHeight={46}
       paddingRight="xs"
+      paddingBottom={layouts[0]?.width === "100%" ? "xs" : 0}
       borderTopWidth={1}
       borderColor="border"
       backgroundColor={total ? "track" : pressRow ? "transparent press:track" : undefined}

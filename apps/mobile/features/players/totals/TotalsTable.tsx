@@ -18,15 +18,6 @@ export function linesOf(players: readonly Player[], totals: readonly PlayerTotal
   });
 }
 
-const LEAST_WIDTH = 31;
-const DIGIT_WIDTH = 10;
-
-/** No wider than its figures need, so that names get the room and all six fit the narrowest phone. */
-function widthOf(lines: readonly PlayerLine[], figure: PlayerFigure, columns: number): number {
-  const digits = String(Math.max(0, ...lines.map((line) => line[figure]))).length;
-  return Math.max(columns > 4 ? LEAST_WIDTH : 44, digits * DIGIT_WIDTH + 6);
-}
-
 interface TotalsTableProps {
   label: string;
   lines: readonly PlayerLine[];
@@ -47,7 +38,7 @@ export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactN
       key: figure,
       title: t(`players.short.${figure}`),
       label: t(`players.figures.${figure}`),
-      width: widthOf(lines, figure, figures.length),
+      width: figures.length > 4 ? 31 : 44,
       render: (line) => line[figure],
       compare: (a, b) => a[figure] - b[figure],
     })),
