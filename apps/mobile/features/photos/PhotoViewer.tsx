@@ -60,9 +60,7 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (!agreed) return;
-    onClose();
-    if (photo) editor.remove("photo", photo).catch(toastError);
+    if (agreed && photo) editor.remove("photo", photo).catch(toastError);
   }
 
   return (

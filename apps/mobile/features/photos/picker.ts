@@ -1,6 +1,6 @@
 import type { PhotoFile } from "@ysr/client";
 import { confirm } from "@ysr/ui";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator } from "expo-image-manipulator";
 import {
   type ImagePickerOptions,
   launchCameraAsync,
@@ -10,6 +10,7 @@ import {
 } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { t } from "@/locales";
+import { encodePhoto } from "@/platform/photo-encoding";
 import { keepForUpload } from "@/platform/photo-files";
 
 export type PhotoSource = "library" | "camera";
@@ -44,8 +45,8 @@ export async function prepareUpload(uri: string): Promise<PhotoFile | null> {
   const image = await context.renderAsync().catch(() => null);
   try {
     if (!image) return null;
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-    return { name: await keepForUpload(jpeg.uri), width: jpeg.width, height: jpeg.height };
+    const saved = await encodePhoto(image, 0.85, uri);
+    return { name: await keepForUpload(saved.uri), width: saved.width, height: saved.height };
   } finally {
     image?.release();
     context.release();
