@@ -8,6 +8,7 @@ import { Sockets } from "./live/sockets";
 import { openParts, type Parts, type StandIns } from "./parts";
 import { announceBillingMode } from "./services/billing/entitlement";
 import { recheckGooglePurchases } from "./services/billing/google";
+import { keepRemovingExpired } from "./services/expiry";
 import { removeDiscardedFiles } from "./services/photos/files";
 import { noteRevisionsAtStart } from "./services/teams/lost";
 import { purgeDeleted } from "./services/purge";
@@ -33,6 +34,7 @@ async function serve(parts: Parts, held: AsyncDisposableStack): Promise<RunningS
   await noteRevisionsAtStart(parts);
   await announceBillingMode(parts);
   await removeDiscardedFiles(parts);
+  held.defer(await keepRemovingExpired(parts));
   await purgeDeleted(parts);
 
   const sockets = new Sockets(parts);

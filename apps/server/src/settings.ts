@@ -41,6 +41,7 @@ const variables = z.object({
   WRONG_CODES_PER_ACCOUNT_HOUR: rate(10),
   WRONG_CODES_PER_ADDRESS_HOUR: rate(100),
   REGISTRATIONS_PER_ADDRESS_HOUR: rate(500),
+  NEW_TEAMS_PER_ACCOUNT_DAY: rate(100),
 });
 
 export interface Settings {
@@ -72,6 +73,7 @@ export interface Settings {
   wrongCodesPerAccount: number;
   wrongCodesPerAddress: number;
   registrations: number;
+  newTeams: number;
   /** How long a socket may go without its token, and then without a ping. */
   socketTokenMs: number;
   socketSilenceMs: number;
@@ -112,6 +114,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     wrongCodesPerAccount: set.WRONG_CODES_PER_ACCOUNT_HOUR,
     wrongCodesPerAddress: set.WRONG_CODES_PER_ADDRESS_HOUR,
     registrations: set.REGISTRATIONS_PER_ADDRESS_HOUR,
+    newTeams: set.NEW_TEAMS_PER_ACCOUNT_DAY,
     socketTokenMs: 10_000,
     socketSilenceMs: 90_000,
   };

@@ -10,6 +10,7 @@ import * as erasure from "./migrations/20270110055131-erasure";
 import * as deletedAccounts from "./migrations/20270110055225-deleted-accounts";
 import * as rewinds from "./migrations/20270110055435-rewinds";
 import * as stepwiseDeletion from "./migrations/20270110060442-stepwise-deletion";
+import * as expiry from "./migrations/20270110060648-expiry";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -25,6 +26,7 @@ export const migrations: Record<string, Migration> = {
   "20270110055225-deleted-accounts": deletedAccounts,
   "20270110055435-rewinds": rewinds,
   "20270110060442-stepwise-deletion": stepwiseDeletion,
+  "20270110060648-expiry": expiry,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

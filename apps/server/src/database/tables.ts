@@ -71,7 +71,13 @@ export interface Tables {
   };
   verifications: AuthRow & { identifier: string; value: string; expiresAt: string };
   deletedAccounts: { id: string; deletedAt: string };
-  idempotencyKeys: { userId: string; key: string; recordId: string };
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    recordId: string;
+    teamId: string | null;
+    createdAt: string;
+  };
   serverState: { epoch: string; billing: string | null; erasuresDue: number };
   /** Files to remove. Those of an upload that is still on its way have a `keepUntil`. */
   discardedFiles: { path: string; keepUntil: string | null };

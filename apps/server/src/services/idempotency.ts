@@ -4,6 +4,7 @@ import type { Db } from "../database/tables";
 export interface Caller {
   userId: string;
   key?: string | undefined;
+  teamId?: string;
 }
 
 /** The id of the record that an earlier request with this key wrote. Undefined if there was none. */
@@ -24,9 +25,11 @@ export async function findRepeat(db: Db, { userId, key }: Caller): Promise<strin
  */
 export async function claimKey(trx: Db, caller: Caller, recordId = ""): Promise<string | undefined> {
   if (caller.key === undefined) return undefined;
+  // Outside a team, the only record that a write can name is the team that it made or joined.
+  const teamId = caller.teamId ?? (recordId || null);
   const { numInsertedOrUpdatedRows } = await trx
     .insertInto("idempotencyKeys")
-    .values({ userId: caller.userId, key: caller.key, recordId })
+    .values({ userId: caller.userId, key: caller.key, recordId, teamId, createdAt: new Date().toISOString() })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   return numInsertedOrUpdatedRows ? undefined : findRepeat(trx, caller);

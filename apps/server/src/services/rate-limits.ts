@@ -17,7 +17,7 @@ export interface Counter {
 }
 
 export type RateLimits = Record<
-  "failedSignIns" | "wrongCodesByAccount" | "wrongCodesByAddress" | "registrations",
+  "failedSignIns" | "wrongCodesByAccount" | "wrongCodesByAddress" | "registrations" | "newTeams",
   (key: string) => Counter
 >;
 
@@ -46,6 +46,7 @@ export function createRateLimits(settings: Settings, pool: Pool | null): RateLim
       60,
     ),
     registrations: limit("register", settings.registrations, "new accounts from one address", 60),
+    newTeams: limit("team", settings.newTeams, "new teams", 24 * 60),
   };
 }
 

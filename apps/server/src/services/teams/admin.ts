@@ -4,11 +4,13 @@ import type { Parts } from "../../parts";
 import { type Caller, claimKey } from "../idempotency";
 import { discardTeamFiles } from "../photos/files";
 import { purgeDeleted } from "../purge";
+import { spend } from "../rate-limits";
 import { NewId } from "../records/new-id";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
 import { describeTeam, isMember, noPlan, readTeamRow } from "./read";
 import { unusedShareCode } from "./share-code";
+import { requireRoomForTeam } from "./team-limit";
 
 type Input = Record<string, unknown>;
 
@@ -26,10 +28,12 @@ export function changeTeam(
 }
 
 /** Undefined for a repeat when the account is no longer in the team. */
-export function createTeam(parts: Parts, caller: Caller, input: Input): Promise<Team | undefined> {
+export async function createTeam(parts: Parts, caller: Caller, input: Input): Promise<Team | undefined> {
   const { userId } = caller;
   const newId = new NewId(input.id);
   const id = newId.value;
+  // A team's own tombstone stays for good, so making and deleting teams in turn needs a limit too.
+  await spend(parts.rateLimits.newTeams(userId));
   return transact(parts, async (trx, lockTeam) => {
     const ownTeam = async (teamId: string): Promise<Team | undefined> =>
       (await isMember(trx, teamId, userId))
@@ -46,6 +50,7 @@ export function createTeam(parts: Parts, caller: Caller, input: Input): Promise<
       throw current ? stale(current) : idTaken();
     }
 
+    await requireRoomForTeam(trx, userId);
     const at = new Date(parts.clock()).toISOString();
     const shareCode = await unusedShareCode(trx);
     const team = { ...fields, ...noPlan, inTrial: 0, renews: 0, id, shareCode, ownerId: userId, revision: 0 };
