@@ -64,10 +64,19 @@ test("a deleted team and a deleted account leave no text in the files within a m
   const before = await kept.changes();
   // Rows that share pages and grow are moved between pages, which leaves copies that a delete misses.
   const memoOf = (index, length) => `Memo-${index % 6}-`.repeat(length);
-  const matches = await times(240, (index) => teams[index % 6].add("matches", { memo: memoOf(index, 3) }));
-  await times(240, (index) =>
-    teams[index % 6].edit("matches", matches[index], { memo: memoOf(index, (index * 37) % 90) }),
-  );
+  const sample = await teams[0].add("matches");
+  await server.parts.commit(async (trx) => {
+    const row = await trx.selectFrom("matches").selectAll().where("id", "=", sample.id).executeTakeFirst();
+    for (let index = 0; index < 1500; index += 1) {
+      const copy = { id: `${index}`, teamId: teams[index % 6].id, memo: memoOf(index, (index * 7) % 30) };
+      await trx.insertInto("matches").values({ ...row, ...copy }).execute();
+    }
+    for (let step = 0; step < 1000; step += 1) {
+      const index = (step * 619) % 1500;
+      const memo = memoOf(index, (step * 37) % 90);
+      await trx.updateTable("matches").set({ memo }).where("id", "=", `${index}`).execute();
+    }
+  });
 
   for (const [index, team] of teams.entries()) {
     const texts = [`Team-${index}-`, `Memo-${index}-`];

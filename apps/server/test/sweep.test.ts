@@ -1,6 +1,8 @@
 import { expect, setDefaultTimeout, test } from "bun:test";
 import { cpSync, readdirSync } from "node:fs";
 import { join } from "node:path";
+import { openParts } from "../src";
+import { removeDiscardedFiles, storeFiles } from "../src/services/photos/files";
 import { newTeam } from "./support/client";
 import { days, installation } from "./support/server";
 
@@ -30,26 +32,40 @@ async function stalledUpload(site) {
     resumed.resolve();
     return answer;
   }
-  return { team, files, settled, resume };
+  /** As another process does it. Only PostgreSQL would let a whole second server start. */
+  async function sweep(skipMs = 0) {
+    const other = await openParts(server.parts.settings, { clock: () => Date.now() + skipMs });
+    await removeDiscardedFiles(other).finally(other.close);
+  }
+  return { team, files, settled, resume, sweep };
 }
 
 test("another server's sweep leaves an upload that is on its way", async () => {
   await using site = await installation();
-  const { files, resume } = await stalledUpload(site);
-  await site.start();
+  const { files, resume, sweep } = await stalledUpload(site);
+  await sweep();
   expect((await resume()).status).toBe(201);
-  await site.start({ clock: () => Date.now() + days(1) });
+  await sweep(days(1));
   expect(files()).toHaveLength(4);
 });
 
 test("the files of an upload that never finished are swept, and it cannot finish afterwards", async () => {
   await using site = await installation();
-  const { team, files, settled, resume } = await stalledUpload(site);
+  const { team, files, settled, resume, sweep } = await stalledUpload(site);
   expect(files()).toHaveLength(4);
-  await site.start({ clock: () => Date.now() + days(1) });
+  await sweep(days(1));
   expect(files()).toEqual(settled);
   expect((await resume()).status).toBe(503);
   expect(await team.list("photos")).toHaveLength(1);
+});
+
+test("a start sweeps the files that a crash left", async () => {
+  await using site = await installation();
+  const server = await site.start();
+  await storeFiles(server.parts, "team/cut-off.jpg", Buffer.from("full"), Buffer.from("small"));
+  await server.stop();
+  await site.start({ clock: () => Date.now() + days(1) });
+  expect(readdirSync(join(site.dataDir, "photos", "team"))).toEqual([]);
 });
 
 test("a server on the wrong database removes no photo", async () => {
