@@ -60,7 +60,9 @@ test.each(["expired", "code for someone else"])(
 
 test("an account is deleted during an outage at Apple", async () => {
   await using site = await installation();
-  const token = await signInWithCode(await site.start(apple.settings), "haru", "code for haru");
+  const before = await site.start(apple.settings);
+  const token = await signInWithCode(before, "haru", "code for haru");
+  await before.stop();
   const cutOff = clientOf(await site.start({ ...apple.settings, appleAuthUrl: apple.outageUrl }), token);
   await cutOff.ok("DELETE", "/account", {});
   expect((await cutOff.send("GET", "/account")).status).toBe(401);

@@ -69,7 +69,10 @@ test("a deleted team and a deleted account leave no text in the files within a m
     const row = await trx.selectFrom("matches").selectAll().where("id", "=", sample.id).executeTakeFirst();
     for (let index = 0; index < 1500; index += 1) {
       const copy = { id: `${index}`, teamId: teams[index % 6].id, memo: memoOf(index, (index * 7) % 30) };
-      await trx.insertInto("matches").values({ ...row, ...copy }).execute();
+      await trx
+        .insertInto("matches")
+        .values({ ...row, ...copy })
+        .execute();
     }
     for (let step = 0; step < 1000; step += 1) {
       const index = (step * 619) % 1500;
