@@ -1,12 +1,12 @@
 import type { OpenTeam } from "@ysr/client";
-import type { Match, Player, Video } from "@ysr/rules";
+import type { Match, Player, VideoFields } from "@ysr/rules";
 import { toastError } from "./errors";
 
 /** The records that a draft was typed for, from which it can be opened again if someone deletes them. */
 export interface About {
   match?: Match | undefined;
   player?: Player | undefined;
-  video?: Video | undefined;
+  video?: (VideoFields & { id: string }) | undefined;
 }
 
 type Drafts = OpenTeam["drafts"];

@@ -6,6 +6,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { PlanBanner } from "../plan/PlanBanner";
+import { LeftDrafts } from "./LeftDrafts";
 import { everything, ListFilters } from "./list/ListFilters";
 import { MatchList } from "./list/MatchList";
 
@@ -39,7 +40,12 @@ export function MatchesScreen(): ReactNode {
       title={t("matches.title")}
       subtitle={team.name}
       scroll={log.length === 0}
-      toolbar={log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
+      toolbar={
+        <>
+          <LeftDrafts />
+          {log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
+        </>
+      }
       fab={<Fab label={t("matches.add")} onPress={addMatch} />}
       footer={plan === "free" ? <PlanBanner /> : undefined}
     >

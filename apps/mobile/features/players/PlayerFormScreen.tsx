@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRecord } from "@ysr/client";
-import { type Player, playerSchema, positions, readNumber } from "@ysr/rules";
+import { type Player, type PlayerFields, positions, readNumber } from "@ysr/rules";
 import { Notice, Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -10,10 +10,12 @@ import { newId } from "@/platform/ids";
 import { FormSegments, FormText } from "../common/fields";
 import { goBack } from "../common/navigation";
 import { SaveButtons } from "../common/SaveButtons";
+import { useDraft } from "../common/useDraft";
 import { useLeaveGuard } from "../common/useLeaveGuard";
 import { useSubmit } from "../common/useSubmit";
 import { ProfileFields } from "../profile/ProfileFields";
-import { useProfileEdits } from "../profile/useProfileEdits";
+import { playerFormSchema, useProfileEdits } from "../profile/useProfileEdits";
+import { DraftNotice } from "../sync/DraftNotice";
 import { useRoster } from "./useRoster";
 
 interface PlayerFormProps {
@@ -21,33 +23,46 @@ interface PlayerFormProps {
   /** The player as the form opened; left out for a new one. */
   from: Player | undefined;
   onAnother: () => void;
+  /** Opens the form afresh on the player as they are now. */
+  onStartAgain: () => void;
 }
 
-function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
-  const profile = useProfileEdits(id);
-  const isDeleted = useRecord("player", id) === null && from !== undefined;
+function valuesOf(player: Player | undefined): Omit<PlayerFields, "number"> & { number: string } {
+  return {
+    name: player?.name ?? "",
+    number: String(player?.number ?? ""),
+    position: player?.position ?? "MF",
+    archived: player?.archived ?? false,
+  };
+}
+
+function PlayerForm({ id, from, onAnother, onStartAgain }: PlayerFormProps): ReactNode {
+  const current = useRecord("player", id) ?? undefined;
+  const isDeleted = !current && from !== undefined;
   const form = useForm({
-    resolver: zodResolver(playerSchema),
-    defaultValues: {
-      name: from?.name ?? "",
-      number: String(from?.number ?? ""),
-      position: from?.position ?? "MF",
-      archived: from?.archived ?? false,
-    },
+    resolver: zodResolver(playerFormSchema),
+    defaultValues: { ...valuesOf(from), clubs: {}, selections: {} },
   });
   const { control } = form;
-  const allowLeaving = useLeaveGuard(form.formState.isDirty || profile.dirty);
+  const profile = useProfileEdits(id, control);
+  const draft = useDraft(`player/${from?.id ?? "new"}`, form, {
+    saved: valuesOf(current ?? from),
+    about: { player: from },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || profile.dirty, draft.clear);
   const leave = (): void => goBack(from ? `/player/${from.id}` : "/players");
 
   const save = useSubmit(form, async (to) => {
     const target = isDeleted ? { id: newId() } : { id, from, isReviewed: true };
     if (!(await profile.saveWith({ kind: "player", to, ...target }))) return;
+    draft.clear();
     allowLeaving();
     if (isDeleted) router.dismissTo("/players");
     else leave();
   });
   const saveAndAdd = useSubmit(form, async (to) => {
     if (!(await profile.saveWith({ kind: "player", id, to }))) return;
+    draft.clear();
     toast(t("players.form.added", { name: to.name }), { tone: "success" });
     onAnother();
   });
@@ -71,6 +86,7 @@ function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
       }
     >
       {isDeleted && <Notice tone="warning">{t("players.form.deleted")}</Notice>}
+      <DraftNotice draft={draft} saved={current} onDiscarded={onStartAgain} />
       <FormText
         control={control}
         name="name"
@@ -104,7 +120,15 @@ function PlayerForm({ id, from, onAnother }: PlayerFormProps): ReactNode {
 }
 
 export function PlayerFormScreen({ player }: { player?: Player }): ReactNode {
-  const [from] = useState(player);
+  const [from, setFrom] = useState(player);
   const [id, setId] = useState(() => from?.id ?? newId());
-  return <PlayerForm key={id} id={id} from={from} onAnother={() => setId(newId())} />;
+  return (
+    <PlayerForm
+      key={from?.updatedAt ?? id}
+      id={id}
+      from={from}
+      onAnother={() => setId(newId())}
+      onStartAgain={() => setFrom(player)}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import type { Fields } from "@ysr/rules";
 import { Button, IconButton, List, ListRow, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
-import { type ComponentType, type ReactNode, useState } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { t } from "@/locales";
 import { newId } from "@/platform/ids";
 import { entryText, type HistoryKind, latestFirst } from "./history";
@@ -22,7 +22,7 @@ interface HistoryListProps<K extends HistoryKind> {
 }
 
 export function HistoryList<K extends HistoryKind>({ history, Sheet }: HistoryListProps<K>): ReactNode {
-  const [editing, setEditing] = useState<Partial<Entry<K>>>();
+  const { editing, setEditing } = history;
   const kind: HistoryKind = history.kind;
   const entries = [...history.entries].sort((a, b) => latestFirst(a.fields, b.fields));
 

@@ -41,7 +41,8 @@ function FaceField({ photo, picked, choose }: FaceEdits): ReactNode {
 
 /** Hidden on the free plan, unless the plan ended while something was being entered. */
 export function ProfileFields({ profile }: { profile: ProfileEdits }): ReactNode {
-  if (usePlan() === "free" && !profile.dirty) return null;
+  const isInUse = profile.dirty || profile.clubs.editing || profile.selections.editing;
+  if (usePlan() === "free" && !isInUse) return null;
   return (
     <>
       <FaceField {...profile.face} />

@@ -10,10 +10,16 @@ export interface Entry<K extends HistoryKind> {
   fields: Fields[K];
 }
 
+/** By id. */
+export type EntryEdits<K extends HistoryKind> = Record<string, Entry<K> & { isDropped?: true }>;
+
 export interface HistoryEdits<K extends HistoryKind> {
   kind: K;
   playerId: string;
   entries: Entry<K>[];
+  /** The entry whose sheet is open; empty for a new one. */
+  editing: Partial<Entry<K>> | undefined;
+  setEditing: (entry: Partial<Entry<K>> | undefined) => void;
   put: (entry: Entry<K>) => void;
   drop: (entry: Entry<K>) => void;
   saves: Save<K>[];
@@ -21,18 +27,28 @@ export interface HistoryEdits<K extends HistoryKind> {
 }
 
 /** A player's entries of one kind, with the form's unsaved changes over them. */
-export function useHistoryEdits<K extends HistoryKind>(kind: K, playerId: string): HistoryEdits<K> {
+export function useHistoryEdits<K extends HistoryKind>(
+  kind: K,
+  playerId: string,
+  { value: edits, onChange }: { value: EntryEdits<K>; onChange: (edits: EntryEdits<K>) => void },
+): HistoryEdits<K> {
   const saved = useRecordsUnder(kind, playerId);
-  const [edits, setEdits] = useState<Record<string, Entry<K> & { isDropped?: true }>>({});
+  const [editing, setEditing] = useState<Partial<Entry<K>>>();
   const untouched = saved.filter(({ id }) => !edits[id]).map((from) => ({ id: from.id, from, fields: from }));
   const kept = Object.values(edits).filter(({ isDropped }) => !isDropped);
   return {
     kind,
     playerId,
     entries: [...untouched, ...kept],
-    put: (entry) => setEdits((all) => ({ ...all, [entry.id]: entry })),
-    drop: (entry) => setEdits((all) => ({ ...all, [entry.id]: { ...entry, isDropped: true } })),
-    saves: kept.map(({ id, from, fields }) => ({ kind, id, from, to: fields, isReviewed: true })),
+    editing,
+    setEditing,
+    put: (entry) => onChange({ ...edits, [entry.id]: entry }),
+    drop: (entry) => onChange({ ...edits, [entry.id]: { ...entry, isDropped: true } }),
+    // An entry that someone has deleted meanwhile is added again, and a draft's may name an id that was never saved.
+    saves: kept.map(({ id, from, fields }) => {
+      const to = { ...fields, playerId };
+      return saved.some((entry) => entry.id === id) ? { kind, from, to, isReviewed: true } : { kind, to };
+    }),
     removals: Object.values(edits).flatMap(({ from, isDropped }) => (from && isDropped ? [from] : [])),
   };
 }

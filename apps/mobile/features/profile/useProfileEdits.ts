@@ -1,12 +1,22 @@
 import { type Save, useEditor } from "@ysr/client";
-import type { Photo } from "@ysr/rules";
+import { type Photo, playerSchema } from "@ysr/rules";
 import { toast } from "@ysr/ui";
 import { useEffect, useState } from "react";
+import { type Control, useController } from "react-hook-form";
+import * as z from "zod";
 import { t } from "@/locales";
 import { discardPicked, photoFiles } from "@/platform/photo-files";
 import { prepareUpload } from "../photos/picker";
 import { usePhotos } from "../photos/usePhotos";
-import { type HistoryEdits, useHistoryEdits } from "./useHistoryEdits";
+import { type EntryEdits, type HistoryEdits, useHistoryEdits } from "./useHistoryEdits";
+
+/** The unsaved history entries are values of the player form, so that its draft has them. */
+export const playerFormSchema = playerSchema.extend({
+  clubs: z.custom<EntryEdits<"clubHistory">>(),
+  selections: z.custom<EntryEdits<"trainingCentre">>(),
+});
+
+type PlayerControl = Control<z.input<typeof playerFormSchema>, unknown, z.output<typeof playerFormSchema>>;
 
 export interface FaceEdits {
   /** The saved photo, unless it is to be replaced or removed. */
@@ -28,11 +38,15 @@ export interface ProfileEdits {
 }
 
 /** The paid part of the player form. Nothing is stored until the form is saved. */
-export function useProfileEdits(playerId: string): ProfileEdits {
+export function useProfileEdits(playerId: string, control: PlayerControl): ProfileEdits {
   const editor = useEditor();
   const photos = usePhotos(playerId);
-  const clubs = useHistoryEdits("clubHistory", playerId);
-  const selections = useHistoryEdits("trainingCentre", playerId);
+  const clubs = useHistoryEdits("clubHistory", playerId, useController({ control, name: "clubs" }).field);
+  const selections = useHistoryEdits(
+    "trainingCentre",
+    playerId,
+    useController({ control, name: "selections" }).field,
+  );
   const [chosen, choose] = useState<string | null>();
   useEffect(() => (chosen ? () => discardPicked(chosen) : undefined), [chosen]);
   const entries = [...clubs.saves, ...selections.saves];

@@ -21,14 +21,15 @@ function placeToFix(write: Write): Href {
   const fields = fieldsAfter(write);
   if (write.kind === "match") return `/match/${write.recordId}/edit`;
   if (write.kind === "player") return `/player/${write.recordId}/edit`;
+  if ("url" in fields) return `/match/${fields.matchId}?video=${write.recordId}`;
   if ("periods" in fields) return `/match/${fields.matchId}/stats`;
   if ("matchId" in fields && fields.matchId) return `/match/${fields.matchId}`;
   return "playerId" in fields ? `/player/${fields.playerId}/edit` : "/team";
 }
 
-/** Nothing that the user can change will bring back a deleted record, or the player of a stats row. */
-function canBeFixed({ kind }: Write, { code, problems }: Refusal): boolean {
-  return code !== "not_found" && !(kind === "stat" && Object.values(problems).includes("playerUnknown"));
+/** The forms for links and stats can save an edit whose link or player was deleted as something new. */
+function canBeFixed({ kind }: Write, { code }: Refusal): boolean {
+  return code !== "not_found" || kind === "video" || kind === "stat";
 }
 
 export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusal }): ReactNode {

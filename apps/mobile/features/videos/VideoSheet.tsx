@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor, useRecord, useRecordsUnder } from "@ysr/client";
+import { useEditor, useRecord, useRecordsUnder, useTable } from "@ysr/client";
 import {
   hasSeveralAddresses,
   inputLimits,
   inVideoOrder,
   parseVideoLink,
-  type Video,
+  type VideoFields,
   videoSchema,
 } from "@ysr/rules";
 import { Button, Column, Notice, Text } from "@ysr/ui";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 import { t } from "@/locales";
@@ -23,10 +23,12 @@ import { useSubmit } from "../common/useSubmit";
 import { DraftNotice } from "../sync/DraftNotice";
 import { linkInWords } from "./words";
 
+export type OpenedLink = VideoFields & { id: string };
+
 interface VideoSheetProps {
   matchId: string;
   /** The link as it was when the sheet opened; left out for a new one. */
-  video?: Video | undefined;
+  video?: OpenedLink | undefined;
   onClose: () => void;
 }
 
@@ -38,9 +40,18 @@ const formSchema = videoSchema
   .pick({ title: true, memo: true })
   .extend({ url: oneLink.pipe(videoSchema.shape.url) });
 
+function valuesOf(video: VideoFields | undefined): Record<"url" | "title" | "memo", string> {
+  return { url: video?.url ?? "", title: video?.title ?? "", memo: video?.memo ?? "" };
+}
+
 export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactNode {
   const editor = useEditor();
-  const isMatchDeleted = useRecord("match", matchId) === null;
+  const matches = useTable("match");
+  const current = useRecord("video", video?.id) ?? undefined;
+  const [from] = useState(current);
+  const deleted = !matches.get(matchId)
+    ? t("sync.deletedWhileOpen")
+    : video && !current && t("videos.deleted");
   const videos = inVideoOrder(useRecordsUnder("video", matchId));
   const others = videos.filter(({ id }) => id !== video?.id);
   const form = useForm({
@@ -50,15 +61,18 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
           path: ["url"],
           error: "linkAlreadyAdded",
         })
-        .refine(() => video !== undefined || others.length < inputLimits.videosPerMatch, {
+        .refine(() => current !== undefined || others.length < inputLimits.videosPerMatch, {
           path: ["url"],
           error: "tooManyLinks",
         }),
     ),
-    defaultValues: { url: video?.url ?? "", title: video?.title ?? "", memo: video?.memo ?? "" },
+    defaultValues: valuesOf(video),
   });
   const { control } = form;
-  const draft = useDraft(`video/${video?.id ?? matchId}`, form);
+  const draft = useDraft(`video/${video?.id ?? matchId}`, form, {
+    saved: current && valuesOf(current),
+    about: { match: matches.lastSeen(matchId), video },
+  });
   const link = parseVideoLink(useWatch({ control, name: "url" }));
 
   function close(): void {
@@ -68,7 +82,13 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
 
   const submission = useSubmit(form, async (typed) => {
     const sortOrder = video?.sortOrder ?? (videos.at(-1)?.sortOrder ?? -1) + 1;
-    await editor.save({ kind: "video", from: video, to: { ...typed, matchId, sortOrder }, isReviewed: true });
+    await editor.save({
+      kind: "video",
+      from: current && from,
+      to: { ...typed, matchId, sortOrder },
+      isReviewed: true,
+    });
+    if (video && !current) await editor.discard(editor.refusedSaves("video", video.id));
     close();
   });
 
@@ -86,8 +106,8 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
       dirty={form.formState.isDirty}
       onClose={close}
     >
-      {isMatchDeleted && <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>}
-      {draft.restored && <DraftNotice draft={draft} saved={video} />}
+      {deleted && <Notice tone="warning">{deleted}</Notice>}
+      <DraftNotice draft={draft} saved={current} onDiscarded={current === from ? undefined : onClose} />
       <Column gap="sm">
         <FormText
           control={control}

@@ -13,7 +13,7 @@ export const common = {
   loading: "Loading…",
   noOptions: "Nothing found",
   draftRestored: "Your unsaved entries are back.",
-  draftOvertaken: "Since you typed them, the team has saved this. Saving replaces it.",
+  draftOvertaken: "The team has saved this since you began. Saving replaces it.",
   discardDraft: "Discard my entries",
   remove: "Remove",
   retry: "Retry",

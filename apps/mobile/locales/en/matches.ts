@@ -35,6 +35,8 @@ export const matches = {
     addFirst: "Add the first match",
     noneFound: "No matches fit",
     noneFoundHint: "Try other words, or clear the filters.",
+    leftDraft: "You have unsaved entries for something that was deleted",
+    openDraft: "Open",
     clearFilters: "Clear filters",
   },
   detail: {

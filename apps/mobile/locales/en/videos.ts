@@ -3,6 +3,7 @@ export const videos = {
   empty: "Link a video on YouTube, Vimeo, Veo or Hudl.",
   add: "Add video link",
   edit: "Edit video link",
+  deleted: "Someone deleted this link. Save to add it again with what is shown here.",
   link: "Link",
   sites: "YouTube, Vimeo, Veo or Hudl",
   paste: "Paste",

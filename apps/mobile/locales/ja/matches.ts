@@ -36,6 +36,8 @@ export const matches: Translation<"matches"> = {
     addFirst: "最初の試合を追加",
     noneFound: "該当する試合がありません",
     noneFoundHint: "別の言葉で探すか、絞り込みを解除してください。",
+    leftDraft: "削除された記録に、保存していない入力があります",
+    openDraft: "開く",
     clearFilters: "絞り込みを解除",
   },
   detail: {

@@ -5,6 +5,7 @@ export const videos: Translation<"videos"> = {
   empty: "YouTube・Vimeo・Veo・Hudlの動画リンクを追加できます。",
   add: "動画リンクを追加",
   edit: "動画リンクを編集",
+  deleted: "このリンクは削除されました。保存すると、この内容で追加し直します。",
   link: "リンク",
   sites: "YouTube・Vimeo・Veo・Hudl",
   paste: "貼り付け",

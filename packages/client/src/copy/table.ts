@@ -49,6 +49,11 @@ export class Table<K extends Kind> {
     this.byParent.set(parentId, record ? [...others, record] : others);
   }
 
+  /** Lets `lastSeen` find a record that was deleted before the app was opened. */
+  remember(record: RecordOf<K>): void {
+    this.gone.set(record.id, record);
+  }
+
   view(): TableView<K> {
     let all: RecordOf<K>[] | undefined;
     return (this.current ??= {

@@ -19,6 +19,10 @@ export class Shelf<Value> {
     return this.values.get(name);
   }
 
+  names(): string[] {
+    return [...this.values.keys()];
+  }
+
   all(): Value[] {
     return [...this.values.values()];
   }

@@ -1,6 +1,6 @@
 import { PauseWhile, useRecord, useTeam } from "@ysr/client";
 import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
-import { Screen, toast } from "@ysr/ui";
+import { Notice, Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { memo, type ReactNode, useEffect, useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -83,7 +83,8 @@ export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEdito
     resolver: matchResolver(timeZone, from),
     defaultValues: start,
   });
-  const current = useRecord("match", from?.id) ?? from;
+  const stored = useRecord("match", from?.id);
+  const current = stored ?? from;
   const draft = useDraft(`match/${from?.id ?? "new"}`, form, {
     // A new match has no other editor, and its starting values depend on the moment, so it is kept whole.
     groups: from ? togetherInEdit : [Object.keys(start)],
@@ -133,6 +134,7 @@ export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEdito
       onBack={() => goBack(from ? `/match/${from.id}` : "/")}
       footer={footer}
     >
+      {from && !stored && <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>}
       <DraftNotice draft={draft} saved={current} onDiscarded={onStartAgain} />
       {/* The save itself changes the team, and the form is about to close. */}
       <PauseWhile paused={busy || saved}>

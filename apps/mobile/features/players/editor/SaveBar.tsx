@@ -28,14 +28,15 @@ export function SaveBar({ lineUp, players }: { lineUp: LineUp; players: readonly
       return scrollToError();
     }
     const saves = lineUp.saves(({ id }) => editor.refusedSaves("stat", id).length > 0);
+    const kept = saves.filter(({ to }) => players.some(({ id }) => id === to.playerId));
     const losses = players
       .filter(({ id }) => lineUp.isCut(id))
       .map(({ name }) => t("players.editor.noLongerFit", { name }));
+    if (kept.length < saves.length) losses.push(t("players.editor.deletedLoss"));
     if (losses.length > 0 && !(await confirmLosses(losses))) return;
     setBusy(true);
     try {
-      // A draft can outlive a player who has been deleted since.
-      await editor.saveAll(saves.filter(({ to }) => players.some(({ id }) => id === to.playerId)));
+      await editor.saveAll(kept);
       allowLeaving();
       lineUp.clear();
       goBack(`/match/${lineUp.match.id}`);

@@ -8,6 +8,7 @@ import { goBack } from "../../common/navigation";
 import { UpsellCard } from "../../plan/UpsellCard";
 import { NoPlayers } from "../NoPlayers";
 import { useAllPlayers } from "../useRoster";
+import { DeletedPlayers } from "./DeletedPlayers";
 import { PlayerRow } from "./PlayerRow";
 import { SaveBar } from "./SaveBar";
 import { ShortCuts } from "./ShortCuts";
@@ -43,6 +44,7 @@ function StatsEditor({ match }: { match: Match }): ReactNode {
       onBack={() => goBack(`/match/${match.id}`)}
       footer={players.length > 0 && <SaveBar lineUp={lineUp} players={players} />}
     >
+      <DeletedPlayers lineUp={lineUp} players={players} />
       {players.length === 0 ? (
         <NoPlayers />
       ) : (

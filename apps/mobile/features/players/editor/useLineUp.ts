@@ -17,7 +17,7 @@ import {
 } from "@ysr/rules";
 import { useEffect, useMemo, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
-import { toastError } from "../../common/errors";
+import { keepDraft, readDraft } from "../../common/drafts";
 
 interface Edit {
   /** The record that the changes were typed over; none for a new row. */
@@ -41,6 +41,8 @@ export interface LineUp {
   update: (rows: readonly StatFields[]) => void;
   /** For the rows that were edited, and those that the server refused. */
   saves: (isRefused: (row: Stat) => boolean) => Save<"stat">[];
+  /** Drops the unsaved entries for a player. */
+  forget: (playerId: string) => void;
   clear: () => void;
 }
 
@@ -112,7 +114,22 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
     });
   }
 
-  return { match, edits, rowOf, problemsOf, isCut, update, saves, clear: () => edits.setState({}, true) };
+  function forget(playerId: string): void {
+    const { [playerId]: _, ...others } = edits.getState();
+    edits.setState(others, true);
+  }
+
+  return {
+    match,
+    edits,
+    rowOf,
+    problemsOf,
+    isCut,
+    update,
+    saves,
+    forget,
+    clear: () => edits.setState({}, true),
+  };
 }
 
 /** A match's rows with the user's unsaved entries over them. The entries survive a restart. */
@@ -120,17 +137,14 @@ export function useLineUp(match: Match): LineUp {
   const { drafts } = useOpenTeam();
   const saved = useRecordsUnder("stat", match.id);
   const draftName = `stats/${match.id}`;
-  const [edits] = useState(() =>
-    createStore<Edits>(() => (drafts.get(draftName) as Edits | undefined) ?? {}),
-  );
+  const [edits] = useState(() => createStore<Edits>(() => readDraft<Edits>(drafts, draftName)?.typed ?? {}));
 
   useEffect(
     () =>
-      edits.subscribe((all) => {
-        const keeping = Object.keys(all).length > 0 ? drafts.set(draftName, all) : drafts.remove(draftName);
-        keeping.catch(toastError);
-      }),
-    [drafts, draftName, edits],
+      edits.subscribe((all) =>
+        keepDraft(drafts, draftName, Object.keys(all).length > 0 ? all : undefined, { match }),
+      ),
+    [drafts, draftName, edits, match],
   );
 
   return useMemo(() => lineUpOf(match, saved, edits), [match, saved, edits]);
