@@ -1,8 +1,5 @@
-import type { Page } from "@playwright/test";
+import { button, field } from "./support/find";
 import { expect, expectAccessible, test } from "./support/fixtures";
-
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 
 test("the player form's draft survives a reload, and its club sheet the plan's end", async ({
   page,

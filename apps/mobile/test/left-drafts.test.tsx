@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { aRecord, aTeam, openApp, press } from "./support/app";
 
 const match = aRecord("match");
@@ -20,10 +20,12 @@ test("refused entries for a deleted player can be given to another", async () =>
   const app = await openApp("/sync", { team, records: [match, aoi] });
   const { editor, queue } = app.client.account.state.getState().selected;
   const periods = [{ start: "starter" }, { start: "none" }];
-  await editor.save({ kind: "stat", to: { matchId: match.id, playerId: deleted.id, goals: 2, periods } });
+  await act(() =>
+    editor.save({ kind: "stat", to: { matchId: match.id, playerId: deleted.id, goals: 2, periods } }),
+  );
   const [write] = queue.writes;
   const why = { code: "invalid", message: "", problems: { playerId: "playerUnknown" }, limit: null };
-  await queue.change({ remove: [write], add: [{ ...write, refusal: why }] });
+  await act(() => queue.change({ remove: [write], add: [{ ...write, refusal: why }] }));
 
   await press("Fix");
   await press(/Give them to/);

@@ -4,9 +4,9 @@ import {
   pickFields,
   losesEntries,
   type MatchFields,
+  mergeEdit,
   minutesPlayed,
   resultOf,
-  sameValue,
   type Stat,
 } from "@ysr/rules";
 import { confirm } from "@ysr/ui";
@@ -36,10 +36,8 @@ export function lossesOf(values: MatchValues, from: MatchFields | undefined, to:
 
 /** The match as it will be once the user's changes are laid over what the team has saved by now. */
 export function afterSave(from: MatchFields, to: MatchFields, current: MatchFields): MatchFields {
-  const after = { ...current, ...pickFields<"match">(to, changedFields("match", from, to)) };
-  const sameShootOut = sameValue(resultOf(after)?.shootOut, resultOf(current)?.shootOut);
-  const leftKicksAlone = from.kicks.length + to.kicks.length === 0;
-  return leftKicksAlone && sameShootOut ? { ...after, kicks: current.kicks } : after;
+  const changes = pickFields<"match">(to, changedFields("match", from, to));
+  return { ...current, ...mergeEdit("match", { seen: from, changes }, current) };
 }
 
 /** The players' rows whose minutes no longer fit the match. */
