@@ -1,4 +1,7 @@
 import { expect, setDefaultTimeout, test } from "bun:test";
+import { Database } from "bun:sqlite";
+import { cpSync } from "node:fs";
+import { join } from "node:path";
 import { sql } from "kysely";
 import { clientOf, countOf, keyed, newTeam, readySocket, signInAgain, signUp, times } from "./support/client";
 import { days, installation } from "./support/server";
@@ -95,4 +98,29 @@ test("an account keeps its newest 100,000 keys", async () => {
     server.parts.db,
   );
   expect(rows).toEqual([{ kept: 100_000, oldest: "key1000600" }]);
+});
+
+test("what the first release kept of a deleted team is cleared away too", async () => {
+  await using site = await installation();
+  cpSync(join(import.meta.dir, "../../../packages/client/test/fixtures/0.1.0/server"), site.dataDir, {
+    recursive: true,
+  });
+  const released = new Database(join(site.dataDir, "database.sqlite"));
+  released.run(
+    `insert into changes values ('gone', 'gone', 'team', 1, 1), ('its-match', 'gone', 'match', 2, 1)`,
+  );
+  released.run(`insert into idempotencyKeys select id, 'its-key', 'its-match' from users limit 1`);
+  const [keys, changes] = ["idempotencyKeys", "changes"].map((table) =>
+    released.query(`select * from ${table}`).all(),
+  );
+  released.close();
+
+  const server = await site.start({ databaseUrl: undefined, clock: () => Date.now() + days(31) });
+  const namesOf = (rows) => rows.map((row) => row.key ?? row.id).sort();
+  expect(namesOf(await rowsOf(server, "idempotencyKeys"))).toEqual(
+    namesOf(keys).filter((key) => key !== "its-key"),
+  );
+  expect(namesOf(await rowsOf(server, "changes"))).toEqual(
+    namesOf(changes).filter((id) => id !== "its-match"),
+  );
 });
