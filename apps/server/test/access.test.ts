@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from "bun:test";
+import { beforeAll, beforeEach, expect, test } from "bun:test";
 import { createApp } from "../src/app";
 import { createResetLink } from "../src";
 import { appleIdForFile } from "./support/apple-id";
@@ -94,6 +94,11 @@ async function newPeople() {
 }
 
 beforeAll(async () => (people = await newPeople()));
+
+// An account can own 50 teams, and a test makes up to six.
+beforeEach(async () => {
+  if ((await people.owner.get("/teams")).length > 40) people.owner = await signUp(server);
+});
 
 /** A fresh team with a record of the kind that the route names. */
 async function stage(route, { member, owner, bystander }) {
