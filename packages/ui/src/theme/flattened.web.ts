@@ -17,6 +17,9 @@ interface Looks {
   element?: { tag: string; attributes: Props };
 }
 
+/** Far more than the app has. Past it a prop is following the data, and the component starts afresh. */
+const mostLooks = 2000;
+
 const atRest: TamaguiComponentState = {
   hover: false,
   focus: false,
@@ -59,10 +62,11 @@ function pressing(onPress: unknown): (event: MouseEvent) => void {
 /**
  * Draws a plain element with the classes that Tamagui gave for the same style props before, since working
  * them out is most of the cost of a screen. A prop that is not a plain value, such as `onLayout`, gets the
- * full component.
+ * full component. Tamagui does not document the functions used, so its version is pinned and a test compares the two.
  */
 export function flattened(component: Styled): ComponentType<Props> {
   const known: Looks = { next: new Map() };
+  let count = 0;
   return function Flattened(props: Props): ReactNode {
     let looks = known;
     const content: Props = {};
@@ -73,6 +77,10 @@ export function flattened(component: Styled): ComponentType<Props> {
       else if (typeof value === "object" || typeof value === "function")
         return createElement(component, props);
       else looks = branch(branch(looks, name), value);
+    }
+    if (!looks.element && ++count > mostLooks) {
+      known.next.clear();
+      count = 0;
     }
     const { tag, attributes } = (looks.element ??= resolve(component.staticConfig, props));
     return createElement(tag, { ...attributes, ...content });
