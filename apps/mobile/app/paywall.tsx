@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from "@/features/plan/PaywallScreen";
+export { PaywallScreen as default } from "@/screens/PaywallScreen";

@@ -26,6 +26,6 @@ export function preloadFirstScreen(): void {
 export function preloadOtherScreens(): void {
   preloading ??= setTimeout(async () => {
     await preload(routes.keys());
-    await Promise.allSettled([import("@/features/stats/Bars"), keepForOffline()]);
+    await Promise.allSettled([import("@/features/charts/Bars"), keepForOffline()]);
   }, FIRST_SCREEN_MS);
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { matchResolver } from "@/features/matches/form/reading";
-import { followingValues, valuesOf } from "@/features/matches/form/values";
+import { matchResolver } from "@/features/match-form/reading";
+import { followingValues, valuesOf } from "@/features/match-form/values";
 import { aRecord, aTeam, openApp, press } from "./support/app";
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { statId } from "@ysr/rules";
-import * as roster from "@/features/players/useRoster";
+import * as roster from "@/features/roster/useRoster";
 import { aRecord, aTeam, openApp, press } from "./support/app";
 
 const match = aRecord("match", { goalsFor: 2, goalsAgainst: 0 });

@@ -3,7 +3,7 @@ import { joinSchema, teamSchema } from "@ysr/rules";
 import { openURL } from "expo-linking";
 import { Platform, Share } from "react-native";
 import { shiftMonth, weeksOf } from "@/features/calendar/month";
-import { timeZoneOptions } from "@/features/team/time-zones";
+import { timeZoneOptions } from "@/features/team-admin/time-zones";
 import { aRecord, openApp, press } from "./support/app";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));

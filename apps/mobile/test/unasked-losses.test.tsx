@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { statId } from "@ysr/rules";
-import { afterSave } from "@/features/matches/form/losses";
+import { afterSave } from "@/features/match-form/losses";
 import { aRecord, aTeam, openApp, press } from "./support/app";
 
 const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();

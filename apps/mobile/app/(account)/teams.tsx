@@ -1,1 +1,1 @@
-export { TeamSelectScreen as default } from "@/features/teams/TeamSelectScreen";
+export { TeamSelectScreen as default } from "@/screens/TeamSelectScreen";

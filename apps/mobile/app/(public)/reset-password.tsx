@@ -1,1 +1,1 @@
-export { ResetPasswordScreen as default } from "@/features/account/ResetPasswordScreen";
+export { ResetPasswordScreen as default } from "@/screens/ResetPasswordScreen";

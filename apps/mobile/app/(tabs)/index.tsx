@@ -1,1 +1,1 @@
-export { MatchesScreen as default } from "@/features/matches/MatchesScreen";
+export { MatchesScreen as default } from "@/screens/MatchesScreen";

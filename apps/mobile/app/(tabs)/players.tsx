@@ -1,1 +1,1 @@
-export { PlayersScreen as default } from "@/features/players/PlayersScreen";
+export { PlayersScreen as default } from "@/screens/PlayersScreen";

@@ -1,1 +1,1 @@
-export { StatsScreen as default } from "@/features/stats/StatsScreen";
+export { StatsScreen as default } from "@/screens/StatsScreen";

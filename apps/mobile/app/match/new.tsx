@@ -1,1 +1,1 @@
-export { NewMatchScreen as default } from "@/features/matches/NewMatchScreen";
+export { NewMatchScreen as default } from "@/screens/NewMatchScreen";

@@ -1,1 +1,1 @@
-export { PlayerFormScreen as default } from "@/features/players/PlayerFormScreen";
+export { PlayerFormScreen as default } from "@/screens/PlayerFormScreen";

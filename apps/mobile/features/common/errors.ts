@@ -3,7 +3,7 @@ import { toast } from "@ysr/ui";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { t } from "@/locales";
 import type { common } from "@/locales/en/common";
-import { openPaywallFor } from "../plan/paywall";
+import { openPaywallFor } from "./paywall";
 
 type Sentence = keyof typeof common.errors;
 

@@ -2,7 +2,7 @@ import { ApiError } from "@ysr/client";
 import { ErrorCard, scrollToError } from "@ysr/ui";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { openPaywallFor } from "../plan/paywall";
+import { openPaywallFor } from "./paywall";
 import { errorMessage, showProblems } from "./errors";
 
 export interface Submission {

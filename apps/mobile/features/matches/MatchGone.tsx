@@ -3,7 +3,7 @@ import { Button, EmptyState, Screen } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack, startAt } from "../common/navigation";
-import { UnsavedMemo } from "../videos/MemoSection";
+import { UnsavedMemo } from "../memo/MemoSection";
 
 export function MatchGone({ id }: { id: string }): ReactNode {
   const deleted = useTable("match").lastSeen(id);

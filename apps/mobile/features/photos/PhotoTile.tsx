@@ -7,7 +7,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
 import { Image, StyleSheet } from "react-native";
 import { t } from "@/locales";
-import { useRetry } from "../sync/useRetry";
+import { useRetry } from "../record-status/useRetry";
 import { usePicture, useUpload } from "./usePhotos";
 
 const SIZE = 132;

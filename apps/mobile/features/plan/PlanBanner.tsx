@@ -2,7 +2,7 @@ import { Badge, Icon, Tappable, Text } from "@ysr/ui";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { openPaywall } from "./paywall";
+import { openPaywall } from "../common/paywall";
 
 /** The free plan's only ad. It is the app's own, so nothing is fetched or tracked. */
 export function PlanBanner(): ReactNode {

@@ -3,7 +3,7 @@ import { List, ListRow, Section } from "@ysr/ui";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { openPaywall } from "./paywall";
+import { openPaywall } from "../common/paywall";
 import { renewalInWords } from "./words";
 
 export function PlanSection(): ReactNode {

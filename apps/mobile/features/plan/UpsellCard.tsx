@@ -3,7 +3,7 @@ import { Button, Card, Icon, Row, Text } from "@ysr/ui";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { openPaywall } from "./paywall";
+import { openPaywall } from "../common/paywall";
 import { limitInWords } from "./words";
 
 /** Stands where a paid feature would be. */

@@ -6,9 +6,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { UpsellCard } from "../plan/UpsellCard";
-import { GoalTally } from "./GoalTally";
+import { GoalTally } from "../roster/GoalTally";
 import { linesOf, TotalsTable } from "./totals/TotalsTable";
-import { useAllPlayers } from "./useRoster";
+import { useAllPlayers } from "../roster/useRoster";
 
 const figures = ["goals", "assists", "blocks", "minutes"] as const;
 

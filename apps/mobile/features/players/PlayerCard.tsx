@@ -5,7 +5,7 @@ import { t } from "@/locales";
 import { UploadBadge } from "../photos/PhotoTile";
 import { usePhotos } from "../photos/usePhotos";
 import { usePhotoViewer } from "../photos/usePhotoViewer";
-import { PlayerAvatar } from "./PlayerAvatar";
+import { PlayerAvatar } from "../roster/PlayerAvatar";
 
 export function PlayerCard({ player }: { player: Player }): ReactNode {
   const faces = usePhotos(player.id).slice(-1);

@@ -6,12 +6,12 @@ import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { useWarmUp } from "../common/useWarmUp";
-import { useNow } from "../matches/useNow";
+import { useNow } from "../common/useNow";
 import { UpsellCard } from "../plan/UpsellCard";
-import { shareCsv } from "../stats/csv";
+import { shareCsv } from "../common/csv";
 import { PlayingShares } from "./totals/PlayingShares";
 import { linesOf, type PlayerLine, TotalsTable } from "./totals/TotalsTable";
-import { useAllPlayers } from "./useRoster";
+import { useAllPlayers } from "../roster/useRoster";
 
 const views = ["table", "playingTime"] as const;
 

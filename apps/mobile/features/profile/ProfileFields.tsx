@@ -8,7 +8,7 @@ import { toastError } from "../common/errors";
 import { AddPhotoButtons } from "../photos/AddPhotoButtons";
 import { type PhotoSource, pickPhotos } from "../photos/picker";
 import { ClubSheet } from "./ClubSheet";
-import { Face, RoundPicture } from "./Face";
+import { Face, RoundPicture } from "../roster/Face";
 import { HistoryList } from "./HistoryList";
 import { TrainingCentreSheet } from "./TrainingCentreSheet";
 import type { FaceEdits, ProfileEdits } from "./useProfileEdits";

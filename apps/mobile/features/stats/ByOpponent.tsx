@@ -3,7 +3,7 @@ import { Section } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { RecordTable } from "./RecordTable";
-import type { StatsPartProps } from "./useMatchesSheet";
+import type { StatsPartProps } from "../results/useMatchesSheet";
 
 export function ByOpponent({
   matches,

@@ -5,8 +5,8 @@ import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
-import { resultName, typeName } from "../matches/words";
-import { type CsvRow, shareCsv } from "./csv";
+import { resultName, typeName } from "../results/words";
+import { type CsvRow, shareCsv } from "../common/csv";
 
 function headings(): CsvRow {
   return [

@@ -4,7 +4,7 @@ import { Column, Section } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
 import { RecordStrip } from "./RecordTiles";
-import { useMatchesSheet } from "./useMatchesSheet";
+import { useMatchesSheet } from "../results/useMatchesSheet";
 
 export function HeadToHead({ opponent }: { opponent: string }): ReactNode {
   const log = useMatchLog();

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
-import { outcomeTones, resultLetter, resultName, scoreText } from "../matches/words";
+import { outcomeTones, resultLetter, resultName, scoreText } from "../results/words";
 
 export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): ReactNode {
   return (

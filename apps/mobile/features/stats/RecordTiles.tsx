@@ -3,7 +3,7 @@ import { type ColorName, StatStrip, StatTile } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { figureText, type RecordFigure } from "./figures";
-import type { ShowMatches } from "./useMatchesSheet";
+import type { ShowMatches } from "../results/useMatchesSheet";
 
 const colors: Partial<Record<RecordFigure, ColorName>> = {
   wins: "success",

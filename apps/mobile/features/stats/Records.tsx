@@ -3,8 +3,8 @@ import { List, ListRow, Section } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
-import { scoreText } from "../matches/words";
-import type { StatsPartProps } from "./useMatchesSheet";
+import { scoreText } from "../results/words";
+import type { StatsPartProps } from "../results/useMatchesSheet";
 
 function daysOf(run: readonly LoggedMatch[]): string {
   const ends = [run.at(-1), run[0]].flatMap((entry) => (entry ? [formatDay(entry.day, "medium")] : []));

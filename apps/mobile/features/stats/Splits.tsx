@@ -13,10 +13,10 @@ import { Button, Section } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
-import { typeName } from "../matches/words";
-import { BarChart } from "./BarChart";
+import { typeName } from "../results/words";
+import { BarChart } from "../charts/BarChart";
 import { RecordTable } from "./RecordTable";
-import type { StatsPartProps } from "./useMatchesSheet";
+import type { StatsPartProps } from "../results/useMatchesSheet";
 
 interface SplitTableProps<Key> extends StatsPartProps {
   label: string;

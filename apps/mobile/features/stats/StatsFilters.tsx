@@ -2,7 +2,7 @@ import { type MatchFilter, nameKey } from "@ysr/rules";
 import { Column, Row, Select } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { SeasonFilter, TypeFilter } from "../matches/filters";
+import { SeasonFilter, TypeFilter } from "../results/filters";
 
 interface StatsFiltersProps {
   filter: MatchFilter;

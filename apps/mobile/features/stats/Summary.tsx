@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { figureText } from "./figures";
 import { RecordStrip, RecordTile } from "./RecordTiles";
-import type { ShowMatches } from "./useMatchesSheet";
+import type { ShowMatches } from "../results/useMatchesSheet";
 
 export function Summary({ record, show }: { record: TeamRecord; show: ShowMatches }): ReactNode {
   const winRate = figureText(record, "winRate");

@@ -1,10 +1,10 @@
 import { type Notice as Overtaken, useOpenTeam, useTeam } from "@ysr/client";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { kindLabels } from "./labels";
-import { memberName } from "./members";
+import { kindLabels } from "../record-status/labels";
+import { memberName } from "../record-status/members";
 import { NewsCard } from "./NewsCard";
-import { useRecordWords } from "./useRecordWords";
+import { useRecordWords } from "../record-status/useRecordWords";
 
 /** Says what another member changed while the user was editing, and which of their values were replaced. */
 export function ChangedNotice({ notice }: { notice: Overtaken }): ReactNode {

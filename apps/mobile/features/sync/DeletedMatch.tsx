@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { DiscardButton } from "./DiscardButton";
-import { useRecordWords } from "./useRecordWords";
+import { useRecordWords } from "../record-status/useRecordWords";
 
 /** The match that a write is to or under, as the user saw it. */
 export function matchOf(write: Write): (MatchFields & { id: string }) | undefined {

@@ -5,9 +5,9 @@ import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
 import { useConfirmed } from "../common/useConfirmed";
-import { useIsOwner } from "../team/useIsOwner";
-import { JoinTeamSheet } from "../teams/JoinTeamSheet";
-import { memberName } from "./members";
+import { useIsOwner } from "../common/useIsOwner";
+import { JoinTeamSheet } from "../team-select/JoinTeamSheet";
+import { memberName } from "../record-status/members";
 
 function failureText(error: Error): string {
   const isStillThere = error instanceof ApiError && error.code === "id_taken";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { startAt } from "../common/navigation";
-import { BacklogBadge } from "./BacklogBadge";
+import { BacklogBadge } from "../record-status/BacklogBadge";
 
 /** The account's other teams with something that the server lacks. A tap switches to that team's Sync. */
 export function OtherTeams({ backlogs }: { backlogs: readonly Backlog[] }): ReactNode {

@@ -6,8 +6,8 @@ import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
 import { limitInWords } from "../plan/words";
 import { DiscardButton } from "./DiscardButton";
-import { useRecordWords } from "./useRecordWords";
-import { useRetry } from "./useRetry";
+import { useRecordWords } from "../record-status/useRecordWords";
+import { useRetry } from "../record-status/useRetry";
 import { WaitingPhoto } from "./WaitingPhoto";
 
 function reasonFor({ file }: Write, { code, message, problems, limit }: Refusal): string {

@@ -4,7 +4,7 @@ import { Button, EmptyState, List, ListRow, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { locale, t } from "@/locales";
-import { SyncBadge } from "../sync/SyncBadge";
+import { SyncBadge } from "../record-status/SyncBadge";
 import { OpenInMap } from "./OpenInMap";
 import { VenueSheet } from "./VenueSheet";
 

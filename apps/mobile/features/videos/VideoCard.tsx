@@ -11,7 +11,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { openInApp } from "@/platform/video-player";
 import { toastError } from "../common/errors";
-import { SyncBadge } from "../sync/SyncBadge";
+import { SyncBadge } from "../record-status/SyncBadge";
 import { play } from "./play";
 import { TimedMemo } from "./TimedMemo";
 import { linkInWords } from "./words";

@@ -20,7 +20,7 @@ import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
 import { useDraft } from "../common/useDraft";
 import { useSubmit } from "../common/useSubmit";
-import { DraftNotice } from "../sync/DraftNotice";
+import { DraftNotice } from "../record-status/DraftNotice";
 import { linkInWords } from "./words";
 
 export type OpenedLink = VideoFields & { id: string };

@@ -1,1 +1,1 @@
-export { EditMatchScreen as default } from "@/features/matches/EditMatchScreen";
+export { EditMatchScreen as default } from "@/screens/EditMatchScreen";

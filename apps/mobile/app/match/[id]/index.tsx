@@ -1,1 +1,1 @@
-export { MatchDetailScreen as default } from "@/features/matches/MatchDetailScreen";
+export { MatchDetailScreen as default } from "@/screens/MatchDetailScreen";

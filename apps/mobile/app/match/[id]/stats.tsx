@@ -1,1 +1,1 @@
-export { StatsEditorScreen as default } from "@/features/players/editor/StatsEditorScreen";
+export { StatsEditorScreen as default } from "@/screens/StatsEditorScreen";

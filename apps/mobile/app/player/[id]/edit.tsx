@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { PlayerFormScreen } from "@/features/players/PlayerFormScreen";
+import { PlayerFormScreen } from "@/screens/PlayerFormScreen";
 import { WithPlayer } from "@/features/players/WithPlayer";
 
 export default function EditPlayerRoute(): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { PlayerDetailScreen } from "@/features/players/PlayerDetailScreen";
+import { PlayerDetailScreen } from "@/screens/PlayerDetailScreen";
 import { WithPlayer } from "@/features/players/WithPlayer";
 
 export default function PlayerRoute(): ReactNode {

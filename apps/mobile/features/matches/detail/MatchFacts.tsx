@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatInstant } from "../../common/dates";
 import { OpenInMap } from "../../venues/OpenInMap";
-import { zoneNote } from "../words";
+import { zoneNote } from "../../results/words";
 
 export function MatchFacts({ entry: { match } }: { entry: LoggedMatch }): ReactNode {
   const team = useTeam();

@@ -3,8 +3,8 @@ import type { Kick, LoggedMatch } from "@ysr/rules";
 import { Card, StatStrip, StatTile, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { KickMarks, kickName } from "../KickMarks";
-import { scoreText } from "../words";
+import { KickMarks, kickName } from "../../results/KickMarks";
+import { scoreText } from "../../results/words";
 
 const stages = ["regulation", "extraTime", "shootOut"] as const;
 

@@ -4,8 +4,15 @@ import { Badge, Button, Card, Heading, Row, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { useNow } from "../useNow";
-import { awaitsScore, noScoreLabel, outcomeTones, resultInWords, resultName, typeName } from "../words";
+import { useNow } from "../../common/useNow";
+import {
+  awaitsScore,
+  noScoreLabel,
+  outcomeTones,
+  resultInWords,
+  resultName,
+  typeName,
+} from "../../results/words";
 
 function Goals({ goals }: { goals: number | undefined }): ReactNode {
   return (

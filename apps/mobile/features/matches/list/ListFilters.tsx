@@ -3,7 +3,7 @@ import { Chip, Column, Row, SearchField } from "@ysr/ui";
 import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { SeasonFilter, TypeFilter } from "../filters";
+import { SeasonFilter, TypeFilter } from "../../results/filters";
 
 export interface Criteria {
   type?: MatchType | undefined;

@@ -14,7 +14,7 @@ import {
 import { t } from "@/locales";
 import { formatDay } from "../../common/dates";
 import { useMatchSearch } from "../../videos/search";
-import { useNow } from "../useNow";
+import { useNow } from "../../common/useNow";
 import type { Criteria } from "./ListFilters";
 import { MatchRow } from "./MatchRow";
 import { type ListItem, listItems } from "./rows";

@@ -6,9 +6,9 @@ import StickyNote from "lucide-react-native/icons/sticky-note";
 import Video from "lucide-react-native/icons/video";
 import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
-import { SyncBadge } from "../../sync/SyncBadge";
-import { MatchCard } from "../MatchCard";
-import { awaitsScore } from "../words";
+import { SyncBadge } from "../../record-status/SyncBadge";
+import { MatchCard } from "../../results/MatchCard";
+import { awaitsScore } from "../../results/words";
 
 interface MatchRowProps {
   entry: LoggedMatch;

@@ -1,5 +1,5 @@
 import type { LoggedMatch } from "@ysr/rules";
-import { isUpcoming } from "../words";
+import { isUpcoming } from "../../results/words";
 
 export type ListItem =
   | { kind: "upcoming"; key: string }

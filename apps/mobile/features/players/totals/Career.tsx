@@ -3,9 +3,9 @@ import { appearancesOf, careerOf, matchesWith, type Player, playerFigures, sumOf
 import { Column, EmptyState, InTurn, Loading, StatStrip, StatTile } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
-import { useNow } from "../../matches/useNow";
+import { useNow } from "../../common/useNow";
 import { UpsellCard } from "../../plan/UpsellCard";
-import { useMatchesSheet } from "../../stats/useMatchesSheet";
+import { useMatchesSheet } from "../../results/useMatchesSheet";
 import { Seasons } from "./Seasons";
 import { ShootOutRecord, type ShowMatches } from "./ShootOutRecord";
 

@@ -2,7 +2,7 @@ import { percentage, type Player } from "@ysr/rules";
 import { Card, Column, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { playerLabel } from "../useRoster";
+import { playerLabel } from "../../roster/useRoster";
 import type { PlayerLine } from "./TotalsTable";
 
 interface PlayingSharesProps {

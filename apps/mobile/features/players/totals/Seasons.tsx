@@ -11,8 +11,8 @@ import {
 import { InTurn, Section, Select, Table, type TableColumn } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
-import { typeName } from "../../matches/words";
-import { BarChart } from "../../stats/BarChart";
+import { typeName } from "../../results/words";
+import { BarChart } from "../../charts/BarChart";
 import type { ShowMatches } from "./ShootOutRecord";
 
 const CHARTED_SEASONS = 12;

@@ -3,7 +3,7 @@ import { Table, type TableColumn } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { playerLabel, rosterOrder } from "../useRoster";
+import { playerLabel, rosterOrder } from "../../roster/useRoster";
 
 export interface PlayerLine extends PlayerTotals {
   player: Player;

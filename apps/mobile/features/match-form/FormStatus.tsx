@@ -1,0 +1,49 @@
+import { useMatchLog } from "@ysr/client";
+import { type Match, nameKey } from "@ysr/rules";
+import { Badge, Notice, Row, Text } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { t } from "@/locales";
+import { outcomeTones, resultInWords, resultLetter } from "../results/words";
+import { typedResult } from "./reading";
+import type { MatchForm, MatchValues } from "./values";
+
+/** The result in words as it is entered, or why the last save did not go through. */
+export function LiveResult({ form: { control } }: { form: MatchForm }): ReactNode {
+  const { errors } = useFormState({ control });
+  const result = useWatch({
+    control,
+    compute: (values: MatchValues) => (values.recordResult ? typedResult(values) : null),
+  });
+  const failed = Object.keys(errors).length > 0;
+  // A shoot-out that is still level has decided nothing.
+  const shown = result?.outcome === "draw" ? { ...result, shootOut: null } : result;
+  return (
+    <Row role="status" gap="sm" minHeight={24} justifyContent="center">
+      {shown && !failed && <Badge tone={outcomeTones[shown.outcome]}>{resultLetter(shown)}</Badge>}
+      <Text variant="label" flexShrink={1} color={failed ? "danger" : shown ? "color" : "muted"}>
+        {failed ? t("matches.form.hasProblems") : shown ? resultInWords(shown) : t("matches.noResult")}
+      </Text>
+    </Row>
+  );
+}
+
+/** Two people at one match may both log it. Two games against one opponent in a day are no cause to warn. */
+export function TwinWarning({
+  form: { control },
+  from,
+}: {
+  form: MatchForm;
+  from: Match | undefined;
+}): ReactNode {
+  const [opponent, day, time] = useWatch({ control, name: ["opponent", "day", "time"] });
+  const key = nameKey(opponent);
+  const twin = useMatchLog().find(
+    (entry) =>
+      entry.day === day && entry.time === time && entry.opponentKey === key && entry.match.id !== from?.id,
+  );
+  const { isSubmitting } = useFormState({ control });
+  // A new match is in the log before its form has closed, and is not its own twin.
+  if (!twin || isSubmitting) return null;
+  return <Notice tone="warning">{t("matches.form.twin", { opponent: twin.match.opponent })}</Notice>;
+}

@@ -1,0 +1,134 @@
+import {
+  type Kick,
+  type LoggedMatch,
+  type Match,
+  type MatchFields,
+  type MatchFormat,
+  matchMinutes,
+  type MatchType,
+  toWallTime,
+  type WallTime,
+} from "@ysr/rules";
+import type { UseFormReturn } from "react-hook-form";
+import { isUpcoming } from "../results/words";
+
+/** The result as typed. A stage that is switched off keeps its text, so switching it back on loses nothing. */
+export interface ResultValues {
+  recordResult: boolean;
+  goalsFor: string;
+  goalsAgainst: string;
+  hasExtraTime: boolean;
+  etFor: string;
+  etAgainst: string;
+  hasPk: boolean;
+  pkFor: string;
+  pkAgainst: string;
+  kicks: Kick[];
+}
+
+/** After "Save and add another": the next game of a festival, or the same kick-off on any other day. */
+interface Suggestion extends WallTime {
+  timeOnOtherDays: string;
+}
+
+export interface MatchValues extends ResultValues, WallTime {
+  type: MatchType;
+  opponent: string;
+  venueId: string | null;
+  format: MatchFormat;
+  periodMinutes: string;
+  /** The day that the calendar opened the form on. */
+  calendarDay: string | null;
+  /** Null once the user has chosen a time. */
+  suggestion: Suggestion | null;
+}
+
+export type MatchForm = UseFormReturn<MatchValues, unknown, MatchFields>;
+
+type Setting = Pick<MatchFields, "type" | "venueId" | "format" | "periodMinutes">;
+
+const firstSetting: Setting = { type: "official", venueId: null, format: "halves", periodMinutes: 20 };
+const BREAK_MINUTES = 10;
+
+export const noScore: ResultValues = {
+  recordResult: true,
+  goalsFor: "",
+  goalsAgainst: "",
+  hasExtraTime: false,
+  etFor: "",
+  etAgainst: "",
+  hasPk: false,
+  pkFor: "",
+  pkAgainst: "",
+  kicks: [],
+};
+
+function blankValues({ type, venueId, format, periodMinutes }: Setting, when: WallTime): MatchValues {
+  return {
+    ...noScore,
+    ...when,
+    type,
+    opponent: "",
+    venueId,
+    format,
+    periodMinutes: String(periodMinutes),
+    calendarDay: null,
+    suggestion: null,
+  };
+}
+
+/** Starts from the last match played, or from the next fixture when none has been. */
+export function newValues(log: readonly LoggedMatch[], now: number, timeZone: string): MatchValues {
+  const last = log.find(({ match }) => !isUpcoming(match, now)) ?? log.at(-1);
+  return blankValues(last?.match ?? firstSetting, toWallTime(now, timeZone));
+}
+
+/** The next game, after this one and a break. */
+export function followingValues(saved: MatchFields, timeZone: string): MatchValues {
+  const next = toWallTime(
+    Date.parse(saved.startsAt) + (matchMinutes(saved) + BREAK_MINUTES) * 60_000,
+    timeZone,
+  );
+  return {
+    ...blankValues(saved, next),
+    recordResult: saved.recordResult,
+    suggestion: { ...next, timeOnOtherDays: toWallTime(saved.startsAt, timeZone).time },
+  };
+}
+
+/** A draft moves to a day that was tapped in the calendar, unless it was begun from that same day. */
+export function movedTo(calendarDay: string | null, draft: Partial<MatchValues>): Partial<MatchValues> {
+  if (calendarDay === null || draft.calendarDay === calendarDay) return draft;
+  return { ...draft, ...onDay(calendarDay, draft.suggestion), calendarDay };
+}
+
+/** The new date, and the kick-off that goes with it while that is only suggested. */
+export function onDay(day: string, suggestion: Suggestion | null | undefined): Partial<WallTime> {
+  if (!suggestion) return { day };
+  return { day, time: day === suggestion.day ? suggestion.time : suggestion.timeOnOtherDays };
+}
+
+export function valuesOf(match: Match, timeZone: string): MatchValues {
+  const text = (count: number | null): string => String(count ?? "");
+  return {
+    ...blankValues(match, toWallTime(match.startsAt, timeZone)),
+    opponent: match.opponent,
+    recordResult: match.recordResult,
+    goalsFor: text(match.goalsFor),
+    goalsAgainst: text(match.goalsAgainst),
+    hasExtraTime: match.hasExtraTime,
+    etFor: text(match.etFor),
+    etAgainst: text(match.etAgainst),
+    hasPk: match.hasPk,
+    pkFor: text(match.pkFor),
+    pkAgainst: text(match.pkAgainst),
+    kicks: match.kicks,
+  };
+}
+
+export function setValues(form: MatchForm, values: Partial<MatchValues>): void {
+  for (const name of Object.keys(values) as (keyof MatchValues)[]) {
+    const value = values[name];
+    if (value !== undefined) form.setValue(name, value, { shouldDirty: true });
+  }
+}

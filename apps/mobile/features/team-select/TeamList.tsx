@@ -1,0 +1,40 @@
+import { useAccount, useAccountNews, useAccountState, useTeams, useUser } from "@ysr/client";
+import { Avatar, Badge, Column, EmptyState, ErrorCard, List, ListRow, Loading } from "@ysr/ui";
+import Shield from "lucide-react-native/icons/shield";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { errorMessage, toastError } from "../common/errors";
+import { BacklogBadge } from "../record-status/BacklogBadge";
+
+export function TeamList({ onEntered }: { onEntered: () => void }): ReactNode {
+  const account = useAccount();
+  const user = useUser();
+  const { selected } = useAccountState();
+  const { backlogs } = useAccountNews();
+  const { data: teams, error, isFetching, refetch } = useTeams();
+
+  if (!teams?.length) {
+    if (error && !isFetching) return <ErrorCard message={errorMessage(error)} onRetry={refetch} />;
+    if (!teams || error) return <Loading />;
+    return <EmptyState icon={Shield} title={t("teams.empty")} message={t("teams.emptyHint")} />;
+  }
+  return (
+    <List>
+      {teams.map(({ id, name, ownerId, members }) => (
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={`${t(ownerId === user.id ? "teams.owner" : "teams.member")} · ${t("teams.members", { count: members.length })}`}
+          leading={<Avatar icon={Shield} tone="navy" />}
+          trailing={
+            <Column gap="xs" alignItems="flex-end">
+              {id === selected?.id && <Badge tone="accent">{t("teams.current")}</Badge>}
+              <BacklogBadge backlog={backlogs.find(({ teamId }) => teamId === id)} />
+            </Column>
+          }
+          onPress={() => account.selectTeam(id).then(onEntered, toastError)}
+        />
+      ))}
+    </List>
+  );
+}

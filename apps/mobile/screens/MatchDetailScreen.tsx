@@ -1,0 +1,64 @@
+import { useMatchLog } from "@ysr/client";
+import { IconButton, InTurn, Screen } from "@ysr/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { goBack } from "@/features/common/navigation";
+import { PhotoSection } from "@/features/photos/PhotoSection";
+import { MatchPlayers } from "@/features/players/MatchPlayers";
+import { HeadToHead } from "@/features/stats/HeadToHead";
+import { LastEdited } from "@/features/record-status/LastEdited";
+import { MemoSection } from "@/features/memo/MemoSection";
+import { VideoSection } from "@/features/videos/VideoSection";
+import { VideoSheetHost } from "@/features/videos/VideoSheetHost";
+import { DeleteMatch } from "@/features/matches/detail/DeleteMatch";
+import { MatchFacts } from "@/features/matches/detail/MatchFacts";
+import { ScoreBreakdown } from "@/features/matches/detail/ScoreBreakdown";
+import { Scoreboard } from "@/features/matches/detail/Scoreboard";
+import { MatchGone } from "@/features/matches/MatchGone";
+
+function MatchDetail({ id }: { id: string }): ReactNode {
+  const entry = useMatchLog().find(({ match }) => match.id === id);
+  if (!entry) return <MatchGone id={id} />;
+  const { match } = entry;
+  const actions = (
+    <>
+      <DeleteMatch match={match} />
+      <IconButton
+        variant="accent"
+        icon={Pencil}
+        label={t("matches.detail.edit")}
+        onPress={() => router.push(`/match/${id}/edit`)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t("matches.detail.title")} onBack={() => goBack()} actions={actions}>
+      <Scoreboard entry={entry} />
+      <ScoreBreakdown entry={entry} />
+      <MatchFacts entry={entry} />
+      <PhotoSection matchId={match.id} />
+      <VideoSection matchId={match.id} />
+      <MemoSection match={match} />
+      <InTurn>
+        <MatchPlayers match={match} />
+      </InTurn>
+      <InTurn>
+        <HeadToHead opponent={match.opponent} />
+      </InTurn>
+      <InTurn>
+        <LastEdited record={match} />
+      </InTurn>
+    </Screen>
+  );
+}
+
+export function MatchDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <VideoSheetHost key={id} matchId={id}>
+      <MatchDetail id={id} />
+    </VideoSheetHost>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  type TableView,
+  useAccount,
+  useAccountNews,
+  useOpenTeam,
+  useSyncStatus,
+  useTable,
+  useWrites,
+  type Write,
+} from "@ysr/client";
+import { Button, EmptyState, List, ListRow, Notice, Screen, Section } from "@ysr/ui";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import { type ReactNode, useState } from "react";
+import { t } from "@/locales";
+import { errorMessage } from "@/features/common/errors";
+import { goBack } from "@/features/common/navigation";
+import { LostTeam } from "@/features/sync/LostTeam";
+import { DeletedMatch, matchOf } from "@/features/sync/DeletedMatch";
+import { OtherTeams } from "@/features/sync/OtherTeams";
+import { RefusedWrite } from "@/features/sync/RefusedWrite";
+import { failureOf } from "@/features/sync/trouble";
+import { useRecordWords } from "@/features/record-status/useRecordWords";
+import { WaitingPhoto } from "@/features/sync/WaitingPhoto";
+
+const pageSize = 30;
+
+/** One for each refused write, but one for all that belong to a deleted match. */
+function refusedCards(writes: readonly Write[], matches: TableView<"match">): ReactNode[] {
+  const cards = new Map<string, ReactNode>();
+  for (const write of writes) {
+    const { id, refusal } = write;
+    if (!refusal) continue;
+    const match = matchOf(write);
+    if (match && !matches.get(match.id)) cards.set(match.id, <DeletedMatch key={match.id} match={match} />);
+    else cards.set(id, <RefusedWrite key={id} write={write} refusal={refusal} />);
+  }
+  return [...cards.values()];
+}
+
+export function SyncScreen(): ReactNode {
+  const account = useAccount();
+  const team = useOpenTeam();
+  const writes = useWrites();
+  const words = useRecordWords();
+  const [shown, setShown] = useState(pageSize);
+  const refused = refusedCards(writes, useTable("match"));
+  const waiting = writes.filter((write) => !write.refusal);
+  const status = useSyncStatus();
+  const { isLost } = status;
+  const news = useAccountNews();
+  const failure = isLost ? null : failureOf(status, news);
+  const others = news.backlogs.filter(({ teamId }) => teamId !== team.id);
+  const sendNow = news.backlogs.some((backlog) => backlog.waiting > 0 && !backlog.isLost) && (
+    <Button onPress={() => account.wake()}>{t("sync.sendNow")}</Button>
+  );
+
+  return (
+    <Screen title={t("sync.title")} onBack={() => goBack()} footer={sendNow}>
+      {isLost && <LostTeam />}
+      {failure !== null && <Notice tone="warning">{errorMessage(failure)}</Notice>}
+      {news.backlogs.length === 0 && !news.storeFailure && (
+        <EmptyState icon={CloudCheck} title={t("sync.allSaved")} message={t("sync.allSavedHint")} />
+      )}
+      {refused.length > 0 && <Section title={t("sync.refused")}>{refused.slice(0, shown)}</Section>}
+      {waiting.length > 0 && (
+        <Section title={t("sync.waitingSection")}>
+          <List>
+            {waiting.slice(0, shown).map((write) => (
+              <ListRow
+                key={write.id}
+                title={words.titleOf(write)}
+                leading={<WaitingPhoto write={write} size={44} />}
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+      {Math.max(refused.length, waiting.length) > shown && (
+        <Button variant="ghost" onPress={() => setShown(shown + pageSize)}>
+          {t("common.showMore")}
+        </Button>
+      )}
+      {others.length > 0 && <OtherTeams backlogs={others} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTeam, useUser } from "@ysr/client";
+import { IconButton, List, ListRow, Screen } from "@ysr/ui";
+import { router } from "expo-router";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import LogOut from "lucide-react-native/icons/log-out";
+import Settings from "lucide-react-native/icons/settings";
+import UserRound from "lucide-react-native/icons/user-round";
+import { type ReactNode, useState } from "react";
+import { t } from "@/locales";
+import { useSignOut } from "@/features/auth/useSignOut";
+import { PlanSection } from "@/features/plan/PlanSection";
+import { VenueSection } from "@/features/venues/VenueSection";
+import { LeaveTeamButton } from "@/features/team-admin/LeaveTeamButton";
+import { MemberSection } from "@/features/team-admin/MemberSection";
+import { ShareCodeCard } from "@/features/team-admin/ShareCodeCard";
+import { TeamSettingsSheet } from "@/features/team-admin/TeamSettingsSheet";
+
+export function TeamScreen(): ReactNode {
+  const { name } = useTeam();
+  const user = useUser();
+  const signOut = useSignOut();
+  const [editing, setEditing] = useState(false);
+  return (
+    <Screen
+      title={t("team.title")}
+      subtitle={name}
+      actions={
+        <IconButton
+          icon={Settings}
+          variant="filled"
+          label={t("team.settings.title")}
+          onPress={() => setEditing(true)}
+        />
+      }
+    >
+      <ShareCodeCard />
+      <MemberSection />
+      <VenueSection />
+      <PlanSection />
+      <List>
+        <ListRow icon={ArrowLeftRight} title={t("team.switch")} onPress={() => router.push("/teams")} />
+        <ListRow
+          icon={UserRound}
+          title={t("account.title")}
+          subtitle={user.email ?? user.displayName}
+          onPress={() => router.push("/account")}
+        />
+        <ListRow icon={LogOut} title={t("auth.signOut")} onPress={signOut} />
+      </List>
+      <LeaveTeamButton />
+      {editing && <TeamSettingsSheet onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
