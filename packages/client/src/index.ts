@@ -7,7 +7,7 @@ export { PauseWhile } from "./hooks/pause";
 export * from "./hooks/queue";
 export * from "./hooks/records";
 export * from "./hooks/session";
-export { useEditor, useOpenTeam, usePlan, useSyncStatus, useTeam } from "./hooks/team";
+export { useCanEdit, useEditor, useOpenTeam, usePlan, useSyncStatus, useTeam } from "./hooks/team";
 export type { Api } from "./http/api";
 export { ApiError } from "./http/api-error";
 export type { PhotoFiles, Platform, SecretStore } from "./platform";

@@ -1,12 +1,12 @@
 import { hashKey, type QueryKey, useQueryClient } from "@tanstack/react-query";
-import { type Plan, planAt, type Team } from "@ysr/rules";
+import { isViewer, type Plan, planAt, type Team } from "@ysr/rules";
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 import type { Editor } from "../queue/editor";
 import type { OpenTeam, SyncStatus } from "../sync/open-team";
 import { keys } from "./keys";
 import { usePause } from "./pause";
 import { useRequired } from "./required";
-import { useAccountState } from "./session";
+import { useAccountState, useUser } from "./session";
 
 export function useOpenTeam(): OpenTeam {
   return useRequired(useAccountState().selected ?? undefined, "a selected team");
@@ -39,6 +39,12 @@ export function useSyncStatus(): SyncStatus {
 /** The selected team's settings, members and entitlement. Needs the stage "ready". */
 export function useTeam(): Team {
   return useLocal(keys.details);
+}
+
+/** False for a viewer, who must be offered no control that writes. It follows a change of role at once. */
+export function useCanEdit(): boolean {
+  const { id } = useUser();
+  return useLocal(keys.details, (team: Team) => !isViewer(team, id));
 }
 
 export function useEditor(): Editor {

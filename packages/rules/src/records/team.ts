@@ -48,9 +48,12 @@ export const joinSchema = z.object({
 
 export type TeamFields = z.output<typeof teamSchema>;
 
+/** A viewer sees everything and changes nothing. */
+export type Role = "owner" | "member" | "viewer";
+
 export interface Member {
   userId: string;
-  role: "owner" | "member";
+  role: Role;
   displayName: string;
   joinedAt: string;
 }
@@ -63,4 +66,8 @@ export interface Team extends TeamFields {
   updatedAt: string;
   entitlement: Entitlement;
   members: Member[];
+}
+
+export function isViewer({ members }: Pick<Team, "members">, userId: string): boolean {
+  return members.some((member) => member.userId === userId && member.role === "viewer");
 }
