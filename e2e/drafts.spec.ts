@@ -116,7 +116,9 @@ test("Fix opens the notes on a link that was deleted meanwhile, and saves them a
   await button(page, "Edit Final").click();
   await field(page, "Memo (optional)").fill("1:20 the goal");
   const path = `/teams/${team.id}/videos/${link.id}`;
-  await page.route(`**/api${path}`, (route) => owner.delete(path).then(() => route.continue()), { times: 1 });
+  await page.route("**/api/teams/*/writes", (route) => owner.delete(path).then(() => route.continue()), {
+    times: 1,
+  });
   await button(page, "Save").click();
   await button(page, /not saved/).click();
   await button(page, "Fix").click();
