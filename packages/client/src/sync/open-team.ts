@@ -120,7 +120,7 @@ export class OpenTeam {
   }
 
   private get sendFailure(): unknown {
-    return this.queue.writes.some((write) => !write.refusal) ? this.follower.failure : null;
+    return this.queue.writes.some((write) => !write.refusal) ? this.sender.failure : null;
   }
 
   /** Catches up and sends without waiting for the next scheduled try. */
