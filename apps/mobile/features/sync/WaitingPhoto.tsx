@@ -18,6 +18,9 @@ export function WaitingPhoto({ write, size }: { write: Write; size: number }): R
   if (!name) return null;
   return (
     <Column
+      role="img"
+      aria-label={t("sync.kinds.photo")}
+      accessible
       width={size}
       height={size}
       alignItems="center"
@@ -27,14 +30,7 @@ export function WaitingPhoto({ write, size }: { write: Write; size: number }): R
       overflow="hidden"
       backgroundColor="track"
     >
-      {uri ? (
-        <Image
-          alt={t("sync.kinds.photo")}
-          source={{ uri }}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <Image alt="" source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} /> : null}
       {isError && !uri ? <Icon icon={ImageOff} /> : null}
     </Column>
   );

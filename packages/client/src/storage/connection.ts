@@ -1,6 +1,9 @@
 import { type DBSchema, type IDBPDatabase, openDB } from "idb";
 import { StoreError } from "./store-error";
 
+// Chrome aborts an opening that starts while it is still clearing the site's data.
+const reopenAfterMs = 1000;
+
 /** Runs a task on the database. A task may be run twice. Rejects with a `StoreError`. */
 export type Connection<Schema extends DBSchema> = <Result>(
   task: (database: IDBPDatabase<Schema>) => Promise<Result>,
@@ -42,10 +45,10 @@ export function connectTo<Schema extends DBSchema>(
     current = undefined;
   }
 
-  // Opens at once, so that a cleared database is noticed before the next save. A failure is met again then.
+  // Opens unasked, so that a cleared database is noticed before the next save. A failure is met again then.
   function reopen(): void {
     drop();
-    attempt(async () => {}).catch(() => {});
+    setTimeout(() => attempt(async () => {}).catch(() => {}), reopenAfterMs);
   }
 
   const attempt: Connection<Schema> = async (task) => {
