@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { createAccount, createTeam, newEmail, password } from "./support/api";
-import { expect, expectAccessible, saveScreenshots, test } from "./support/fixtures";
+import { expect, expectAccessible, test } from "./support/fixtures";
 import { choosePhotos } from "./support/photos";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
@@ -55,7 +55,6 @@ test("saving goes on after the browser closes its databases, and a cleared or fu
     storageTypes: "indexeddb",
   });
   await expect(bar(page)).toContainText("storage was cleared");
-  await saveScreenshots(page, "cleared");
   await button(page, "Got it").click();
   await page.goto("/");
   await expect(page.getByRole("button", { name: /Grey FC.*Waiting/ })).toBeVisible();
@@ -69,7 +68,6 @@ test("saving goes on after the browser closes its databases, and a cleared or fu
   });
   await saveMatch(page, "Black FC");
   await expect(bar(page)).toContainText("storage is full");
-  await saveScreenshots(page, "full");
   await expect(page.getByRole("textbox", { name: "Opponent" })).toHaveValue("Black FC");
 });
 
@@ -86,17 +84,14 @@ test("an edit held up by the server says why, is marked from another team, and i
   await saveMatch(page, "Green FC");
   await button(page, /^1 waiting · The server's disk is full/).click();
   await expect(page.getByText("Match added · Green FC")).toBeVisible();
-  await saveScreenshots(page, "507");
 
   await page.goto("/teams");
   await expect(page.getByRole("button", { name: /Blue U10.*Waiting/ })).toBeVisible();
-  await saveScreenshots(page, "teams");
   await page.getByRole("button", { name: /Blue U12/ }).click();
   await button(page, "Blue U10: 1 waiting to be sent").click();
   await expect(page.getByRole("button", { name: /Blue U10.*Unsent edits: 1/ })).toBeVisible();
   await expect(page.getByText("Everything is saved")).toBeHidden();
   await expectAccessible(page);
-  await saveScreenshots(page, "other");
   await page.getByRole("button", { name: /Blue U10.*Unsent edits: 1/ }).click();
   await expect(page.getByText("Match added · Green FC")).toBeVisible();
 
@@ -104,7 +99,6 @@ test("an edit held up by the server says why, is marked from another team, and i
   await page.getByRole("button", { name: /Blue U12/ }).click();
   await owner.delete(`/teams/${team.id}`);
   await expect(bar(page)).toContainText(/Blue U10 was deleted.*1 unsent edit/);
-  await saveScreenshots(page, "deleted");
   await button(page, "Got it").click();
   await expect(bar(page)).toBeHidden();
 });
@@ -124,7 +118,6 @@ test("a photo refused for the limit shows in Sync, where Retry opens the Paywall
   await page.unrouteAll();
   await button(page, "1 not saved. Tap to fix.").click();
   await expect(page.getByRole("img", { name: "Photo", exact: true })).toBeVisible();
-  await saveScreenshots(page, "photo");
   await button(page, "Retry").click();
   await expect(page).toHaveURL(/\/paywall\?limit=photos/);
 });

@@ -52,6 +52,17 @@ test("a cleared store is told of, and gets its unsent edits and drafts back", as
   expect(browser.team.drafts.get("memo")).toEqual({ memo: "Half typed" });
 });
 
+test("an edit that another tab queues is counted, in a team that this tab never opened", async () => {
+  const { browser, name, news } = await offlineBrowser();
+  const tab = await club.device({ hardware: { ...browser.hardware, store: indexedDbStore(name) } });
+  await tab.account.createTeam({ name: "Blue U12" });
+  await tab.sync();
+  tab.isOnline = false;
+  await tab.create("match", fixture);
+  await until(() => news().backlogs[0]?.name);
+  expect(news().backlogs).toMatchObject([{ name: "Blue U12", waiting: 1 }]);
+});
+
 test("a full store refuses the save and says why, until a save works", async () => {
   const { browser, news } = await offlineBrowser();
   const put = spyOn(IDBObjectStore.prototype, "put").mockImplementation(() => {

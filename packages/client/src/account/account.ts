@@ -57,6 +57,7 @@ export class Account {
       store.watch((announcement) => {
         if (announcement === storeCleared) this.storeAgain().catch(shownAsNews);
         if (announcement === this.layout.departures) void this.news.departures.load();
+        if (announcement.startsWith(this.layout.queues)) this.openTeamOfQueue(announcement);
       }),
     ];
   }
@@ -73,7 +74,7 @@ export class Account {
     if (this.closed) return;
     if (teams) this.queryClient.setQueryData(keys.teams, teams, { updatedAt: 0 });
     if (selectedId) this.state.setState({ selected: this.openTeam(selectedId) });
-    for (const [key] of queued) this.openTeam(key.slice(this.layout.queues.length, key.lastIndexOf("/")));
+    for (const [key] of queued) this.openTeamOfQueue(key);
     this.checkUnopenedTeams();
   }
 
@@ -199,6 +200,10 @@ export class Account {
     this.close();
     for (const team of this.open.values()) await team.downloads.removeAll();
     await wipeAccount(this.platform, this.session.user.id);
+  }
+
+  private openTeamOfQueue(key: string): void {
+    this.openTeam(key.slice(this.layout.queues.length, key.lastIndexOf("/")));
   }
 
   private openTeam(teamId: string): OpenTeam {
