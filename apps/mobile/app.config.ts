@@ -12,7 +12,12 @@ const config: ExpoConfig = {
   version: manifest.version,
   icon,
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    appStoreUrl: process.env.APP_STORE_URL,
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: icon, backgroundColor: navy },

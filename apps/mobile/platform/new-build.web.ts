@@ -75,10 +75,7 @@ export function openInNewBuild(path: string): void {
   if (isOutdated && !holdsInput()) location.replace(path);
 }
 
-/**
- * Loads the server's build now. The queue and drafts are kept; the caller answers for any other input.
- * @public For an "Update" button.
- */
+/** Loads the server's build now. The queue and drafts are kept; the caller answers for any other input. */
 export async function takeNewBuild(): Promise<void> {
   await downloadNewBuild();
   location.reload();

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useClient } from "@ysr/client";
+import { resetPassword, useClient } from "@ysr/client";
 import { passwordResetSchema } from "@ysr/rules";
 import { Button, Notice, Screen, toast } from "@ysr/ui";
 import { useLocalSearchParams } from "expo-router";
@@ -22,7 +22,7 @@ export function ResetPasswordScreen(): ReactNode {
   const { submit, busy, failure } = useSubmit(
     form,
     async ({ newPassword }) => {
-      await api("POST", "/auth/reset-password", { token, newPassword });
+      await resetPassword(api, { token, newPassword });
       toast(t("account.reset.done"));
       startAt("/sign-in");
     },

@@ -14,6 +14,7 @@ import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "@/features/common/errors";
 import { goBack } from "@/features/common/navigation";
+import { UpdateButton } from "@/features/common/UpdateButton";
 import { LostTeam } from "@/features/sync/LostTeam";
 import { DeletedMatch, matchOf } from "@/features/sync/DeletedMatch";
 import { OtherTeams } from "@/features/sync/OtherTeams";
@@ -58,6 +59,7 @@ export function SyncScreen(): ReactNode {
     <Screen title={t("sync.title")} onBack={() => goBack()} footer={sendNow}>
       {isLost && <LostTeam />}
       {failure !== null && <Notice tone="warning">{errorMessage(failure)}</Notice>}
+      <UpdateButton failure={failure} />
       {news.backlogs.length === 0 && !news.storeFailure && (
         <EmptyState icon={CloudCheck} title={t("sync.allSaved")} message={t("sync.allSavedHint")} />
       )}

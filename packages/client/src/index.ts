@@ -1,6 +1,11 @@
 export type { Account } from "./account/account";
 export { Client, type SessionState } from "./account/client";
 export type { Backlog, News } from "./account/news";
+export * from "./calls/account";
+export * from "./calls/billing";
+export * from "./calls/photos";
+export * from "./calls/server";
+export * from "./calls/team-admin";
 export { unsentVersion } from "./copy/overlay";
 export type { TableView } from "./copy/table";
 export { PauseWhile } from "./hooks/pause";

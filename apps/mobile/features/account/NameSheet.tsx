@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useAccount, useClient, useUser } from "@ysr/client";
-import { displayNameSchema, type User } from "@ysr/rules";
+import { renameAccount, useAccount, useClient, useUser } from "@ysr/client";
+import { displayNameSchema } from "@ysr/rules";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
@@ -14,7 +14,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { displayName } = useUser();
   const form = useForm({ resolver: zodResolver(displayNameSchema), defaultValues: { displayName } });
   const submission = useSubmit(form, async (fields) => {
-    await client.adopt({ token: session.token, user: await api<User>("PATCH", "/account", fields) });
+    await client.adopt({ token: session.token, user: await renameAccount(api, fields.displayName) });
     onClose();
   });
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useAccount } from "@ysr/client";
+import { changePassword, useAccount } from "@ysr/client";
 import { passwordChangeSchema } from "@ysr/rules";
 import { Text, toast } from "@ysr/ui";
 import type { ReactNode } from "react";
@@ -22,9 +22,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const submission = useSubmit(
     form,
     async (passwords) => {
-      await repeatable(passwords, (key) =>
-        api("POST", "/account/password", passwords, { headers: { "Idempotency-Key": key } }),
-      );
+      await repeatable(passwords, (key) => changePassword(api, passwords, key));
       onClose();
       toast(t("account.password.changed"));
     },

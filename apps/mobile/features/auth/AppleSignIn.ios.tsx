@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
-import { ApiError, useClient } from "@ysr/client";
-import { nameSchema, type Session } from "@ysr/rules";
+import { ApiError, fetchAppleNonce, signInWithApple, useClient } from "@ysr/client";
+import { nameSchema } from "@ysr/rules";
 import { ErrorCard, Loading, radius } from "@ysr/ui";
 import {
   AppleAuthenticationButton,
@@ -30,7 +30,7 @@ export function AppleSignIn(): ReactNode {
   const name = useRef<string>(undefined);
 
   async function signIn(): Promise<void> {
-    const { nonce } = await client.api<{ nonce: string }>("POST", "/auth/apple/nonce");
+    const nonce = await fetchAppleNonce(client.api);
     const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.FULL_NAME],
@@ -38,7 +38,7 @@ export function AppleSignIn(): ReactNode {
     name.current ??= nameSchema.safeParse(fullName && formatFullName(fullName)).data;
     const displayName = name.current ?? t("auth.unnamed");
     const proof = { identityToken, authorizationCode, displayName };
-    await client.adopt(await client.api<Session>("POST", "/auth/apple", proof));
+    await client.adopt(await signInWithApple(client.api, proof));
   }
 
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn });

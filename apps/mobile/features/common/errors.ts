@@ -14,6 +14,8 @@ const byCode: Partial<Record<string, Sentence>> = {
   team_full: "teamFull",
   too_many_teams: "tooManyTeams",
   photo_unreadable: "photoUnreadable",
+  app_outdated: "appOutdated",
+  server_outdated: "serverOutdated",
   storage_failed: "serverStorage",
   storage_full: "serverFull",
 };

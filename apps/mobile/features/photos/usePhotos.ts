@@ -1,5 +1,13 @@
 import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useAccount, useClient, useOpenTeam, useRecordsUnder, useWrites, type Write } from "@ysr/client";
+import {
+  fetchSignedPhotos,
+  useAccount,
+  useClient,
+  useOpenTeam,
+  useRecordsUnder,
+  useWrites,
+  type Write,
+} from "@ysr/client";
 import type { Photo, SignedPhoto } from "@ysr/rules";
 import { useMemo } from "react";
 import { downloadedUri, waitingUri } from "@/platform/photo-files";
@@ -39,10 +47,9 @@ export function usePicture(photo: Photo, size: "url" | "thumbnailUrl"): PhotoPic
   const isSigned = ({ id }: SignedPhoto): boolean => id === photo.id;
 
   async function address(): Promise<string> {
-    const path = photo.matchId ? `/matches/${photo.matchId}/photos` : `/teams/${photo.teamId}/face-photos`;
     const list = await queryClient.fetchQuery({
-      queryKey: ["photoAddresses", photo.teamId, path],
-      queryFn: () => api<SignedPhoto[]>("GET", path),
+      queryKey: ["photoAddresses", photo.teamId, photo.matchId],
+      queryFn: () => fetchSignedPhotos(api, photo),
       staleTime: ({ state }) => (state.data?.some(isSigned) ? addressesFreshMs : 0),
     });
     const signed = list.find(isSigned);

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useClient } from "@ysr/client";
+import { fetchServerFacts, useClient } from "@ysr/client";
 import { Button, Row } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -7,14 +7,12 @@ import { openLink } from "./open-link";
 
 const names = ["privacy", "terms", "support"] as const;
 
-type Links = Partial<Record<(typeof names)[number], string>>;
-
 /** The privacy policy, terms and contact of whoever runs the server. Shows those that it has set. */
 export function OperatorLinks(): ReactNode {
   const { api } = useClient();
   const { data } = useQuery({
     queryKey: ["operatorLinks"],
-    queryFn: () => api<{ links?: Links }>("GET", "/health"),
+    queryFn: () => fetchServerFacts(api),
   });
   const buttons = names.flatMap((name) => {
     const url = data?.links?.[name];

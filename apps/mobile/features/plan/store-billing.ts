@@ -1,7 +1,7 @@
-import { type Api, ApiError } from "@ysr/client";
+import { type Api, ApiError, fetchEntitlement, sendReceipt } from "@ysr/client";
 import { type Entitlement, type ProductId, productIds, storeProductIds, trialDays } from "@ysr/rules";
 import type { NativeStore, StorePurchase } from "@/platform/store-billing";
-import { type BillingService, fetchEntitlement, PaymentError, type Product } from "./billing";
+import { type BillingService, PaymentError, type Product } from "./billing";
 
 /** A purchase is finished only once the server has it, so one that was cut off can be restored. */
 async function handOver(
@@ -10,7 +10,7 @@ async function handOver(
   teamId: string,
   { id, receipt }: StorePurchase,
 ): Promise<void> {
-  await api("POST", `/teams/${teamId}/billing/${native.store}`, { receipt });
+  await sendReceipt(api, teamId, native.store, receipt);
   await native.finish(id);
 }
 

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { t } from "@/locales";
 import { preloadOtherScreens } from "@/platform/preload-screens";
 import { errorMessage } from "../common/errors";
+import { UpdateButton } from "../common/UpdateButton";
 
 /** Holds a screen back until the selected team's local copy is whole. */
 export function FirstSync({ children }: { children: ReactNode }): ReactNode {
@@ -30,6 +31,7 @@ export function FirstSync({ children }: { children: ReactNode }): ReactNode {
           <Loading caption={percent > 0 ? t("teams.progress", { percent }) : t("teams.opening")} />
         )}
       </Column>
+      <UpdateButton failure={failure} />
       {(stage === "firstSync" || Boolean(failure)) && chooseAnother}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useTeam } from "@ysr/client";
+import { handOverTeam, removeMember, useTeam } from "@ysr/client";
 import type { Member } from "@ysr/rules";
 import { Button, Sheet, Text, toast } from "@ysr/ui";
 import Crown from "lucide-react-native/icons/crown";
@@ -28,7 +28,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       message: t("team.members.handOverMessage"),
       confirmLabel: t("team.members.handOverConfirm"),
     };
-    if (await handing.run(question, () => call("POST", "/owner", { userId }))) onClose();
+    if (await handing.run(question, () => call(handOverTeam, userId))) onClose();
   }
 
   async function remove(): Promise<void> {
@@ -38,7 +38,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       confirmLabel: t("common.remove"),
       destructive: true,
     };
-    if (!(await removing.run(question, () => call("DELETE", `/members/${userId}`)))) return;
+    if (!(await removing.run(question, () => call(removeMember, userId)))) return;
     onClose();
     toast(t("team.members.removed", { name }));
   }

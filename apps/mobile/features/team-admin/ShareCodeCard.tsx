@@ -1,4 +1,4 @@
-import { useClient, useTeam } from "@ysr/client";
+import { renewShareCode, useClient, useTeam } from "@ysr/client";
 import { Button, Card, FieldRow, Heading, Text, toast } from "@ysr/ui";
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
@@ -31,7 +31,7 @@ export function ShareCodeCard(): ReactNode {
       confirmLabel: t("team.code.renewConfirm"),
       cancelLabel: t("team.code.keep"),
     };
-    return renewing.run(question, () => call("POST", "/regenerate-code"));
+    return renewing.run(question, () => call(renewShareCode));
   }
 
   function share(): Promise<void> {

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useTeam } from "@ysr/client";
+import { editTeam, useTeam } from "@ysr/client";
 import { teamSchema } from "@ysr/rules";
 import { Notice } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
@@ -27,7 +27,7 @@ export function TeamSettingsSheet({ onClose }: { onClose: () => void }): ReactNo
     // Only what was changed, so that someone else's edit to another setting stands.
     const changed = settings.filter((field) => to[field] !== from[field]);
     if (changed.length > 0)
-      await call("PATCH", "", Object.fromEntries(changed.map((field) => [field, to[field]])));
+      await call(editTeam, Object.fromEntries(changed.map((field) => [field, to[field]])));
     onClose();
   });
   return (

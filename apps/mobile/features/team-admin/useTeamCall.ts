@@ -1,17 +1,18 @@
-import { type Api, useAccount, useOpenTeam } from "@ysr/client";
+import { type TeamRequest, useAccount, useOpenTeam } from "@ysr/client";
 import { useRepeatable } from "../common/useRepeatable";
 
-type TeamCall = (method: Parameters<Api>[0], path: string, body?: unknown) => Promise<void>;
+type TeamCall = <Input extends unknown[]>(
+  call: (request: TeamRequest, ...input: Input) => Promise<unknown>,
+  ...input: Input
+) => Promise<void>;
 
-/** Team administration is never queued: it calls a path under the selected team, then shows the outcome. */
+/** Team administration is never queued: it makes a call for the selected team, then shows the outcome. */
 export function useTeamCall(): TeamCall {
   const { api } = useAccount();
   const team = useOpenTeam();
   const repeatable = useRepeatable();
-  return async (method, path, body) => {
-    await repeatable([method, path, body], (key) =>
-      api(method, `/teams/${team.id}${path}`, body, { headers: { "Idempotency-Key": key } }),
-    );
+  return async (call, ...input) => {
+    await repeatable([call, input], (key) => call({ api, teamId: team.id, key }, ...input));
     // The change is made. If the signal goes now, the next sync brings it.
     await team.sync().catch(() => {});
   };

@@ -30,11 +30,11 @@ function kindRoutes(parts: Parts, kind: Kind): Routes {
       }),
     )
     .get("/:id", async (c) => c.json(await requireRecord(db, kind, c.get("teamId"), idParam(c, "id"))));
-  if (kind === "stat") return reading;
+  if (kinds[kind].row) return reading;
   const deleting = reading.delete("/:id", async (c) =>
     answer(c, await removeRecord(parts, memberOf(c), kind, idParam(c, "id"))),
   );
-  if (kind === "photo") return deleting;
+  if (kinds[kind].isUpload) return deleting;
   return deleting
     .post("/", async (c) => answer(c, await createRecord(parts, memberOf(c), kind, await readJson(c)), 201))
     .patch("/:id", async (c) =>

@@ -18,6 +18,10 @@ export type Api = <Answer>(
   options?: Pick<AxiosRequestConfig, "headers" | "timeout">,
 ) => Promise<Answer>;
 
+export function withKey(key: string): Parameters<Api>[3] {
+  return { headers: { "Idempotency-Key": key } };
+}
+
 export interface Credentials {
   token: string;
   onRejected(): void;
