@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "bun:test";
-import { registerMembers, runSchedule } from "./simulation/schedule";
+import { runSchedule } from "./simulation/schedule";
+import { registerMembers } from "./simulation/team";
 import { startTestServer } from "./support/server";
 
 const schedules = Number(process.env.SCHEDULES ?? 300);
@@ -30,9 +31,7 @@ test(
     const search = async () => {
       for (let seed = 1; seed <= 100; seed++) await runSchedule(seed, { ...world, withoutIdempotency: true });
     };
-    expect(await search().catch((error) => error.message)).toMatch(
-      /did not win|own edit|refused for no deletion/,
-    );
+    expect(await search().catch((error) => error.message)).toMatch(/not asked for|own edit|no fair reason/);
   },
   noTimeLimit,
 );

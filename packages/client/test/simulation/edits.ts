@@ -1,51 +1,148 @@
-import { blankStat } from "@ysr/rules";
+import { blankStat, didNotPlay, fitPeriods, losesEntries, withImpliedChanges } from "@ysr/rules";
 import { fixture } from "../support/device";
 
-const starter = (offMin) => ({ start: "starter", onMin: null, end: "off", offMin, returns: [] });
+const noShootOut = { hasPk: false, pkFor: null, pkAgainst: null, kicks: [] };
+const shootOut = (pkFor) => ({
+  recordResult: true,
+  goalsFor: 1,
+  goalsAgainst: 1,
+  hasPk: true,
+  pkFor,
+  pkAgainst: 1,
+});
 
-/** Each takes a number that no other edit of the schedule has. */
-const changes = {
-  match: [
-    (n) => ({ memo: `memo ${n}` }),
-    (n) => ({ opponent: `Team ${n}` }),
-    (n) => ({ goalsFor: n, goalsAgainst: n }),
-  ],
-  venue: [(n) => ({ name: `Ground ${n}` }), (n) => ({ address: `${n} Park Road` })],
-  player: [(n) => ({ name: `Player ${n}` }), (n) => ({ number: n })],
-  video: [(n) => ({ title: `Clip ${n}` }), (n) => ({ memo: `note ${n}` })],
-  stat: [(n) => ({ goals: n }), (n) => ({ periods: [starter(n % 20), starter(Math.floor(n / 20))] })],
-};
+const edit = (kind, from, change) => from && { kind, from, to: { ...from, ...change } };
+const remove = (kind, from) => from && { kind, from, deletes: true };
+const addPhoto = (match) => match && { kind: "photo", to: { matchId: match.id, playerId: null } };
 
-/** One random thing that a user might do on this device, or null when what it needs is not there. */
-export function randomEdit(random, view, n) {
-  // Sorted, because ids differ from run to run.
-  const any = (kind) =>
-    random.pick(
-      view(kind)
-        .all()
-        .toSorted((a, b) => view.rank(a.id) - view.rank(b.id)),
-    );
-  const kind = random.pick(["match", "match", "match", "venue", "player", "video", "stat", "stat"]);
-  const change = random.pick(changes[kind])(n);
-  const match = any("match");
-
-  if (kind === "stat") {
-    const player = any("player");
-    if (!match || !player) return null;
-    const from = view("stat")
-      .under(match.id)
-      .find((row) => row.playerId === player.id);
-    return { kind, from, to: { ...(from ?? blankStat(match, player.id)), ...change }, change };
-  }
-
-  const from = any(kind);
-  if (from && random.chance(0.08)) return { kind, from, deletes: true };
-  if (from && random.chance(0.85)) return { kind, from, to: { ...from, ...change }, change };
-  const fresh = {
-    match: { ...fixture, venueId: any("venue")?.id },
-    venue: { name: "Ground" },
-    player: { name: "Player", position: "MF" },
-    video: match && { matchId: match.id, url: `https://vimeo.com/${n}`, sortOrder: n },
-  }[kind];
-  return fresh ? { kind, to: { ...fresh, ...change }, change } : null;
+function editStat({ any, view }, change) {
+  const [match, player] = [any("match"), any("player")];
+  if (!match || !player) return null;
+  const from = view("stat").get(`${match.id}:${player.id}`);
+  const blank = blankStat(match, player.id);
+  const row = from ?? blank;
+  return { kind: "stat", from, blank, to: { ...row, ...change(row, match) } };
 }
+
+function changeLength({ any, view }, change) {
+  const save = edit("match", any("match"), change);
+  if (!save) return null;
+  const cut = view("stat")
+    .under(save.from.id)
+    .filter((row) => losesEntries(row.periods, save.to));
+  return { ...save, confirmedCuts: cut.map(({ playerId, periods }) => ({ playerId, periods })) };
+}
+
+/**
+ * What a user might do, by subject. Each gives a save, a deletion or a list of them, or nothing when what it needs
+ * is not there. `any` picks a record that the device shows, and `n` is a number that no other edit has.
+ */
+export const subjects = {
+  matches: [
+    ({ any, n }) => edit("match", any("match"), { memo: `memo ${n}` }),
+    ({ any, n }) => edit("match", any("match"), { opponent: `Team ${n}` }),
+    ({ any, n, random }) =>
+      random.chance(0.3)
+        ? remove("match", any("match"))
+        : { kind: "match", to: { ...fixture, opponent: `Team ${n}`, venueId: any("venue")?.id } },
+  ],
+
+  venues: [
+    ({ n, plan }) => plan === "family" && { kind: "venue", to: { name: `Ground ${n}` } },
+    ({ any, n }) => edit("venue", any("venue"), { name: `Ground ${n}` }),
+    ({ any, n }) => edit("venue", any("venue"), { address: `${n} Park Road` }),
+    ({ any }) => edit("match", any("match"), { venueId: any("venue")?.id }),
+    ({ any }) => remove("venue", any("venue")),
+  ],
+
+  players: [
+    ({ n }) => ({ kind: "player", to: { name: `Player ${n}`, position: "MF" } }),
+    ({ any, n }) => edit("player", any("player"), { name: `Player ${n}` }),
+    ({ any, n }) => edit("player", any("player"), { number: n }),
+    ({ any }) => remove("player", any("player")),
+  ],
+
+  videos: [
+    ({ any, view, n }) => {
+      const match = any("match");
+      const hasRoom = match && view("video").under(match.id).length < 3;
+      return (
+        hasRoom && { kind: "video", to: { matchId: match.id, url: `https://vimeo.com/${n}`, sortOrder: n } }
+      );
+    },
+    ({ any, n }) => edit("video", any("video"), { title: `Clip ${n}` }),
+    ({ any, n }) => edit("video", any("video"), { memo: `note ${n}` }),
+    ({ any }) => remove("video", any("video")),
+  ],
+
+  photos: [
+    ({ any }) => addPhoto(any("match")),
+    ({ any }) => remove("photo", any("photo")),
+    ({ any, view }) => {
+      const old = any("photo");
+      return old && [remove("photo", old), addPhoto(view("match").get(old.matchId))];
+    },
+    ({ any, n }) => edit("match", any("match"), { memo: `memo ${n}` }),
+  ],
+
+  // Shoot-outs end 2–1 or 0–1, so that a typed score often meets the same one entered kick by kick.
+  results: [
+    ({ any, n }) =>
+      edit("match", any("match"), { recordResult: true, goalsFor: n, goalsAgainst: 0, ...noShootOut }),
+    ({ any, random }) => {
+      const [match, pkFor] = [any("match"), random.pick([0, 2])];
+      return match?.pkFor !== pkFor && edit("match", match, { ...shootOut(pkFor), kicks: [] });
+    },
+    ({ any, random }) => {
+      const pkFor = random.pick([0, 2]);
+      const round = (theyScore) => [
+        { side: "for", scored: pkFor > 0, playerId: any("player")?.id ?? null },
+        { side: "against", scored: theyScore, playerId: null },
+      ];
+      return edit("match", any("match"), {
+        ...shootOut(pkFor),
+        kicks: random.pick([true, false])
+          ? [...round(true), ...round(false)]
+          : [...round(false), ...round(true)],
+      });
+    },
+  ],
+
+  practices: [
+    ({ any, random }) =>
+      edit("match", any("match"), withImpliedChanges({ type: random.pick(["official", "practice"]) })),
+    ({ any }) => {
+      const match = any("match");
+      const change = {
+        recordResult: !match?.recordResult,
+        goalsFor: null,
+        goalsAgainst: null,
+        ...noShootOut,
+      };
+      return match?.type === "practice" && edit("match", match, change);
+    },
+    ({ any, n }) => edit("match", any("match"), { memo: `memo ${n}` }),
+  ],
+
+  stats: [
+    (user) => editStat(user, () => ({ goals: user.n })),
+    ...[0, 1].map(
+      (index) => (user) =>
+        editStat(user, (row, match) => {
+          const played = {
+            ...didNotPlay,
+            start: "starter",
+            end: "off",
+            offMin: user.n % match.periodMinutes,
+          };
+          const periods = fitPeriods(row.periods, match);
+          return { periods: periods.with(index % periods.length, played) };
+        }),
+    ),
+  ],
+
+  lengths: [
+    (user) => changeLength(user, { format: user.random.pick(["halves", "single"]) }),
+    (user) => changeLength(user, { periodMinutes: user.random.pick([10, 15, 20, 25]) }),
+  ],
+};

@@ -1,72 +1,31 @@
 import { carry, noAnswer, settle } from "../support/device";
+import { HeldSocket } from "./held-socket";
+import { forgeries } from "./proxy";
 
 /** Lets every device go as far as it can without the network. */
 export function quiet() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-/** A real socket whose messages reach the device only when the schedule says so. */
-class HeldSocket extends EventTarget {
-  held = [];
+const isRead = ({ config }) => config.method === "get";
 
-  constructor(url) {
-    super();
-    this.url = url;
-  }
-
-  async open(serverUrl) {
-    this.real = new WebSocket(serverUrl.replace("http", "ws") + new URL(this.url).pathname);
-    this.real.addEventListener("message", ({ data }) => {
-      this.held.push(data);
-      if (["ready", "pong"].includes(JSON.parse(data).type)) this.answered();
-    });
-    this.real.addEventListener("close", () => this.answered?.());
-    await new Promise((resolve) => this.real.addEventListener("open", resolve));
-    await this.exchange(() => this.dispatchEvent(new Event("open")));
-  }
-
-  exchange(ask) {
-    return new Promise((resolve) => {
-      this.answered = resolve;
-      ask();
-    });
-  }
-
-  /** A ping goes first, so that what has arrived by its answer does not depend on timing. */
-  async deliver(serverUrl, loses) {
-    if (!this.real) await this.open(serverUrl);
-    else await this.exchange(() => this.real.send('{"type":"ping"}'));
-    for (const data of this.held.splice(0))
-      if (!loses()) this.dispatchEvent(new MessageEvent("message", { data }));
-  }
-
-  send(data) {
-    if (data.includes("token")) this.real.send(data);
-  }
-
-  close() {
-    this.isClosed = true;
-    this.real?.close();
-  }
-
-  drop() {
-    this.close();
-    this.dispatchEvent(new Event("close"));
-  }
-}
-
-/** Holds every request and answer until the schedule delivers, repeats or drops it. */
+/** Holds every request and answer until the schedule delivers, repeats, forges or drops it. */
 export class Network {
   requests = [];
   answers = [];
   sockets = [];
+  writesServed = 0;
 
-  constructor({ server, random, onServed, withoutIdempotency }) {
-    Object.assign(this, { server, random, onServed, withoutIdempotency });
+  /** `onWrite` is awaited with the device, after each of its requests that may have changed the server. */
+  constructor({ server, random, onWrite, hasProxy, deliver = carry }) {
+    Object.assign(this, { server, random, onWrite, hasProxy, deliver });
   }
 
-  adapter = (config) =>
-    new Promise((resolve, reject) => this.requests.push({ config, resolve, reject })).then(settle);
+  adapterFor = (device) => (config) =>
+    new Promise((resolve, reject) => {
+      if (device.isOnline) this.requests.push({ device, config, resolve, reject });
+      else reject(noAnswer(config));
+    }).then(settle);
 
   openSocket = (url) => {
     const socket = new HeldSocket(url);
@@ -78,21 +37,29 @@ export class Network {
     return this.requests.length + this.answers.length === 0;
   }
 
+  carriesFileFrom(device) {
+    return this.requests.some(
+      (request) => request.device === device && request.config.data instanceof FormData,
+    );
+  }
+
   /** Moves one thing, in any order. `faultRate` 0 is a network that only reorders. */
   async step(faultRate) {
     const { random } = this;
     if (this.isIdle) return;
     const fails = () => random.chance(faultRate);
     const isAnswer = random.below(this.requests.length + this.answers.length) < this.answers.length;
-    const { config, resolve, reject, response } = random.take(isAnswer ? this.answers : this.requests);
+    const call = random.take(isAnswer ? this.answers : this.requests);
     if (fails()) {
-      reject(noAnswer(config));
+      call.reject(noAnswer(call.config));
       // The device has given up on it, but it may still get there.
-      if (!isAnswer && random.chance(0.5)) this.repeat(config);
-    } else if (isAnswer) resolve(response);
-    else {
-      if (fails()) this.repeat(config);
-      this.answers.push({ config, resolve, reject, response: await this.serve(config) });
+      if (!isAnswer && random.chance(0.5)) this.repeat(call);
+    } else if (isAnswer) call.resolve(call.response);
+    else if (this.hasProxy && random.chance(faultRate)) {
+      this.answers.push({ ...call, response: await random.pick(forgeries)(this.server.url, call.config) });
+    } else {
+      if (fails()) this.repeat(call);
+      this.answers.push({ ...call, response: await this.serve(call) });
     }
     await quiet();
   }
@@ -110,15 +77,25 @@ export class Network {
     for (const socket of this.sockets.splice(0)) if (!socket.isClosed) socket.drop();
   }
 
-  repeat(config) {
-    this.requests.push({ config, resolve() {}, reject() {} });
+  /** The server is down for long: no request outlasts it, and only the answers to writes may still be on their way. */
+  async outage() {
+    this.dropSockets();
+    const lost = [...this.requests.splice(0), ...this.answers.filter(isRead)];
+    this.answers = this.answers.filter((answer) => !isRead(answer));
+    for (const { config, reject } of lost) reject(noAnswer(config));
+    await quiet();
   }
 
-  async serve(config) {
-    const key = config.headers.get("Idempotency-Key");
-    const headers = config.headers.concat(this.withoutIdempotency ? { "Idempotency-Key": null } : {});
-    const response = await carry(this.server.url, { ...config, headers });
-    if (key && response.status < 300) this.onServed(key, config);
+  repeat(call) {
+    this.requests.push({ ...call, resolve() {}, reject() {} });
+  }
+
+  async serve(call) {
+    const { config, device } = call;
+    const response = await this.deliver(this.server.url, config);
+    if (isRead(call)) return response;
+    this.writesServed += 1;
+    await this.onWrite(device);
     return response;
   }
 }

@@ -1,140 +1,180 @@
 import assert from "node:assert/strict";
-import { kinds } from "@ysr/rules";
-import { Client } from "../../src";
-import { newLogin } from "../support/club";
-import { Device, fixture } from "../support/device";
-import { randomEdit } from "./edits";
+import { subjects } from "./edits";
 import { Ledger } from "./ledger";
 import { Network, quiet } from "./network";
+import { carryUnderNewKeys } from "./proxy";
 import { seededRandom } from "./random";
+import { checkQueue } from "./refusals";
+import { SimulatedDevice } from "./simulated-device";
+import { ServedTeam } from "./team";
 
-const simulatedKinds = ["match", "venue", "player", "video", "stat"];
 const steps = 120;
 const faultRate = 0.15;
+const mostStepsToHeal = 5000;
 
-class SimulatedDevice extends Device {
-  async boot(network) {
-    this.client?.stop();
-    const { adapter, openSocket } = network;
-    this.client = new Client({ ...this.hardware, serverUrl: this.server.url, adapter, openSocket });
-    await this.client.start();
-    await quiet();
-  }
+/** A schedule keeps to a few subjects and hazards, so that its edits meet each other often. */
+function drawSetting(random) {
+  const plan = random.chance(0.2) ? "free" : "family";
+  const names = Object.keys(subjects);
+  const chosen = [
+    plan === "free" ? "photos" : random.pick(names),
+    ...names.filter(() => random.chance(0.25)),
+  ];
+  if (chosen.includes("lengths")) chosen.push("stats");
+  const backUpAt = random.chance(0.1) ? random.below(steps / 2) : NaN;
+  return {
+    plan,
+    edits: chosen.flatMap((name) => subjects[name]),
+    hasProxy: random.chance(0.4),
+    backUpAt,
+    restoreAt: backUpAt + 1 + random.below(steps / 2),
+  };
 }
 
-async function callApi(server, { token }, method, path, body) {
-  const headers = { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) };
-  const reply = await fetch(`${server.url}/api${path}`, {
-    method,
-    headers,
-    body: body && JSON.stringify(body),
-  });
-  assert(reply.ok, `${method} ${path}: ${reply.status}`);
-  return reply.status === 204 ? null : reply.json();
-}
+class Schedule {
+  ledger = new Ledger();
+  editsTried = 0;
 
-export function registerMembers(server) {
-  return Promise.all(
-    ["Coach", "Mother", "Father"].map((name) =>
-      callApi(server, {}, "POST", "/auth/register", newLogin(name)),
-    ),
-  );
-}
-
-async function setUpTeam(server, [owner, ...members]) {
-  const asOwner = (...call) => callApi(server, owner, ...call);
-  const team = await asOwner("POST", "/teams", { name: "Simulated" });
-  await asOwner("POST", `/teams/${team.id}/billing/local`, { action: "purchase", productId: "monthly" });
-  for (const member of members)
-    await callApi(server, member, "POST", "/teams/join", { code: team.shareCode });
-  await asOwner("POST", `/teams/${team.id}/matches`, fixture);
-  await asOwner("POST", `/teams/${team.id}/players`, { name: "Aoi", position: "FW" });
-  return { team, asOwner };
-}
-
-/** Plays one seeded schedule of edits and faults, lets the network heal, and throws unless all is well. */
-export async function runSchedule(seed, { server, sessions, withoutIdempotency = false }) {
-  const random = seededRandom(seed);
-  const ledger = new Ledger();
-  const onServed = (key, config) => ledger.serverTook(key, config);
-  const network = new Network({ server, random, onServed, withoutIdempotency });
-  const { team, asOwner } = await setUpTeam(server, sessions);
-  const devices = sessions.map(() => new SimulatedDevice(server));
-  const ranks = new Map();
-  let edits = 0;
-
-  async function edit(device) {
-    const view = Object.assign((kind) => device.view(kind), { rank: (id) => ranks.get(id) ?? 0 });
-    const action = randomEdit(random, view, (edits += 1));
-    if (action?.deletes) await device.team.editor.remove(action.kind, action.from);
-    else if (action) {
-      const id = await device.team.editor.save(action);
-      if (!ranks.has(id) && !action.from) ranks.set(id, edits);
-      ledger.userMade(device, id, action);
-    }
+  constructor(seed, { server, sessions, withoutIdempotency = false }) {
+    const random = seededRandom(seed);
+    const setting = drawSetting(random);
+    const team = new ServedTeam(server, sessions);
+    const onWrite = async (device) => this.ledger.serverChanged(await team.newChanges(), device);
+    const writeIds = () => this.ledger.actions.flatMap((action) => action.writeIds);
+    const deliver = withoutIdempotency ? carryUnderNewKeys(writeIds) : undefined;
+    const network = new Network({ server, random, onWrite, hasProxy: setting.hasProxy, deliver });
+    const devices = sessions.map(() => new SimulatedDevice(server));
+    Object.assign(this, { sessions, random, setting, team, network, devices });
   }
 
-  async function heal() {
-    do {
-      while (!network.isIdle) await network.step(0);
-      for (const device of devices) device.team.wake();
-      await quiet();
-      while (!network.isIdle) await network.step(0);
-    } while (devices.some((device) => device.team.follower.failure));
-    for (const device of devices) device.team.wake();
-    await quiet();
-    while (!network.isIdle) await network.step(0);
-  }
-
-  try {
-    for (const [index, device] of devices.entries()) {
-      await device.hardware.secret.write(JSON.stringify(sessions[index]));
-      await device.boot(network);
+  async setUp() {
+    const { team } = this;
+    await team.create(this.setting.plan);
+    this.ledger.serverChanged(await team.firstRecords());
+    for (const [index, device] of this.devices.entries()) {
+      await device.hardware.secret.write(JSON.stringify(this.sessions[index]));
+      await device.boot(this.network);
       await device.account.selectTeam(team.id);
     }
-    await heal();
+    await this.heal();
+  }
 
+  async play() {
+    const { random, network, setting } = this;
     for (let step = 0; step < steps; step++) {
-      const device = random.pick(devices);
+      if (step === setting.backUpAt) await this.backUp();
+      if (step === setting.restoreAt) await this.restore();
+      const device = random.pick(this.devices);
       const roll = random.below(1000);
-      if (roll < 200) await edit(device);
-      else if (roll < 270) device.team.wake();
-      else if (roll < 290) await device.boot(network);
-      else if (roll < 340) await network.stepSocket(faultRate);
-      else if (roll < 342) {
+      if (roll < 200) await this.edit(device);
+      else if (roll < 280) {
+        device.isOnline = random.chance(0.75);
+        device.team.wake();
+      } else if (roll < 300) await device.boot(network);
+      else if (roll < 350) await network.stepSocket(faultRate);
+      else if (roll < 352) {
         network.dropSockets();
-        await server.restart();
+        await this.team.restartServer();
       } else await network.step(faultRate);
       await quiet();
     }
-    await heal();
+    await this.heal();
+  }
 
-    const stored = new Map();
-    for (const kind of simulatedKinds) {
-      const records = await asOwner("GET", `/teams/${team.id}/${kinds[kind].path}`);
-      for (const record of records) stored.set(record.id, record);
-      for (const device of devices) {
-        // Read back from the device's store, which is what it would open with tomorrow.
-        if (kind === "match") await device.boot(network);
-        const { confirmed } = device.team.copy.table(kind);
-        assert.equal(
-          confirmed.size,
-          records.length,
-          `a device has other ${kinds[kind].path} than the server`,
-        );
-        for (const record of records)
-          assert.deepEqual(
-            { ...record, ...confirmed.get(record.id), id: confirmed.get(record.id)?.id },
-            record,
-          );
-      }
+  async edit(device) {
+    const { random, ledger, setting } = this;
+    const view = (kind) => device.view(kind);
+    // In the order of their making, because ids differ from run to run.
+    const rank = ({ id }) => ledger.actions.findIndex((action) => action.id === id && !action.from);
+    const any = (kind) =>
+      random.pick(
+        view(kind)
+          .all()
+          .toSorted((a, b) => rank(a) - rank(b)),
+      );
+    const chosen = random.pick(setting.edits)({
+      random,
+      view,
+      any,
+      plan: setting.plan,
+      n: ++this.editsTried,
+    });
+
+    for (const action of [chosen].flat().filter(Boolean)) {
+      const wasNeverSent =
+        action.deletes &&
+        action.kind === "photo" &&
+        !ledger.everStored.has(action.from.id) &&
+        !this.network.carriesFileFrom(device);
+      const queued = new Set(device.writes.map((write) => write.id));
+      const id = await device.perform(action);
+      const writeIds = device.writes.map((write) => write.id).filter((writeId) => !queued.has(writeId));
+      if (id) ledger.userDid({ ...action, device, id, writeIds, wasNeverSent });
+      await quiet();
     }
-    ledger.check(stored, devices);
-    return { edits: ledger.made.length };
+  }
+
+  async backUp() {
+    this.network.dropSockets();
+    await this.team.backUp();
+    this.noteRestore = this.ledger.serverBackedUp();
+  }
+
+  async restore() {
+    await this.network.outage();
+    await this.team.restore();
+    this.noteRestore();
+  }
+
+  /** Runs a faultless network until the devices have nothing more to send. */
+  async heal() {
+    const { network, devices } = this;
+    let stepsTaken = 0;
+    const drain = async () => {
+      await quiet();
+      while (!network.isIdle) {
+        assert(++stepsTaken < mostStepsToHeal, "the devices never come to rest");
+        await network.step(0);
+      }
+    };
+    for (const device of devices) device.isOnline = true;
+    await drain();
+    for (let served; served !== network.writesServed;) {
+      served = network.writesServed;
+      for (const device of devices) device.team.wake();
+      await drain();
+    }
+  }
+
+  async check() {
+    const { ledger } = this;
+    const stored = await this.team.recordsByKind();
+    for (const device of this.devices) {
+      checkQueue(device, ledger);
+      ledger.checkNotices(device);
+    }
+    ledger.checkNothingLost();
+    for (const device of this.devices) {
+      device.checkEquals(stored);
+      // Again as read back from the device's store, which is what it would open with tomorrow.
+      await device.boot(this.network);
+      device.checkEquals(stored);
+    }
+  }
+}
+
+/** Plays one seeded schedule of edits and faults, lets the network heal, and throws unless all is well. */
+export async function runSchedule(seed, world) {
+  const schedule = new Schedule(seed, world);
+  try {
+    await schedule.setUp();
+    await schedule.play();
+    await schedule.check();
+    return { edits: schedule.ledger.actions.length };
   } catch (cause) {
     throw new Error(`Schedule ${seed} failed: ${cause.message}`, { cause });
   } finally {
-    for (const device of devices) device.client?.stop();
-    await asOwner("DELETE", `/teams/${team.id}`);
+    for (const device of schedule.devices) device.client?.stop();
+    await schedule.team.remove();
   }
 }

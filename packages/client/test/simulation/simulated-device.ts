@@ -1,0 +1,40 @@
+import assert from "node:assert/strict";
+import { Client, PlanLimitError } from "../../src";
+import { addPhoto, Device } from "../support/device";
+import { quiet } from "./network";
+
+const byId = (records) => Object.fromEntries([...records].map((record) => [record.id, record]));
+
+/** The real client on the simulated network. */
+export class SimulatedDevice extends Device {
+  async boot(network) {
+    this.client?.stop();
+    const connection = { adapter: network.adapterFor(this), openSocket: network.openSocket };
+    this.client = new Client({ ...this.hardware, ...connection, serverUrl: this.server.url });
+    await this.client.start();
+    await quiet();
+  }
+
+  /** Resolves to the record's id, or to null when the Paywall opens instead. */
+  async perform({ kind, from, to, confirmedCuts, deletes }) {
+    const { editor } = this.team;
+    try {
+      if (deletes) return await editor.remove(kind, from).then(() => from.id);
+      if (kind === "photo") return await addPhoto(this, to.matchId);
+      return await editor.save({ kind, from, to, confirmedCuts });
+    } catch (error) {
+      if (error instanceof PlanLimitError) return null;
+      throw new Error(`saving a ${kind} threw ${error.name}`, { cause: error });
+    }
+  }
+
+  /** Exactly: a field or a record more or less is a fault. Screens differ only by what is still queued. */
+  checkEquals(recordsByKind) {
+    for (const [kind, records] of recordsByKind) {
+      const expectStored = (found) =>
+        assert.deepEqual(byId(found), byId(records), `a device's ${kind} records are not the server's`);
+      expectStored(this.team.copy.table(kind).confirmed.values());
+      if (this.writes.length === 0) expectStored(this.view(kind).all());
+    }
+  }
+}
