@@ -15,7 +15,7 @@ import { healthRoutes } from "./routes/health";
 import { matchRoutes } from "./routes/matches";
 import { facePhotoRoutes, photoFileRoutes, photoRoutes } from "./routes/photos";
 import { recordRoutes } from "./routes/records";
-import { teamListRoutes, teamRoutes } from "./routes/teams";
+import { invitationRoutes, teamListRoutes, teamRoutes } from "./routes/teams";
 import { webRoutes } from "./routes/web";
 import { writeRoutes } from "./routes/writes";
 
@@ -29,6 +29,7 @@ function apiRoutes(parts: Parts): Routes {
     .route("/auth", authRoutes(parts))
     .route("/account", accountRoutes(parts))
     .route("/photo-files", photoFileRoutes(parts))
+    .route("/invitations", invitationRoutes(parts))
     .route("/teams", teamListRoutes(parts))
     .get("/teams/:teamId/events", openEvents)
 

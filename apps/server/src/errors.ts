@@ -30,6 +30,7 @@ export const teamDeleted = (): Refusal =>
   new Refusal(404, { error: { code: "team_not_found", message: "This team was deleted", deleted: true } });
 export const teamLost = (): Refusal =>
   refusal(404, "team_lost", "The server was restored from a backup in which you are not in this team");
+export const readOnly = (): Refusal => refusal(403, "read_only", "A viewer cannot change the team's records");
 export const notFound = (): Refusal => refusal(404, "not_found", "Not found");
 export const idTaken = (): Refusal => refusal(409, "id_taken", "This id is already in use");
 

@@ -8,11 +8,12 @@ import { serverForFile } from "./support/server";
 const appleId = await appleIdForFile();
 const server = serverForFile(appleId.settings);
 
-/** What a signed-out caller, a stranger, a member and the owner get. 200 stands for any success. */
-const anyone = [200, 200, 200, 200];
-const signedIn = [401, 200, 200, 200];
-const members = [401, 404, 200, 200];
-const ownerOnly = [401, 404, 403, 200];
+/** What a signed-out caller, a stranger, a viewer, a member and the owner get. 200 stands for any success. */
+const anyone = [200, 200, 200, 200, 200];
+const signedIn = [401, 200, 200, 200, 200];
+const readers = [401, 404, 200, 200, 200];
+const members = [401, 404, 403, 200, 200];
+const ownerOnly = [401, 404, 403, 403, 200];
 
 const team = "/teams/:teamId";
 const editable = Object.keys(samples);
@@ -43,39 +44,41 @@ const table = {
     ({ caller }) => ({ currentPassword: caller.login?.password, newPassword: caller.login?.password }),
   ],
   "DELETE /account": [signedIn, ({ id }) => ({ teams: { [id]: { delete: true } } })],
-  "GET /photo-files/:folder/:name": [[404, 404, 404, 404]],
+  "GET /photo-files/:folder/:name": [[404, 404, 404, 404, 404]],
+  "POST /invitations/preview": [anyone, ({ viewerSecret }) => ({ secret: viewerSecret })],
   "GET /teams": [signedIn],
   "POST /teams": [signedIn, () => ({ name: "Another" })],
   "POST /teams/join": [signedIn, ({ shareCode }) => ({ code: shareCode })],
-  [`GET ${team}/events`]: [[426, 426, 426, 426]],
-  [`GET ${team}`]: [members],
+  [`GET ${team}/events`]: [[426, 426, 426, 426, 426]],
+  [`GET ${team}`]: [readers],
   [`PATCH ${team}`]: [members, () => ({ name: "Renamed" })],
   [`DELETE ${team}`]: [ownerOnly],
   [`DELETE ${team}/members/:userId`]: [ownerOnly],
+  [`PATCH ${team}/members/:userId`]: [ownerOnly, () => ({ role: "viewer" })],
   [`POST ${team}/regenerate-code`]: [ownerOnly],
   [`POST ${team}/owner`]: [ownerOnly, () => ({ userId: people.bystander.id })],
   [`POST ${team}/billing/local`]: [ownerOnly, () => ({ action: "purchase" })],
   // This server has no store set up; store-billing.test.ts has the purchases.
-  [`POST ${team}/billing/apple`]: [[401, 404, 403, 404], () => ({})],
-  [`POST ${team}/billing/google`]: [[401, 404, 403, 404], () => ({})],
-  "POST /billing/apple/notifications": [[404, 404, 404, 404], () => ({})],
-  [`GET ${team}/changes`]: [members],
+  [`POST ${team}/billing/apple`]: [[401, 404, 403, 403, 404], () => ({})],
+  [`POST ${team}/billing/google`]: [[401, 404, 403, 403, 404], () => ({})],
+  "POST /billing/apple/notifications": [[404, 404, 404, 404, 404], () => ({})],
+  [`GET ${team}/changes`]: [readers],
   [`POST ${team}/writes`]: [members, () => ({ writes: [] })],
-  [`GET ${team}/statistics`]: [members],
-  [`GET ${team}/face-photos`]: [members],
+  [`GET ${team}/statistics`]: [readers],
+  [`GET ${team}/face-photos`]: [readers],
   [`DELETE ${team}/photos/:id`]: [members],
-  "GET /matches/:id/videos": [members],
+  "GET /matches/:id/videos": [readers],
   "POST /matches/:id/videos": [members, () => ({ url: "https://vimeo.com/1234" })],
-  "GET /matches/:id/stats": [members],
+  "GET /matches/:id/stats": [readers],
   "PUT /matches/:id/stats": [members, () => ({ rows: [] })],
-  "GET /matches/:id/photos": [members],
+  "GET /matches/:id/photos": [readers],
   "POST /matches/:id/photos": [members, () => photoForm()],
-  "GET /players/:id/photos": [members],
+  "GET /players/:id/photos": [readers],
   "POST /players/:id/photos": [members, () => photoForm()],
 };
 for (const path of [...editable, "photos", "stats"]) {
-  table[`GET ${team}/${path}`] = [members];
-  table[`GET ${team}/${path}/:id`] = [members];
+  table[`GET ${team}/${path}`] = [readers];
+  table[`GET ${team}/${path}/:id`] = [readers];
 }
 for (const path of editable) {
   table[`POST ${team}/${path}`] = [
@@ -89,8 +92,10 @@ for (const path of editable) {
 let people;
 
 async function newPeople() {
-  const [stranger, member, owner, bystander] = await Promise.all([1, 2, 3, 4].map(() => signUp(server)));
-  return { stranger, member, owner, bystander };
+  const [stranger, viewer, member, owner, bystander] = await Promise.all(
+    [1, 2, 3, 4, 5].map(() => signUp(server)),
+  );
+  return { stranger, viewer, member, owner, bystander };
 }
 
 beforeAll(async () => (people = await newPeople()));
@@ -101,9 +106,10 @@ beforeEach(async () => {
 });
 
 /** A fresh team with a record of the kind that the route names. */
-async function stage(route, { member, owner, bystander }) {
+async function stage(route, { viewer, member, owner, bystander }) {
   const made = await newTeam(server, { owner, paid: true });
   for (const joiner of [member, bystander]) await joiner.ok("POST", "/teams/join", { code: made.shareCode });
+  await viewer.ok("POST", "/teams/join", { code: made.viewerCode });
   const [match, player] = [await made.add("matches"), await made.add("players")];
   const parents = { matchId: match.id, playerId: player.id };
   const path = /([\w-]+)\/:id/.exec(route)?.[1];
@@ -126,7 +132,7 @@ test.each(Object.keys(table))("%s", async (route) => {
   const [expected, makeBody] = table[route];
   const [method, pattern] = route.split(" ");
   const statuses = [];
-  for (const role of ["nobody", "stranger", "member", "owner"]) {
+  for (const role of ["nobody", "stranger", "viewer", "member", "owner"]) {
     const cast = route === "DELETE /account" ? await newPeople() : people;
     const scene = await stage(route, cast);
     const caller = cast[role] ?? clientOf(server);

@@ -18,7 +18,9 @@ async function copy(text: string, done: string): Promise<void> {
 }
 
 export function ShareCodeCard(): ReactNode {
-  const { name, shareCode } = useTeam();
+  const team = useTeam();
+  const { name } = team;
+  const shareCode = team.shareCode ?? team.viewerCode ?? "";
   const { serverUrl } = useClient().platform;
   const isOwner = useIsOwner();
   const call = useTeamCall();

@@ -11,6 +11,7 @@ import * as deletedAccounts from "./migrations/20270110055225-deleted-accounts";
 import * as rewinds from "./migrations/20270110055435-rewinds";
 import * as stepwiseDeletion from "./migrations/20270110060442-stepwise-deletion";
 import * as expiry from "./migrations/20270110060648-expiry";
+import * as viewers from "./migrations/20270110061457-viewers";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -27,6 +28,7 @@ export const migrations: Record<string, Migration> = {
   "20270110055435-rewinds": rewinds,
   "20270110060442-stepwise-deletion": stepwiseDeletion,
   "20270110060648-expiry": expiry,
+  "20270110061457-viewers": viewers,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -1,4 +1,4 @@
-import type { Entitlement, Kind, ProductId, Records, TeamFields } from "@ysr/rules";
+import type { Entitlement, InvitedRole, Kind, ProductId, Records, TeamFields } from "@ysr/rules";
 import type { Kysely } from "kysely";
 
 /** Booleans are 0 or 1, lists are JSON and times are ISO text, so that both databases take one set of queries. */
@@ -15,9 +15,11 @@ interface Purgeable {
   deletedAt?: string | null;
 }
 
-export interface TeamRow extends TeamFields, Purgeable, Row<Omit<Entitlement, "teamId">> {
+/** The code and the link's secret that join as a member, and those that join as a viewer. */
+export type InvitationColumns = Record<"shareCode" | "shareSecret" | "viewerCode" | "viewerSecret", string>;
+
+export interface TeamRow extends TeamFields, InvitationColumns, Purgeable, Row<Omit<Entitlement, "teamId">> {
   id: string;
-  shareCode: string;
   ownerId: string;
   revision: number;
   /** Part of the team's epoch, once a device has shown that the database went back in time. */
@@ -83,7 +85,8 @@ export interface Tables {
   discardedFiles: { path: string; keepUntil: string | null };
 
   teams: TeamRow;
-  memberships: { teamId: string; userId: string; joinedAt: string };
+  /** The owner's role is "member" here: `teams.ownerId` says who owns a team. */
+  memberships: { teamId: string; userId: string; role: InvitedRole; joinedAt: string };
   /** Those who left or were removed, until they join again. Rows from version 0.1.0 have no time. */
   removedMembers: { teamId: string; userId: string; removedAt: string | null };
   /** When the server last started with a team at this revision. */

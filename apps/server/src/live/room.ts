@@ -5,7 +5,8 @@ import { giveWay } from "../database/give-way";
 import { Refusal } from "../errors";
 import type { Parts } from "../parts";
 import { findSession } from "../services/accounts/sessions";
-import { readChanges } from "../services/feed";
+import { readWholeChanges } from "../services/feed";
+import { changeSeenBy } from "../services/teams/invitations";
 
 export interface Listener {
   socket: ServerWebSocket<unknown>;
@@ -87,7 +88,7 @@ export class Room {
   }
 
   private async catchUp(since: number): Promise<void> {
-    const page = await readChanges(this.parts, this.teamId, since);
+    const page = await readWholeChanges(this.parts, this.teamId, since);
     if (page.changes.length === 0) return;
     // Read after the page, so that nothing written after a removal reaches the removed member.
     const members = this.parts.db
@@ -104,8 +105,10 @@ export class Room {
   private send(changes: Change[]): void {
     for (const change of changes) {
       const text = JSON.stringify(change);
-      for (const { socket, joinedAt = Infinity } of this.listeners) {
-        if (change.revision > joinedAt) socket.send(text);
+      for (const { socket, userId, joinedAt = Infinity } of this.listeners) {
+        if (change.revision <= joinedAt) continue;
+        const seen = changeSeenBy(change, userId);
+        socket.send(seen === change ? text : JSON.stringify(seen));
       }
       this.sent = change.revision;
     }

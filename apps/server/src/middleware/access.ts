@@ -1,11 +1,12 @@
+import type { InvitedRole } from "@ysr/rules";
 import type { MiddlewareHandler } from "hono";
-import { notFound, signedOut, teamDeleted, teamLost, teamNotFound } from "../errors";
+import { notFound, readOnly, signedOut, teamDeleted, teamLost, teamNotFound } from "../errors";
 import type { Parts } from "../parts";
 import { findSession } from "../services/accounts/sessions";
 import { wasTeamDeleted } from "../services/deletions";
 import { isLostInRestore } from "../services/teams/lost";
-import { isMember } from "../services/teams/read";
-import { type AppEnv, bearerToken, idParam } from "./context";
+import { findRole } from "../services/teams/read";
+import { type AppEnv, bearerToken, type Call, idParam } from "./context";
 
 /** Every other call needs a session. */
 const publicCalls = [
@@ -17,6 +18,8 @@ const publicCalls = [
   /^GET \/api\/auth\/deletions\/[^/]+$/,
   // The body carries Apple's signature.
   /^POST \/api\/billing\/apple\/notifications$/,
+  // The body carries a link's secret.
+  /^POST \/api\/invitations\/preview$/,
   // The address carries a signature.
   /^(GET|HEAD) \/api\/photo-files\//,
   // The socket's first message carries the token.
@@ -35,15 +38,22 @@ export function requireSession(parts: Parts): MiddlewareHandler<AppEnv> {
   };
 }
 
+/** A viewer may only read, whatever the route. */
+function admit(c: Call, teamId: string, role: InvitedRole): void {
+  if (role === "viewer" && !["GET", "HEAD"].includes(c.req.method)) throw readOnly();
+  c.set("teamId", teamId);
+}
+
 export function requireMembership({ db }: Parts): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     const teamId = idParam(c, "teamId");
     const { userId } = c.get("session");
-    if (!(await isMember(db, teamId, userId))) {
+    const role = await findRole(db, teamId, userId);
+    if (!role) {
       if (await wasTeamDeleted(db, teamId)) throw teamDeleted();
       throw (await isLostInRestore(db, teamId, userId, c.req.query())) ? teamLost() : teamNotFound();
     }
-    c.set("teamId", teamId);
+    admit(c, teamId, role);
     return next();
   };
 }
@@ -54,12 +64,12 @@ export function requireTeamOfRecord({ db }: Parts): MiddlewareHandler<AppEnv> {
     const record = await db
       .selectFrom("changes")
       .innerJoin("memberships", "memberships.teamId", "changes.teamId")
-      .select("changes.teamId")
+      .select(["changes.teamId", "role"])
       .where("id", "=", idParam(c, "id"))
       .where("userId", "=", c.get("session").userId)
       .executeTakeFirst();
     if (!record) throw notFound();
-    c.set("teamId", record.teamId);
+    admit(c, record.teamId, record.role);
     return next();
   };
 }

@@ -49,7 +49,7 @@ export function recordRoutes(parts: Parts): Routes {
     .get("/changes", compress(), async (c) => {
       const position = readPosition(c);
       await noticeRewind(parts, c.get("teamId"), position);
-      return c.json(await readChanges(parts, c.get("teamId"), position.since));
+      return c.json(await readChanges(parts, c.get("teamId"), c.get("session").userId, position.since));
     })
     .get("/statistics", async (c) =>
       c.json(await readStatistics(parts, c.get("teamId"), readQuery(c, matchFilter))),

@@ -14,8 +14,16 @@ import type { Parts } from "../parts";
 import { simulateBilling } from "../services/billing/local";
 import type { TeamWrite } from "../services/team-write";
 import { changeTeam, createTeam, editTeam, eraseTeam, regenerateCode } from "../services/teams/admin";
-import { endMembership, handOver, joinTeam, removeMember } from "../services/teams/members";
+import { previewInvitation } from "../services/teams/invitations";
+import { changeRole, endMembership, handOver, joinTeam, removeMember } from "../services/teams/members";
 import { listTeams, readTeam } from "../services/teams/read";
+
+/** The secret travels in the body, since proxies log addresses. */
+export function invitationRoutes({ db }: Parts): Routes {
+  return new Hono<AppEnv>().post("/preview", async (c) =>
+    c.json(await previewInvitation(db, (await readJson(c)).secret)),
+  );
+}
 
 /** Under /teams: the calls that begin or end a membership, whose services check it themselves. */
 export function teamListRoutes(parts: Parts): Routes {
@@ -39,9 +47,17 @@ export function teamListRoutes(parts: Parts): Routes {
 /** Under /teams/:teamId. */
 export function teamRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
-    .get("/", async (c) => c.json(await readTeam(parts, c.get("teamId"))))
+    .get("/", async (c) => c.json(await readTeam(parts, c.get("teamId"), c.get("session").userId)))
     .patch("/", async (c) => c.json(await editTeam(parts, memberOf(c), await readJson(c))))
-    .post("/regenerate-code", async (c) => c.json(await regenerateCode(parts, memberOf(c))))
+    .post("/regenerate-code", async (c) =>
+      c.json(await regenerateCode(parts, memberOf(c), await readJson(c))),
+    )
+    .patch("/members/:userId", async (c) => {
+      const input = await readJson(c);
+      return c.json(
+        await changeTeam(parts, memberOf(c), (write) => changeRole(write, idParam(c, "userId"), input)),
+      );
+    })
     .post("/owner", async (c) => {
       const { userId } = await readJson(c);
       return c.json(await changeTeam(parts, memberOf(c), (write) => handOver(write, userId)));

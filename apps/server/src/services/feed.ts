@@ -3,7 +3,8 @@ import { readEpoch } from "../database/epoch";
 import { listChanged } from "../database/records";
 import { type ChangeRow, type Db, inSnapshot, type TeamRow } from "../database/tables";
 import type { Parts } from "../parts";
-import { describeTeam, readTeamRow } from "./teams/read";
+import { changeSeenBy } from "./teams/invitations";
+import { describeWholeTeam, readTeamRow } from "./teams/read";
 
 const pageSize = 2000;
 
@@ -18,7 +19,9 @@ async function withRecords(
   const records = new Map<string, object>();
   for (const kind of new Set(rows.filter((row) => !row.deleted).map((row) => row.kind))) {
     const found =
-      kind === "team" ? [await describeTeam(parts, db, team)] : await listChanged(db, kind, team.id, span);
+      kind === "team"
+        ? [await describeWholeTeam(parts, db, team)]
+        : await listChanged(db, kind, team.id, span);
     for (const record of found) records.set(record.id, record);
   }
   return rows.map(({ id, kind, revision, deleted }) =>
@@ -28,7 +31,18 @@ async function withRecords(
   ) as Change[];
 }
 
-export function readChanges(parts: Parts, teamId: string, since: number): Promise<ChangePage> {
+export async function readChanges(
+  parts: Parts,
+  teamId: string,
+  readerId: string,
+  since: number,
+): Promise<ChangePage> {
+  const page = await readWholeChanges(parts, teamId, since);
+  return { ...page, changes: page.changes.map((change) => changeSeenBy(change, readerId)) };
+}
+
+/** With every invitation. Each change must pass through `changeSeenBy` before it leaves the server. */
+export function readWholeChanges(parts: Parts, teamId: string, since: number): Promise<ChangePage> {
   return inSnapshot(parts.db, async (db) => {
     const epoch = await readEpoch(db, teamId);
     const team = await readTeamRow(db, teamId);

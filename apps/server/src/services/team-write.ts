@@ -11,7 +11,8 @@ import {
 } from "../database/records";
 import type { ChangeRow, Db, TeamRow } from "../database/tables";
 import type { Parts } from "../parts";
-import { describeTeam } from "./teams/read";
+import { teamSeenBy } from "./teams/invitations";
+import { describeWholeTeam } from "./teams/read";
 
 const changesPerStatement = 1000;
 
@@ -112,13 +113,14 @@ export class TeamWrite {
     const changed = { ...columns, updatedAt: this.stampAfter(this.team.updatedAt) };
     await this.trx.updateTable("teams").set(changed).where("id", "=", this.team.id).execute();
     this.team = { ...this.team, ...changed };
-    const record = await this.describeTeam();
+    const record = await describeWholeTeam(this.parts, this.trx, this.team);
     this.changes.push({ type: "team.updated", revision: this.nextRevision, record });
-    return record;
+    return teamSeenBy(record, this.userId);
   }
 
-  describeTeam(): Promise<Team> {
-    return describeTeam(this.parts, this.trx, this.team);
+  /** As the writer may see it. */
+  async describeTeam(): Promise<Team> {
+    return teamSeenBy(await describeWholeTeam(this.parts, this.trx, this.team), this.userId);
   }
 
   /** Puts the changes so far into the feed, which is where ids and deletions are looked up. */

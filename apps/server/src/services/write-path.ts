@@ -1,10 +1,10 @@
 import { sql } from "kysely";
 import type { Db } from "../database/tables";
-import { teamNotFound } from "../errors";
+import { readOnly, teamNotFound } from "../errors";
 import type { Parts } from "../parts";
 import { type Caller, claimKey } from "./idempotency";
 import { TeamWrite } from "./team-write";
-import { isMember } from "./teams/read";
+import { findRole } from "./teams/read";
 
 export interface TeamCaller extends Caller {
   teamId: string;
@@ -46,6 +46,8 @@ export async function transact<Result>(
 interface MemberWrite<Result> {
   /** Remembered with the key, so that a repeated create finds its record. */
   recordId?: string;
+  /** Only for leaving the team. */
+  isOpenToViewers?: boolean;
   apply: (write: TeamWrite) => Promise<Result>;
   /** The answer to a repeat, which changes nothing. */
   repeat: (write: TeamWrite, recordId: string) => Promise<Result>;
@@ -54,12 +56,14 @@ interface MemberWrite<Result> {
 export function writeAsMember<Result>(
   parts: Parts,
   caller: TeamCaller,
-  { recordId, apply, repeat }: MemberWrite<Result>,
+  { recordId, isOpenToViewers, apply, repeat }: MemberWrite<Result>,
 ): Promise<Result> {
   return transact(parts, async (trx, lockTeam) => {
     const write = await lockTeam(caller.teamId, caller.userId);
-    // Asked under the lock, since the member may have been removed while the request was on its way.
-    if (!write || !(await isMember(trx, caller.teamId, caller.userId))) throw teamNotFound();
+    // Asked under the lock, since the member may have been removed or demoted while the request was on its way.
+    const role = await findRole(trx, caller.teamId, caller.userId);
+    if (!write || !role) throw teamNotFound();
+    if (role === "viewer" && !isOpenToViewers) throw readOnly();
     const earlier = await claimKey(trx, caller, recordId);
     return earlier === undefined ? apply(write) : repeat(write, earlier);
   });

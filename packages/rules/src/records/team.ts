@@ -39,17 +39,47 @@ function findShareCode(typed: string): string {
   return whole.length > shareCodeLength && lastWord.length === shareCodeLength ? lastWord : whole;
 }
 
+/** A link's secret. It follows the "#", which a browser sends to no server and leaves out of referrers. */
+const secretPattern = /^[\da-f]{32}$/;
+const linkPattern = /\/join#([\da-f]{32})/i;
+const codePattern = new RegExp(`^[${shareCodeAlphabet}]{${shareCodeLength}}$`);
+
+export function isInvitationSecret(text: string): boolean {
+  return secretPattern.test(text);
+}
+
+export function invitationLink(serverUrl: string, secret: string): string {
+  return `${serverUrl}/join#${secret}`;
+}
+
+function findCodeOrSecret(typed: string): string {
+  const secret = (linkPattern.exec(typed)?.[1] ?? typed).trim().toLowerCase();
+  return isInvitationSecret(secret) ? secret : findShareCode(typed);
+}
+
+/** `code` becomes a share code or, where a link or its secret was given, that secret. */
 export const joinSchema = z.object({
   code: z
     .string(say("required"))
-    .overwrite(findShareCode)
-    .regex(new RegExp(`^[${shareCodeAlphabet}]{${shareCodeLength}}$`), say("codeFormat")),
+    .overwrite(findCodeOrSecret)
+    .refine((code) => codePattern.test(code) || isInvitationSecret(code), say("codeFormat")),
 });
+
+export const invitedRoles = ["member", "viewer"] as const;
+export type InvitedRole = (typeof invitedRoles)[number];
+
+export const roleSchema = z.object({ role: z.enum(invitedRoles, say("invalid")) });
+
+/** All that a link tells someone who has not joined. */
+export interface InvitationPreview {
+  teamName: string;
+  role: InvitedRole;
+}
 
 export type TeamFields = z.output<typeof teamSchema>;
 
 /** A viewer sees everything and changes nothing. */
-export type Role = "owner" | "member" | "viewer";
+export type Role = "owner" | InvitedRole;
 
 export interface Member {
   userId: string;
@@ -60,7 +90,12 @@ export interface Member {
 
 export interface Team extends TeamFields {
   id: string;
-  shareCode: string;
+  /** The code and the link's secret that join as a member. Null for a viewer. */
+  shareCode: string | null;
+  shareSecret?: string | null;
+  /** Those that join as a viewer. A copy that version 0.1.0 stored has only `shareCode` until it syncs. */
+  viewerCode?: string | null;
+  viewerSecret?: string | null;
   ownerId: string;
   createdAt: string;
   updatedAt: string;

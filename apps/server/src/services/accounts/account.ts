@@ -8,7 +8,7 @@ import { type Caller, claimKey } from "../idempotency";
 import { purgeDeleted } from "../purge";
 import type { TeamWrite } from "../team-write";
 import { eraseTeam } from "../teams/admin";
-import { dropMembership } from "../teams/members";
+import { dropMembership, makeOwner } from "../teams/members";
 import { isMember } from "../teams/read";
 import { type LockTeam, transact } from "../write-path";
 import { findAppleGrant, revokeAppleGrant } from "./apple-grant";
@@ -62,7 +62,7 @@ async function leaveForGood(
     if (!canInherit) throw invalid({ [`teams.${team.id}.handOverTo`]: "invalid" });
   }
   await dropMembership(write, userId);
-  await write.updateTeam({ ownerId });
+  await makeOwner(write, ownerId);
 }
 
 /** All or nothing. What the account wrote stays with its teams, without its name. */

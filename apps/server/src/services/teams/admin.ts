@@ -1,4 +1,4 @@
-import { type Team, teamSchema } from "@ysr/rules";
+import { roleSchema, type Team, teamSchema } from "@ysr/rules";
 import { idTaken, parse, refusal, stale } from "../../errors";
 import type { Parts } from "../../parts";
 import { type Caller, claimKey } from "../idempotency";
@@ -8,8 +8,8 @@ import { spend } from "../rate-limits";
 import { NewId } from "../records/new-id";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
-import { describeTeam, isMember, noPlan, readTeamRow } from "./read";
-import { unusedShareCode } from "./share-code";
+import { newInvitation, newInvitations } from "./invitations";
+import { findOwnTeam, noPlan } from "./read";
 import { requireRoomForTeam } from "./team-limit";
 
 type Input = Record<string, unknown>;
@@ -35,10 +35,7 @@ export async function createTeam(parts: Parts, caller: Caller, input: Input): Pr
   // A team's own tombstone stays for good, so making and deleting teams in turn needs a limit too.
   await spend(parts.rateLimits.newTeams(userId));
   return transact(parts, async (trx, lockTeam) => {
-    const ownTeam = async (teamId: string): Promise<Team | undefined> =>
-      (await isMember(trx, teamId, userId))
-        ? describeTeam(parts, trx, await readTeamRow(trx, teamId))
-        : undefined;
+    const ownTeam = (teamId: string): Promise<Team | undefined> => findOwnTeam(parts, trx, teamId, userId);
 
     const earlier = await claimKey(trx, caller, id);
     if (earlier !== undefined) return ownTeam(earlier);
@@ -52,13 +49,25 @@ export async function createTeam(parts: Parts, caller: Caller, input: Input): Pr
 
     await requireRoomForTeam(trx, userId);
     const at = new Date(parts.clock()).toISOString();
-    const shareCode = await unusedShareCode(trx);
-    const team = { ...fields, ...noPlan, inTrial: 0, renews: 0, id, shareCode, ownerId: userId, revision: 0 };
+    const invitations = await newInvitations(trx);
+    const team = {
+      ...fields,
+      ...invitations,
+      ...noPlan,
+      inTrial: 0,
+      renews: 0,
+      id,
+      ownerId: userId,
+      revision: 0,
+    };
     await trx
       .insertInto("teams")
       .values({ ...team, createdAt: at, updatedAt: at })
       .execute();
-    await trx.insertInto("memberships").values({ teamId: id, userId, joinedAt: at }).execute();
+    await trx
+      .insertInto("memberships")
+      .values({ teamId: id, userId, role: "member", joinedAt: at })
+      .execute();
     return (await lockTeam(id, userId))?.updateTeam();
   });
 }
@@ -73,10 +82,12 @@ export function editTeam(parts: Parts, caller: TeamCaller, input: Input): Promis
   });
 }
 
-export function regenerateCode(parts: Parts, caller: TeamCaller): Promise<Team> {
+/** Replaces the invitation of `input.role`, or both. */
+export function regenerateCode(parts: Parts, caller: TeamCaller, input: Input): Promise<Team> {
   return changeTeam(parts, caller, async (write) => {
     requireOwner(write);
-    return write.updateTeam({ shareCode: await unusedShareCode(write.trx) });
+    const { role } = parse(roleSchema.partial(), input);
+    return write.updateTeam(await (role ? newInvitation(write.trx, role) : newInvitations(write.trx)));
   });
 }
 
@@ -89,8 +100,8 @@ export async function eraseTeam(write: TeamWrite): Promise<void> {
     await trx.deleteFrom(table).where("teamId", "=", team.id).execute();
   }
   await trx.updateTable("changes").set({ deleted: 1 }).where("id", "=", team.id).execute();
-  // The column must be unique, and no code is as long as an id.
-  const shut = { shareCode: team.id, deletedAt: new Date(write.now).toISOString() };
+  // The columns must be unique, and no code is as long as an id.
+  const shut = { shareCode: team.id, viewerCode: team.id, deletedAt: new Date(write.now).toISOString() };
   await trx.updateTable("teams").set(shut).where("id", "=", team.id).execute();
   write.afterCommit.add(purgeDeleted);
 }

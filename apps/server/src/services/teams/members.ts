@@ -1,20 +1,42 @@
-import { inputLimits, joinSchema, type Team } from "@ysr/rules";
-import type { Db } from "../../database/tables";
-import { invalid, notFound, parse, type Refusal, refusal } from "../../errors";
+import {
+  inputLimits,
+  type InvitedRole,
+  isInvitationSecret,
+  isViewer,
+  joinSchema,
+  roleSchema,
+  type Team,
+} from "@ysr/rules";
+import { inSnapshot } from "../../database/tables";
+import { invalid, notFound, parse, refusal } from "../../errors";
 import type { Parts } from "../../parts";
 import { type Caller, claimKey, findRepeat } from "../idempotency";
 import { limitGuesses } from "../rate-limits";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
 import { requireOwner } from "./admin";
-import { isMember, readTeam } from "./read";
-import { unusedShareCode } from "./share-code";
+import { codeNotFound, findInvitation, type Invitation, newInvitation, newInvitations } from "./invitations";
+import { findOwnTeam, findRole } from "./read";
 
-const codeNotFound = (): Refusal => refusal(404, "code_not_found", "Code not found");
+async function setRole({ trx, team }: TeamWrite, userId: string, role: InvitedRole): Promise<void> {
+  await trx
+    .updateTable("memberships")
+    .set({ role })
+    .where("teamId", "=", team.id)
+    .where("userId", "=", userId)
+    .execute();
+}
 
-async function teamOpenedBy(db: Db, code: string): Promise<string | undefined> {
-  const team = await db.selectFrom("teams").select("id").where("shareCode", "=", code).executeTakeFirst();
-  return team?.id;
+/** A link's secret cannot be guessed, so other people's wrong codes do not hold it up. */
+function openInvitation(
+  { db, rateLimits }: Parts,
+  userId: string,
+  address: string,
+  code: string,
+): Promise<Invitation | undefined> {
+  if (isInvitationSecret(code)) return findInvitation(db, code);
+  const counters = [rateLimits.wrongCodesByAccount(userId), rateLimits.wrongCodesByAddress(address)];
+  return limitGuesses(counters, () => findInvitation(db, code));
 }
 
 /** Undefined for a repeat when the account is no longer in the team. */
@@ -24,22 +46,25 @@ export async function joinTeam(
   address: string,
   input: unknown,
 ): Promise<Team | undefined> {
-  const { db, rateLimits } = parts;
   const { userId } = caller;
-  const earlier = await findRepeat(db, caller);
-  if (earlier !== undefined)
-    return (await isMember(db, earlier, userId)) ? readTeam(parts, earlier) : undefined;
+  const earlier = await findRepeat(parts.db, caller);
+  if (earlier !== undefined) return inSnapshot(parts.db, (db) => findOwnTeam(parts, db, earlier, userId));
 
   const { code } = parse(joinSchema, input);
-  const counters = [rateLimits.wrongCodesByAccount(userId), rateLimits.wrongCodesByAddress(address)];
-  const teamId = await limitGuesses(counters, () => teamOpenedBy(db, code));
-  if (!teamId) throw codeNotFound();
+  const invitation = await openInvitation(parts, userId, address, code);
+  if (!invitation) throw codeNotFound();
+  const { teamId, role } = invitation;
 
   return transact(parts, async (trx, lockTeam) => {
     const write = await lockTeam(teamId, userId);
-    if (!write || (await teamOpenedBy(trx, code)) !== teamId) throw codeNotFound();
+    if (!write || (await findInvitation(trx, code))?.teamId !== teamId) throw codeNotFound();
     await claimKey(trx, caller, teamId);
     const team = await write.describeTeam();
+    // An invitation never takes a right away. A viewer who is given the members' one is meant to edit.
+    if (role === "member" && isViewer(team, userId)) {
+      await setRole(write, userId, role);
+      return write.updateTeam();
+    }
     if (team.members.some((member) => member.userId === userId)) return team;
     if (team.members.length >= inputLimits.members) {
       throw refusal(400, "team_full", `A team can have at most ${inputLimits.members} members`);
@@ -51,7 +76,7 @@ export async function joinTeam(
       .execute();
     await trx
       .insertInto("memberships")
-      .values({ teamId, userId, joinedAt: new Date(write.now).toISOString() })
+      .values({ teamId, userId, role, joinedAt: new Date(write.now).toISOString() })
       .execute();
     return write.updateTeam();
   });
@@ -64,7 +89,7 @@ export async function endMembership(
   apply: (write: TeamWrite) => Promise<void>,
 ): Promise<void> {
   try {
-    await writeAsMember(parts, caller, { apply, repeat: async () => {} });
+    await writeAsMember(parts, caller, { isOpenToViewers: true, apply, repeat: async () => {} });
   } catch (error) {
     if ((await findRepeat(parts.db, caller)) === undefined) throw error;
   }
@@ -76,7 +101,8 @@ export async function dropMembership({ trx, team }: TeamWrite, userId: string): 
 
 export async function removeMember(write: TeamWrite, userId: string): Promise<void> {
   const { trx, team } = write;
-  if (!(await isMember(trx, team.id, userId))) throw notFound();
+  const role = await findRole(trx, team.id, userId);
+  if (!role) throw notFound();
   const isLeaving = userId === write.userId;
   if (!isLeaving) requireOwner(write);
   else if (userId === team.ownerId) {
@@ -87,9 +113,32 @@ export async function removeMember(write: TeamWrite, userId: string): Promise<vo
     );
   }
   await dropMembership(write, userId);
-  // One who is removed could otherwise register again and join with the code that they know.
-  const { updatedAt } = await write.updateTeam(isLeaving ? {} : { shareCode: await unusedShareCode(trx) });
+  // One who is removed could otherwise register again and join with an invitation that they know.
+  const replaced = isLeaving
+    ? {}
+    : await (role === "viewer" ? newInvitation(trx, role) : newInvitations(trx));
+  const { updatedAt } = await write.updateTeam(replaced);
   await trx.insertInto("removedMembers").values({ teamId: team.id, userId, removedAt: updatedAt }).execute();
+}
+
+export async function changeRole(write: TeamWrite, userId: string, input: unknown): Promise<Team> {
+  const { trx, team } = write;
+  requireOwner(write);
+  const { role } = parse(roleSchema, input);
+  const before = await findRole(trx, team.id, userId);
+  if (!before) throw notFound();
+  if (userId === team.ownerId)
+    throw refusal(400, "owner_has_no_role", "Hand the team over before you change your own role");
+  if (role === before) return write.describeTeam();
+  await setRole(write, userId, role);
+  // One who is demoted could otherwise join again with the members' invitation.
+  return write.updateTeam(role === "viewer" ? await newInvitation(trx, "member") : {});
+}
+
+/** A viewer who inherits a team stays a member after handing it on. */
+export async function makeOwner(write: TeamWrite, userId: string): Promise<Team> {
+  await setRole(write, userId, "member");
+  return write.updateTeam({ ownerId: userId });
 }
 
 export async function handOver(write: TeamWrite, userId: unknown): Promise<Team> {
@@ -97,5 +146,5 @@ export async function handOver(write: TeamWrite, userId: unknown): Promise<Team>
   const { members } = await write.describeTeam();
   const heir = members.find((member) => member.userId === userId);
   if (!heir) throw invalid({ userId: "invalid" });
-  return write.updateTeam({ ownerId: heir.userId });
+  return makeOwner(write, heir.userId);
 }

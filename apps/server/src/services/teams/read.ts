@@ -1,7 +1,8 @@
-import type { Entitlement, Team } from "@ysr/rules";
+import type { Entitlement, InvitedRole, Team } from "@ysr/rules";
 import { type Db, inSnapshot, type TeamRow } from "../../database/tables";
 import { teamNotFound } from "../../errors";
 import type { Parts } from "../../parts";
+import { teamSeenBy } from "./invitations";
 
 export const noPlan = {
   plan: "free",
@@ -27,28 +28,36 @@ export function entitlementOf({ settings }: Parts, team: TeamRow): Entitlement {
   };
 }
 
-export async function isMember(db: Db, teamId: string, userId: string): Promise<boolean> {
+/** Undefined for an account that is not in the team. The owner counts as a member. */
+export async function findRole(db: Db, teamId: string, userId: string): Promise<InvitedRole | undefined> {
   const membership = await db
     .selectFrom("memberships")
-    .select("userId")
+    .select("role")
     .where("teamId", "=", teamId)
     .where("userId", "=", userId)
     .executeTakeFirst();
-  return membership !== undefined;
+  return membership?.role;
 }
 
-export async function describeTeam(parts: Parts, db: Db, team: TeamRow): Promise<Team> {
-  const { id, name, seasonStartMonth, timeZone, shareCode, ownerId, createdAt, updatedAt } = team;
+/** In any role. */
+export async function isMember(db: Db, teamId: string, userId: string): Promise<boolean> {
+  return (await findRole(db, teamId, userId)) !== undefined;
+}
+
+/** With every invitation. It must pass through `teamSeenBy` before it leaves the server. */
+export async function describeWholeTeam(parts: Parts, db: Db, team: TeamRow): Promise<Team> {
+  const { id, name, seasonStartMonth, timeZone, ownerId, createdAt, updatedAt } = team;
+  const { shareCode, shareSecret, viewerCode, viewerSecret } = team;
   const people = await db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
-    .select(["userId", "name as displayName", "joinedAt"])
+    .select(["userId", "role", "name as displayName", "joinedAt"])
     .where("teamId", "=", id)
     .orderBy("joinedAt")
     .orderBy("userId")
     .execute();
   const members = people.map(
-    (person) => ({ ...person, role: person.userId === ownerId ? "owner" : "member" }) as const,
+    (person) => ({ ...person, role: person.userId === ownerId ? "owner" : person.role }) as const,
   );
   const entitlement = entitlementOf(parts, team);
   return {
@@ -57,6 +66,9 @@ export async function describeTeam(parts: Parts, db: Db, team: TeamRow): Promise
     seasonStartMonth,
     timeZone,
     shareCode,
+    shareSecret,
+    viewerCode,
+    viewerSecret,
     ownerId,
     createdAt,
     updatedAt,
@@ -65,14 +77,29 @@ export async function describeTeam(parts: Parts, db: Db, team: TeamRow): Promise
   };
 }
 
+async function describeTeam(parts: Parts, db: Db, team: TeamRow, readerId: string): Promise<Team> {
+  return teamSeenBy(await describeWholeTeam(parts, db, team), readerId);
+}
+
+/** Undefined when the reader is not in the team. */
+export async function findOwnTeam(
+  parts: Parts,
+  db: Db,
+  teamId: string,
+  readerId: string,
+): Promise<Team | undefined> {
+  if (!(await isMember(db, teamId, readerId))) return undefined;
+  return describeTeam(parts, db, await readTeamRow(db, teamId), readerId);
+}
+
 export async function readTeamRow(db: Db, teamId: string): Promise<TeamRow> {
   const team = await db.selectFrom("teams").selectAll().where("id", "=", teamId).executeTakeFirst();
   if (!team || team.deletedAt) throw teamNotFound();
   return team;
 }
 
-export function readTeam(parts: Parts, teamId: string): Promise<Team> {
-  return inSnapshot(parts.db, async (db) => describeTeam(parts, db, await readTeamRow(db, teamId)));
+export function readTeam(parts: Parts, teamId: string, readerId: string): Promise<Team> {
+  return inSnapshot(parts.db, async (db) => describeTeam(parts, db, await readTeamRow(db, teamId), readerId));
 }
 
 export function listTeams(parts: Parts, userId: string): Promise<Team[]> {
@@ -86,7 +113,7 @@ export function listTeams(parts: Parts, userId: string): Promise<Team[]> {
       .orderBy("teamId")
       .execute();
     const described: Team[] = [];
-    for (const team of teams) described.push(await describeTeam(parts, db, team));
+    for (const team of teams) described.push(await describeTeam(parts, db, team, userId));
     return described;
   });
 }
