@@ -20,9 +20,9 @@ const ROWS_IN_SIGHT = 4;
 function WhatCounts({ match }: { match: Match }): ReactNode {
   const isDeleted = useRecord("match", match.id) === null;
   if (isDeleted) return <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>;
-  if (!match.recordResult) return <Notice>{t("players.editor.practiceCounts")}</Notice>;
-  if (!resultOf(match)) return <Notice>{t("players.editor.fixtureCounts")}</Notice>;
-  return match.hasExtraTime && <Notice>{t("players.editor.extraTime")}</Notice>;
+  if (!match.recordResult) return <Notice>{t("lineUp.practiceCounts")}</Notice>;
+  if (!resultOf(match)) return <Notice>{t("lineUp.fixtureCounts")}</Notice>;
+  return match.hasExtraTime && <Notice>{t("lineUp.extraTime")}</Notice>;
 }
 
 function StatsEditor({ match }: { match: Match }): ReactNode {
@@ -54,7 +54,7 @@ function StatsEditor({ match }: { match: Match }): ReactNode {
           <ShortCuts lineUp={lineUp} players={players} />
           <Section
             title={t("players.title")}
-            description={t("players.editor.minutesHint", { length: match.periodMinutes })}
+            description={t("lineUp.minutesHint", { length: match.periodMinutes })}
           >
             <Column gap="sm">
               {rows.slice(0, ROWS_IN_SIGHT)}

@@ -38,22 +38,19 @@ function Entries({ lineUp, players, row }: DeletedPlayersProps & { row: StatFiel
 
   return (
     <Card>
-      <Notice
-        tone="warning"
-        title={t("players.editor.deleted", { name: deleted?.name ?? t("players.editor.aPlayer") })}
-      >
+      <Notice tone="warning" title={t("lineUp.deleted", { name: deleted?.name ?? t("lineUp.aPlayer") })}>
         {words.linesOf(row, ["goals", "assists", "blocks", "periods"]).join("\n")}
       </Notice>
       <Select
-        label={t("players.editor.giveTo")}
-        placeholder={t("players.editor.pickPlayer")}
+        label={t("lineUp.giveTo")}
+        placeholder={t("lineUp.pickPlayer")}
         options={withoutEntries.map((player) => ({ value: player.id, label: playerLabel(player) }))}
         value={null}
         onChange={(id: string | null) => id && void giveTo(id).catch(toastError)}
       />
       {deleted && (
         <Button variant="secondary" compact loading={busy} onPress={() => addAgain(deleted)}>
-          {t("players.editor.addAgain", { name: deleted.name })}
+          {t("lineUp.addAgain", { name: deleted.name })}
         </Button>
       )}
     </Card>

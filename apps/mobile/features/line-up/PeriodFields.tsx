@@ -25,14 +25,14 @@ function Returns({ period, problemAt, onChange }: Omit<PeriodFieldsProps, "name"
       {returns.map((spell, index) => (
         <FieldRow key={index} least={110}>
           <MinuteField
-            label={t("players.editor.backOn")}
+            label={t("lineUp.backOn")}
             value={spell.onMin}
             problem={problemAt(`returns.${index}.onMin`)}
             onChange={(onMin) => change(index, { ...spell, onMin: onMin ?? untyped })}
           />
           <MinuteField
-            label={t("players.editor.offAgain")}
-            placeholder={t("players.editor.ends.full")}
+            label={t("lineUp.offAgain")}
+            placeholder={t("lineUp.ends.full")}
             value={spell.offMin}
             problem={problemAt(`returns.${index}.offMin`)}
             onChange={(offMin) => change(index, { ...spell, offMin })}
@@ -41,7 +41,7 @@ function Returns({ period, problemAt, onChange }: Omit<PeriodFieldsProps, "name"
       ))}
       {!isOnAtEnd(period) && (
         <Button variant="secondary" compact onPress={() => onChange(bringOn(period, untyped))}>
-          {t("players.editor.addSpell")}
+          {t("lineUp.addSpell")}
         </Button>
       )}
       {returns.length > 0 && (
@@ -50,7 +50,7 @@ function Returns({ period, problemAt, onChange }: Omit<PeriodFieldsProps, "name"
           compact
           onPress={() => onChange({ ...period, returns: returns.slice(0, -1) })}
         >
-          {t("players.editor.removeSpell")}
+          {t("lineUp.removeSpell")}
         </Button>
       )}
     </>
@@ -65,12 +65,12 @@ export function PeriodFields({ name, ...props }: PeriodFieldsProps): ReactNode {
       <SegmentedControl
         label={name}
         value={period.start}
-        options={starts.map((value) => ({ value, label: t(`players.editor.starts.${value}`) }))}
+        options={starts.map((value) => ({ value, label: t(`lineUp.starts.${value}`) }))}
         onChange={(start) => onChange(withStart(period, start))}
       />
       {period.start === "sub" && (
         <MinuteField
-          label={t("players.editor.minuteOn")}
+          label={t("lineUp.minuteOn")}
           value={period.onMin}
           problem={problemAt("onMin")}
           onChange={(onMin) => onChange({ ...period, onMin })}
@@ -78,18 +78,18 @@ export function PeriodFields({ name, ...props }: PeriodFieldsProps): ReactNode {
       )}
       {period.start !== "none" && (
         <SegmentedControl
-          label={t("players.editor.finish")}
+          label={t("lineUp.finish")}
           hideLabel
           error={tooManySpells && t(`problems.${tooManySpells}`)}
           value={period.end}
-          options={ends.map((value) => ({ value, label: t(`players.editor.ends.${value}`) }))}
+          options={ends.map((value) => ({ value, label: t(`lineUp.ends.${value}`) }))}
           onChange={(end) => onChange(withEnd(period, end))}
         />
       )}
       {period.start !== "none" && period.end === "off" && (
         <>
           <MinuteField
-            label={t("players.editor.minuteOff")}
+            label={t("lineUp.minuteOff")}
             value={period.offMin}
             problem={problemAt("offMin")}
             onChange={(offMin) => onChange({ ...period, offMin })}

@@ -14,7 +14,7 @@ import type { LineUp } from "./useLineUp";
 const counts = ["goals", "assists", "blocks"] as const;
 
 function summaryOf(row: StatFields): string {
-  if (!isAppearance(row)) return t("players.editor.starts.none");
+  if (!isAppearance(row)) return t("lineUp.starts.none");
   const made = counts.filter((count) => row[count] > 0);
   return made.map((count) => t(`players.counted.${count}`, { count: row[count] })).join(" · ");
 }
@@ -61,7 +61,7 @@ export const PlayerRow = memo(function PlayerRow({
           ) : null}
         </Column>
         {hasProblem ? (
-          <Badge tone="danger">{t("players.editor.check")}</Badge>
+          <Badge tone="danger">{t("lineUp.check")}</Badge>
         ) : (
           <Badge tone={isAppearance(row) ? "accent" : "neutral"}>
             {t("players.minutes", { minutes: minutesPlayed(row.periods, lineUp.match) })}

@@ -24,15 +24,15 @@ export function SaveBar({ lineUp, players }: { lineUp: LineUp; players: readonly
     const faulty = players.filter(({ id }) => Object.keys(lineUp.problemsOf(lineUp.rowOf(id))).length > 0);
     if (faulty.length > 0) {
       const names = faulty.map(({ name }) => name).join(", ");
-      toast(t("players.editor.fixFirst", { names }), { tone: "danger" });
+      toast(t("lineUp.fixFirst", { names }), { tone: "danger" });
       return scrollToError();
     }
     const saves = lineUp.saves(({ id }) => editor.refusedSaves("stat", id).length > 0);
     const kept = saves.filter(({ to }) => players.some(({ id }) => id === to.playerId));
     const losses = players
       .filter(({ id }) => lineUp.isCut(id))
-      .map(({ name }) => t("players.editor.noLongerFit", { name }));
-    if (kept.length < saves.length) losses.push(t("players.editor.deletedLoss"));
+      .map(({ name }) => t("lineUp.noLongerFit", { name }));
+    if (kept.length < saves.length) losses.push(t("lineUp.deletedLoss"));
     if (losses.length > 0 && !(await confirmLosses(losses))) return;
     setBusy(true);
     try {

@@ -41,9 +41,9 @@ function Starters({ lineUp, players, index }: ShortCutsProps & { index: number }
     const row = lineUp.rowOf(player.id);
     const period = periodAt(row, index);
     const question = {
-      title: t("players.editor.replaceTitle", { name: player.name }),
-      message: t("players.editor.replaceMessage"),
-      confirmLabel: t("players.editor.replace"),
+      title: t("lineUp.replaceTitle", { name: player.name }),
+      message: t("lineUp.replaceMessage"),
+      confirmLabel: t("lineUp.replace"),
     };
     if (hasMinutes(period) && !(await confirm(question))) return;
     lineUp.update([
@@ -53,7 +53,7 @@ function Starters({ lineUp, players, index }: ShortCutsProps & { index: number }
 
   return (
     <>
-      <Text variant="label">{t("players.editor.starters", { total: starting.filter(Boolean).length })}</Text>
+      <Text variant="label">{t("lineUp.starters", { total: starting.filter(Boolean).length })}</Text>
       <Row gap="sm" flexWrap="wrap">
         {players.map((player, at) => (
           <Chip
@@ -83,13 +83,13 @@ export function ShortCuts({ lineUp, players }: ShortCutsProps): ReactNode {
 
   async function addStarters(ids: ReadonlySet<string>): Promise<void> {
     const added = addedStarters(rows(), index, ids);
-    if (added.length === 0) return toast(t("players.editor.nobodyToAdd"), { tone: "info" });
+    if (added.length === 0) return toast(t("lineUp.nobodyToAdd"), { tone: "info" });
     const names = players
       .filter(({ id }) => added.some((row) => row.playerId === id))
       .map(({ name }) => name);
     const question = {
-      title: t("players.editor.addTitle"),
-      message: t("players.editor.addMessage", { names: names.join(", ") }),
+      title: t("lineUp.addTitle"),
+      message: t("lineUp.addMessage", { names: names.join(", ") }),
       confirmLabel: t("common.add"),
     };
     // Once a period has starters, a player with no entry may have been left out on purpose.
@@ -98,10 +98,10 @@ export function ShortCuts({ lineUp, players }: ShortCutsProps): ReactNode {
   }
 
   return (
-    <Section title={t("players.editor.lineUp")}>
+    <Section title={t("lineUp.lineUp")}>
       {match.format === "halves" && (
         <SegmentedControl
-          label={t("players.editor.period")}
+          label={t("lineUp.period")}
           hideLabel
           value={index}
           options={[0, 1].map((value) => ({ value, label: periodName(match, value) }))}
@@ -110,17 +110,17 @@ export function ShortCuts({ lineUp, players }: ShortCutsProps): ReactNode {
       )}
       {index === 0 && previous.size > 0 && (
         <Button variant="outline" compact icon={Copy} onPress={() => addStarters(previous)}>
-          {t("players.editor.copyLast")}
+          {t("lineUp.copyLast")}
         </Button>
       )}
       {index === 1 && (
         <Button variant="outline" compact icon={Copy} onPress={() => addStarters(finishers(rows(), 0))}>
-          {t("players.editor.carry")}
+          {t("lineUp.carry")}
         </Button>
       )}
       <Starters lineUp={lineUp} players={players} index={index} />
       <Button variant="secondary" compact icon={ArrowLeftRight} onPress={() => setSubstituting(true)}>
-        {t("players.editor.addSubstitution")}
+        {t("lineUp.addSubstitution")}
       </Button>
       {substituting && (
         <SubstitutionSheet

@@ -28,8 +28,8 @@ function PickPlayer({ label, players, value, missing, onChange }: PickProps): Re
   return (
     <Field
       label={label}
-      hint={players.length === 0 ? t("players.editor.nobody") : undefined}
-      error={missing && !value ? t("players.editor.pickPlayer") : undefined}
+      hint={players.length === 0 ? t("lineUp.nobody") : undefined}
+      error={missing && !value ? t("lineUp.pickPlayer") : undefined}
     >
       <Row role="radiogroup" aria-label={label} gap="sm" flexWrap="wrap">
         {players.map((player) => (
@@ -79,33 +79,33 @@ export function SubstitutionSheet({ lineUp, players, index, onClose }: Substitut
     setTried(true);
     if (!off || !on || minute === null || problem) return;
     lineUp.update(rows);
-    toast(t("players.editor.substituted", { on: on.name, off: off.name, minute }));
+    toast(t("lineUp.substituted", { on: on.name, off: off.name, minute }));
     onClose();
   }
 
   return (
     <Sheet
       open
-      title={t("players.editor.substitutionIn", { period: periodName(lineUp.match, index) })}
+      title={t("lineUp.substitutionIn", { period: periodName(lineUp.match, index) })}
       onClose={onClose}
-      footer={<Button onPress={apply}>{t("players.editor.substitute")}</Button>}
+      footer={<Button onPress={apply}>{t("lineUp.substitute")}</Button>}
     >
       <PickPlayer
-        label={t("players.editor.goingOff")}
+        label={t("lineUp.goingOff")}
         players={players.filter(isPlaying)}
         value={off}
         missing={tried}
         onChange={setOff}
       />
       <PickPlayer
-        label={t("players.editor.comingOn")}
+        label={t("lineUp.comingOn")}
         players={players.filter((player) => !isPlaying(player))}
         value={on}
         missing={tried}
         onChange={setOn}
       />
       <MinuteField
-        label={t("players.editor.minute")}
+        label={t("lineUp.minute")}
         placeholder={`0–${lineUp.match.periodMinutes}`}
         value={minute}
         problem={problem}

@@ -3,6 +3,7 @@ import { account } from "./account";
 import { auth } from "./auth";
 import { calendar } from "./calendar";
 import { common } from "./common";
+import { lineUp } from "./line-up";
 import { matches } from "./matches";
 import { photos } from "./photos";
 import { plan } from "./plan";
@@ -20,6 +21,7 @@ export const en = {
   auth,
   calendar,
   common,
+  lineUp,
   matches,
   photos,
   plan,
