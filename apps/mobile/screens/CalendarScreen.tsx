@@ -1,4 +1,4 @@
-import { useMatchLog, useTeam } from "@ysr/client";
+import { useCanEdit, useMatchLog, useTeam } from "@ysr/client";
 import { groupBy, toWallTime } from "@ysr/rules";
 import { Button, Column, EmptyState, Heading, Screen } from "@ysr/ui";
 import { router } from "expo-router";
@@ -12,6 +12,7 @@ import { MonthGrid } from "@/features/calendar/MonthGrid";
 
 export function CalendarScreen(): ReactNode {
   const { timeZone } = useTeam();
+  const canEdit = useCanEdit();
   const log = useMatchLog();
   const today = toWallTime(useNow(), timeZone).day;
   const [month, setMonth] = useState(monthOf(today));
@@ -28,7 +29,7 @@ export function CalendarScreen(): ReactNode {
   }
 
   const dayToAdd = day ?? (month === monthOf(today) ? today : `${month}-01`);
-  const add = (
+  const add = canEdit && (
     <Button variant="secondary" onPress={() => router.push(`/match/new?day=${dayToAdd}`)}>
       {t("matches.add")}
     </Button>

@@ -1,4 +1,4 @@
-import { useMatchLog } from "@ysr/client";
+import { useCanEdit, useMatchLog } from "@ysr/client";
 import { IconButton, InTurn, Screen } from "@ysr/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -20,9 +20,10 @@ import { MatchGone } from "@/features/matches/MatchGone";
 
 function MatchDetail({ id }: { id: string }): ReactNode {
   const entry = useMatchLog().find(({ match }) => match.id === id);
+  const canEdit = useCanEdit();
   if (!entry) return <MatchGone id={id} />;
   const { match } = entry;
-  const actions = (
+  const actions = canEdit && (
     <>
       <DeleteMatch match={match} />
       <IconButton

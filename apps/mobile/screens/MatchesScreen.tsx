@@ -1,24 +1,14 @@
-import { useMatchLog, usePlan, useTeam } from "@ysr/client";
+import { useCanEdit, useMatchLog, usePlan, useTeam } from "@ysr/client";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
-import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { PlanBanner } from "@/features/plan/PlanBanner";
 import { LeftDrafts } from "@/features/matches/LeftDrafts";
 import { everything, ListFilters } from "@/features/matches/list/ListFilters";
 import { MatchList } from "@/features/matches/list/MatchList";
-
-const addMatch = (): void => router.push("/match/new");
-
-function NoMatches(): ReactNode {
-  return (
-    <EmptyState icon={Trophy} title={t("matches.list.empty")} message={t("matches.list.emptyHint")}>
-      <Button onPress={addMatch}>{t("matches.list.addFirst")}</Button>
-    </EmptyState>
-  );
-}
+import { NoMatches } from "@/features/matches/list/NoMatches";
 
 function NoneFound({ onClear }: { onClear: () => void }): ReactNode {
   return (
@@ -33,6 +23,7 @@ function NoneFound({ onClear }: { onClear: () => void }): ReactNode {
 export function MatchesScreen(): ReactNode {
   const team = useTeam();
   const plan = usePlan();
+  const canEdit = useCanEdit();
   const log = useMatchLog();
   const [criteria, setCriteria] = useState(everything);
   return (
@@ -46,7 +37,7 @@ export function MatchesScreen(): ReactNode {
           {log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
         </>
       }
-      fab={<Fab label={t("matches.add")} onPress={addMatch} />}
+      fab={canEdit && <Fab label={t("matches.add")} onPress={() => router.push("/match/new")} />}
       footer={plan === "free" ? <PlanBanner /> : undefined}
     >
       {log.length === 0 ? (

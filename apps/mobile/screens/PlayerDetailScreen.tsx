@@ -1,4 +1,4 @@
-import { useEditor, useMatchLog, useTable } from "@ysr/client";
+import { useCanEdit, useEditor, useMatchLog, useTable } from "@ysr/client";
 import { isAppearance, kicksOf, type Player } from "@ysr/rules";
 import { Button, confirm, IconButton, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
@@ -50,7 +50,7 @@ function ArchivedNotice({ player }: { player: Player }): ReactNode {
   const editor = useEditor();
   const restore = (): Promise<unknown> =>
     editor.save({ kind: "player", from: player, to: { ...player, archived: false } }).catch(toastError);
-  const button = (
+  const button = useCanEdit() && (
     <Button compact onPress={restore}>
       {t("players.restore")}
     </Button>
@@ -63,7 +63,7 @@ function ArchivedNotice({ player }: { player: Player }): ReactNode {
 }
 
 export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
-  const actions = (
+  const actions = useCanEdit() && (
     <>
       {!player.archived && <DeleteButton player={player} />}
       <IconButton

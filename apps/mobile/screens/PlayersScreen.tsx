@@ -1,4 +1,4 @@
-import { useSyncMarks } from "@ysr/client";
+import { useCanEdit, useSyncMarks } from "@ysr/client";
 import type { Player } from "@ysr/rules";
 import { Button, Fab, List, ListRow, Screen, Section } from "@ysr/ui";
 import { router } from "expo-router";
@@ -29,6 +29,7 @@ function PlayerList({ players }: { players: readonly Player[] }): ReactNode {
 
 export function PlayersScreen(): ReactNode {
   const players = useAllPlayers();
+  const canEdit = useCanEdit();
   const [showsArchived, setShowsArchived] = useState(false);
   const roster = players.filter((player) => !player.archived);
   const archived = players.filter((player) => player.archived);
@@ -36,7 +37,7 @@ export function PlayersScreen(): ReactNode {
     <Screen
       title={t("players.title")}
       subtitle={roster.length > 0 ? t("players.counted.players", { count: roster.length }) : undefined}
-      fab={<Fab label={t("players.add")} onPress={() => router.push("/player/new")} />}
+      fab={canEdit && <Fab label={t("players.add")} onPress={() => router.push("/player/new")} />}
     >
       {roster.length > 0 ? <PlayerList players={roster} /> : <NoPlayers />}
       {archived.length > 0 &&

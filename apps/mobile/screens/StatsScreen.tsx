@@ -6,6 +6,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { memo, type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
+import { IfCanEdit } from "@/features/common/IfCanEdit";
 import { PlayerTotalsSection } from "@/features/players/PlayerTotalsSection";
 import { ByOpponent } from "@/features/stats/ByOpponent";
 import { ExportButton } from "@/features/stats/ExportButton";
@@ -61,7 +62,9 @@ function NoResults({ filter, onClear }: { filter: MatchFilter; onClear: () => vo
     </EmptyState>
   ) : (
     <EmptyState icon={ChartColumn} title={t("stats.empty.title")} message={t("stats.empty.message")}>
-      <Button onPress={() => router.push("/match/new")}>{t("stats.empty.add")}</Button>
+      <IfCanEdit>
+        <Button onPress={() => router.push("/match/new")}>{t("stats.empty.add")}</Button>
+      </IfCanEdit>
     </EmptyState>
   );
 }
@@ -86,7 +89,13 @@ export function StatsScreen(): ReactNode {
       actions={
         log.length > 0 && (
           <>
-            <IconButton icon={PencilLine} label={t("stats.rename.title")} onPress={() => setRenaming(true)} />
+            <IfCanEdit>
+              <IconButton
+                icon={PencilLine}
+                label={t("stats.rename.title")}
+                onPress={() => setRenaming(true)}
+              />
+            </IfCanEdit>
             <ExportButton matches={matches} names={names} />
           </>
         )

@@ -2,6 +2,7 @@ import {
   type TableView,
   useAccount,
   useAccountNews,
+  useCanEdit,
   useOpenTeam,
   useSyncStatus,
   useTable,
@@ -17,6 +18,7 @@ import { goBack } from "@/features/common/navigation";
 import { UpdateButton } from "@/features/common/UpdateButton";
 import { LostTeam } from "@/features/sync/LostTeam";
 import { DeletedMatch, matchOf } from "@/features/sync/DeletedMatch";
+import { DiscardButton } from "@/features/sync/DiscardButton";
 import { OtherTeams } from "@/features/sync/OtherTeams";
 import { RefusedWrite } from "@/features/sync/RefusedWrite";
 import { failureOf } from "@/features/sync/trouble";
@@ -44,20 +46,28 @@ export function SyncScreen(): ReactNode {
   const writes = useWrites();
   const words = useRecordWords();
   const [shown, setShown] = useState(pageSize);
-  const refused = refusedCards(writes, useTable("match"));
-  const waiting = writes.filter((write) => !write.refusal);
+  const canEdit = useCanEdit();
+  const matches = useTable("match");
+  // A viewer can fix nothing, so all of their edits wait.
+  const refused = canEdit ? refusedCards(writes, matches) : [];
+  const waiting = canEdit ? writes.filter((write) => !write.refusal) : writes;
   const status = useSyncStatus();
   const { isLost } = status;
   const news = useAccountNews();
   const failure = isLost ? null : failureOf(status, news);
   const others = news.backlogs.filter(({ teamId }) => teamId !== team.id);
-  const sendNow = news.backlogs.some((backlog) => backlog.waiting > 0 && !backlog.isLost) && (
-    <Button onPress={() => account.wake()}>{t("sync.sendNow")}</Button>
-  );
+  const sendNow = news.backlogs.some(
+    (backlog) => backlog.waiting > 0 && !backlog.isLost && !backlog.isHeld,
+  ) && <Button onPress={() => account.wake()}>{t("sync.sendNow")}</Button>;
 
   return (
     <Screen title={t("sync.title")} onBack={() => goBack()} footer={sendNow}>
       {isLost && <LostTeam />}
+      {!canEdit && writes.length > 0 && (
+        <Notice tone="warning" actions={<DiscardButton writes={writes} />}>
+          {t("invitations.viewer.held")}
+        </Notice>
+      )}
       {failure !== null && <Notice tone="warning">{errorMessage(failure)}</Notice>}
       <UpdateButton failure={failure} />
       {news.backlogs.length === 0 && !news.storeFailure && (

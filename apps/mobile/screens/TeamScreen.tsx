@@ -1,5 +1,5 @@
-import { useTeam, useUser } from "@ysr/client";
-import { IconButton, List, ListRow, Screen } from "@ysr/ui";
+import { useCanEdit, useTeam, useUser } from "@ysr/client";
+import { IconButton, List, ListRow, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -10,14 +10,15 @@ import { t } from "@/locales";
 import { useSignOut } from "@/features/auth/useSignOut";
 import { PlanSection } from "@/features/plan/PlanSection";
 import { VenueSection } from "@/features/venues/VenueSection";
+import { InvitationSection } from "@/features/team-admin/InvitationSection";
 import { LeaveTeamButton } from "@/features/team-admin/LeaveTeamButton";
 import { MemberSection } from "@/features/team-admin/MemberSection";
-import { ShareCodeCard } from "@/features/team-admin/ShareCodeCard";
 import { TeamSettingsSheet } from "@/features/team-admin/TeamSettingsSheet";
 
 export function TeamScreen(): ReactNode {
   const { name } = useTeam();
   const user = useUser();
+  const canEdit = useCanEdit();
   const signOut = useSignOut();
   const [editing, setEditing] = useState(false);
   return (
@@ -25,15 +26,18 @@ export function TeamScreen(): ReactNode {
       title={t("team.title")}
       subtitle={name}
       actions={
-        <IconButton
-          icon={Settings}
-          variant="filled"
-          label={t("team.settings.title")}
-          onPress={() => setEditing(true)}
-        />
+        canEdit && (
+          <IconButton
+            icon={Settings}
+            variant="filled"
+            label={t("team.settings.title")}
+            onPress={() => setEditing(true)}
+          />
+        )
       }
     >
-      <ShareCodeCard />
+      {!canEdit && <Notice>{t("common.errors.readOnly")}</Notice>}
+      <InvitationSection />
       <MemberSection />
       <VenueSection />
       <PlanSection />

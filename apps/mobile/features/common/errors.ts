@@ -11,6 +11,7 @@ const byCode: Partial<Record<string, Sentence>> = {
   offline: "offline",
   timeout: "timeout",
   too_large: "tooLarge",
+  read_only: "readOnly",
   team_full: "teamFull",
   too_many_teams: "tooManyTeams",
   photo_unreadable: "photoUnreadable",

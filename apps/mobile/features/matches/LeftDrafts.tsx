@@ -1,4 +1,4 @@
-import { useOpenTeam, useTable } from "@ysr/client";
+import { useCanEdit, useOpenTeam, useTable } from "@ysr/client";
 import { Button, Notice } from "@ysr/ui";
 import { type Href, router, useIsFocused } from "expo-router";
 import { type ReactNode, useReducer } from "react";
@@ -20,6 +20,7 @@ function formOf(name: string, { match, player }: About): Href | undefined {
 /** Offers the first draft whose record someone has deleted, since no screen leads to its form any more. */
 export function LeftDrafts(): ReactNode {
   const { drafts, copy } = useOpenTeam();
+  const canEdit = useCanEdit();
   const tables = [useTable("match"), useTable("player"), useTable("video"), useTable("venue")];
   // Drafts change on other screens, and announce nothing.
   const focused = useIsFocused();
@@ -50,7 +51,7 @@ export function LeftDrafts(): ReactNode {
       <Button variant="outline" compact backgroundColor="background" onPress={() => discard(name)}>
         {t("common.discard")}
       </Button>
-      {form && (
+      {form && canEdit && (
         <Button compact onPress={() => open(form)}>
           {t("matches.list.openDraft")}
         </Button>

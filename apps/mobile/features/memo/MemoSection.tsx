@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor, useOpenTeam, useRecord } from "@ysr/client";
+import { useCanEdit, useEditor, useOpenTeam, useRecord } from "@ysr/client";
 import { inputLimits, type Match, memoSchema } from "@ysr/rules";
 import { Button, Card, Notice, Row, Section, Text } from "@ysr/ui";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -87,10 +87,14 @@ export function UnsavedMemo({ match }: { match: Match }): ReactNode {
 
 export function MemoSection({ match }: { match: Match }): ReactNode {
   const { drafts } = useOpenTeam();
-  const [editing, setEditing] = useState(() => (drafts.get(draftName(match)) === undefined ? null : match));
+  const canEdit = useCanEdit();
+  const [editing, setEditing] = useState(() =>
+    canEdit && drafts.get(draftName(match)) !== undefined ? match : null,
+  );
   if (editing) return <MemoEditor from={editing} onClose={() => setEditing(null)} />;
   const isEmpty = match.memo === "";
-  const edit = (
+  if (isEmpty && !canEdit) return null;
+  const edit = canEdit && (
     <Button compact variant="ghost" icon={isEmpty ? Plus : Pencil} onPress={() => setEditing(match)}>
       {t(isEmpty ? "videos.memo.add" : "videos.memo.edit")}
     </Button>

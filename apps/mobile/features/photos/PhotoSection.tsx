@@ -1,4 +1,4 @@
-import { usePlan } from "@ysr/client";
+import { useCanEdit, usePlan } from "@ysr/client";
 import { inputLimits } from "@ysr/rules";
 import { Section } from "@ysr/ui";
 import type { ReactNode } from "react";
@@ -11,6 +11,7 @@ import { usePhotos } from "./usePhotos";
 export function PhotoSection({ matchId }: { matchId: string }): ReactNode {
   const photos = usePhotos(matchId);
   const adder = useAddPhotos(matchId, photos.length);
+  const canEdit = useCanEdit();
   const isFamily = usePlan() === "family";
   const used = isFamily
     ? t("photos.used", { used: photos.length, most: inputLimits.photosPerMatch })
@@ -19,7 +20,7 @@ export function PhotoSection({ matchId }: { matchId: string }): ReactNode {
     <Section
       title={t("photos.title")}
       description={photos.length === 0 ? t("photos.empty") : used}
-      action={<AddPhotoButtons label={t("photos.add")} {...adder} />}
+      action={canEdit && <AddPhotoButtons label={t("photos.add")} {...adder} />}
     >
       {photos.length > 0 ? <PhotoStrip photos={photos} /> : null}
     </Section>

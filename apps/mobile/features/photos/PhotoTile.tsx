@@ -1,4 +1,4 @@
-import { useOpenTeam, useSyncStatus } from "@ysr/client";
+import { useCanEdit, useOpenTeam, useSyncStatus } from "@ysr/client";
 import type { Photo } from "@ysr/rules";
 import { Badge, Column, Icon, Tappable } from "@ysr/ui";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -15,14 +15,15 @@ const SIZE = 132;
 /** Nothing once the server has the photo. */
 export function UploadBadge({ photo, label }: { photo: Photo; label: string }): ReactNode {
   const team = useOpenTeam();
+  const canEdit = useCanEdit();
   const retry = useRetry();
   const upload = useUpload(photo);
   const { isRetryingUploads, failure } = useSyncStatus();
   if (!upload || photo.storagePath) return null;
-  if (!upload.refusal && !isRetryingUploads) {
+  if (!canEdit || (!upload.refusal && !isRetryingUploads)) {
     return (
       <Badge icon={CloudUpload} marginVertical={10} pointerEvents="none">
-        {t(failure ? "sync.waiting" : "photos.uploading")}
+        {t(failure || !canEdit ? "sync.waiting" : "photos.uploading")}
       </Badge>
     );
   }

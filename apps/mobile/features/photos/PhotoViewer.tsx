@@ -10,6 +10,7 @@ import { type ReactNode, useRef } from "react";
 import Gallery, { type GalleryRef } from "react-native-awesome-gallery";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
+import { IfCanEdit } from "../common/IfCanEdit";
 import { toastError } from "../common/errors";
 import { FullPhoto } from "./FullPhoto";
 
@@ -89,7 +90,9 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
           <Column paddingHorizontal="md" paddingVertical="xs" borderRadius="full" backgroundColor="track">
             <Text aria-live="polite">{labelAt(index)}</Text>
           </Column>
-          <IconButton icon={Trash} label={t("photos.delete")} variant="filled" onPress={remove} />
+          <IfCanEdit>
+            <IconButton icon={Trash} label={t("photos.delete")} variant="filled" onPress={remove} />
+          </IfCanEdit>
         </Bar>
         {photos.length > 1 ? (
           <Bar edge="bottom">

@@ -1,4 +1,4 @@
-import { usePlan, useTable } from "@ysr/client";
+import { useCanEdit, usePlan, useTable } from "@ysr/client";
 import { isAppearance, type Match, totalsInMatch } from "@ysr/rules";
 import { Button, Loading, Section, Text } from "@ysr/ui";
 import { router } from "expo-router";
@@ -14,13 +14,14 @@ const figures = ["goals", "assists", "blocks", "minutes"] as const;
 
 export function MatchPlayers({ match }: { match: Match }): ReactNode {
   const isPaid = usePlan() === "family";
+  const canEdit = useCanEdit();
   const stats = useTable("stat");
   const rows = stats.under(match.id).filter(isAppearance);
   const lines = linesOf(
     useAllPlayers(),
     rows.map((row) => totalsInMatch(row, match)),
   );
-  const edit = isPaid && (
+  const edit = isPaid && canEdit && (
     <Button variant="ghost" compact icon={Pencil} onPress={() => router.push(`/match/${match.id}/stats`)}>
       {t("players.editStats")}
     </Button>

@@ -1,3 +1,4 @@
+import { useCanEdit } from "@ysr/client";
 import { Button, EmptyState } from "@ysr/ui";
 import { router } from "expo-router";
 import Shirt from "lucide-react-native/icons/shirt";
@@ -5,9 +6,14 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 
 export function NoPlayers(): ReactNode {
+  const canEdit = useCanEdit();
   return (
-    <EmptyState icon={Shirt} title={t("players.empty")} message={t("players.emptyHint")}>
-      <Button onPress={() => router.push("/player/new")}>{t("players.addFirst")}</Button>
+    <EmptyState
+      icon={Shirt}
+      title={t("players.empty")}
+      message={canEdit ? t("players.emptyHint") : undefined}
+    >
+      {canEdit && <Button onPress={() => router.push("/player/new")}>{t("players.addFirst")}</Button>}
     </EmptyState>
   );
 }

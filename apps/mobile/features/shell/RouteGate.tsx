@@ -4,7 +4,11 @@ import { type Href, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { startAt } from "../common/navigation";
 import { Coverable } from "./Coverable";
+import { EditorsOnly } from "./EditorsOnly";
 import { FirstSync } from "./FirstSync";
+
+/** The routes that are only for changing records. */
+const formRoute = /\/(new|edit)$|^match\/\[id\]\/stats$/;
 
 function LeaveFor({ href }: { href: Href }): ReactNode {
   useFocusEffect(useCallback(() => startAt(href), [href]));
@@ -30,5 +34,6 @@ export function RouteGate({ route, children }: { route: string; children: ReactN
   if (status === "changing") return <Loading />;
   if (route.startsWith("(auth)")) return signedIn ? <LeaveFor href="/" /> : screen;
   if (!signedIn) return <LeaveFor href="/sign-in" />;
-  return route.startsWith("(account)") ? screen : <TeamGate>{screen}</TeamGate>;
+  if (route.startsWith("(account)")) return screen;
+  return <TeamGate>{formRoute.test(route) ? <EditorsOnly>{screen}</EditorsOnly> : screen}</TeamGate>;
 }

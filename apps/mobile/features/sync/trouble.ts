@@ -31,13 +31,14 @@ export function troubleIn(teamId: string, status: SyncStatus, news: News): Troub
   const other = (isMeant: (backlog: Backlog) => boolean): Backlog | undefined =>
     backlogs.find((backlog) => backlog !== own && isMeant(backlog));
   const [lost, refused] = [other(({ isLost }) => isLost), other((backlog) => backlog.refused > 0)];
-  const stuck = other(({ isStuck }) => isStuck);
+  const stuck = other(({ isStuck, isHeld }) => isStuck || isHeld);
   const waiting = backlogs.reduce((sum, backlog) => sum + backlog.waiting, 0);
   const urgent = (text: string): Trouble => ({ text, urgent: true });
   const passing = (text: string): Trouble => ({ text, urgent: false });
 
   if (failure instanceof StoreError) return urgent(errorMessage(failure));
   if (status.isLost) return urgent(t("sync.lost.bar"));
+  if (own?.isHeld) return urgent(t("invitations.viewer.heldBar", { total: own.waiting + own.refused }));
   if (own?.refused) return urgent(t("sync.refusedBar", { total: own.refused }));
   if (lost) return urgent(t("sync.elsewhere.lost", { name: lost.name }));
   if (refused) return urgent(t("sync.elsewhere.refused", { name: refused.name, total: refused.refused }));

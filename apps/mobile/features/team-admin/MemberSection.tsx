@@ -21,7 +21,7 @@ export function MemberSection(): ReactNode {
             key={member.userId}
             title={member.displayName}
             subtitle={[
-              member.role === "owner" && t("teams.owner"),
+              member.role !== "member" && t(`teams.${member.role}`),
               member.userId === user.id && t("team.members.you"),
             ]
               .filter(Boolean)

@@ -1,4 +1,5 @@
 import { useAccount, useAccountNews, useAccountState, useTeams, useUser } from "@ysr/client";
+import type { Member } from "@ysr/rules";
 import { Avatar, Badge, Column, EmptyState, ErrorCard, List, ListRow, Loading } from "@ysr/ui";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactNode } from "react";
@@ -13,6 +14,10 @@ export function TeamList({ onEntered }: { onEntered: () => void }): ReactNode {
   const { backlogs } = useAccountNews();
   const { data: teams, error, isFetching, refetch } = useTeams();
 
+  function roleIn(members: Member[]): string {
+    return t(`teams.${members.find(({ userId }) => userId === user.id)?.role ?? "member"}`);
+  }
+
   if (!teams?.length) {
     if (error && !isFetching) return <ErrorCard message={errorMessage(error)} onRetry={refetch} />;
     if (!teams || error) return <Loading />;
@@ -20,11 +25,11 @@ export function TeamList({ onEntered }: { onEntered: () => void }): ReactNode {
   }
   return (
     <List>
-      {teams.map(({ id, name, ownerId, members }) => (
+      {teams.map(({ id, name, members }) => (
         <ListRow
           key={id}
           title={name}
-          subtitle={`${t(ownerId === user.id ? "teams.owner" : "teams.member")} · ${t("teams.members", { count: members.length })}`}
+          subtitle={`${roleIn(members)} · ${t("teams.members", { count: members.length })}`}
           leading={<Avatar icon={Shield} tone="navy" />}
           trailing={
             <Column gap="xs" alignItems="flex-end">

@@ -1,4 +1,4 @@
-import { useSyncMarks, useTable } from "@ysr/client";
+import { useCanEdit, useSyncMarks, useTable } from "@ysr/client";
 import type { Venue } from "@ysr/rules";
 import { Button, EmptyState, List, ListRow, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
@@ -12,6 +12,7 @@ const { compare } = new Intl.Collator(locale, { numeric: true });
 
 export function VenueSection(): ReactNode {
   const venues = [...useTable("venue").all()].sort((a, b) => compare(a.name, b.name));
+  const canEdit = useCanEdit();
   const marks = useSyncMarks();
   const [sheet, setSheet] = useState<{ venue?: Venue } | null>(null);
   const close = (): void => setSheet(null);
@@ -19,13 +20,15 @@ export function VenueSection(): ReactNode {
     <Section
       title={t("venues.title")}
       action={
-        <Button icon={Plus} variant="ghost" compact onPress={() => setSheet({})}>
-          {t("venues.add")}
-        </Button>
+        canEdit && (
+          <Button icon={Plus} variant="ghost" compact onPress={() => setSheet({})}>
+            {t("venues.add")}
+          </Button>
+        )
       }
     >
       {venues.length === 0 ? (
-        <EmptyState title={t("venues.none")} message={t("venues.empty")} />
+        <EmptyState title={t("venues.none")} message={canEdit ? t("venues.empty") : undefined} />
       ) : (
         <List>
           {venues.map((venue) => (
@@ -34,7 +37,7 @@ export function VenueSection(): ReactNode {
               title={venue.name}
               subtitle={venue.address}
               trailing={<SyncBadge mark={marks.get(venue.id)} />}
-              onPress={() => setSheet({ venue })}
+              onPress={canEdit ? () => setSheet({ venue }) : undefined}
               actions={<OpenInMap venue={venue} iconOnly />}
             />
           ))}

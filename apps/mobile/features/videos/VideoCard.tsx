@@ -9,6 +9,7 @@ import Play from "lucide-react-native/icons/play";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { IfCanEdit } from "../common/IfCanEdit";
 import { openInApp } from "@/platform/video-player";
 import { toastError } from "../common/errors";
 import { SyncBadge } from "../record-status/SyncBadge";
@@ -100,7 +101,9 @@ export function VideoCard({ video, videos, onEdit }: VideoCardProps): ReactNode 
             onPress={() => play(link.url, inApp)}
           />
         )}
-        <Actions {...{ video, videos, onEdit, name }} />
+        <IfCanEdit>
+          <Actions {...{ video, videos, onEdit, name }} />
+        </IfCanEdit>
       </Row>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useRecordsUnder } from "@ysr/client";
+import { useCanEdit, useRecordsUnder } from "@ysr/client";
 import { inputLimits, inVideoOrder } from "@ysr/rules";
 import { Button, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,9 +10,11 @@ import { OpenVideoSheet } from "./VideoSheetHost";
 export function VideoSection({ matchId }: { matchId: string }): ReactNode {
   const videos = inVideoOrder(useRecordsUnder("video", matchId));
   const openSheet = use(OpenVideoSheet);
-  const isFull = videos.length >= inputLimits.videosPerMatch;
+  const canEdit = useCanEdit();
+  if (videos.length === 0 && !canEdit) return null;
+  const isFull = canEdit && videos.length >= inputLimits.videosPerMatch;
   const invitation = videos.length === 0 ? t("videos.empty") : undefined;
-  const add = (
+  const add = canEdit && (
     <Button compact variant="ghost" icon={Plus} disabled={isFull} onPress={() => openSheet({})}>
       {t("videos.add")}
     </Button>

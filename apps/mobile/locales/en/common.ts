@@ -43,6 +43,7 @@ export const common = {
     timeout: "The server took too long to answer. Try again.",
     signedOut: "Your session has ended. Sign in again.",
     planLimit: "This needs the family plan.",
+    readOnly: "You can see this team's records, but not change them. Its owner can let you edit.",
     ownerOnly: "Only the team's owner can do this.",
     notFound: "This no longer exists.",
     stale: "Someone else changed this first. Check it and try again.",

@@ -4,6 +4,7 @@ import { auth } from "./auth";
 import { calendar } from "./calendar";
 import { common } from "./common";
 import { lineUp } from "./line-up";
+import { invitations } from "./invitations";
 import { matches } from "./matches";
 import { photos } from "./photos";
 import { plan } from "./plan";
@@ -22,6 +23,7 @@ export const en = {
   calendar,
   common,
   lineUp,
+  invitations,
   matches,
   photos,
   plan,

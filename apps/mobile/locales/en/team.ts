@@ -1,20 +1,6 @@
 export const team = {
   title: "Team",
   switch: "Switch team",
-  code: {
-    hint: "Anyone with this code can join, and see and edit the team's records.",
-    copy: "Copy",
-    copied: "Code copied",
-    copyFailed: "Could not copy. Select the code and copy it yourself.",
-    share: "Share",
-    invitation: "Join {{name}} on Youth Soccer Record.\n{{address}}\nChoose “Join with code” and enter:",
-    invitationCopied: "Invitation copied. Paste it into a message.",
-    renew: "Regenerate code",
-    renewTitle: "Make a new share code?",
-    renewMessage: "The old code stops working. Everyone who has joined stays in the team.",
-    renewConfirm: "Make new code",
-    keep: "Keep this code",
-  },
   members: {
     title: "Members",
     you: "You",
@@ -25,8 +11,19 @@ export const team = {
     handOverConfirm: "Hand over",
     remove: "Remove from team",
     removeTitle: "Remove {{name}}?",
-    removeMessage: "They lose access at once, and the team gets a new share code. What they entered stays.",
-    removed: "{{name}} was removed. The share code is new.",
+    removeMessage:
+      "They lose access at once, and the codes and links that they knew are replaced. What they entered stays.",
+    removed: {
+      member: "{{name}} was removed. Both invitations have a new code and link.",
+      viewer: "{{name}} was removed. “Can watch” has a new code and link.",
+    },
+    promote: "Let them edit",
+    promoteTitle: "Let {{name}} edit?",
+    promoteMessage: "They can change and delete the team's records, and invite others who can.",
+    demote: "Let them only watch",
+    demoteTitle: "Let {{name}} only watch?",
+    demoteMessage: "They still see everything, but change nothing. “Can edit” gets a new code and link.",
+    switch: "Switch",
   },
   settings: {
     title: "Team settings",

@@ -3,21 +3,6 @@ import type { Translation } from "../translation";
 export const team: Translation<"team"> = {
   title: "チーム",
   switch: "チームを切り替える",
-  code: {
-    hint: "このコードを知っている人は誰でも参加し、記録を閲覧・編集できます。",
-    copy: "コピー",
-    copied: "コードをコピーしました",
-    copyFailed: "コピーできませんでした。コードを選択してコピーしてください。",
-    share: "共有",
-    invitation:
-      "Youth Soccer Recordで{{name}}に参加しましょう。\n{{address}}\n「コードで参加」で次のコードを入力:",
-    invitationCopied: "招待文をコピーしました。メッセージに貼り付けてください。",
-    renew: "コードを再発行",
-    renewTitle: "共有コードを新しくしますか？",
-    renewMessage: "今のコードは使えなくなります。参加済みのメンバーはそのままです。",
-    renewConfirm: "新しくする",
-    keep: "今のままにする",
-  },
   members: {
     title: "メンバー",
     you: "あなた",
@@ -28,8 +13,20 @@ export const team: Translation<"team"> = {
     handOverConfirm: "引き継ぐ",
     remove: "チームから外す",
     removeTitle: "{{name}}さんを外しますか？",
-    removeMessage: "すぐにアクセスできなくなり、共有コードも新しくなります。入力済みの記録は残ります。",
-    removed: "{{name}}さんを外し、共有コードを新しくしました。",
+    removeMessage:
+      "すぐにアクセスできなくなり、この方が知っているコードとリンクも新しくなります。入力済みの記録は残ります。",
+    removed: {
+      member: "{{name}}さんを外し、両方の招待のコードとリンクを新しくしました。",
+      viewer: "{{name}}さんを外し、「閲覧のみ」のコードとリンクを新しくしました。",
+    },
+    promote: "編集できるようにする",
+    promoteTitle: "{{name}}さんが編集できるようにしますか？",
+    promoteMessage: "記録の変更や削除、編集できるメンバーの招待ができるようになります。",
+    demote: "閲覧のみにする",
+    demoteTitle: "{{name}}さんを閲覧のみにしますか？",
+    demoteMessage:
+      "記録はすべて見られますが、変更はできなくなります。「編集できる」のコードとリンクは新しくなります。",
+    switch: "変更する",
   },
   settings: {
     title: "チームの設定",

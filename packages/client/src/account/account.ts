@@ -102,6 +102,7 @@ export class Account {
     );
   }
 
+  /** Takes a share code, or the secret of an invitation link. */
   async joinTeam(code: string): Promise<Team> {
     return this.enter(await this.api<Team>("POST", "/teams/join", { code }));
   }
@@ -261,6 +262,7 @@ export class Account {
         ...countWrites(team.queue.writes),
         isStuck: team.isStuck,
         isLost: team.copy.isLost,
+        isHeld: team.copy.isReadOnly,
       })),
     );
   }

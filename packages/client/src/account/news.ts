@@ -14,6 +14,8 @@ export interface Backlog {
   /** Whether the last try to send what is waiting failed. */
   isStuck: boolean;
   isLost: boolean;
+  /** The account has become a viewer, so nothing is sent until it can edit again. */
+  isHeld: boolean;
 }
 
 /** A team that was wiped from the device, and how many unsent edits went with it. */

@@ -1,4 +1,4 @@
-import type { TeamFields } from "@ysr/rules";
+import type { InvitationPreview, InvitedRole, TeamFields } from "@ysr/rules";
 import { type Api, withKey } from "../http/api";
 
 /** One try at a change to a team. A repeat with the same key is not done twice. */
@@ -12,8 +12,21 @@ export function editTeam({ api, teamId, key }: TeamRequest, changes: Partial<Tea
   return api("PATCH", `/teams/${teamId}`, changes, withKey(key));
 }
 
-export function renewShareCode({ api, teamId, key }: TeamRequest): Promise<unknown> {
-  return api("POST", `/teams/${teamId}/regenerate-code`, undefined, withKey(key));
+export function renewInvitation({ api, teamId, key }: TeamRequest, role: InvitedRole): Promise<unknown> {
+  return api("POST", `/teams/${teamId}/regenerate-code`, { role }, withKey(key));
+}
+
+/** Needs no session. Rejects with "code_not_found" for a link that no longer works. */
+export function previewInvitation(api: Api, secret: string): Promise<InvitationPreview> {
+  return api("POST", "/invitations/preview", { secret });
+}
+
+export function changeRole(
+  { api, teamId, key }: TeamRequest,
+  userId: string,
+  role: InvitedRole,
+): Promise<unknown> {
+  return api("PATCH", `/teams/${teamId}/members/${userId}`, { role }, withKey(key));
 }
 
 export function handOverTeam({ api, teamId, key }: TeamRequest, userId: string): Promise<unknown> {

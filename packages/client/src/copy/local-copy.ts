@@ -3,6 +3,7 @@ import {
   fillDefaults,
   groupBy,
   isKind,
+  isViewer,
   type Kind,
   kindNames,
   kinds,
@@ -38,6 +39,11 @@ export class LocalCopy {
     private readonly layout: TeamLayout,
     readonly author: Author,
   ) {}
+
+  /** The account is a viewer, as far as the device has heard. */
+  get isReadOnly(): boolean {
+    return this.team !== undefined && isViewer(this.team, this.author.userId);
+  }
 
   table<K extends Kind>(kind: K): Table<K> {
     return this.tables.get(kind) as Table<K>;

@@ -60,6 +60,7 @@ export class OpenTeam {
   private readonly stopWatching: () => void;
   private closed = false;
   private wasFamily = false;
+  private wasReadOnly = false;
 
   constructor(
     readonly id: string,
@@ -214,7 +215,14 @@ export class OpenTeam {
     set(keys.status(this.id), this.status(), sameValue);
     this.context.onBacklog();
     this.retryAfterUpgrade();
+    this.sendAfterPromotion();
     this.downloads.sweep();
+  }
+
+  private sendAfterPromotion(): void {
+    const isPromotion = this.wasReadOnly && !this.copy.isReadOnly;
+    this.wasReadOnly = this.copy.isReadOnly;
+    if (isPromotion) this.whenOpen(() => this.sender.send());
   }
 
   private retryAfterUpgrade(): void {

@@ -89,8 +89,9 @@ export class Sender {
   }
 
   private async drain(lane: Lane): Promise<void> {
-    const { queue } = this.parts;
-    while (!this.stopped) {
+    const { queue, copy } = this.parts;
+    // What a demoted member had waiting stays as it is, and is sent if the owner switches them back.
+    while (!this.stopped && !copy.isReadOnly) {
       const tidying = nextTidying(queue.writes);
       const batch = this.nextIn(lane);
       const unprepared = batch.filter((write) => !write.attempt);
@@ -124,6 +125,7 @@ export class Sender {
     try {
       receipt = await this.parts.request(batch);
     } catch (error) {
+      if (error instanceof ApiError && error.code === "read_only") return this.learnOfDemotion(error);
       const refused = this.refusedBy(error, batch);
       if (!refused) throw error;
       // The feed explains a refusal: it brings the newer version, the deletion, the plan or the removal.
@@ -133,6 +135,12 @@ export class Sender {
       return this.handleRefusal(refused, batch.slice(batch.indexOf(refused) + 1), error);
     }
     if (receipt) await this.settle(batch, receipt);
+  }
+
+  /** If the feed shows that the account can edit again already, the writes get another try later. */
+  private async learnOfDemotion(refusal: ApiError): Promise<void> {
+    await this.parts.catchUp();
+    if (!this.parts.copy.isReadOnly) throw refusal;
   }
 
   /** The write that the failure is about, or undefined when the same request is worth repeating. */

@@ -1,0 +1,47 @@
+import type { Translation } from "../translation";
+
+export const invitations: Translation<"invitations"> = {
+  title: "招待する",
+  roles: { member: "編集できる", viewer: "閲覧のみ" },
+  hints: {
+    member: "このコードやリンクを知っている人は誰でも参加し、記録を閲覧・編集できます。",
+    viewer: "このコードやリンクを知っている人は誰でも参加し、記録を閲覧できます。変更はできません。",
+  },
+  notYet: "この招待は次の同期のあとに表示されます。",
+  copy: "コードをコピー",
+  copied: "コードをコピーしました",
+  copyLink: "リンクをコピー",
+  linkCopied: "リンクをコピーしました",
+  copyFailed: "コピーできませんでした。文字を選択してコピーしてください。",
+  share: "リンクを共有",
+  message:
+    "Youth Soccer Recordで{{name}}に参加しましょう。\n{{link}}\nまたはアプリの「コードで参加」で次のコードを入力:",
+  messageCopied: "招待文をコピーしました。メッセージに貼り付けてください。",
+  qr: "QRコード",
+  qrHint: "スマートフォンのカメラで読み取ると、{{name}}に参加できます。",
+  renew: "コードを再発行",
+  renewTitle: "コードとリンクを新しくしますか？",
+  renewMessage: "今の「{{role}}」のコードとリンクは使えなくなります。参加済みのメンバーはそのままです。",
+  renewConfirm: "新しくする",
+  keep: "今のままにする",
+  join: {
+    title: "{{name}}に参加",
+    untitled: "招待",
+    member: "このチームの試合、写真、成績を閲覧・編集できる招待です。",
+    viewer: "このチームの試合、写真、成績を閲覧できる招待です。",
+    as: "{{name}}でログイン中",
+    register: "アカウントを作成して参加",
+    signIn: "ログインして参加",
+    haveAccount: "アカウントをお持ちの方",
+    needAccount: "はじめての方",
+    dead: "このリンクは使えません",
+    deadHint: "送ってくれた方に、新しいリンクをお願いしてください。",
+    openApp: "アプリを開く",
+  },
+  steps: { roster: "選手を登録", invite: "みんなを招待", done: "完了" },
+  viewer: {
+    noMatches: "誰かが試合を記録すると、ここに表示されます。",
+    heldBar: "閲覧のみになったため、{{total}}件が未送信です",
+    held: "これらの編集を送信する前に、オーナーがあなたを「閲覧のみ」に変更しました。編集はこの端末に残り、あなたにだけ表示されます。再び編集できるようになると送信されます。",
+  },
+};
