@@ -8,7 +8,7 @@ export * from "./calls/server";
 export * from "./calls/team-admin";
 export { unsentVersion } from "./copy/overlay";
 export type { TableView } from "./copy/table";
-export { PauseWhile } from "./hooks/pause";
+export { PauseWhile, usePause } from "./hooks/pause";
 export * from "./hooks/queue";
 export * from "./hooks/records";
 export * from "./hooks/session";

@@ -1,15 +1,19 @@
-import { useSyncExternalStore } from "react";
+import { usePause } from "@ysr/client";
+import { useCallback, useSyncExternalStore } from "react";
 
 const MINUTE_MS = 60_000;
 
-function everyMinute(tick: () => void): () => void {
-  const timer = setInterval(tick, MINUTE_MS);
-  return () => clearInterval(timer);
-}
-
 const thisMinute = (): number => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
-/** The time to the minute, so that a fixture stops being upcoming while it is on screen. */
+/** The time to the minute, so that a fixture stops being upcoming while it is on screen. A covered screen waits. */
 export function useNow(): number {
+  const pause = usePause();
+  const everyMinute = useCallback(
+    (redraw: () => void) => {
+      const timer = setInterval(() => pause.whenShown(redraw), MINUTE_MS);
+      return () => clearInterval(timer);
+    },
+    [pause],
+  );
   return useSyncExternalStore(everyMinute, thisMinute);
 }
