@@ -21,6 +21,9 @@ const light = {
   "danger-tint": "#FFDBDC",
   warning: "#6F4C00",
   "warning-tint": "#FFF394",
+  "success-solid": "#2B9A66",
+  "danger-solid": "#A81F25",
+  "warning-solid": "#F2C200",
   scrim: "rgba(15,14,11,0.5)",
 };
 
@@ -40,16 +43,19 @@ const dark: Palette = {
   "accent-text": "#70B8FF",
   "accent-tint": "#0D2847",
   "on-accent": "#0F0E0B",
-  navy: "#5D7289",
-  "navy-tint": "#44566B",
+  navy: "#2C405C",
+  "navy-tint": "#1F2F46",
   "on-navy": "#FFFFFF",
-  "on-navy-muted": "#F6F8FB",
+  "on-navy-muted": "#CFDAE8",
   success: "#7FE0AA",
   "success-tint": "#113B29",
   danger: "#FFA8A5",
   "danger-tint": "#500F1C",
   warning: "#F5E147",
   "warning-tint": "#3D3200",
+  "success-solid": "#3DBE7F",
+  "danger-solid": "#D13438",
+  "warning-solid": "#F5E147",
   scrim: "rgba(0,0,0,0.7)",
 };
 
