@@ -6,6 +6,7 @@ export * from "./football/player-totals";
 export * from "./football/playing-share";
 export * from "./football/playing-time";
 export * from "./football/result";
+export * from "./football/schedule";
 export * from "./football/statistics";
 export * from "./football/team-record";
 export * from "./football/time";

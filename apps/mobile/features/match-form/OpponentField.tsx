@@ -1,5 +1,5 @@
 import { useMatchLog } from "@ysr/client";
-import { opponentNames, searchKey } from "@ysr/rules";
+import { isAhead, opponentNames, searchKey } from "@ysr/rules";
 import { Chip, Column, Row } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { useWatch } from "react-hook-form";
@@ -7,7 +7,6 @@ import { Keyboard } from "react-native";
 import { t } from "@/locales";
 import { FormText } from "../common/fields";
 import { useNow } from "../common/useNow";
-import { isUpcoming } from "../results/words";
 import { type MatchForm, setValues } from "./values";
 
 const SUGGESTIONS = 5;
@@ -19,8 +18,8 @@ function useKnownOpponents(): { name: string; key: string }[] {
   const log = useMatchLog();
   const now = useNow();
   return useMemo(() => {
-    const played = log.filter(({ match }) => !isUpcoming(match, now));
-    const names = opponentNames([...played, ...log.filter(({ match }) => isUpcoming(match, now)).reverse()]);
+    const played = log.filter((entry) => !isAhead(entry, now));
+    const names = opponentNames([...played, ...log.filter((entry) => isAhead(entry, now)).reverse()]);
     return [...names.values()].map((name) => ({ name, key: looseKey(name) }));
   }, [log, now]);
 }

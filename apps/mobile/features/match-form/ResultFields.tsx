@@ -1,11 +1,11 @@
-import type { Result } from "@ysr/rules";
+import { type Result, totalsAreLevel } from "@ysr/rules";
 import { Button, Column, Heading, Notice, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { t } from "@/locales";
 import { FormSwitch } from "../common/fields";
 import { scoreText } from "../results/words";
-import { totalsAreLevel, typedResult } from "./reading";
+import { typedResult, typedScores } from "./reading";
 import { ScorePair } from "./ScorePair";
 import { ShootOutFields } from "./ShootOutFields";
 import { type MatchForm, type MatchValues, noScore, setValues } from "./values";
@@ -27,7 +27,7 @@ function ExtraTimeScore({ form, result }: { form: MatchForm; result: Result | nu
 /** Leads from regulation to extra time to penalties, offering each stage only once it can apply. */
 function Stages({ form, values }: { form: MatchForm; values: MatchValues }): ReactNode {
   const result = typedResult(values);
-  const level = totalsAreLevel(values);
+  const level = totalsAreLevel(typedScores(values));
   const started = values.goalsFor !== "" || values.goalsAgainst !== "" || values.hasExtraTime || values.hasPk;
   return (
     <Column gap="md">

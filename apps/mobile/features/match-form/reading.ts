@@ -1,4 +1,5 @@
 import {
+  keptStages,
   type Match,
   type MatchFields,
   matchFieldsSchema,
@@ -9,6 +10,7 @@ import {
   resultOf,
   sameValue,
   type Score,
+  type Scores,
   toInstant,
   toWallTime,
   type WallTime,
@@ -37,10 +39,11 @@ export function typedScore(ours: string, theirs: string): Score | null {
   return score.for === null || score.against === null ? null : { for: score.for, against: score.against };
 }
 
-/** The result of what is typed so far, whether or not it is to be recorded. */
-export function typedResult(values: ResultValues): Result | null {
-  return resultOf({
+/** What is typed so far, whether or not it is to be recorded. */
+export function typedScores(values: ResultValues): Scores {
+  return {
     ...values,
+    status: null,
     recordResult: true,
     goalsFor: count(values.goalsFor),
     goalsAgainst: count(values.goalsAgainst),
@@ -48,24 +51,22 @@ export function typedResult(values: ResultValues): Result | null {
     etAgainst: count(values.etAgainst),
     pkFor: count(values.pkFor),
     pkAgainst: count(values.pkAgainst),
-  });
+  };
 }
 
-/** Null until every score that makes up the totals is entered. */
-export function totalsAreLevel(values: ResultValues): boolean | null {
-  const result = typedResult(values);
-  if (!result || (values.hasExtraTime && !result.extraTime)) return null;
-  return result.goals.for === result.goals.against;
+export function typedResult(values: ResultValues): Result | null {
+  return resultOf(typedScores(values));
 }
 
 /** Empties the stages that a save leaves out. `lossesOf` names them first. */
 function keptResult(values: MatchValues): ResultValues {
-  if (!values.recordResult) return { ...noScore, recordResult: false };
-  const keepsShootOut = values.hasPk && totalsAreLevel(values) !== false;
+  const { status, recordResult } = values;
+  const kept = keptStages({ ...typedScores(values), status, recordResult });
+  if (!kept.regulation) return { ...noScore, status, recordResult };
   return {
     ...values,
-    ...(!values.hasExtraTime && { etFor: "", etAgainst: "" }),
-    ...(!keepsShootOut && { hasPk: false, pkFor: "", pkAgainst: "", kicks: [] }),
+    ...(!kept.extraTime && { etFor: "", etAgainst: "" }),
+    ...(!kept.shootOut && { hasPk: false, pkFor: "", pkAgainst: "", kicks: [] }),
   };
 }
 
@@ -88,7 +89,8 @@ export function matchResolver(timeZone: string, from?: Match): Resolver<MatchVal
       ...keptResult(values),
       startsAt: startsAtOf(values, timeZone, from),
       memo: from?.memo,
-    });
+      etMinutes: from?.etMinutes,
+    } satisfies Record<keyof MatchFields, unknown>);
     if (!error) return { values: data, errors: {} };
     const { startsAt, ...others } = problemsByField(error);
     const problems = Object.entries({ ...others, ...(startsAt && kickOffProblem(values)) });

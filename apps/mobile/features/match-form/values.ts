@@ -1,19 +1,22 @@
 import {
+  type HomeOrAway,
+  isAhead,
   type Kick,
   type LoggedMatch,
   type Match,
   type MatchFields,
   type MatchFormat,
   matchMinutes,
+  type MatchStatus,
   type MatchType,
   toWallTime,
   type WallTime,
 } from "@ysr/rules";
 import type { UseFormReturn } from "react-hook-form";
-import { isUpcoming } from "../results/words";
 
 /** The result as typed. A stage that is switched off keeps its text, so switching it back on loses nothing. */
 export interface ResultValues {
+  status: MatchStatus | null;
   recordResult: boolean;
   goalsFor: string;
   goalsAgainst: string;
@@ -34,6 +37,11 @@ interface Suggestion extends WallTime {
 export interface MatchValues extends ResultValues, WallTime {
   type: MatchType;
   opponent: string;
+  hasTime: boolean;
+  competition: string;
+  round: string;
+  placing: string;
+  homeOrAway: HomeOrAway | null;
   venueId: string | null;
   format: MatchFormat;
   periodMinutes: string;
@@ -51,6 +59,7 @@ const firstSetting: Setting = { type: "official", venueId: null, format: "halves
 const BREAK_MINUTES = 10;
 
 export const noScore: ResultValues = {
+  status: null,
   recordResult: true,
   goalsFor: "",
   goalsAgainst: "",
@@ -69,6 +78,11 @@ function blankValues({ type, venueId, format, periodMinutes }: Setting, when: Wa
     ...when,
     type,
     opponent: "",
+    hasTime: true,
+    competition: "",
+    round: "",
+    placing: "",
+    homeOrAway: null,
     venueId,
     format,
     periodMinutes: String(periodMinutes),
@@ -79,7 +93,7 @@ function blankValues({ type, venueId, format, periodMinutes }: Setting, when: Wa
 
 /** Starts from the last match played, or from the next fixture when none has been. */
 export function newValues(log: readonly LoggedMatch[], now: number, timeZone: string): MatchValues {
-  const last = log.find(({ match }) => !isUpcoming(match, now)) ?? log.at(-1);
+  const last = log.find((entry) => entry.match.goalsFor !== null || !isAhead(entry, now)) ?? log.at(-1);
   return blankValues(last?.match ?? firstSetting, toWallTime(now, timeZone));
 }
 
@@ -113,6 +127,12 @@ export function valuesOf(match: Match, timeZone: string): MatchValues {
   return {
     ...blankValues(match, toWallTime(match.startsAt, timeZone)),
     opponent: match.opponent,
+    hasTime: match.hasTime,
+    competition: match.competition ?? "",
+    round: match.round ?? "",
+    placing: match.placing ?? "",
+    homeOrAway: match.homeOrAway,
+    status: match.status,
     recordResult: match.recordResult,
     goalsFor: text(match.goalsFor),
     goalsAgainst: text(match.goalsAgainst),

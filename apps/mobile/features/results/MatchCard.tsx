@@ -2,9 +2,16 @@ import type { LoggedMatch } from "@ysr/rules";
 import { Badge, PressableCard, Row, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { formatDay, formatTime } from "../common/dates";
 import { useNow } from "../common/useNow";
-import { noScoreLabel, outcomeTones, resultInWords, resultLetter, scoreText, typeName } from "./words";
+import {
+  goalsText,
+  kickOffText,
+  noScoreLabel,
+  outcomeTones,
+  resultInWords,
+  resultLetter,
+  typeName,
+} from "./words";
 
 interface MatchCardProps {
   entry: LoggedMatch;
@@ -19,11 +26,11 @@ interface MatchCardProps {
 const NAME_WIDTH = 150;
 
 function NoScore({ entry }: { entry: LoggedMatch }): ReactNode {
-  return <Badge>{noScoreLabel(entry.match, useNow())}</Badge>;
+  return <Badge>{noScoreLabel(entry, useNow())}</Badge>;
 }
 
 export function MatchCard({ entry, onOpen, shortDate, children }: MatchCardProps): ReactNode {
-  const { match, day, time, result } = entry;
+  const { match, timeZone, result } = entry;
   function open(): void {
     onOpen?.();
     router.push(`/match/${match.id}`);
@@ -32,7 +39,7 @@ export function MatchCard({ entry, onOpen, shortDate, children }: MatchCardProps
     <PressableCard variant="navy" onPress={open} minHeight={84} gap={6} paddingVertical="md">
       <Row columnGap="sm" rowGap="xs" flexWrap="wrap" justifyContent="space-between">
         <Text variant="note" color="on-navy-muted" textAlign="left">
-          {`${formatDay(day, shortDate ? "short" : "medium")} · ${formatTime(time)}`}
+          {kickOffText(match, timeZone, shortDate ? "short" : "medium")}
         </Text>
         <Badge tone="navy">{typeName(match.type)}</Badge>
       </Row>
@@ -52,7 +59,7 @@ export function MatchCard({ entry, onOpen, shortDate, children }: MatchCardProps
         {result ? (
           <Row gap="sm">
             <Text variant="title" color="on-navy" tabular>
-              {scoreText(result.goals)}
+              {goalsText(result)}
             </Text>
             <Badge tone={outcomeTones[result.outcome]}>{resultLetter(result)}</Badge>
           </Row>

@@ -24,5 +24,9 @@ export function requiredBetween(name: string, min: number, max: number): Column 
 }
 
 export function oneOf(name: string, values: string[]): Column {
-  return (column) => column.notNull().check(sql`${sql.ref(name)} in (${sql.join(values.map(sql.lit))})`);
+  return (column) => optionalOneOf(name, values)(column.notNull());
+}
+
+export function optionalOneOf(name: string, values: string[]): Column {
+  return (column) => column.check(sql`${sql.ref(name)} in (${sql.join(values.map(sql.lit))})`);
 }

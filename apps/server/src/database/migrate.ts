@@ -12,6 +12,7 @@ import * as rewinds from "./migrations/20270110055435-rewinds";
 import * as stepwiseDeletion from "./migrations/20270110060442-stepwise-deletion";
 import * as expiry from "./migrations/20270110060648-expiry";
 import * as viewers from "./migrations/20270110061457-viewers";
+import * as matchDays from "./migrations/20270110061714-match-days";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -29,6 +30,7 @@ export const migrations: Record<string, Migration> = {
   "20270110060442-stepwise-deletion": stepwiseDeletion,
   "20270110060648-expiry": expiry,
   "20270110061457-viewers": viewers,
+  "20270110061714-match-days": matchDays,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -17,7 +17,7 @@ const storage: Record<Kind, Storage> = {
     table: "matches",
     orderBy: ["startsAt"],
     direction: "desc",
-    booleans: ["recordResult", "hasExtraTime", "hasPk"],
+    booleans: ["hasTime", "recordResult", "hasExtraTime", "hasPk"],
     lists: ["kicks"],
   },
   venue: { table: "venues" },

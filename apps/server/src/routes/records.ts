@@ -17,6 +17,7 @@ const paging = z.object({ limit: wholeNumber.optional(), offset: wholeNumber.opt
 const matchFilter = z.object({
   type: z.enum(matchTypes).optional(),
   opponent: z.string().optional(),
+  competition: z.string().optional(),
   year: yearSchema.optional(),
 });
 

@@ -1,5 +1,5 @@
 import { groupBy, type LoggedMatch } from "./match-log";
-import type { Outcome, Result, Score } from "./result";
+import { isCleanSheet, type Outcome, type Result, type Score } from "./result";
 import { type TeamRecord, teamRecord } from "./team-record";
 
 export interface PlayedMatch extends LoggedMatch {
@@ -17,7 +17,7 @@ const figures = {
   losses: ({ outcome }) => outcome === "loss",
   goalsFor: ({ goals }) => goals.for > 0,
   goalsAgainst: ({ goals }) => goals.against > 0,
-  cleanSheets: ({ goals }) => goals.against === 0,
+  cleanSheets: isCleanSheet,
   extraTime: ({ extraTime }) => extraTime !== null,
   shootOut: ({ shootOut }) => shootOut !== null,
 } satisfies Record<string, (result: Result) => boolean>;

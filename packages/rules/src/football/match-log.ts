@@ -6,8 +6,12 @@ import { seasonOfDay, type TeamCalendar, toWallTime, type WallTime } from "./tim
 /** A match with everything that lists and statistics ask of it, worked out once. */
 export interface LoggedMatch extends WallTime {
   match: Match;
+  /** The team's, in which `day` and `time` are given. `time` means nothing unless the match `hasTime`. */
+  timeZone: string;
   season: number;
   opponentKey: string;
+  /** Empty without a competition. */
+  competitionKey: string;
   result: Result | null;
 }
 
@@ -15,6 +19,7 @@ export interface MatchFilter {
   type?: MatchType | undefined;
   /** In any spelling. */
   opponent?: string | undefined;
+  competition?: string | undefined;
   /** The season's starting year. */
   year?: number | undefined;
 }
@@ -59,14 +64,21 @@ function merged(log: readonly LoggedMatch[], added: readonly LoggedMatch[]): Log
 export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[]) => LoggedMatch[] {
   let given: readonly Match[] = [];
   let latest: LoggedMatch[] = [];
-  const opponentKeys = new Map<string, string>();
+  const nameKeys = new Map<string, string>();
+
+  function keyOf(name: string): string {
+    const key = nameKeys.get(name) ?? nameKey(name);
+    nameKeys.set(name, key);
+    return key;
+  }
 
   function log(match: Match): LoggedMatch {
-    const { day, time } = toWallTime(match.startsAt, calendar.timeZone);
-    const opponentKey = opponentKeys.get(match.opponent) ?? nameKey(match.opponent);
-    opponentKeys.set(match.opponent, opponentKey);
+    const { timeZone } = calendar;
+    const { day, time } = toWallTime(match.startsAt, timeZone);
+    const opponentKey = keyOf(match.opponent);
+    const competitionKey = keyOf(match.competition ?? "");
     const season = seasonOfDay(day, calendar.seasonStartMonth);
-    return { match, day, time, season, opponentKey, result: resultOf(match) };
+    return { match, day, time, timeZone, season, opponentKey, competitionKey, result: resultOf(match) };
   }
 
   return (matches) => {
@@ -78,12 +90,19 @@ export function matchLogger(calendar: TeamCalendar): (matches: readonly Match[])
   };
 }
 
-export function matchTest({ type, opponent, year }: MatchFilter): (entry: LoggedMatch) => boolean {
+export function matchTest({
+  type,
+  opponent,
+  competition,
+  year,
+}: MatchFilter): (entry: LoggedMatch) => boolean {
   const opponentKey = opponent === undefined ? undefined : nameKey(opponent);
+  const competitionKey = competition === undefined ? undefined : nameKey(competition);
   return (entry) =>
     (type === undefined || entry.match.type === type) &&
     (year === undefined || entry.season === year) &&
-    (opponentKey === undefined || entry.opponentKey === opponentKey);
+    (opponentKey === undefined || entry.opponentKey === opponentKey) &&
+    (competitionKey === undefined || entry.competitionKey === competitionKey);
 }
 
 export function filterLog(log: readonly LoggedMatch[], filter: MatchFilter): LoggedMatch[] {
@@ -107,15 +126,26 @@ export function seasonsIn(log: readonly LoggedMatch[]): number[] {
   return [...new Set(log.map((entry) => entry.season))];
 }
 
-/** Each opponent's most used spelling (on a tie, the latest) by its key, most recently met first. */
-export function opponentNames(log: readonly LoggedMatch[]): Map<string, string> {
+function mostUsedSpellings(
+  log: readonly LoggedMatch[],
+  name: "opponent" | "competition",
+): Map<string, string> {
   const names = new Map<string, string>();
   const mostUses = new Map<string, number>();
-  for (const [spelling, uses] of groupBy(log, (entry) => entry.match.opponent)) {
-    const key = uses[0]?.opponentKey ?? "";
-    if (uses.length <= (mostUses.get(key) ?? 0)) continue;
+  for (const [spelling, uses] of groupBy(log, (entry) => entry.match[name])) {
+    const key = uses[0]?.[`${name}Key`] ?? "";
+    if (spelling === null || uses.length <= (mostUses.get(key) ?? 0)) continue;
     mostUses.set(key, uses.length);
     names.set(key, spelling);
   }
   return names;
+}
+
+/** Each opponent's most used spelling (on a tie, the latest) by its key, most recently met first. */
+export function opponentNames(log: readonly LoggedMatch[]): Map<string, string> {
+  return mostUsedSpellings(log, "opponent");
+}
+
+export function competitionNames(log: readonly LoggedMatch[]): Map<string, string> {
+  return mostUsedSpellings(log, "competition");
 }

@@ -1,6 +1,7 @@
 import type { StatFields } from "../records/stat";
 import type { LoggedMatch } from "./match-log";
 import { type MatchLength, minutesPlayed } from "./playing-time";
+import { hasDayCome, isAhead } from "./schedule";
 
 export interface PlayerTotals {
   playerId: string;
@@ -15,8 +16,11 @@ export interface PlayerTotals {
 export type RowsOfMatch = (matchId: string) => readonly StatFields[];
 
 /** A line-up counts once the score is in or, in a practice that gets none, once it has kicked off. */
-export function countsForPlayers({ match, result }: LoggedMatch, now: number): boolean {
-  return result !== null || (!match.recordResult && Date.parse(match.startsAt) <= now);
+export function countsForPlayers(entry: LoggedMatch, now: number): boolean {
+  const { match, result } = entry;
+  if (match.status) return false;
+  if (match.recordResult) return result !== null;
+  return match.hasTime ? !isAhead(entry, now) : hasDayCome(entry, now);
 }
 
 /** Any other row has nothing in it, as when a player was tapped by mistake and untapped. */

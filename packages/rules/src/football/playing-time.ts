@@ -1,12 +1,14 @@
-import type { MatchFields } from "../records/match";
+import type { MatchFields, MatchFormat } from "../records/match";
 import type { Period, StatFields } from "../records/stat";
 
 export type MatchLength = Pick<MatchFields, "format" | "periodMinutes">;
 
 export const didNotPlay: Period = { start: "none", onMin: null, end: "full", offMin: null, returns: [] };
 
+const periodsOfFormat: Record<MatchFormat, number> = { single: 1, halves: 2, thirds: 3, quarters: 4 };
+
 export function periodCount(match: MatchLength): number {
-  return match.format === "halves" ? 2 : 1;
+  return periodsOfFormat[match.format];
 }
 
 /** Without extra time, whose minutes are not recorded. */

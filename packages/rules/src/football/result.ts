@@ -15,9 +15,24 @@ export interface Result {
   /** The goals of extra time alone. */
   extraTime: Score | null;
   shootOut: Score | null;
+  /** A win or a loss with no goals, no clean sheet and no appearances. */
+  isWalkover?: true;
 }
 
-type Scores = Omit<ResultFields, "kicks">;
+export type Scores = Omit<ResultFields, "kicks">;
+type Status = Pick<ResultFields, "status">;
+
+export function isWalkover({ status }: Status): boolean {
+  return status === "walkoverWin" || status === "walkoverLoss";
+}
+
+export function isCalledOff({ status }: Status): boolean {
+  return status === "postponed" || status === "cancelled";
+}
+
+export function isCleanSheet(result: Result): boolean {
+  return result.goals.against === 0 && !result.isWalkover;
+}
 
 function scoreOf(ours: number | null, theirs: number | null): Score | null {
   return ours === null || theirs === null ? null : { for: ours, against: theirs };
@@ -28,8 +43,13 @@ function outcomeOf(score: Score): Outcome {
   return score.for > score.against ? "win" : "loss";
 }
 
-/** Null for a fixture, and for a practice saved without a result. */
+/** Null for a fixture, a match that was called off, and a practice saved without a result. */
 export function resultOf(match: Scores): Result | null {
+  if (isWalkover(match)) {
+    const none = { for: 0, against: 0 };
+    const outcome = match.status === "walkoverWin" ? "win" : "loss";
+    return { outcome, goals: none, regulation: none, extraTime: null, shootOut: null, isWalkover: true };
+  }
   const regulation = match.recordResult ? scoreOf(match.goalsFor, match.goalsAgainst) : null;
   if (!regulation) return null;
   const extraTime = match.hasExtraTime ? scoreOf(match.etFor, match.etAgainst) : null;
@@ -42,6 +62,23 @@ export function resultOf(match: Scores): Result | null {
 
 export function totalGoals(match: Scores): Score | null {
   return resultOf(match)?.goals ?? null;
+}
+
+/** Null until every score that makes up the totals is entered. */
+export function totalsAreLevel(scores: Scores): boolean | null {
+  const result = resultOf(scores);
+  if (!result || result.isWalkover || (scores.hasExtraTime && !result.extraTime)) return null;
+  return result.goals.for === result.goals.against;
+}
+
+/** Which of the stages that were entered a save keeps. */
+export function keptStages(scores: Scores): Record<"regulation" | "extraTime" | "shootOut", boolean> {
+  const regulation = scores.recordResult && !scores.status;
+  return {
+    regulation,
+    extraTime: regulation && scores.hasExtraTime,
+    shootOut: regulation && scores.hasPk && totalsAreLevel(scores) !== false,
+  };
 }
 
 export function countScored(kicks: readonly Kick[]): Score {

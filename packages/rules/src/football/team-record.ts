@@ -1,4 +1,5 @@
 import { groupBy, type LoggedMatch } from "./match-log";
+import { isCleanSheet } from "./result";
 
 export interface TeamRecord {
   played: number;
@@ -41,7 +42,7 @@ export function teamRecord(log: readonly LoggedMatch[]): TeamRecord {
     if (result.shootOut) onPenalties[result.outcome] += 1;
     goalsFor += result.goals.for;
     goalsAgainst += result.goals.against;
-    if (result.goals.against === 0) cleanSheets += 1;
+    if (isCleanSheet(result)) cleanSheets += 1;
   }
   const played = all.win + all.draw + all.loss;
   return {

@@ -70,6 +70,15 @@ export function list<Item extends z.ZodType>(
 export const id = z.guid(say("invalid")).toLowerCase();
 export const optionalId = id.nullish().transform((value) => value ?? null);
 
+export function optionalChoice<const Choice extends string>(
+  choices: readonly [Choice, ...Choice[]],
+): Field<Choice | null, Choice | null | undefined> {
+  return z
+    .enum(choices, say("invalid"))
+    .nullish()
+    .transform((choice) => choice ?? null);
+}
+
 export function optionalDecimal(
   min: number,
   max: number,

@@ -10,6 +10,8 @@ export const inputLimits = {
   score: 99,
   shirtNumber: 99,
   periodMinutes: 60,
+  periods: 4,
+  extraTimeMinutes: 30,
   firstYear: 1900,
   lastYear: 2100,
   kicks: 200,

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { countScored, totalGoals } from "../football/result";
+import { countScored, isWalkover, totalGoals } from "../football/result";
 import * as field from "../input/fields";
 import { type Report, reportTo, say } from "../input/fields";
 import { inputLimits } from "../input/limits";
@@ -7,7 +7,10 @@ import type { Edit } from "../sync/kind-rules";
 import type { Stored } from "./stored";
 
 export const matchTypes = ["official", "subOfficial", "practice"] as const;
-export const matchFormats = ["halves", "single"] as const;
+export const matchFormats = ["halves", "single", "thirds", "quarters"] as const;
+export const walkovers = ["walkoverWin", "walkoverLoss"] as const;
+export const matchStatuses = ["postponed", "cancelled", ...walkovers] as const;
+export const homeOrAwayValues = ["home", "away"] as const;
 
 const flag = z
   .boolean(say("invalid"))
@@ -22,6 +25,8 @@ const kickSchema = z.object({
 });
 
 const resultSchema = z.object({
+  /** Why the match was not played. It then has no score. */
+  status: field.optionalChoice(matchStatuses),
   recordResult: z.boolean(say("invalid")).default(true),
   goalsFor: field.optionalCount,
   goalsAgainst: field.optionalCount,
@@ -45,15 +50,26 @@ export const matchFieldsSchema = z.object({
   type: z.enum(matchTypes, say("invalid")),
   opponent: field.name,
   startsAt: field.instant,
+  /** False when only the day of `startsAt` is known. */
+  hasTime: z.boolean(say("invalid")).default(true),
+  competition: field.optionalName,
+  round: field.optionalName,
+  /** Where the team finished in the competition, on the match that settled it. */
+  placing: field.optionalName,
+  homeOrAway: field.optionalChoice(homeOrAwayValues),
   venueId: field.optionalId,
   format: z.enum(matchFormats, say("invalid")),
   periodMinutes: field.integer(1, inputLimits.periodMinutes, "periodRange"),
+  /** The length of each half of extra time, for the live clock. */
+  etMinutes: field.optionalInteger(1, inputLimits.extraTimeMinutes, "extraTimeRange"),
   ...resultSchema.shape,
   memo: field.memo,
 });
 
 export type MatchType = (typeof matchTypes)[number];
 export type MatchFormat = (typeof matchFormats)[number];
+export type MatchStatus = (typeof matchStatuses)[number];
+export type HomeOrAway = (typeof homeOrAwayValues)[number];
 export type Kick = z.output<typeof kickSchema>;
 export type ResultFields = z.output<typeof resultSchema>;
 export type MatchFields = z.output<typeof matchFieldsSchema>;
@@ -78,6 +94,8 @@ function checkResult(match: MatchFields, report: Report): void {
 
   if (!match.recordResult && match.type !== "practice") report("resultRequired", "recordResult");
   if (!match.recordResult && hasScore) report("scoreWithoutResult", "goalsFor");
+  if (match.status && hasScore) report("scoreWithStatus", "status");
+  if (!match.recordResult && isWalkover(match)) report("scoreWithoutResult", "status");
   if (hasScore) requireBoth(scoreFields.regulation);
   else if (match.hasExtraTime || match.hasPk) report("regulationFirst", "goalsFor");
 
@@ -107,12 +125,26 @@ export const matchSchema = matchFieldsSchema.superRefine((match, context) =>
   checkResult(match, reportTo(context)),
 );
 
-/** Only a practice can go without a result, so changing to another type turns the result on. */
-export function withImpliedChanges<Changes extends { type?: unknown; recordResult?: unknown }>(
+type ImplyingField = "type" | "recordResult" | "goalsFor" | "startsAt" | "status";
+
+/**
+ * Only a practice can go without a result, so changing to another type turns the result on. A match that is given
+ * a score was played after all, and a postponed one that is given a new date is a fixture again.
+ */
+export function withImpliedChanges<Changes extends Partial<Record<ImplyingField, unknown>>>(
   changes: Changes,
+  before?: MatchFields,
 ): Changes {
   const leavesPractice = changes.type !== undefined && changes.type !== "practice";
-  return leavesPractice ? { recordResult: true, ...changes } : changes;
+  const getsScore = field.optionalCount.safeParse(changes.goalsFor).data !== null;
+  const newStart = before?.status === "postponed" && field.instant.safeParse(changes.startsAt).data;
+  const isRearranged = Boolean(newStart) && newStart !== before?.startsAt;
+  const losesWalkover = changes.recordResult === false && before && isWalkover(before);
+  return {
+    ...(leavesPractice && { recordResult: true }),
+    ...(before?.status && (getsScore || isRearranged || losesWalkover) && { status: null }),
+    ...changes,
+  };
 }
 
 /** A typed shoot-out score keeps kicks that add up to it, and a result switched off keeps the match a practice. */
@@ -120,7 +152,10 @@ export function mergeMatchEdit(
   { seen, changes }: Edit<MatchFields>,
   current: MatchFields,
 ): Partial<MatchFields> {
-  const merged = { ...withImpliedChanges(changes) };
+  const merged = { ...withImpliedChanges(changes, current) };
+  // Whoever moves a kick-off without having seen that the match is postponed has not rearranged it.
+  const movesUnaware = changes.startsAt && current.status === "postponed" && seen.status !== "postponed";
+  if (movesUnaware && !("status" in changes) && !("goalsFor" in changes)) merged.status = current.status;
   const hasScoreOf = (match: MatchFields): boolean =>
     changes.pkFor === match.pkFor && changes.pkAgainst === match.pkAgainst;
   const clearsKicks = seen.kicks.length > 0 && hasScoreOf(seen);

@@ -27,7 +27,7 @@ const periodSchema = z.object({
 });
 
 const periodsSchema = field
-  .list(periodSchema, 2, "periodCount", "periodCount")
+  .list(periodSchema, inputLimits.periods, "periodCount", "periodCount")
   .refine((periods) => periods.length > 0, say("periodCount"));
 
 /** Each field alone. `statSchemaFor` also checks the minutes, which depend on the match. */

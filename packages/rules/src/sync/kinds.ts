@@ -2,7 +2,7 @@ import type * as z from "zod";
 import { blankStat, fitPeriods } from "../football/playing-time";
 import { seasonBounds, seasonOf } from "../football/time";
 import { inputLimits } from "../input/limits";
-import { matchSchema, mergeMatchEdit, resultFieldNames } from "../records/match";
+import { matchSchema, mergeMatchEdit, resultFieldNames, walkovers } from "../records/match";
 import { photoSchema } from "../records/photo";
 import { clubHistorySchema, playerSchema, trainingCentreSchema } from "../records/player";
 import { matchIdOfStat, mergeStatEdit, statId, statSchema } from "../records/stat";
@@ -27,14 +27,18 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     path: "matches",
     schema: matchSchema,
     needs: ({ venueId, kicks }) => [venueId, ...kicks.map((kick) => kick.playerId)],
-    groups: [resultFieldNames],
-    standsAlone: (name, after) => name === "recordResult" && after.recordResult,
+    groups: [resultFieldNames, ["startsAt", "hasTime"]],
+    standsAlone: (name, after) =>
+      (name === "recordResult" && after.recordResult) || (name === "status" && !after.status),
     merge: mergeMatchEdit,
     place: ({ startsAt }, team) =>
       startsAt
         ? {
             limit: "matches",
-            among: [{ field: "startsAt", ...seasonBounds(seasonOf(startsAt, team), team) }],
+            among: [
+              { field: "startsAt", ...seasonBounds(seasonOf(startsAt, team), team) },
+              { field: "status", oneOf: [null, ...walkovers] },
+            ],
           }
         : null,
   },

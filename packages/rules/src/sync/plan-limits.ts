@@ -4,7 +4,7 @@ import type { Condition, Fields, Kind, Place } from "./kind-rules";
 import { kinds } from "./kinds";
 
 function meets(fields: object, condition: Condition): boolean {
-  const value: unknown = Reflect.get(fields, condition.field);
+  const value: unknown = Reflect.get(fields, condition.field) ?? null;
   if ("oneOf" in condition) return condition.oneOf.some((allowed) => allowed === value);
   return typeof value === "string" && value >= condition.from && value < condition.until;
 }

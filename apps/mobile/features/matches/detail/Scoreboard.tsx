@@ -1,18 +1,11 @@
 import { useTeam } from "@ysr/client";
-import type { LoggedMatch } from "@ysr/rules";
+import { awaitsScore, type LoggedMatch } from "@ysr/rules";
 import { Badge, Button, Card, Heading, Row, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { useNow } from "../../common/useNow";
-import {
-  awaitsScore,
-  noScoreLabel,
-  outcomeTones,
-  resultInWords,
-  resultName,
-  typeName,
-} from "../../results/words";
+import { noScoreLabel, outcomeTones, resultInWords, resultName, typeName } from "../../results/words";
 
 function Goals({ goals }: { goals: number | undefined }): ReactNode {
   return (
@@ -22,7 +15,8 @@ function Goals({ goals }: { goals: number | undefined }): ReactNode {
   );
 }
 
-export function Scoreboard({ entry: { match, result } }: { entry: LoggedMatch }): ReactNode {
+export function Scoreboard({ entry }: { entry: LoggedMatch }): ReactNode {
+  const { match, result } = entry;
   const team = useTeam();
   const now = useNow();
   return (
@@ -32,7 +26,7 @@ export function Scoreboard({ entry: { match, result } }: { entry: LoggedMatch })
         {result ? (
           <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>
         ) : (
-          <Badge>{noScoreLabel(match, now)}</Badge>
+          <Badge>{noScoreLabel(entry, now)}</Badge>
         )}
       </Row>
       <Row gap="md">
@@ -47,7 +41,7 @@ export function Scoreboard({ entry: { match, result } }: { entry: LoggedMatch })
         </Heading>
         <Goals goals={result?.goals.against} />
       </Row>
-      {awaitsScore(match) ? (
+      {awaitsScore(entry, now) ? (
         <Button variant="secondary" onPress={() => router.push(`/match/${match.id}/edit`)}>
           {t("matches.enterScore")}
         </Button>

@@ -1,14 +1,14 @@
 import { type SyncMark, useRecordsUnder } from "@ysr/client";
-import type { LoggedMatch } from "@ysr/rules";
+import { awaitsScore, type LoggedMatch } from "@ysr/rules";
 import { Badge, Button, Column, Row, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import Video from "lucide-react-native/icons/video";
 import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
+import { useNow } from "../../common/useNow";
 import { SyncBadge } from "../../record-status/SyncBadge";
 import { MatchCard } from "../../results/MatchCard";
-import { awaitsScore } from "../../results/words";
 
 interface MatchRowProps {
   entry: LoggedMatch;
@@ -20,6 +20,7 @@ interface MatchRowProps {
 
 export const MatchRow = memo(function MatchRow({ entry, upcoming, mark, found }: MatchRowProps): ReactNode {
   const { match } = entry;
+  const now = useNow();
   const videos = useRecordsUnder("video", match.id).length;
   const hasMemo = match.memo.trim() !== "";
   return (
@@ -46,7 +47,7 @@ export const MatchRow = memo(function MatchRow({ entry, upcoming, mark, found }:
           </Row>
         )}
       </MatchCard>
-      {awaitsScore(match) && (
+      {awaitsScore(entry, now) && (
         <Button
           variant="secondary"
           compact

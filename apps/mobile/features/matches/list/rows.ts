@@ -1,5 +1,4 @@
-import type { LoggedMatch } from "@ysr/rules";
-import { isUpcoming } from "../../results/words";
+import { isUpcoming, type LoggedMatch } from "@ysr/rules";
 
 export type ListItem =
   | { kind: "upcoming"; key: string }
@@ -38,7 +37,7 @@ export function listItems(
   let hasMore = false;
   for (const entry of log) {
     if (!isListed(entry)) continue;
-    if (isUpcoming(entry.match, now)) {
+    if (isUpcoming(entry, now)) {
       fixtures.push(entry);
       continue;
     }

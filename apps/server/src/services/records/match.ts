@@ -58,7 +58,7 @@ async function withLivingReferences({ trx, team }: TeamWrite, fields: MatchField
 }
 
 export const match: Behaviour<"match"> = {
-  complete: (_write, input) => withImpliedChanges(input),
+  complete: (_write, input, before) => withImpliedChanges(input, before),
 
   async settle(write, saving) {
     const { fields, before } = saving;
