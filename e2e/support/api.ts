@@ -48,6 +48,8 @@ export async function createTeam(owner: Account, fields: object = {}) {
     id: team.id as string,
     name: team.name as string,
     shareCode: team.shareCode as string,
+    viewerCode: team.viewerCode as string,
+    links: { member: `/join#${team.shareSecret}`, viewer: `/join#${team.viewerSecret}` },
     addMatch: (match: object = {}) => owner.post(`${path}/matches`, { ...plainMatch, ...match }),
     addPlayer: (player: object = {}) =>
       owner.post(`${path}/players`, { name: "Aoi", position: "FW", ...player }),

@@ -25,8 +25,8 @@ interface Fixtures {
   team: Team;
   /** Opens the app as the owner. */
   open: (path?: string) => Promise<void>;
-  /** Joins a new account to the team and opens the app on its own device. */
-  openAsMember: (path?: string) => Promise<{ page: Page; account: Account }>;
+  /** Joins a new account to the team, by the members' code unless another is given, and opens the app on its own device. */
+  openAsMember: (path?: string, code?: string) => Promise<{ page: Page; account: Account }>;
   noCrashes: void;
 }
 
@@ -37,9 +37,9 @@ export const test = base.extend<Fixtures>({
 
   async openAsMember({ browser, request, team }, provide) {
     const devices: BrowserContext[] = [];
-    await provide(async (path) => {
+    await provide(async (path, code = team.shareCode) => {
       const account = await createAccount(request, "Parent");
-      await account.post("/teams/join", { code: team.shareCode });
+      await account.post("/teams/join", { code });
       const device = await browser.newContext();
       devices.push(device);
       const page = await device.newPage();

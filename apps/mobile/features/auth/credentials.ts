@@ -6,3 +6,9 @@ export const emailInput = {
   enterKeyHint: "next",
   submitBehavior: "submit",
 } as const;
+
+export interface CredentialsFormProps {
+  submitLabel: string;
+  autoFocus?: boolean;
+  onSignedIn?: () => void;
+}

@@ -24,7 +24,6 @@ export const invitations = {
   keep: "Keep this code",
   join: {
     title: "Join {{name}}",
-    untitled: "Invitation",
     member: "You are invited to see and edit this team's matches, photos and statistics.",
     viewer: "You are invited to follow this team's matches, photos and statistics.",
     as: "Signed in as {{name}}",

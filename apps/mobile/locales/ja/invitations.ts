@@ -26,7 +26,6 @@ export const invitations: Translation<"invitations"> = {
   keep: "今のままにする",
   join: {
     title: "{{name}}に参加",
-    untitled: "招待",
     member: "このチームの試合、写真、成績を閲覧・編集できる招待です。",
     viewer: "このチームの試合、写真、成績を閲覧できる招待です。",
     as: "{{name}}でログイン中",
