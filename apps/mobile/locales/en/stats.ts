@@ -4,6 +4,8 @@ export const stats = {
   matchCount_other: "{{count}} matches",
   opponent: "Opponent",
   allOpponents: "All opponents",
+  allCompetitions: "All competitions",
+  seasonName: "{{span}}",
   clearFilters: "Clear filters",
   empty: {
     title: "No results yet",

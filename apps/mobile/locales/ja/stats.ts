@@ -5,6 +5,8 @@ export const stats: Translation<"stats"> = {
   matchCount_other: "{{count}}試合",
   opponent: "対戦相手",
   allOpponents: "全相手",
+  allCompetitions: "全大会",
+  seasonName: "{{year}}年度",
   clearFilters: "絞り込みを解除",
   empty: {
     title: "まだ結果がありません",

@@ -8,6 +8,7 @@ import { Text } from "../display/Text";
 import { Column } from "../layout/stacks";
 import { Sheet } from "../overlays/Sheet";
 import { useLabels } from "../theme/context";
+import { FilterPill } from "./FilterPill";
 import { PickerButton } from "./PickerButton";
 import type { ChoiceProps, Option } from "./SegmentedControl";
 import { SearchField } from "./TextField";
@@ -102,14 +103,27 @@ function OptionSheet<Value>({
 
 export interface SelectProps<Value> extends ChoiceProps<Value> {
   placeholder?: string;
+  /** A filter as small as its text, which is the label until the value is other than `undefined`. */
+  pill?: boolean;
 }
 
-export function Select<Value>({ value, options, onChange, ...button }: SelectProps<Value>): ReactNode {
+export function Select<Value>({
+  value,
+  options,
+  onChange,
+  pill = false,
+  ...button
+}: SelectProps<Value>): ReactNode {
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
+  const text = options.find((option) => option.value === value)?.label;
+  const onPress = (): void => setOpen(true);
   return (
     <>
-      <PickerButton {...button} text={chosen?.label} icon={ChevronDown} onPress={() => setOpen(true)} />
+      {pill ? (
+        <FilterPill label={button.label} text={text} isOn={value !== undefined} onPress={onPress} />
+      ) : (
+        <PickerButton {...button} text={text} icon={ChevronDown} onPress={onPress} />
+      )}
       {open && (
         <OptionSheet label={button.label} {...{ value, options, onChange }} onClose={() => setOpen(false)} />
       )}

@@ -18,6 +18,11 @@ export function linesOf(players: readonly Player[], totals: readonly PlayerTotal
   });
 }
 
+/** Japanese has no short form of "assists" or "blocks", and each of its characters is 12 wide. */
+function headingWidth(title: string): number {
+  return title.length > 3 ? 12 * title.length + 6 : 0;
+}
+
 interface TotalsTableProps {
   label: string;
   lines: readonly PlayerLine[];
@@ -38,7 +43,7 @@ export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactN
       key: figure,
       title: t(`players.short.${figure}`),
       label: t(`players.figures.${figure}`),
-      width: figures.length > 4 ? 31 : 44,
+      width: Math.max(figures.length > 4 ? 31 : 44, headingWidth(t(`players.short.${figure}`))),
       render: (line) => line[figure],
       compare: (a, b) => a[figure] - b[figure],
     })),
