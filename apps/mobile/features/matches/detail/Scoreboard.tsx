@@ -1,4 +1,4 @@
-import { useTeam } from "@ysr/client";
+import { useCanEdit, useTeam } from "@ysr/client";
 import { awaitsScore, type LoggedMatch } from "@ysr/rules";
 import { Badge, Button, Card, Heading, Row, Text } from "@ysr/ui";
 import { router } from "expo-router";
@@ -18,6 +18,7 @@ function Goals({ goals }: { goals: number | undefined }): ReactNode {
 export function Scoreboard({ entry }: { entry: LoggedMatch }): ReactNode {
   const { match, result } = entry;
   const team = useTeam();
+  const canEdit = useCanEdit();
   const now = useNow();
   return (
     <Card variant="navy" gap="sm">
@@ -42,9 +43,11 @@ export function Scoreboard({ entry }: { entry: LoggedMatch }): ReactNode {
         <Goals goals={result?.goals.against} />
       </Row>
       {awaitsScore(entry, now) ? (
-        <Button variant="secondary" onPress={() => router.push(`/match/${match.id}/edit`)}>
-          {t("matches.enterScore")}
-        </Button>
+        canEdit && (
+          <Button variant="secondary" onPress={() => router.push(`/match/${match.id}/edit`)}>
+            {t("matches.enterScore")}
+          </Button>
+        )
       ) : (
         <Text variant="label" color="on-navy-muted">
           {result ? resultInWords(result) : t("matches.detail.notCounted")}

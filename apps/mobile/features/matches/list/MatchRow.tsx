@@ -1,4 +1,4 @@
-import { type SyncMark, useRecordsUnder } from "@ysr/client";
+import { type SyncMark, useCanEdit, useRecordsUnder } from "@ysr/client";
 import { awaitsScore, type LoggedMatch } from "@ysr/rules";
 import { Badge, Button, Column, Row, Text } from "@ysr/ui";
 import { router } from "expo-router";
@@ -22,6 +22,7 @@ export const MatchRow = memo(function MatchRow({ entry, upcoming, mark, found }:
   const { match } = entry;
   const now = useNow();
   const videos = useRecordsUnder("video", match.id).length;
+  const canEdit = useCanEdit();
   const hasMemo = match.memo.trim() !== "";
   return (
     <Column gap="xs" paddingBottom="md">
@@ -47,7 +48,7 @@ export const MatchRow = memo(function MatchRow({ entry, upcoming, mark, found }:
           </Row>
         )}
       </MatchCard>
-      {awaitsScore(entry, now) && (
+      {canEdit && awaitsScore(entry, now) && (
         <Button
           variant="secondary"
           compact
