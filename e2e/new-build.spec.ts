@@ -46,7 +46,7 @@ test.describe("with a service worker", () => {
       const kept = await (await caches.open((await caches.keys())[0])).keys();
       return kept.find(({ url }) => url.includes("PhotoViewer"))!.url;
     });
-    await page.context().route("**/venues", (route) => route.abort());
+    await page.context().route("**/writes", (route) => route.abort());
     await page.getByRole("tab", { name: "Team" }).click();
     await page.getByRole("button", { name: "Add venue" }).click();
     await page.getByLabel("Venue name").fill("Hilltop");
@@ -66,7 +66,7 @@ test.describe("with a service worker", () => {
     await expectBuild(page, 2);
     await expect(page.getByText("Hilltop")).toBeVisible();
     expect(await owner.get(`/teams/${team.id}/venues`)).toEqual([]);
-    await page.context().unroute("**/venues");
+    await page.context().unroute("**/writes");
     await expect.poll(() => owner.get(`/teams/${team.id}/venues`)).toMatchObject([{ name: "Hilltop" }]);
   });
 });
