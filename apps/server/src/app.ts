@@ -10,6 +10,7 @@ import type { Parts } from "./parts";
 import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
 import { notificationRoutes, receiptRoutes } from "./routes/billing";
+import { binRoutes } from "./routes/bin";
 import { openEvents } from "./routes/events";
 import { healthRoutes } from "./routes/health";
 import { matchRoutes } from "./routes/matches";
@@ -38,6 +39,7 @@ function apiRoutes(parts: Parts): Routes {
     .route("/teams/:teamId", receiptRoutes(parts))
     .route("/teams/:teamId", recordRoutes(parts))
     .route("/teams/:teamId", writeRoutes(parts))
+    .route("/teams/:teamId", binRoutes(parts))
     .route("/teams/:teamId", facePhotoRoutes(parts))
 
     .use("/matches/:id/*", requireTeamOfRecord(parts))

@@ -65,6 +65,9 @@ const table = {
   [`GET ${team}/changes`]: [readers],
   [`POST ${team}/writes`]: [members, () => ({ writes: [] })],
   [`GET ${team}/statistics`]: [readers],
+  [`GET ${team}/bin`]: [readers],
+  [`POST ${team}/bin/:id/restore`]: [members],
+  [`DELETE ${team}/bin/:id`]: [ownerOnly],
   [`GET ${team}/face-photos`]: [readers],
   [`DELETE ${team}/photos/:id`]: [members],
   "GET /matches/:id/videos": [readers],
@@ -116,6 +119,7 @@ async function stage(route, { viewer, member, owner, bystander }) {
   let record = path === "players" ? player : match;
   if (path === "photos") record = (await made.upload("matches", match)).body;
   else if (path === "stats") [record] = (await made.putStats(match, [{ playerId: player.id }])).body;
+  else if (path === "bin") await made.remove("matches", match);
   else if (path) record = await made.add(path, parents);
   return { ...made, parents, record };
 }

@@ -117,7 +117,7 @@ test("a face photo is paid, and replaces the last one", async () => {
   expect((await team.upload("players", match)).status).toBe(404);
 });
 
-test("deleting a photo, a match, a player or the team removes the files", async () => {
+test("deleting a photo, a match, a player or the team for good removes the files", async () => {
   const { team, match } = await teamWithMatch();
   const player = await team.add("players");
   const { body: photo } = await team.upload("matches", match);
@@ -125,11 +125,15 @@ test("deleting a photo, a match, a player or the team removes the files", async 
   await team.upload("players", player);
   await team.upload("matches", await team.add("matches"));
 
-  await team.remove("photos", photo);
+  async function deleteForGood(path, record) {
+    await team.remove(path, record);
+    await team.remove("bin", record);
+  }
+  await deleteForGood("photos", photo);
   expect(filesOf(team)).toHaveLength(6);
-  await team.remove("matches", match);
+  await deleteForGood("matches", match);
   expect(filesOf(team)).toHaveLength(4);
-  await team.remove("players", player);
+  await deleteForGood("players", player);
   expect(filesOf(team)).toHaveLength(2);
   await team.api.ok("DELETE", team.at);
   expect(filesOf(team)).toEqual([]);

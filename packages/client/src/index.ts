@@ -17,6 +17,7 @@ export type { Api } from "./http/api";
 export { ApiError } from "./http/api-error";
 export type { PhotoFiles, Platform, SecretStore } from "./platform";
 export type { Editor, Save } from "./queue/editor";
+export { missingFor } from "./queue/missing";
 export { PlanLimitError } from "./queue/plan-guard";
 export {
   fieldsAfter,

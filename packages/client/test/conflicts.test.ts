@@ -118,7 +118,7 @@ test("a deletion stands, and the edits made meanwhile can become a new match", a
   expect(await stored("matches")).toEqual([]);
   expect(parent.writes.map((write) => write.refusal?.code)).toEqual(["not_found", "not_found", "not_found"]);
 
-  const newId = await parent.team.editor.saveAsNewMatch(id);
+  const newId = await parent.team.editor.saveAsNew(id);
   await parent.sync();
   expect(await stored("matches")).toMatchObject([
     { id: newId, opponent: "Red FC", memo: "Worth keeping", goalsFor: 4 },
@@ -137,7 +137,7 @@ test("a line-up entered for a match that was deleted meanwhile can become a new 
   await parent.reconnect();
 
   const { editor } = parent.team;
-  const [newId, again] = await Promise.all([editor.saveAsNewMatch(id), editor.saveAsNewMatch(id)]);
+  const [newId, again] = await Promise.all([editor.saveAsNew(id), editor.saveAsNew(id)]);
   await parent.sync();
   expect(await stored("matches")).toMatchObject([{ id: newId, opponent: "Red FC" }]);
   expect(await stored("stats")).toMatchObject([{ matchId: newId, goals: 2 }]);

@@ -33,6 +33,7 @@ export * from "./records/stored";
 export * from "./records/team";
 export * from "./records/venue";
 export * from "./records/video";
+export * from "./sync/bin";
 export * from "./sync/changes";
 export * from "./sync/defaults";
 export * from "./sync/feed";

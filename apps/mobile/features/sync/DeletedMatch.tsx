@@ -22,7 +22,7 @@ export function DeletedMatch({ match }: { match: MatchFields & { id: string } })
   const writes = editor.writesWithin(match.id);
 
   async function saveAsNew(): Promise<void> {
-    const id = await editor.saveAsNewMatch(match.id);
+    const id = await editor.saveAsNew(match.id);
     if (id) router.replace(`/match/${id}`);
   }
 

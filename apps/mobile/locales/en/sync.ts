@@ -60,7 +60,12 @@ export const sync = {
     signOut:
       "The server was restored from a backup, and one of your teams is only on this device. Signing out deletes it.",
   },
-  actions: { create: "{{kind}} added", edit: "{{kind}} edited", delete: "{{kind}} deleted" },
+  actions: {
+    create: "{{kind}} added",
+    edit: "{{kind}} edited",
+    delete: "{{kind}} deleted",
+    restore: "{{kind}} restored",
+  },
   kinds: { video: "Video link", photo: "Photo" },
   fields: { result: "Result", title: "Title", order: "Order", note: "Note" },
 };

@@ -62,7 +62,12 @@ export const sync: Translation<"sync"> = {
     signOut:
       "サーバーがバックアップから復元されたため、この端末にしかないチームがあります。ログアウトすると削除されます。",
   },
-  actions: { create: "{{kind}}の追加", edit: "{{kind}}の編集", delete: "{{kind}}の削除" },
+  actions: {
+    create: "{{kind}}の追加",
+    edit: "{{kind}}の編集",
+    delete: "{{kind}}の削除",
+    restore: "{{kind}}の復元",
+  },
   kinds: { video: "動画リンク", photo: "写真" },
   fields: { result: "結果", title: "タイトル", order: "並び順", note: "メモ" },
 };

@@ -37,7 +37,10 @@ async function copyPrivately(from: string, to: string): Promise<void> {
 }
 
 function photoPaths(database: Database): Set<string> {
-  const photos = database.query<{ storagePath: string }, []>("select storagePath from photos").all();
+  // A database that no server of this version has opened yet has no bin.
+  const hasBin = database.query("select 1 from sqlite_master where name = 'binRecords'").get() !== null;
+  const inBin = hasBin ? "union select storagePath from binRecords where storagePath is not null" : "";
+  const photos = database.query<{ storagePath: string }, []>(`select storagePath from photos ${inBin}`).all();
   return new Set(photos.flatMap(({ storagePath }) => [storagePath, thumbnailPath(storagePath)]));
 }
 

@@ -24,6 +24,8 @@ const order: Record<keyof Tables, true> = {
   revisionsAtStart: true,
   changes: true,
   purchases: true,
+  binEntries: true,
+  binRecords: true,
   venues: true,
   players: true,
   matches: true,

@@ -13,6 +13,7 @@ import * as stepwiseDeletion from "./migrations/20270110060442-stepwise-deletion
 import * as expiry from "./migrations/20270110060648-expiry";
 import * as viewers from "./migrations/20270110061457-viewers";
 import * as matchDays from "./migrations/20270110061714-match-days";
+import * as bin from "./migrations/20270110061833-bin";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -31,6 +32,7 @@ export const migrations: Record<string, Migration> = {
   "20270110060648-expiry": expiry,
   "20270110061457-viewers": viewers,
   "20270110061714-match-days": matchDays,
+  "20270110061833-bin": bin,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

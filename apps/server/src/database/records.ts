@@ -208,8 +208,21 @@ export async function listChanged<K extends Kind>(
   return toRecords(kind, await select(db, kind, {}).where("id", "in", changed).execute());
 }
 
-export async function insertRecord<K extends Kind>(db: Db, kind: K, record: RecordOf<K>): Promise<void> {
-  await anyTable(db).insertInto<string>(storage[kind].table).values(toRow(kind, record)).execute();
+const rowsPerStatement = 500;
+
+/** Splits a list, since both databases limit the values of one statement. */
+export function* inGroups<Item>(items: readonly Item[]): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += rowsPerStatement)
+    yield items.slice(start, start + rowsPerStatement);
+}
+
+export async function insertRecords<K extends Kind>(
+  db: Db,
+  kind: K,
+  records: readonly RecordOf<K>[],
+): Promise<void> {
+  for (const rows of inGroups(records.map((record) => toRow(kind, record))))
+    await anyTable(db).insertInto<string>(storage[kind].table).values(rows).execute();
 }
 
 /** Sets only the columns that differ, which spares the indexes of the others. */

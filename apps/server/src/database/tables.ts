@@ -1,4 +1,4 @@
-import type { Entitlement, InvitedRole, Kind, ProductId, Records, TeamFields } from "@ysr/rules";
+import type { BinEntry, Entitlement, InvitedRole, Kind, ProductId, Records, TeamFields } from "@ysr/rules";
 import type { Kysely } from "kysely";
 
 /** Booleans are 0 or 1, lists are JSON and times are ISO text, so that both databases take one set of queries. */
@@ -35,6 +35,14 @@ export interface ChangeRow {
   kind: Kind | "team";
   revision: number;
   deleted: number;
+}
+
+export interface BinEntryRow extends BinEntry {
+  teamId: string;
+  /** A JSON list of the records that pointed to it, such as a venue's matches. */
+  usedBy: string;
+  /** Orders the deletions of one moment. */
+  revision: number;
 }
 
 interface AuthRow {
@@ -93,6 +101,16 @@ export interface Tables {
   revisionsAtStart: { teamId: string; revision: number; startedAt: string };
   changes: ChangeRow;
   purchases: PurchaseRow;
+  binEntries: BinEntryRow;
+  /** An entry's own record and those that were deleted with it, as JSON. */
+  binRecords: {
+    id: string;
+    teamId: string;
+    entryId: string;
+    kind: Kind;
+    record: string;
+    storagePath: string | null;
+  };
 
   matches: Row<Records["match"]>;
   venues: Row<Records["venue"]>;

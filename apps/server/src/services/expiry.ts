@@ -3,6 +3,7 @@ import { giveWay } from "../database/give-way";
 import type { Db, Tables } from "../database/tables";
 import type { Parts } from "../parts";
 import { dayMs } from "./accounts/auth";
+import { eraseExpiredEntries } from "./bin/erase";
 
 const everyMs = 3_600_000;
 const rowsPerStep = 500;
@@ -71,6 +72,7 @@ async function removeExpired(parts: Parts): Promise<void> {
     const now = new Date(parts.clock()).toISOString();
     for (const table of ["sessions", "verifications"] as const)
       await parts.db.deleteFrom(table).where("expiresAt", "<", now).execute();
+    await eraseExpiredEntries(parts);
     await forgetKeysOfDeletedTeams(parts);
     await forgetSurplusKeys(parts);
   } catch (err) {

@@ -41,7 +41,8 @@ const parents: (keyof Tables)[] = ["matches", "players", "venues"];
 
 async function purgeTeam(parts: Parts, teamId: string): Promise<void> {
   const children = kindNames.map(tableOf).filter((table) => !parents.includes(table));
-  for (const table of [...children, ...parents]) await deleteInSteps(parts, table, sql`"teamId" = ${teamId}`);
+  for (const table of [...children, ...parents, "binRecords", "binEntries"] as const)
+    await deleteInSteps(parts, table, sql`"teamId" = ${teamId}`);
   // The team's own tombstone stays, to tell a deletion from a loss in a restore.
   await deleteInSteps(parts, "changes", sql`"teamId" = ${teamId} and id <> ${teamId}`);
   await parts.commit((trx) => trx.deleteFrom("teams").where("id", "=", teamId).execute());
@@ -52,6 +53,7 @@ async function purgeAccount(parts: Parts, userId: string): Promise<void> {
   const owned = await parts.db.selectFrom("teams").select("id").where("ownerId", "=", userId).execute();
   for (const { id } of owned) await purgeTeam(parts, id);
   for (const kind of kindNames) await clearInSteps(parts, tableOf(kind), "updatedBy", userId);
+  await clearInSteps(parts, "binEntries", "deletedBy", userId);
   await clearInSteps(parts, "matches", "createdBy", userId);
   await deleteInSteps(parts, "idempotencyKeys", sql`"userId" = ${userId}`, sql`"userId", "key"`);
   await parts.commit((trx) => trx.deleteFrom("users").where("id", "=", userId).execute());

@@ -2,7 +2,7 @@ import type { Change, Fields, Kind, RecordOf, Stored, Team } from "@ysr/rules";
 import {
   deleteRecord,
   deleteRecords,
-  insertRecord,
+  insertRecords,
   lastUpdate,
   listIds,
   updateRecord,
@@ -67,8 +67,19 @@ export class TeamWrite {
     const at = new Date(this.now).toISOString();
     const stored: Stored = { id, teamId: this.team.id, createdAt: at, updatedAt: at, updatedBy: this.userId };
     const record = { ...stored, ...fields } as RecordOf<K>;
-    await insertRecord(this.trx, kind, record);
+    await insertRecords(this.trx, kind, [record]);
     return this.noteSaved(kind, record);
+  }
+
+  /** Stores deleted records again, under their own ids and with new versions. */
+  async putBack<K extends Kind>(kind: K, deleted: readonly RecordOf<K>[]): Promise<void> {
+    const records = deleted.map((record) => ({
+      ...record,
+      updatedAt: this.stampAfter(record.updatedAt),
+      updatedBy: this.userId,
+    }));
+    await insertRecords(this.trx, kind, records);
+    for (const record of records) this.noteSaved(kind, record);
   }
 
   async update<K extends Kind>(

@@ -33,6 +33,8 @@ export class LocalCopy {
   isLost = false;
   private readonly tables = new Map<Kind, Table<Kind>>(kindNames.map((kind) => [kind, new Table(kind)]));
   private queued = new Map<string, Write[]>();
+  /** What a queued Undo will bring back, shown until the feed has it again. */
+  private returning = new Map<string, RecordOf<Kind>>();
 
   constructor(
     private readonly store: DeviceStore,
@@ -85,7 +87,12 @@ export class LocalCopy {
 
   showQueue(writes: readonly Write[], touched: readonly Write[]): void {
     this.queued = groupBy(writes, (write) => write.recordId);
-    for (const { kind, recordId } of touched) {
+    const restores = writes.filter(({ action, refusal }) => action === "restore" && !refusal);
+    this.returning = new Map(
+      restores.flatMap(({ contents = [] }) => contents.map(({ record }) => [record.id, record] as const)),
+    );
+    for (const { kind, recordId, contents = [] } of touched) {
+      for (const one of contents) if (isKind(one.kind)) this.refresh(one.kind, one.record.id);
       this.refresh(kind, recordId);
       for (const rowKind of rowKinds) {
         for (const row of this.table(rowKind).view().under(recordId)) this.refresh(rowKind, row.id);
@@ -94,7 +101,9 @@ export class LocalCopy {
   }
 
   /** The confirmed record with those of the user's own writes that come before this one. */
-  recordBefore<K extends Kind>(write: Write<K>): RecordOf<K> | undefined {
+  recordBefore<K extends Kind>(
+    write: Pick<Write<K>, "kind" | "recordId" | "position">,
+  ): RecordOf<K> | undefined {
     const confirmed = this.table(write.kind).confirmed.get(write.recordId);
     const earlier = this.writesAffecting(write.kind, write.recordId).filter(
       ({ position }) => position < write.position,
@@ -134,7 +143,7 @@ export class LocalCopy {
     table.show(
       id,
       this.queued.size > 0
-        ? layOver(kind, confirmed, this.writesAffecting(kind, id), this.author)
+        ? layOver(kind, confirmed ?? this.returning.get(id), this.writesAffecting(kind, id), this.author)
         : confirmed,
     );
   }

@@ -1,5 +1,5 @@
 import { type Kind, kinds, mergeEdit, type RecordOf } from "@ysr/rules";
-import { fieldsAfter, isTo, type Write } from "../queue/write";
+import { fieldsAfter, isSave, isTo, type Write } from "../queue/write";
 
 export interface Author {
   teamId: string;
@@ -38,11 +38,12 @@ export function layOver<K extends Kind>(
   author: Author,
 ): RecordOf<K> | undefined {
   let record = confirmed;
+  let isDeleted = false;
   for (const write of writes) {
     if (!isTo(kind, write)) record &&= refitted(kind, record, write);
-    else if (write.action === "delete") record = write.refusal ? record : undefined;
+    else if (!isSave(write)) isDeleted = write.refusal ? isDeleted : write.action === "delete";
     else if (record) record = { ...record, ...mergeEdit(kind, write, record) };
     else if (write.action === "create") record = unsentRecord(write, author);
   }
-  return record;
+  return isDeleted ? undefined : record;
 }

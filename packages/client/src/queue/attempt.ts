@@ -1,8 +1,8 @@
 import { changedFields, clashingFields, type Kind, mergeEdit, type RecordOf, sameValue } from "@ysr/rules";
-import { type Attempt, fieldsAfter, type Notice, type Write } from "./write";
+import { type Attempt, fieldsAfter, isSave, type Notice, type Write } from "./write";
 
 function noticeFor<K extends Kind>(write: Write<K>, theirs: RecordOf<K>, userId: string): Notice<K> | null {
-  if (write.action === "delete" || theirs.updatedAt === write.seenVersion) return null;
+  if (!isSave(write) || theirs.updatedAt === write.seenVersion) return null;
   const ours = fieldsAfter(write);
   const stillDiffers = changedFields(write.kind, ours, theirs);
   const changed = changedFields(write.kind, write.seen, theirs).filter((name) => stillDiffers.includes(name));

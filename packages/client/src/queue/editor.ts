@@ -6,18 +6,21 @@ import {
   type Kind,
   kinds,
   type Match,
+  parentFields,
   parentOfRecord,
   pickFields,
   type RecordOf,
 } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
 import { planAttempt } from "./attempt";
+import { shownUnder } from "./deletion";
 import { guardPlan } from "./plan-guard";
 import type { Queue } from "./queue";
 import { salvage } from "./salvage";
 import {
   creationOf,
   type Essentials,
+  isSave,
   isTo,
   isWithin,
   type PhotoFile,
@@ -61,17 +64,37 @@ export class Editor {
     await this.enqueue(saves.map((one) => ({ ...this.writeFor(one), save })));
   }
 
-  async remove<K extends Kind>(kind: K, record: RecordOf<K>): Promise<void> {
-    const seen = writableFields(kind, record);
-    const write = this.stamp({
+  /**
+   * Resolves to the deletion, for `undo`. Give `undoMs` where Undo is offered: photos that were never uploaded and
+   * refused edits cannot go to the bin, so they stay on the device for that long.
+   */
+  async remove<K extends Kind>(kind: K, record: RecordOf<K>, undoMs?: number): Promise<Write> {
+    const { id } = record;
+    const discardsSome = this.writesWithin(id).some(
+      (write) => write.file ?? (write.refusal && isSave(write)),
+    );
+    const write = this.stamp<Kind>({
       kind,
-      recordId: record.id,
+      recordId: id,
       action: "delete",
-      seen,
+      seen: writableFields(kind, record),
       seenVersion: null,
       changes: {},
+      contents: [{ kind, record }, ...shownUnder(this.copy, kind, id)],
+      heldMs: discardsSome ? undoMs : undefined,
     });
     await this.queue.change({ add: [write] });
+    this.onQueued();
+    return write;
+  }
+
+  /** Takes back a deletion that has not left the device, and otherwise queues a restore behind it. */
+  async undo({ id, kind, recordId, seen, contents }: Write): Promise<void> {
+    const unsent = this.queue.writes.filter((write) => write.id === id && write.heldMs && !write.attempt);
+    if (unsent.length === 0 || !(await this.queue.change({ remove: unsent }))) {
+      const restore = { kind, recordId, seen, seenVersion: null, changes: {}, contents };
+      await this.queue.change({ add: [this.stamp({ ...restore, action: "restore" })] });
+    }
     this.onQueued();
   }
 
@@ -79,7 +102,7 @@ export class Editor {
   refusedSaves<K extends Kind>(kind: K, id: string): Write<K>[] {
     return this.queue.writes.filter(
       (write): write is Write<K> =>
-        isTo(kind, write) && write.recordId === id && write.action !== "delete" && Boolean(write.refusal),
+        isTo(kind, write) && write.recordId === id && isSave(write) && Boolean(write.refusal),
     );
   }
 
@@ -98,21 +121,22 @@ export class Editor {
     this.onQueued();
   }
 
-  /** Makes a new match of the unsent edits, links, stats and photos of a deleted one. Null if that is done already. */
-  async saveAsNewMatch(deletedId: string): Promise<string | null> {
+  /** Makes a new record of the unsent writes to a deleted one and under it. Null if that is done already. */
+  async saveAsNew(deletedId: string): Promise<string | null> {
     const unsent = this.writesWithin(deletedId);
-    const matchId = this.newId();
+    const newId = this.newId();
     const add = salvage(unsent, deletedId).map(({ kind, fields, file }) => {
-      const isUnder = parentOfRecord<Kind>(kind, fields) !== null;
-      const moved: Fields[Kind] = isUnder ? { ...fields, matchId } : fields;
+      const parent = parentOfRecord<Kind>(kind, fields);
+      const isUnder = parent?.id === deletedId;
+      const moved: Fields[Kind] = isUnder ? { ...fields, [parentFields[parent.kind]]: newId } : fields;
       return {
-        ...this.stamp(creationOf<Kind>(kind, isUnder ? this.idFor<Kind>(kind, moved) : matchId, moved)),
+        ...this.stamp(creationOf<Kind>(kind, isUnder ? this.idFor<Kind>(kind, moved) : newId, moved)),
         file,
       };
     });
     if (add.length === 0 || !(await this.queue.change({ remove: unsent, add }))) return null;
     this.onQueued();
-    return matchId;
+    return newId;
   }
 
   private async enqueue(writes: readonly Write[]): Promise<void> {

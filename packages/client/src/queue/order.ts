@@ -1,4 +1,5 @@
 import { inputLimits } from "@ysr/rules";
+import { deletionOver, heldForMs } from "./deletion";
 import { changesToSend, needsOf, type Write } from "./write";
 
 /** Uploads go their own way, so that a slow photo never holds up a score. */
@@ -11,6 +12,11 @@ function* unheld(writes: readonly Write[]): Generator<Write> {
   );
   const heldRecords = new Set<string>();
   for (const write of writes) {
+    if (heldForMs(write) > 0) return;
+    if (write.refusal && write.action === "restore") {
+      heldRecords.add(write.recordId);
+      uncreated.add(write.recordId);
+    }
     if (write.refusal) continue;
     if (heldRecords.has(write.recordId) || needsOf(write).some((id) => id !== null && uncreated.has(id))) {
       heldRecords.add(write.recordId);
@@ -23,13 +29,17 @@ function* unheld(writes: readonly Write[]): Generator<Write> {
 
 /** An upload never overtakes an earlier write, which may be the deletion that makes room for it. */
 export function nextUpload(writes: readonly Write[]): Write[] {
-  const [first] = unheld(writes);
-  return first?.file ? [first] : [];
+  for (const write of unheld(writes)) {
+    if (!write.file) break;
+    if (!deletionOver(write, writes.slice(writes.indexOf(write)))) return [write];
+  }
+  return [];
 }
 
-/** Generous: a character takes at most three bytes, and the keys and ids round it fewer than 300. */
+/** Generous: a character takes at most three bytes, and the keys and ids round it fewer than 300. A version takes 120. */
 function bytesOf(write: Write): number {
-  return 300 + 3 * JSON.stringify([changesToSend(write), write.confirmedCuts]).length;
+  const versions = 120 * (write.contents?.length ?? 0);
+  return 300 + versions + 3 * JSON.stringify([changesToSend(write), write.confirmedCuts]).length;
 }
 
 /** The writes for one request. Those of one save stay together, unless they alone are more than a request holds. */
@@ -49,6 +59,8 @@ export function nextBatch(writes: readonly Write[]): Write[] {
     }
     if (write.attempt) tried.add(write.recordId);
     batch.push(write);
+    // What follows can be aimed only once the feed shows what came back.
+    if (write.action === "restore") break;
   }
   return batch;
 }

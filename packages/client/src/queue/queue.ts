@@ -67,6 +67,7 @@ export class Queue {
     if (!isKind(write.kind)) return [];
     fillDefaults(write.kind, write.seen);
     if (write.match) fillDefaults("match", write.match);
+    for (const { kind, record } of write.contents ?? []) if (isKind(kind)) fillDefaults(kind, record);
     this.storedAs.set(write, json);
     return [write];
   }

@@ -2,7 +2,7 @@ import { defaultsOf, kinds, parentOfRecord, type Receipt, sameValue, type SentWr
 import type { Api } from "../http/api";
 import { ApiError, unanswered } from "../http/api-error";
 import type { PhotoFiles } from "../platform";
-import { changesToSend, type Write } from "./write";
+import { changesToSend, isSave, type Write } from "./write";
 
 const uploadTimeoutMs = 120_000;
 
@@ -18,7 +18,8 @@ function withoutDefaults(write: Write): object {
 function asSent(write: Write): SentWrite {
   const { id: key, kind, recordId: id, action, confirmedCuts } = write;
   const updatedAt = write.attempt?.basedOn ?? undefined;
-  if (action === "delete") return { key, kind, id, action };
+  if (!isSave(write))
+    return { key, kind, id, action, updatedAt, versionsUnder: write.attempt?.versionsUnder };
   if (action === "create" && !updatedAt) return { key, kind, id, action, fields: withoutDefaults(write) };
   return { key, kind, id, action: "edit", fields: changesToSend(write), updatedAt, confirmedCuts };
 }

@@ -1,9 +1,10 @@
 import { groupBy } from "@ysr/rules";
+import { deletionOver, heldForMs } from "./deletion";
 import type { QueueChange } from "./queue";
-import { isWithin, parentOf, untried, type Write } from "./write";
+import { isSave, parentOf, untried, type Write } from "./write";
 
 function corrects(later: Write, refused: Write): boolean {
-  if (later.recordId !== refused.recordId || later.action === "delete" || later.attempt) return false;
+  if (later.recordId !== refused.recordId || !isSave(later) || later.attempt) return false;
   return refused.action === "create" || Object.keys(later.changes).some((name) => name in refused.changes);
 }
 
@@ -33,20 +34,18 @@ export function nextTidying(writes: readonly Write[]): QueueChange | undefined {
     passed.add(write);
     if (!write.refusal && !write.file) continue;
     const later = stillToCome(write.recordId);
-    if ([...later, ...stillToCome(parentOf(write))].some(({ action }) => action === "delete")) {
-      return { remove: [write] };
-    }
+    const deletion = deletionOver(write, [...later, ...stillToCome(parentOf(write))]);
+    if (deletion && heldForMs(deletion) > 0) continue;
+    const isUndone = write.action === "delete" && later.some(({ action }) => action === "restore");
+    if (deletion || isUndone) return { remove: [write] };
     const correction = write.refusal && later.find((candidate) => corrects(candidate, write));
     if (correction) return { remove: [write, correction], add: [merge(write, correction)] };
   }
   return undefined;
 }
 
-/** Whether an upload has left the queue, or will at the next tidying. */
+/** Whether an upload has left the queue, or its photo has been deleted. */
 export function isWithdrawn(upload: Write, writes: readonly Write[]): boolean {
   const place = writes.findIndex(({ id }) => id === upload.id);
-  return (
-    place < 0 ||
-    writes.slice(place).some((later) => later.action === "delete" && isWithin(upload, later.recordId))
-  );
+  return place < 0 || deletionOver(upload, writes.slice(place)) !== undefined;
 }

@@ -4,6 +4,7 @@ import {
   pickFields,
   type Fields,
   type Kind,
+  type KindedRecord,
   kinds,
   parentOfRecord,
   type PlanLimit,
@@ -38,6 +39,8 @@ export interface Attempt {
   basedOn: string | null;
   /** The write's changes merged into that version, where that alters them. */
   changes?: object;
+  /** In a deletion, the versions of the records under it. */
+  versionsUnder?: Record<string, string>;
   notice: Notice | null;
 }
 
@@ -47,9 +50,11 @@ export interface Refusal {
   message: string;
   problems: Record<string, Problem>;
   limit: PlanLimit | null;
+  /** The deleted record that caused it. The write is sent again if that is restored. */
+  missing?: { kind: Kind; id: string } | undefined;
 }
 
-/** One queued save or deletion. */
+/** One queued save, deletion or undoing of a deletion. */
 export interface Write<K extends Kind = Kind> {
   /** Also its Idempotency-Key. */
   id: string;
@@ -68,6 +73,10 @@ export interface Write<K extends Kind = Kind> {
   match?: Fields["match"];
   confirmedCuts?: ConfirmedCuts;
   file?: PhotoFile;
+  /** In a deletion and its undoing: the record and those under it, as the user saw them. */
+  contents?: KindedRecord[] | undefined;
+  /** How long a deletion waits, with all behind it, because it will discard something that only this device has. */
+  heldMs?: number | undefined;
   /** Puts back a record that a restore lost. It is nobody's edit, and gives way to one that the server has. */
   isCopy?: boolean;
   attempt?: Attempt;
@@ -89,6 +98,10 @@ export function isTo<K extends Kind>(kind: K, write: Write): write is Write<K> {
   return write.kind === kind;
 }
 
+export function isSave({ action }: Pick<Write, "action">): boolean {
+  return action === "create" || action === "edit";
+}
+
 /** The record as the user left it. */
 export function fieldsAfter<K extends Kind>(write: Write<K>): Fields[K] {
   return { ...write.seen, ...write.changes };
@@ -104,7 +117,7 @@ export function parentOf<K extends Kind>(write: Write<K>): string | null {
 
 /** The records that must reach the server before this write can. */
 export function needsOf<K extends Kind>(write: Write<K>): (string | null)[] {
-  if (write.action === "delete") return [];
+  if (!isSave(write)) return [];
   return [parentOf(write), ...(kinds[write.kind].needs?.(fieldsAfter(write)) ?? [])];
 }
 

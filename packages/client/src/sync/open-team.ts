@@ -6,6 +6,7 @@ import type { Api } from "../http/api";
 import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
 import { Editor } from "../queue/editor";
+import { noLongerMissing } from "../queue/missing";
 import { Queue } from "../queue/queue";
 import { request } from "../queue/request";
 import { isWithdrawn } from "../queue/tidying";
@@ -215,6 +216,7 @@ export class OpenTeam {
     set(keys.status(this.id), this.status(), sameValue);
     this.context.onBacklog();
     this.retryAfterUpgrade();
+    this.retryAfterRestore();
     this.sendAfterPromotion();
     this.downloads.sweep();
   }
@@ -223,6 +225,11 @@ export class OpenTeam {
     const isPromotion = this.wasReadOnly && !this.copy.isReadOnly;
     this.wasReadOnly = this.copy.isReadOnly;
     if (isPromotion) this.whenOpen(() => this.sender.send());
+  }
+
+  private retryAfterRestore(): void {
+    const due = noLongerMissing(this.queue.writes, this.copy);
+    if (due.length > 0) this.whenOpen(() => this.editor.retry(due));
   }
 
   private retryAfterUpgrade(): void {

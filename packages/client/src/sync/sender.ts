@@ -1,7 +1,9 @@
-import type { Receipt } from "@ysr/rules";
+import { type Receipt, sameValue } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
 import { ApiError, unanswered } from "../http/api-error";
 import { joinNotices, planAttempt } from "../queue/attempt";
+import { heldForMs, planDeletion } from "../queue/deletion";
+import { isAboutDeleted, missingFor } from "../queue/missing";
 import { type Lane, nextBatch, nextUpload } from "../queue/order";
 import type { Queue } from "../queue/queue";
 import { nextTidying } from "../queue/tidying";
@@ -12,6 +14,13 @@ import { backoffMs, sharedRuns } from "./turns";
 // A write that always fails in the same way must not hold up the others for ever.
 const faultsBeforeGoingAlone = 2;
 const faultsBeforeRefusal = 5;
+
+const changedSinceSeen: Refusal = {
+  code: "changed_since_seen",
+  message: "This record was changed by someone else",
+  problems: {},
+  limit: null,
+};
 
 export interface SenderParts {
   userId: string;
@@ -70,6 +79,8 @@ export class Sender {
       await this.drain(name);
       lane.failures = 0;
       lane.failure = null;
+      const heldMs = this.parts.queue.writes.map(heldForMs).find((ms) => ms > 0);
+      if (heldMs && !this.stopped) lane.retry = setTimeout(() => void this.send(), heldMs);
     } catch (error) {
       lane.failures += 1;
       lane.failure = error;
@@ -112,7 +123,11 @@ export class Sender {
 
   private async prepare(writes: readonly Write[]): Promise<void> {
     const { queue, copy, userId } = this.parts;
-    const add = writes.flatMap((write) => {
+    const add = writes.flatMap((write): Write[] => {
+      if (write.action === "delete") {
+        const attempt = planDeletion(write, copy);
+        return [attempt ? { ...write, attempt } : { ...write, refusal: changedSinceSeen }];
+      }
       const current = copy.recordBefore(write);
       return write.isCopy && current ? [] : [{ ...write, attempt: planAttempt(write, current, userId) }];
     });
@@ -120,7 +135,7 @@ export class Sender {
   }
 
   private async deliver(batch: readonly Write[]): Promise<void> {
-    const epoch = this.parts.copy.cursor?.epoch;
+    const { epoch, revision } = this.parts.copy.cursor ?? {};
     let receipt: Receipt | null;
     try {
       receipt = await this.parts.request(batch);
@@ -132,7 +147,7 @@ export class Sender {
       await this.parts.catchUp();
       // A server that was restored meanwhile may take what it refused before, so that is sent again.
       if (this.stopped || this.parts.copy.cursor?.epoch !== epoch) return;
-      return this.handleRefusal(refused, batch.slice(batch.indexOf(refused) + 1), error);
+      return this.handleRefusal(refused, batch.slice(batch.indexOf(refused) + 1), error, revision);
     }
     if (receipt) await this.settle(batch, receipt);
   }
@@ -157,16 +172,30 @@ export class Sender {
   }
 
   /** The writes `behind` it were not saved either, and are aimed again at what the feed now shows. */
-  private async handleRefusal(write: Write, behind: readonly Write[], error: unknown): Promise<void> {
+  private async handleRefusal(
+    write: Write,
+    behind: readonly Write[],
+    error: unknown,
+    sentAtRevision: number | undefined,
+  ): Promise<void> {
     const { queue, copy } = this.parts;
     const current = copy.recordBefore(write);
     const isStale = error instanceof ApiError && error.status === 409;
-    const hasNewerVersion = isStale && current && current.updatedAt !== write.attempt?.basedOn;
+    const hasNewerVersion =
+      write.action === "delete"
+        ? !current || !sameValue(planDeletion(write, copy), write.attempt)
+        : current && current.updatedAt !== write.attempt?.basedOn;
     // A record that was stale a moment ago and is not in the feed has been deleted since.
     const refusal = { ...refusalFor(error), ...(isStale && !current && { code: "not_found" }) };
+    const missing = missingFor(write, refusal, copy);
+    const mayBeBack = isAboutDeleted(refusal) && !missing && copy.cursor?.revision !== sentAtRevision;
+    const goesAgain = (isStale && hasNewerVersion) || mayBeBack;
     await queue.change({
       remove: [write, ...behind],
-      add: [hasNewerVersion ? untried(write) : { ...untried(write), refusal }, ...behind.map(untried)],
+      add: [
+        goesAgain ? untried(write) : { ...untried(write), refusal: { ...refusal, missing } },
+        ...behind.map(untried),
+      ],
     });
   }
 

@@ -13,8 +13,8 @@ export function cellsOf(kind, record) {
 }
 
 /** The cells that a user means to set. Written apart from the app's own rules for this, which it judges. */
-export function cellsMeant({ kind, from, blank, to, deletes }) {
-  if (deletes) return { exists: false };
+export function cellsMeant({ kind, from, blank, to, deletes, restores }) {
+  if (deletes || restores) return { exists: !deletes };
   const before = cellsOf(kind, from ?? blank);
   const after = cellsOf(kind, kinds[kind].schema.parse(to));
   const changed = Object.keys(after).filter((name) => !sameValue(before[name], after[name]));

@@ -5,10 +5,16 @@ import { fitPeriods, losesEntries, sameValue } from "@ysr/rules";
  * `before` and `after`, in a request from `device` that then changed the `following` records.
  */
 const consequences = [
-  function goesWithItsParent({ cell, before, after }, ledger) {
-    return (
-      cell === "exists" && !after && [before.matchId, before.playerId].some((id) => ledger.isDeleted(id))
-    );
+  function goesWithItsParent({ cell, before, after, following }) {
+    const isParentGone = (step) => !step.after && [before.matchId, before.playerId].includes(step.id);
+    return cell === "exists" && !after && following.some(isParentGone);
+  },
+
+  function comesBackWithWhatItBelongsTo({ cell, id, binned, preceding, following }) {
+    const returning = [...preceding, ...following].filter((step) => step.before === null && step.after);
+    const isRelated = (step) =>
+      step.id === binned.matchId || [step.after.matchId, step.after.venueId].includes(id);
+    return cell === "exists" && binned !== undefined && returning.some(isRelated);
   },
 
   function kicksGoWithTheirScore({ cell, before, after }) {

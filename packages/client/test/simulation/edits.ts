@@ -13,6 +13,11 @@ const shootOut = (pkFor) => ({
 
 const edit = (kind, from, change) => from && { kind, from, to: { ...from, ...change } };
 const remove = (kind, from) => from && { kind, from, deletes: true };
+const undo = (deletion) => deletion && { kind: deletion.kind, from: deletion.from, restores: true };
+const anyRemoval = ({ any, random }) => {
+  const kind = random.pick(["match", "match", "video", "photo", "venue", "player"]);
+  return remove(kind, any(kind));
+};
 const addPhoto = (match) => match && { kind: "photo", to: { matchId: match.id, playerId: null } };
 
 function editStat({ any, view }, change) {
@@ -83,6 +88,17 @@ export const subjects = {
       return old && [remove("photo", old), addPhoto(view("match").get(old.matchId))];
     },
     ({ any, n }) => edit("match", any("match"), { memo: `memo ${n}` }),
+  ],
+
+  // The app offers Undo for the last deletion only, and never deletes an archived player.
+  bin: [
+    anyRemoval,
+    ({ lastDeletion }) => !lastDeletion?.from.archived && undo(lastDeletion),
+    (user) => {
+      const deletion = anyRemoval(user);
+      return deletion && !deletion.from.archived && [{ ...deletion, undoMs: 60_000 }, undo(deletion)];
+    },
+    ({ random }) => ({ inBin: random.chance(0.8) ? "restore" : "erase" }),
   ],
 
   // Shoot-outs end 2–1 or 0–1, so that a typed score often meets the same one entered kick by kick.

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { blankStat, sameValue } from "@ysr/rules";
 import { fixture } from "../support/device";
+import { checkCameBackWhole, checkDeleterSaw } from "./bin-watch";
 import { cellsMeant, cellsOf } from "./cells";
 import { isConsequence } from "./consequences";
 
@@ -19,6 +20,11 @@ export class Ledger {
   /** The server's records by id, with null for a deleted one. */
   records = new Map();
   everStored = new Set();
+  everDeleted = new Set();
+  /** Each deleted `record` as it last stood, and the id of the record that it `wentWith`. */
+  bin = new Map();
+  /** The ids that were deleted for good. */
+  erased = new Set();
   /** The entries whose value the server has held. */
   arrived = new Set();
   /** The entries that can change the server no more: each does so once, and never after its device's next one. */
@@ -36,6 +42,7 @@ export class Ledger {
   /** `action` is a save or a deletion with its `device`, its record's `id` and the `writeIds` that it queued. */
   userDid(action) {
     const { device, id } = action;
+    if (action.restores) for (const earlier of this.actions) earlier.wasNeverSent &&= earlier.id !== id;
     this.actions.push(action);
     for (const [cell, value] of Object.entries(cellsMeant(action)))
       this.entries.push({ action, device, id, cell, value });
@@ -47,12 +54,13 @@ export class Ledger {
     const steps = changes.map(({ type, record, id = record.id }) => {
       const step = { kind: type.split(".")[0], id, before: this.records.get(id), after: record, device };
       this.records.set(id, record ?? null);
-      if (record) this.everStored.add(id);
+      (record ? this.everStored : this.everDeleted).add(id);
       return step;
     });
     for (const [index, step] of steps.entries()) {
       if (step.kind === "team") continue;
-      if (device) this.explain({ ...step, following: steps.slice(index + 1) });
+      if (device)
+        this.explain({ ...step, preceding: steps.slice(0, index), following: steps.slice(index + 1) });
       this.noteArrivals(step.kind, step.id, step.after);
     }
   }
@@ -61,6 +69,7 @@ export class Ledger {
   serverBackedUp() {
     const backup = {
       records: new Map(this.records),
+      bin: new Map(this.bin),
       arrived: new Set(this.arrived),
       spent: new Set(this.spent),
     };
@@ -115,7 +124,8 @@ export class Ledger {
   isWithdrawn({ action, device, id, cell }) {
     const { matchId, playerId } = action.from ?? action.to;
     const removesIt = (other) => {
-      if (other.deletes) return [id, matchId].includes(other.id);
+      if (other.deletes) return !other.wasHeld && [id, matchId].includes(other.id);
+      if (other.restores) return false;
       if (cell === "kicks") return other.id === id && other.to.kicks.length === 0;
       const cutsRow = other.id === matchId && other.confirmedCuts?.some((cut) => cut.playerId === playerId);
       return cutsRow && cell.startsWith("periods.");
@@ -129,18 +139,20 @@ export class Ledger {
 
   explain(step) {
     const { kind, id, before, after, device } = step;
+    const binned = after && !before ? this.bin.get(id)?.record : undefined;
+    if (binned) checkCameBackWhole(step, this);
+    if (after) this.bin.delete(id);
+    else if (before) this.noteBinned(step);
     // Two people may each start the same stats row, so a new one is an edit of a blank one.
-    const old = cellsOf(
-      kind,
-      before ?? (kind === "stat" && blankStat({ ...fixture, id: after.matchId }, after.playerId)),
-    );
+    const blank = kind === "stat" && !before && blankStat({ ...fixture, id: after.matchId }, after.playerId);
+    const old = { ...cellsOf(kind, before ?? binned ?? blank), ...(binned && !blank && { exists: false }) };
     for (const [cell, value] of Object.entries(cellsOf(kind, after))) {
       if (this.isSame(old[cell], value)) continue;
       const own = this.entries.filter((entry) => isSameCell(entry, { device, id, cell }));
       const turn = own.findIndex((entry) => !this.spent.has(entry) && this.isSame(entry.value, value));
       if (turn < 0) {
         const message = `${describe(kind, cell, value)} was not asked for, and replaced ${JSON.stringify(old[cell])}`;
-        assert(isConsequence({ ...step, cell }, this), message);
+        assert(isConsequence({ ...step, cell, binned }, this), message);
         continue;
       }
       const author = this.authors.get(`${id}/${cell}`) ?? device;
@@ -156,16 +168,26 @@ export class Ledger {
     assert(!after || !wasNeverSent, `a ${kind} that was deleted before it left the device was sent`);
   }
 
+  noteBinned(step) {
+    const { kind, id, before, following } = step;
+    checkDeleterSaw(step, this);
+    // A match's records go just before it, so a record that is followed by it may also have been deleted apart.
+    const wasApart = this.actions.some((action) => action.deletes && action.id === id);
+    const hasMatchGone = following.some((other) => other.id === before.matchId && !other.after);
+    if (kind !== "stat" || hasMatchGone)
+      this.bin.set(id, { record: before, wentWith: hasMatchGone && !wasApart ? before.matchId : null });
+  }
+
   noteArrivals(kind, id, record) {
     const cells = cellsOf(kind, record);
     for (const entry of this.entries)
       if (entry.id === id && this.isSame(entry.value, cells[entry.cell])) this.arrived.add(entry);
   }
 
-  /** The server puts null in place of a venue or a kick's taker that is deleted. */
+  /** The server puts null in place of a venue or a kick's taker while it is deleted. */
   isSame(a, b) {
     const living = (value) =>
-      value && JSON.parse(JSON.stringify(value), (_key, part) => (this.isDeleted(part) ? null : part));
+      value && JSON.parse(JSON.stringify(value), (_key, part) => (this.everDeleted.has(part) ? null : part));
     return sameValue(a, b) || sameValue(living(a), living(b));
   }
 }

@@ -12,6 +12,21 @@ const fairReasons = [
     return [recordId, seen.matchId, seen.playerId].some((id) => ledger.isDeleted(id));
   },
 
+  function undoHasNothingToBringBack({ action, recordId }, _device, ledger) {
+    return action === "restore" && !ledger.records.get(recordId);
+  },
+
+  function deletionMetUnseenWork({ action, recordId, contents }, device, ledger) {
+    const seen = JSON.stringify(contents);
+    const touchesIt = (other) => {
+      const isTheirs = other.device !== device && (other.to ?? other.from).matchId === recordId;
+      // Deleting or restoring a venue or a player changes the matches that name it, whoever does it.
+      const isNamed = (other.deletes || other.restores) && ["venue", "player"].includes(other.kind);
+      return isTheirs || isNamed || (other.device !== device && seen.includes(other.id));
+    };
+    return action === "delete" && (ledger.wasRestored || ledger.actions.some(touchesIt));
+  },
+
   function restoreLostWhatItNeeds(write, _device, ledger) {
     return namedIn(write, ledger.undone);
   },
@@ -30,7 +45,9 @@ const fairReasons = [
       0,
       own.findIndex(({ id }) => id === recordId),
     );
-    const wasDeletedFirst = (id) => earlier.some((action) => action.deletes && action.id === id);
+    const wasDeletedFirst = (id) =>
+      earlier.some((action) => action.deletes && action.id === id) &&
+      !ledger.actions.some((action) => action.restores && action.id === id);
     const rivals = ledger.actions.filter(
       ({ kind, id, to }) => kind === "photo" && id !== recordId && to?.matchId === seen.matchId,
     );

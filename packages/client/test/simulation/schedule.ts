@@ -21,6 +21,7 @@ function drawSetting(random) {
     ...names.filter(() => random.chance(0.25)),
   ];
   if (chosen.includes("lengths")) chosen.push("stats");
+  if (!chosen.includes("bin") && random.chance(0.25)) chosen.push("bin");
   const backUpAt = random.chance(0.1) ? random.below(steps / 2) : NaN;
   return {
     plan,
@@ -96,10 +97,12 @@ class Schedule {
       random,
       view,
       any,
+      lastDeletion: device.lastDeletion,
       plan: setting.plan,
       n: ++this.editsTried,
     });
 
+    if (chosen?.inBin) return this.visitBin(chosen.inBin);
     for (const action of [chosen].flat().filter(Boolean)) {
       const wasNeverSent =
         action.deletes &&
@@ -107,11 +110,32 @@ class Schedule {
         !ledger.everStored.has(action.from.id) &&
         !this.network.carriesFileFrom(device);
       const queued = new Set(device.writes.map((write) => write.id));
+      const under = (kind) => view(kind).under(action.from.id);
+      const shown = action.deletes && [action.from, ...["video", "photo", "stat"].flatMap(under)];
       const id = await device.perform(action);
+      const wasHeld = action.deletes && device.lastDeletion.write.heldMs !== undefined;
       const writeIds = device.writes.map((write) => write.id).filter((writeId) => !queued.has(writeId));
-      if (id) ledger.userDid({ ...action, device, id, writeIds, wasNeverSent });
+      if (id) ledger.userDid({ ...action, device, id, writeIds, wasNeverSent, shown, wasHeld });
       await quiet();
     }
+  }
+
+  /** "Recently deleted" needs a connection, so the owner uses it past the simulated network. */
+  async visitBin(choice) {
+    const { team, ledger, random } = this;
+    const entry = random.pick(await team.call("GET", "/bin"));
+    if (!entry || (entry.kind === "photo" && this.setting.plan === "free")) return;
+    const { id, kind } = entry;
+    const { record: from } = ledger.bin.get(id);
+    if (choice === "erase") {
+      ledger.erased.add(id);
+      await team.call("DELETE", `/bin/${id}`);
+      return;
+    }
+    await team.call("POST", `/bin/${id}/restore`);
+    const device = { writes: [] };
+    if (!from.archived) ledger.userDid({ kind, id, from, restores: true, device, writeIds: [] });
+    ledger.serverChanged(await team.newChanges(), device);
   }
 
   async backUp() {

@@ -9,6 +9,7 @@ const byId = (records) => Object.fromEntries([...records].map((record) => [recor
 export class SimulatedDevice extends Device {
   async boot(network) {
     this.client?.stop();
+    this.lastDeletion = undefined;
     const connection = { adapter: network.adapterFor(this), openSocket: network.openSocket };
     this.client = new Client({ ...this.hardware, ...connection, serverUrl: this.server.url });
     await this.client.start();
@@ -16,10 +17,12 @@ export class SimulatedDevice extends Device {
   }
 
   /** Resolves to the record's id, or to null when the Paywall opens instead. */
-  async perform({ kind, from, to, confirmedCuts, deletes }) {
+  async perform({ kind, from, to, confirmedCuts, deletes, restores, undoMs }) {
     const { editor } = this.team;
     try {
-      if (deletes) return await editor.remove(kind, from).then(() => from.id);
+      if (deletes) this.lastDeletion = { kind, from, write: await editor.remove(kind, from, undoMs) };
+      if (restores) await editor.undo(this.lastDeletion.write).then(() => (this.lastDeletion = undefined));
+      if (deletes || restores) return from.id;
       if (kind === "photo") return await addPhoto(this, to.matchId);
       return await editor.save({ kind, from, to, confirmedCuts });
     } catch (error) {

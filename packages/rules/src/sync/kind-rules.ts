@@ -45,6 +45,12 @@ export type Kind = keyof Records;
 export type RecordOf<K extends Kind> = Records[K] & Fields[K] & Stored;
 export type FieldName<K extends Kind> = keyof Fields[K] & string;
 
+/** For a list of records of several kinds. */
+export interface KindedRecord<K extends Kind = Kind> {
+  kind: K;
+  record: RecordOf<K>;
+}
+
 /** A record points to its parent with the field `matchId` or `playerId`. */
 export type ParentKind = "match" | "player";
 
@@ -73,6 +79,8 @@ export interface KindRules<K extends Kind> {
   schema: z.ZodType<Fields[K]> & { shape: Record<FieldName<K>, unknown> };
   /** The kinds that it can be listed under and deleted with. A record has one parent, fixed when it is made. */
   parents?: readonly ParentKind[];
+  /** What the bin calls it. */
+  nameOf?: (fields: Fields[K]) => string;
   /** The other records that must exist before it can be saved. */
   needs?: (fields: Fields[K]) => (string | null)[];
 

@@ -15,17 +15,20 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
   venue: {
     path: "venues",
     schema: venueSchema,
+    nameOf: ({ name }) => name,
     groups: [["lat", "lng"]],
     place: () => ({ limit: "venues", among: [] }),
   },
   player: {
     path: "players",
     schema: playerSchema,
+    nameOf: ({ name }) => name,
     place: () => ({ limit: "players", among: [{ field: "archived", oneOf: [false] }] }),
   },
   match: {
     path: "matches",
     schema: matchSchema,
+    nameOf: ({ opponent }) => opponent,
     needs: ({ venueId, kicks }) => [venueId, ...kicks.map((kick) => kick.playerId)],
     groups: [resultFieldNames, ["startsAt", "hasTime"]],
     standsAlone: (name, after) =>
@@ -45,6 +48,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
   video: {
     path: "videos",
     schema: videoSchema,
+    nameOf: ({ title, url }) => title ?? url,
     parents: ["match"],
     checkAmong({ url }, others) {
       if (others.some((other) => other.url === url)) return { url: "linkAlreadyAdded" };
@@ -66,6 +70,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
   clubHistory: {
     path: "club-history",
     schema: clubHistorySchema,
+    nameOf: ({ club }) => club,
     parents: ["player"],
     groups: [["fromDate", "toDate"]],
     place: () => ({ limit: "profile", among: [] }),
@@ -73,6 +78,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
   trainingCentre: {
     path: "training-centres",
     schema: trainingCentreSchema,
+    nameOf: ({ level }) => level,
     parents: ["player"],
     place: () => ({ limit: "profile", among: [] }),
   },

@@ -1,6 +1,6 @@
 import type { Kind } from "./kind-rules";
 
-export const writeActions = ["create", "edit", "delete"] as const;
+export const writeActions = ["create", "edit", "delete", "restore"] as const;
 export type WriteAction = (typeof writeActions)[number];
 
 /** One write of a request that saves several, all or none. */
@@ -13,6 +13,8 @@ export interface SentWrite {
   fields?: object;
   /** The record's version as the request finds it, which the request's own writes do not change. */
   updatedAt?: string | undefined;
+  /** Makes a deletion conditional: the version of each record under this one, as the deleter knows them. */
+  versionsUnder?: Record<string, string> | undefined;
   confirmedCuts?: unknown;
 }
 

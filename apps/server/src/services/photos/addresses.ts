@@ -3,7 +3,8 @@ import type { BunFile } from "bun";
 import { notFound } from "../../errors";
 import type { Parts } from "../../parts";
 import { isSigned, sign } from "../../secret";
-import { photoFile, thumbnailPath } from "./files";
+import { isFileInBin } from "../bin/entries";
+import { photoFile, storagePathOf, thumbnailPath } from "./files";
 
 const stepSeconds = 30 * 60;
 
@@ -29,6 +30,6 @@ export async function openSignedFile(
   const secondsLeft = Math.ceil(Number(expires) - parts.clock() / 1000);
   if (!isSigned(parts.secret, "photo", `${path} ${expires}`, signature) || secondsLeft <= 0) throw notFound();
   const file = Bun.file(photoFile(parts, path));
-  if (!(await file.exists())) throw notFound();
+  if ((await isFileInBin(parts.db, storagePathOf(path))) || !(await file.exists())) throw notFound();
   return { file, secondsLeft };
 }

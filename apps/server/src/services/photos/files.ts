@@ -17,6 +17,11 @@ export function thumbnailPath(storagePath: string): string {
   return storagePath.replace(/\.jpg$/, "-thumbnail.jpg");
 }
 
+/** The `storagePath` of the photo that has this file, in either size. */
+export function storagePathOf(path: string): string {
+  return path.replace(/-thumbnail\.jpg$/, ".jpg");
+}
+
 /**
  * On the disk for good before the record that names them is committed. They are noted as discarded first, so
  * that they do not outlast a crash unless `keepFiles` was committed.

@@ -1,7 +1,8 @@
 import type { Photo, PhotoFields } from "@ysr/rules";
 import { listRecords } from "../../database/records";
-import type { ChangeRow } from "../../database/tables";
+import { type ChangeRow, inSnapshot } from "../../database/tables";
 import type { Parts } from "../../parts";
+import { isFileInBin } from "../bin/entries";
 import { enforcePlan } from "../plan-limits";
 import { NewId } from "../records/new-id";
 import { requireFitAmongOthers } from "../records/siblings";
@@ -118,12 +119,15 @@ export async function uploadPhoto(
 /** Asks the database, since a commit can go through although its answer is lost. In doubt the sweep decides. */
 async function removeIfUnused(parts: Parts, id: string, storagePath: string): Promise<void> {
   try {
-    const photo = await parts.db
-      .selectFrom("photos")
-      .select("storagePath")
-      .where("id", "=", id)
-      .executeTakeFirst();
-    if (photo?.storagePath !== storagePath) await removeFiles(parts, storagePath);
+    const isUsed = await inSnapshot(parts.db, async (db) => {
+      const photo = await db
+        .selectFrom("photos")
+        .select("storagePath")
+        .where("id", "=", id)
+        .executeTakeFirst();
+      return photo?.storagePath === storagePath || isFileInBin(db, storagePath);
+    });
+    if (!isUsed) await removeFiles(parts, storagePath);
   } catch (err) {
     parts.log.warn({ err }, "Could not clear away an upload");
   }

@@ -18,4 +18,12 @@ export interface Behaviour<K extends Kind> {
   settle?: (write: TeamWrite, saving: Saving<K>) => Promise<Fields[K]>;
   /** Deals with what depends on it, other than the records under it. Answering a record keeps it in place of deleting it. */
   release?: (write: TeamWrite, record: RecordOf<K>) => Promise<RecordOf<K> | void>;
+  /** The records that `release` takes it off. The bin remembers them. */
+  usedBy?: (write: TeamWrite, id: string) => Promise<string[]>;
+  /** Puts a restored record back on some of those. */
+  rejoin?: (write: TeamWrite, id: string, usedBy: string[]) => Promise<void>;
+  /** The fields of a record that is kept only because others need it, or of one that is in use again. */
+  setAside?: (isAside: boolean) => Partial<Fields[K]>;
+  /** It holds nothing, so it is no reason to restore a record that it points to. */
+  isBlank?: (record: RecordOf<K>) => boolean;
 }

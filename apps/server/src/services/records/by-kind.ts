@@ -1,22 +1,36 @@
-import { idSchema, isAppearance, type Kind } from "@ysr/rules";
-import { listRecords, someRecord } from "../../database/records";
-import { discardFiles } from "../photos/files";
+import { idSchema, isAppearance, keepsPlayer, type Kind } from "@ysr/rules";
+import { listIds, listRecords, someRecord } from "../../database/records";
+import { fillInBin } from "../bin/entries";
 import type { TeamWrite } from "../team-write";
 import type { Behaviour } from "./behaviour";
 import { match } from "./match";
 
 const venue: Behaviour<"venue"> = {
   release: (write, { id: venueId }) => write.updateAll("match", { venueId }, { venueId: null }),
+  usedBy: ({ trx }, venueId) => listIds(trx, "match", { venueId }),
+  async rejoin(write, venueId, matchIds) {
+    const matches = await write.trx
+      .selectFrom("matches")
+      .select(["id", "venueId"])
+      .where("id", "in", matchIds)
+      .execute();
+    // Chosen here, because SQLite would go through every team's matches that have no venue.
+    const id = matches.filter((one) => one.venueId === null).map((one) => one.id);
+    if (id.length > 0) await write.updateAll("match", { id }, { venueId });
+    await fillInBin(write.trx, matchIds, "venueId", venueId);
+  },
 };
 
 async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Promise<boolean> {
-  if (await someRecord(trx, "stat", { playerId }, isAppearance)) return true;
-  const kicks = trx
+  if (await someRecord(trx, "stat", { playerId }, (row) => keepsPlayer(playerId, row))) return true;
+  const naming = await trx
     .selectFrom("matches")
     .select("id")
     .where("teamId", "=", team.id)
-    .where("kicks", "like", `%${playerId}%`);
-  return (await kicks.limit(1).executeTakeFirst()) !== undefined;
+    .where("kicks", "like", `%${playerId}%`)
+    .limit(1)
+    .executeTakeFirst();
+  return naming !== undefined && someRecord(trx, "match", naming, (one) => keepsPlayer(playerId, one));
 }
 
 const player: Behaviour<"player"> = {
@@ -27,6 +41,7 @@ const player: Behaviour<"player"> = {
     }
     await write.deleteAll("stat", { playerId });
   },
+  setAside: (archived) => ({ archived }),
 };
 
 const video: Behaviour<"video"> = {
@@ -43,5 +58,5 @@ export const behaviours: { [K in Kind]?: Behaviour<K> } = {
   venue,
   player,
   video,
-  photo: { release: (write, photo) => discardFiles(write, photo) },
+  stat: { isBlank: (row) => !isAppearance(row) },
 };

@@ -14,12 +14,13 @@ import { readEpoch } from "../../database/epoch";
 import { findRecord } from "../../database/records";
 import { invalid, parse, Refusal, refusal, stale } from "../../errors";
 import type { Parts } from "../../parts";
+import { applyRestore } from "../bin/restore";
 import { claimKey, findRepeat } from "../idempotency";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, writeAsMember } from "../write-path";
 import { NewId } from "./new-id";
 import { applyRow } from "./stats";
-import { applyCreate, applyEdit, applyRemoval, requireRecord } from "./write";
+import { applyCreate, applyEdit, applyRemoval, listUnder, requireRecord } from "./write";
 
 const writeSchema = z.looseObject({
   key: z.string().regex(/^[ -~]{1,200}$/),
@@ -31,6 +32,7 @@ const writeSchema = z.looseObject({
     .regex(/^[\da-f:-]{1,100}$/),
   fields: z.looseObject({}).default({}),
   updatedAt: z.string().nullish(),
+  versionsUnder: z.looseObject({}).optional(),
   confirmedCuts: z.unknown().optional(),
 });
 const requestSchema = z.object({
@@ -52,8 +54,13 @@ function requireKnown(sent: Sent): Kind {
 }
 
 async function requireCurrent({ trx, team }: TeamWrite, kind: Kind, sent: Sent): Promise<void> {
-  const current = sent.action === "delete" ? undefined : await findRecord(trx, kind, team.id, sent.id);
-  if (current && current.updatedAt !== sent.updatedAt) throw stale(current);
+  const { id, action, updatedAt, versionsUnder } = sent;
+  if (action === "restore" || (action === "delete" && !versionsUnder)) return;
+  const current = await findRecord(trx, kind, team.id, id);
+  if (!current) return;
+  const under = versionsUnder ? await listUnder(trx, kind, id) : [];
+  const isUnseen = under.some(({ record }) => record.updatedAt !== versionsUnder?.[record.id]);
+  if (isUnseen || current.updatedAt !== updatedAt) throw stale(current);
 }
 
 /** Deleting what is gone succeeds. An upload may still be on its way, so its id is marked as deleted ahead of it. */
@@ -72,8 +79,10 @@ async function apply(
   { action, id, fields, confirmedCuts }: Sent,
 ): Promise<void> {
   const { row, isUpload } = kinds[kind];
-  if (action === "delete" ? row : isUpload) throw invalid({ action: "invalid" });
+  const isAboutBin = action === "delete" || action === "restore";
+  if (isAboutBin ? row : isUpload) throw invalid({ action: "invalid" });
   if (action === "delete") await remove(write, kind, id);
+  else if (action === "restore") await applyRestore(write, kind, id);
   else if (row) await applyRow(write, id, fields);
   else if (action === "create") await applyCreate(write, kind, new NewId(id), fields);
   else {

@@ -1,7 +1,7 @@
 import {
   type Fields,
   type Kind,
-  kinds,
+  type KindedRecord,
   kindsUnder,
   parentFields,
   parentOfRecord,
@@ -11,7 +11,7 @@ import { findRecord, listRecords } from "../../database/records";
 import type { ChangeRow, Db } from "../../database/tables";
 import { idTaken, notFound, type Refusal, stale } from "../../errors";
 import type { Parts } from "../../parts";
-import { discardFiles } from "../photos/files";
+import { putInBin } from "../bin/entries";
 import { enforcePlan } from "../plan-limits";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, writeAsMember } from "../write-path";
@@ -109,22 +109,26 @@ export async function applyEdit<K extends Kind>(
   );
 }
 
-/** Deletes the record with those under it, unless its kind's behaviour keeps it. */
+export async function listUnder(db: Db, kind: Kind, id: string): Promise<KindedRecord[]> {
+  const under: KindedRecord[] = [];
+  for (const { child, field } of kindsUnder(kind))
+    for (const record of await listRecords(db, child, { [field]: id })) under.push({ kind: child, record });
+  return under;
+}
+
+/** Moves the record to the bin with those under it, unless its kind's behaviour keeps it. */
 export async function applyRemoval<K extends Kind>(
   write: TeamWrite,
   kind: K,
   record: RecordOf<K>,
 ): Written<K> {
+  const { id } = record;
+  const usedBy = (await behaviours[kind]?.usedBy?.(write, id)) ?? [];
   const kept = await behaviours[kind]?.release?.(write, record);
   if (kept) return kept;
-  for (const { child, field } of kindsUnder(kind)) {
-    const where = { [field]: record.id };
-    if (kinds[child].isUpload) {
-      for (const photo of await listRecords(write.trx, "photo", where)) await discardFiles(write, photo);
-    }
-    await write.deleteAll(child, where);
-  }
-  await write.delete(kind, record.id);
+  await putInBin(write, { kind, record }, await listUnder(write.trx, kind, id), usedBy);
+  for (const { child, field } of kindsUnder(kind)) await write.deleteAll(child, { [field]: id });
+  await write.delete(kind, id);
   return undefined;
 }
 
