@@ -56,7 +56,7 @@ test("a backup taken while serving restores the team, and a device that was ahea
 
 test("a photo file that the disk lost is named, and the rest is still backed up", async () => {
   const { server } = club;
-  const { coach, stored } = await club.team();
+  const { coach, team, stored } = await club.team();
   const photoId = await addPhoto(coach, await coach.create("match", fixture));
   await until(() => coach.writes.length === 0);
   const [{ storagePath }] = await stored("photos");
@@ -71,6 +71,7 @@ test("a photo file that the disk lost is named, and the rest is still backed up"
   rmSync(backup, { recursive: true });
   await coach.remove("photo", photoId);
   await coach.sync();
+  await coach.account.api("DELETE", `/teams/${team.id}/bin/${photoId}`);
 });
 
 test("a team made since the backup stays on its devices, and is put back with everyone's edits", async () => {
