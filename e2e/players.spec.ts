@@ -61,8 +61,8 @@ test("16 players, 8 starters, 4 substitutions and 3 goals take at most 50 taps",
   }
   async function substitute(off, on, minute) {
     await tap(button(page, "Add a substitution"));
-    await tap(radio(page, label(off)));
-    await tap(radio(page, label(on)));
+    await tap(group(page, "Going off").getByRole("checkbox", { name: label(off), exact: true }));
+    await tap(group(page, "Coming on").getByRole("checkbox", { name: label(on), exact: true }));
     await tap(field(page, "Minute"));
     await page.keyboard.type(minute);
     taps += minute.length;

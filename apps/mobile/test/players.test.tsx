@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { statId } from "@ysr/rules";
 import * as roster from "@/features/roster/useRoster";
 import { aRecord, aTeam, openApp, press } from "./support/app";
@@ -27,8 +27,12 @@ test("a stepper tap redraws only its row, and only that figure is saved", async 
 test("a substitution at an impossible minute is flagged and changes neither row", async () => {
   await openEditor();
   await press("Add a substitution");
-  await press("7 Aoi", "radio");
-  await press("9 Ben", "radio");
+  for (const [side, name] of [
+    ["Going off", "7 Aoi"],
+    ["Coming on", "9 Ben"],
+  ]) {
+    await userEvent.press(within(screen.getByLabelText(side)).getByRole("checkbox", { name }));
+  }
   await userEvent.type(screen.getByLabelText("Minute"), "21");
   await press("Substitute");
   expect(screen.getByText("Enter a minute within the period")).toBeOnTheScreen();

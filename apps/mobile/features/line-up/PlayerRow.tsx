@@ -5,13 +5,13 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { memo, type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 import { t } from "@/locales";
+import { periodName } from "../results/words";
 import { playerLabel } from "../roster/useRoster";
 import { CountStepper } from "./numbers";
+import { counts } from "./overtaken";
+import { OvertakenNotice } from "./OvertakenNotice";
 import { PeriodFields } from "./PeriodFields";
-import { periodName } from "./periodName";
 import type { LineUp } from "./useLineUp";
-
-const counts = ["goals", "assists", "blocks"] as const;
 
 function summaryOf(row: StatFields): string {
   if (!isAppearance(row)) return t("lineUp.starts.none");
@@ -30,7 +30,9 @@ export const PlayerRow = memo(function PlayerRow({
   const row = lineUp.rowOf(player.id, { [player.id]: edit });
   const problems = edit ? lineUp.problemsOf(row) : {};
   const hasProblem = Object.keys(problems).length > 0;
-  const [open, setOpen] = useState(hasProblem);
+  const [openedInError] = useState(hasProblem);
+  const open = useStore(lineUp.opened, (opened) => opened[player.id] ?? openedInError);
+  const overtaken = lineUp.overtaken(player.id, { [player.id]: edit });
   const summary = summaryOf(row);
   const change = (changed: StatFields): void => lineUp.update([changed]);
 
@@ -44,7 +46,7 @@ export const PlayerRow = memo(function PlayerRow({
     >
       <Tappable
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={() => lineUp.opened.setState({ [player.id]: !open })}
         flexDirection="row"
         alignItems="center"
         gap="sm"
@@ -69,6 +71,7 @@ export const PlayerRow = memo(function PlayerRow({
         )}
         <Icon icon={open ? ChevronUp : ChevronDown} size={18} />
       </Tappable>
+      {overtaken && <OvertakenNotice lineUp={lineUp} overtaken={overtaken} />}
       {open && (
         <Column gap="lg" padding="md" paddingTop="xs">
           <FieldRow least={122}>
@@ -85,7 +88,7 @@ export const PlayerRow = memo(function PlayerRow({
           {row.periods.map((period, index) => (
             <PeriodFields
               key={index}
-              name={periodName(lineUp.match, index)}
+              name={periodName(lineUp.match.format, index)}
               period={period}
               problemAt={(path) => problems[`periods.${index}.${path}`]}
               onChange={(changed) => change(withPeriod(row, index, changed))}

@@ -1,43 +1,48 @@
 import {
-  bringOn,
-  isOnAtEnd,
+  isInOrder,
+  isOnAt,
   periodAt,
   type Player,
   type Problem,
-  type StatFields,
-  takeOff,
-  withPeriod,
+  substitute,
+  type Substitution,
 } from "@ysr/rules";
-import { Button, Chip, Field, Row, Sheet, toast } from "@ysr/ui";
+import { Button, Chip, Field, Row, Sheet } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { periodName } from "../results/words";
 import { playerLabel } from "../roster/useRoster";
+import { applySubstitution } from "./applySubstitution";
 import { MinuteField } from "./numbers";
-import { periodName } from "./periodName";
-import type { LineUp } from "./useLineUp";
+import type { PeriodProps } from "./useLineUp";
+import { useRefusal } from "./useRefusal";
+import { namesOf } from "./words";
 
 interface PickProps {
-  label: string;
+  side: "goingOff" | "comingOn";
   players: readonly Player[];
-  value: Player | undefined;
-  missing: boolean;
-  onChange: (player: Player) => void;
+  /** Those who can make this move in the minute that is typed. */
+  possible: readonly string[];
+  value: readonly string[];
+  error: string | undefined;
+  onChange: (ids: string[]) => void;
 }
 
-function PickPlayer({ label, players, value, missing, onChange }: PickProps): ReactNode {
+function PickPlayers({ side, players, possible, value, error, onChange }: PickProps): ReactNode {
+  const label = t(`lineUp.${side}`);
+  const shown = players.filter(({ id }) => possible.includes(id) || value.includes(id));
   return (
-    <Field
-      label={label}
-      hint={players.length === 0 ? t("lineUp.nobody") : undefined}
-      error={missing && !value ? t("lineUp.pickPlayer") : undefined}
-    >
-      <Row role="radiogroup" aria-label={label} gap="sm" flexWrap="wrap">
-        {players.map((player) => (
+    <Field label={label} hint={shown.length === 0 ? t("lineUp.nobody") : undefined} error={error}>
+      <Row role="group" aria-label={label} gap="sm" flexWrap="wrap">
+        {shown.map((player) => (
           <Chip
             key={player.id}
-            role="radio"
-            selected={player.id === value?.id}
-            onPress={() => onChange(player)}
+            selected={value.includes(player.id)}
+            onPress={() =>
+              onChange(
+                value.includes(player.id) ? value.filter((id) => id !== player.id) : [...value, player.id],
+              )
+            }
           >
             {playerLabel(player)}
           </Chip>
@@ -47,69 +52,89 @@ function PickPlayer({ label, players, value, missing, onChange }: PickProps): Re
   );
 }
 
-interface SubstitutionProps {
-  lineUp: LineUp;
-  players: readonly Player[];
-  index: number;
+interface SubstitutionProps extends PeriodProps {
+  /** The substitution to correct; none for a new one. */
+  from: Substitution | undefined;
   onClose: () => void;
 }
 
-/** "B on for A at minute 12" fills both rows. */
-export function SubstitutionSheet({ lineUp, players, index, onClose }: SubstitutionProps): ReactNode {
-  const [off, setOff] = useState<Player>();
-  const [on, setOn] = useState<Player>();
-  const [minute, setMinute] = useState<number | null>(null);
-  const [tried, setTried] = useState(false);
-  const isPlaying = (player: Player): boolean => isOnAtEnd(periodAt(lineUp.rowOf(player.id), index));
+/** "C and D on for A and B at minute 12" fills all four rows. */
+export function SubstitutionSheet({ from, onClose, ...period }: SubstitutionProps): ReactNode {
+  const { lineUp, players, index } = period;
+  const { format, periodMinutes } = lineUp.match;
+  const [offIds, setOffIds] = useState(from?.offIds ?? []);
+  const [onIds, setOnIds] = useState(from?.onIds ?? []);
+  const [minute, setMinute] = useState(from?.minute ?? null);
+  const { wasRefused, refuse } = useRefusal();
 
-  function moved(player: Player | undefined, move: typeof takeOff): StatFields[] {
-    if (!player || minute === null) return [];
-    const row = lineUp.rowOf(player.id);
-    return [withPeriod(row, index, move(periodAt(row, index), minute))];
+  const isInPeriod = minute !== null && Number.isInteger(minute) && minute >= 0 && minute <= periodMinutes;
+  const to = { minute: isInPeriod ? minute : periodMinutes, onIds, offIds };
+  const rows = lineUp.rowsOf(players).filter((row) => isInOrder(periodAt(row, index)));
+  const whoIs = (on: boolean): string[] =>
+    rows
+      .filter((row) => isOnAt(periodAt(row, index), to.minute, from?.minute) === on)
+      .map((row) => row.playerId);
+  const [playing, resting] = [whoIs(true), whoIs(false)];
+
+  function minuteProblem(): Problem | undefined {
+    if (!isInPeriod) return minute === null ? "required" : "minuteRange";
+    const after = substitute(rows, index, { from, to }).rows;
+    return after.map((row) => lineUp.problemsOf(row)[`periods.${index}.returns`]).find(Boolean);
   }
 
-  const rows = [...moved(off, takeOff), ...moved(on, bringOn)];
-  const problems = rows.flatMap((row) => Object.entries(lineUp.problemsOf(row)));
-  const problem: Problem | undefined =
-    tried && minute === null
-      ? "required"
-      : problems.find(([path]) => path.startsWith(`periods.${index}`))?.[1];
+  function pickProblem(ids: string[], possible: string[], key: "notOn" | "alreadyOn"): string | undefined {
+    const names = namesOf(
+      players,
+      ids.filter((id) => !possible.includes(id)),
+    );
+    return names ? t(`lineUp.${key}`, { names, minute: to.minute }) : undefined;
+  }
 
-  function apply(): void {
-    setTried(true);
-    if (!off || !on || minute === null || problem) return;
-    lineUp.update(rows);
-    toast(t("lineUp.substituted", { on: on.name, off: off.name, minute }));
-    onClose();
+  const problems = {
+    minute: minuteProblem(),
+    off: offIds.length + onIds.length === 0 ? t("lineUp.pickPlayer") : pickProblem(offIds, playing, "notOn"),
+    on: pickProblem(onIds, resting, "alreadyOn"),
+  };
+  const shown: Partial<typeof problems> = wasRefused ? problems : {};
+
+  async function apply(): Promise<void> {
+    if (Object.values(problems).some(Boolean)) return refuse();
+    if (await applySubstitution(period, { from, to })) onClose();
   }
 
   return (
     <Sheet
       open
-      title={t("lineUp.substitutionIn", { period: periodName(lineUp.match, index) })}
+      title={
+        format === "single"
+          ? t("lineUp.substitution")
+          : `${t("lineUp.substitution")} · ${periodName(format, index)}`
+      }
       onClose={onClose}
-      footer={<Button onPress={apply}>{t("lineUp.substitute")}</Button>}
+      footer={<Button onPress={apply}>{t(from ? "lineUp.correct" : "lineUp.substitute")}</Button>}
     >
-      <PickPlayer
-        label={t("lineUp.goingOff")}
-        players={players.filter(isPlaying)}
-        value={off}
-        missing={tried}
-        onChange={setOff}
-      />
-      <PickPlayer
-        label={t("lineUp.comingOn")}
-        players={players.filter((player) => !isPlaying(player))}
-        value={on}
-        missing={tried}
-        onChange={setOn}
-      />
       <MinuteField
         label={t("lineUp.minute")}
-        placeholder={`0–${lineUp.match.periodMinutes}`}
+        placeholder={`0–${periodMinutes}`}
         value={minute}
-        problem={problem}
+        problem={shown.minute}
         onChange={setMinute}
+      />
+      <PickPlayers
+        side="goingOff"
+        players={players}
+        possible={playing}
+        value={offIds}
+        error={shown.off}
+        onChange={setOffIds}
+      />
+      <PickPlayers
+        side="comingOn"
+        players={players}
+        possible={resting}
+        value={onIds}
+        error={shown.on}
+        onChange={setOnIds}
       />
     </Sheet>
   );

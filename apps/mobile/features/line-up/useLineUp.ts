@@ -1,13 +1,15 @@
-import { type Save, unsentVersion, useOpenTeam, useRecordsUnder } from "@ysr/client";
+import { type OpenTeam, type Save, unsentVersion, useOpenTeam, useRecordsUnder } from "@ysr/client";
 import {
   blankStat,
   changedFields,
   type FieldName,
   fitPeriods,
+  lastEnteredPeriod,
   losesEntries,
   type Match,
   type Period,
   pickFields,
+  type Player,
   type Problem,
   problemsByField,
   sameValue,
@@ -18,6 +20,7 @@ import {
 import { useEffect, useMemo, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 import { keepDraft, readDraft } from "../common/drafts";
+import { type Overtaken, overtakenIn } from "./overtaken";
 
 interface Edit {
   /** The record that the changes were typed over; none for a new row. */
@@ -34,7 +37,13 @@ export interface LineUp {
   match: Match;
   /** Each part of the editor subscribes to its own piece, so a tap redraws one row. */
   edits: StoreApi<Edits>;
+  /** The rows that are unfolded, by player. */
+  opened: StoreApi<Partial<Record<string, boolean>>>;
   rowOf: (playerId: string, edits?: Edits) => StatFields;
+  rowsOf: (players: readonly Player[], edits?: Edits) => StatFields[];
+  overtaken: (playerId: string, edits: Edits) => Overtaken | undefined;
+  /** The period that was last changed on this device or, if that was in another match, the last with entries. */
+  lastWorkedOn: (players: readonly Player[]) => number;
   problemsOf: (row: StatFields) => Problems;
   /** Saving the row would drop minutes that were entered before the match was made shorter. */
   isCut: (playerId: string) => boolean;
@@ -45,6 +54,19 @@ export interface LineUp {
   forget: (playerId: string) => void;
   clear: () => void;
 }
+
+export interface PeriodProps {
+  lineUp: LineUp;
+  players: readonly Player[];
+  index: number;
+}
+
+interface WorkedOn {
+  matchId: string;
+  index: number;
+}
+
+const WORKED_ON = "period-worked-on";
 
 /** Lets the periods that the user left alone follow `saved`, on both sides of an edit. */
 function followPeriods({ from, changes }: Edit & { from: Stat }, saved: Stat): Edit {
@@ -58,7 +80,12 @@ function followPeriods({ from, changes }: Edit & { from: Stat }, saved: Stat): E
   };
 }
 
-function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>): LineUp {
+function lineUpOf(
+  match: Match,
+  saved: readonly Stat[],
+  { edits, opened }: Pick<LineUp, "edits" | "opened">,
+  drafts: OpenTeam["drafts"],
+): LineUp {
   const schema = statSchemaFor(match);
   const records = new Map(saved.map((stat) => [stat.playerId, stat]));
   const fitted = (stat: Stat): Stat => ({ ...stat, periods: fitPeriods(stat.periods, match) });
@@ -89,7 +116,28 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
     return { ...start, ...changes, periods };
   }
 
+  function rowsOf(players: readonly Player[], all = edits.getState()): StatFields[] {
+    return players.map(({ id }) => rowOf(id, all));
+  }
+
+  function overtaken(playerId: string, all: Edits): Overtaken | undefined {
+    const record = records.get(playerId);
+    if (!record || !all[playerId]) return undefined;
+    return overtakenIn(startOf(playerId, editOf(playerId, all).from), rowOf(playerId, all), fitted(record));
+  }
+
+  function lastWorkedOn(players: readonly Player[]): number {
+    const kept = readDraft<WorkedOn>(drafts, WORKED_ON)?.typed;
+    return kept?.matchId === match.id ? kept.index : lastEnteredPeriod(rowsOf(players));
+  }
+
+  function notePeriod({ playerId, periods }: StatFields): void {
+    const index = rowOf(playerId).periods.findIndex((period, at) => !sameValue(period, periods[at]));
+    if (index >= 0) keepDraft(drafts, WORKED_ON, { matchId: match.id, index } satisfies WorkedOn);
+  }
+
   function update(rows: readonly StatFields[]): void {
+    if (rows[0]) notePeriod(rows[0]);
     const next = { ...edits.getState() };
     for (const row of rows) {
       const { from } = editOf(row.playerId, next);
@@ -122,7 +170,11 @@ function lineUpOf(match: Match, saved: readonly Stat[], edits: StoreApi<Edits>):
   return {
     match,
     edits,
+    opened,
     rowOf,
+    rowsOf,
+    overtaken,
+    lastWorkedOn,
     problemsOf,
     isCut,
     update,
@@ -138,6 +190,7 @@ export function useLineUp(match: Match): LineUp {
   const saved = useRecordsUnder("stat", match.id);
   const draftName = `stats/${match.id}`;
   const [edits] = useState(() => createStore<Edits>(() => readDraft<Edits>(drafts, draftName)?.typed ?? {}));
+  const [opened] = useState<LineUp["opened"]>(() => createStore(() => ({})));
 
   useEffect(
     () =>
@@ -147,5 +200,8 @@ export function useLineUp(match: Match): LineUp {
     [drafts, draftName, edits, match],
   );
 
-  return useMemo(() => lineUpOf(match, saved, edits), [match, saved, edits]);
+  return useMemo(
+    () => lineUpOf(match, saved, { edits, opened }, drafts),
+    [match, saved, edits, opened, drafts],
+  );
 }

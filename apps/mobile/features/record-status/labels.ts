@@ -39,7 +39,7 @@ export const fieldLabels = {
   goals: "players.figures.goals",
   assists: "players.figures.assists",
   blocks: "players.figures.blocks",
-  periods: "lineUp.periods.single",
+  periods: "matches.periods.single",
 } as const;
 
 export type ShownField = keyof typeof fieldLabels;

@@ -1,6 +1,4 @@
 import type { Period, StatFields } from "../records/stat";
-import type { LoggedMatch } from "./match-log";
-import type { RowsOfMatch } from "./player-totals";
 import { didNotPlay } from "./playing-time";
 
 export function periodAt(row: StatFields, index: number): Period {
@@ -60,16 +58,24 @@ export function finishers(rows: readonly StatFields[], index: number): Set<strin
   return new Set(rows.filter((row) => isOnAtEnd(periodAt(row, index))).map((row) => row.playerId));
 }
 
-/** The starters of the latest earlier match that has any. */
-export function previousStarters(
-  log: readonly LoggedMatch[],
-  matchId: string,
-  rowsOf: RowsOfMatch,
+/** The players who start the period. */
+export function startersOf(rows: readonly StatFields[], index: number): Set<string> {
+  return new Set(rows.filter((row) => periodAt(row, index).start === "starter").map((row) => row.playerId));
+}
+
+/** Those of `playerIds` who have no time on the pitch in the period. */
+export function satOut(
+  playerIds: readonly string[],
+  rows: readonly StatFields[],
+  index: number,
 ): Set<string> {
-  const earlier = log.slice(log.findIndex(({ match }) => match.id === matchId) + 1);
-  for (const { match } of earlier) {
-    const starters = rowsOf(match.id).filter((row) => periodAt(row, 0).start === "starter");
-    if (starters.length > 0) return new Set(starters.map((row) => row.playerId));
-  }
-  return new Set();
+  const played = new Set(
+    rows.filter((row) => periodAt(row, index).start !== "none").map((row) => row.playerId),
+  );
+  return new Set(playerIds.filter((id) => !played.has(id)));
+}
+
+/** The last period that has an entry, or the first when none has. */
+export function lastEnteredPeriod(rows: readonly StatFields[]): number {
+  return Math.max(0, ...rows.map((row) => row.periods.findLastIndex(({ start }) => start !== "none")));
 }
