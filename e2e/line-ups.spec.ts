@@ -58,12 +58,14 @@ test("a practice day of six games, with scores and a new line-up for each, takes
     await button(page, game < 5 ? "Save and next game" : "Save").click();
   }
 
-  const rows = () => owner.get(`/teams/${team.id}/stats`);
+  async function rows() {
+    const matches = await owner.get(`/teams/${team.id}/matches`);
+    return (await Promise.all(matches.map(({ id }) => owner.get(`/matches/${id}/stats`)))).flat();
+  }
   await expect.poll(async () => minutesOf(players, await rows())).toEqual(Array(12).fill(60));
   expect(new Set((await rows()).map((row) => row.matchId)).size).toBe(6);
   expect(await owner.get(`/teams/${team.id}/statistics`)).toMatchObject({ played: 6, goalsFor: 7 });
   test.info().annotations.push({ type: "taps", description: String(taps) });
-  console.log("TAPS", taps);
   expect(taps).toBeLessThanOrEqual(70);
 });
 
