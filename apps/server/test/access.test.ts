@@ -23,6 +23,12 @@ async function resetToken() {
   return link.split("=")[1];
 }
 
+async function recovery() {
+  const { ok, login } = await signUp(server);
+  const { code } = await ok("POST", "/account/recovery-code", { currentPassword: login.password });
+  return { email: login.email, code, newPassword: uuid() };
+}
+
 /** Route → who may call it, and a body that is right for them. */
 const table = {
   "GET /health": [anyone],
@@ -33,6 +39,7 @@ const table = {
   ],
   "POST /auth/login": [anyone, () => people.owner.login],
   "POST /auth/reset-password": [anyone, async () => ({ token: await resetToken(), newPassword: uuid() })],
+  "POST /auth/recover": [anyone, recovery],
   "POST /auth/apple/nonce": [anyone],
   "POST /auth/apple": [anyone, () => appleId.signInBody(server)],
   "POST /auth/logout": [signedIn],
@@ -43,6 +50,9 @@ const table = {
     signedIn,
     ({ caller }) => ({ currentPassword: caller.login?.password, newPassword: caller.login?.password }),
   ],
+  "GET /account/recovery-code": [signedIn],
+  "POST /account/recovery-code": [signedIn, ({ caller }) => ({ currentPassword: caller.login?.password })],
+  "POST /account/recovery-code/decline": [signedIn],
   "DELETE /account": [signedIn, ({ id }) => ({ teams: { [id]: { delete: true } } })],
   "GET /photo-files/:folder/:name": [[404, 404, 404, 404, 404]],
   "POST /invitations/preview": [anyone, ({ viewerSecret }) => ({ secret: viewerSecret })],
@@ -72,6 +82,7 @@ const table = {
   [`DELETE ${team}/photos/:id`]: [members],
   "GET /matches/:id/videos": [readers],
   "POST /matches/:id/videos": [members, () => ({ url: "https://vimeo.com/1234" })],
+  "GET /matches/:id/history": [readers],
   "GET /matches/:id/stats": [readers],
   "PUT /matches/:id/stats": [members, () => ({ rows: [] })],
   "GET /matches/:id/photos": [readers],

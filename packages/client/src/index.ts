@@ -3,6 +3,7 @@ export { Client, type SessionState } from "./account/client";
 export type { Backlog, News } from "./account/news";
 export * from "./calls/account";
 export * from "./calls/billing";
+export * from "./calls/history";
 export * from "./calls/photos";
 export * from "./calls/server";
 export * from "./calls/team-admin";
@@ -22,6 +23,7 @@ export { PlanLimitError } from "./queue/plan-guard";
 export {
   fieldsAfter,
   isTo,
+  isWithin,
   parentOf,
   type Notice,
   type PhotoFile,

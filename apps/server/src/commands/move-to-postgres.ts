@@ -24,6 +24,8 @@ const order: Record<keyof Tables, true> = {
   revisionsAtStart: true,
   changes: true,
   purchases: true,
+  history: true,
+  statHistory: true,
   binEntries: true,
   binRecords: true,
   venues: true,

@@ -7,7 +7,7 @@ import type { Db } from "./tables";
 const eraseEveryMs = 20_000;
 
 /** Most of the database, and nothing but ids and numbers. */
-const tablesWithoutText = ["stats", "changes", "idempotencyKeys"];
+const tablesWithoutText = ["stats", "statHistory", "changes", "idempotencyKeys"];
 
 /**
  * Call in the transaction that deletes something for good, and its text leaves the SQLite files within a

@@ -14,6 +14,8 @@ import * as expiry from "./migrations/20270110060648-expiry";
 import * as viewers from "./migrations/20270110061457-viewers";
 import * as matchDays from "./migrations/20270110061714-match-days";
 import * as bin from "./migrations/20270110061833-bin";
+import * as history from "./migrations/20270110062704-history";
+import * as recoveryCodes from "./migrations/20270110062705-recovery-codes";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -33,6 +35,8 @@ export const migrations: Record<string, Migration> = {
   "20270110061457-viewers": viewers,
   "20270110061714-match-days": matchDays,
   "20270110061833-bin": bin,
+  "20270110062704-history": history,
+  "20270110062705-recovery-codes": recoveryCodes,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -241,6 +241,28 @@ export async function updateRecord<K extends Kind>(
     .execute();
 }
 
+/** Divides records by their values in some fields, without reading them. Each group comes as a query to select from. */
+export async function groupsByValues(
+  db: Db,
+  kind: Kind,
+  where: Where,
+  names: string[],
+): Promise<{ values: AnyRow; records: Query }[]> {
+  const all = matching(db, kind, where);
+  const rows = await all.select(names).distinct().execute();
+  const { booleans = [], lists = [] } = storage[kind];
+  return rows.map((row) => {
+    const values = { ...row };
+    let records = all;
+    for (const name of names) {
+      records = records.where(name, row[name] === null ? "is" : "=", row[name]);
+      if (booleans.includes(name)) values[name] = row[name] === 1;
+      if (lists.includes(name)) values[name] = JSON.parse(String(row[name]));
+    }
+    return { values, records };
+  });
+}
+
 /** Null if no record matches. */
 export async function lastUpdate(db: Db, kind: Kind, where: Where): Promise<string | null> {
   const { last } = await matching(db, kind, where)

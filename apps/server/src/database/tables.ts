@@ -1,4 +1,13 @@
-import type { BinEntry, Entitlement, InvitedRole, Kind, ProductId, Records, TeamFields } from "@ysr/rules";
+import type {
+  BinEntry,
+  Entitlement,
+  HistoryEntry,
+  InvitedRole,
+  Kind,
+  ProductId,
+  Records,
+  TeamFields,
+} from "@ysr/rules";
 import type { Kysely } from "kysely";
 
 /** Booleans are 0 or 1, lists are JSON and times are ISO text, so that both databases take one set of queries. */
@@ -45,6 +54,14 @@ export interface BinEntryRow extends BinEntry {
   revision: number;
 }
 
+/** The values before and after are JSON. */
+export interface HistoryRow extends Omit<HistoryEntry, "before" | "after"> {
+  teamId: string;
+  matchId: string;
+  before: string;
+  after: string;
+}
+
 interface AuthRow {
   id: string;
   createdAt: string;
@@ -78,6 +95,8 @@ export interface Tables {
     accountId: string;
     password: string | null;
     refreshToken: string | null;
+    recoveryHash: string | null;
+    recoveryDeclined?: number;
   };
   verifications: AuthRow & { identifier: string; value: string; expiresAt: string };
   deletedAccounts: { id: string; deletedAt: string };
@@ -101,6 +120,8 @@ export interface Tables {
   revisionsAtStart: { teamId: string; revision: number; startedAt: string };
   changes: ChangeRow;
   purchases: PurchaseRow;
+  history: HistoryRow;
+  statHistory: HistoryRow;
   binEntries: BinEntryRow;
   /** An entry's own record and those that were deleted with it, as JSON. */
   binRecords: {

@@ -11,7 +11,7 @@ import { type AppEnv, bearerToken, type Call, idParam } from "./context";
 /** Every other call needs a session. */
 const publicCalls = [
   /^(GET|HEAD) \/api\/(health|app-version)$/,
-  /^POST \/api\/auth\/(register|login|apple|apple\/nonce|reset-password)$/,
+  /^POST \/api\/auth\/(register|login|apple|apple\/nonce|reset-password|recover)$/,
   // It checks the token itself.
   /^POST \/api\/auth\/logout$/,
   // For a device whose session has ended. It says nothing of an account that exists.

@@ -4,6 +4,7 @@ import { type AppEnv, callerOf, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
 import { deleteAccount, renameAccount } from "../services/accounts/account";
 import { changePassword } from "../services/accounts/password";
+import { declineRecoveryCode, makeRecoveryCode, readRecoveryStatus } from "../services/accounts/recovery";
 import { readUser } from "../services/accounts/sessions";
 
 export function accountRoutes(parts: Parts): Routes {
@@ -12,6 +13,14 @@ export function accountRoutes(parts: Parts): Routes {
     .patch("/", async (c) => c.json(await renameAccount(parts, callerOf(c), await readJson(c))))
     .post("/password", async (c) => {
       await changePassword(parts, callerOf(c), c.get("session").id, await readJson(c));
+      return c.body(null, 204);
+    })
+    .get("/recovery-code", async (c) => c.json(await readRecoveryStatus(parts.db, c.get("session").userId)))
+    .post("/recovery-code", async (c) =>
+      c.json({ code: await makeRecoveryCode(parts, callerOf(c), await readJson(c)) }),
+    )
+    .post("/recovery-code/decline", async (c) => {
+      await declineRecoveryCode(parts.db, c.get("session").userId);
       return c.body(null, 204);
     })
     .delete("/", async (c) => {

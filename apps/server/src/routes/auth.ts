@@ -11,6 +11,7 @@ import {
 import type { Parts } from "../parts";
 import { issueAppleNonce, signInWithApple } from "../services/accounts/apple";
 import { resetPassword } from "../services/accounts/password";
+import { recoverAccount } from "../services/accounts/recovery";
 import { endSession } from "../services/accounts/sessions";
 import { register, signIn } from "../services/accounts/sign-in";
 import { wasAccountDeleted } from "../services/deletions";
@@ -30,6 +31,9 @@ export function authRoutes(parts: Parts): Routes {
       await resetPassword(parts, await readJson(c));
       return c.body(null, 204);
     })
+    .post("/recover", async (c) =>
+      c.json(await recoverAccount(parts, clientAddress(c, settings), idempotencyKey(c), await readJson(c))),
+    )
     .post("/logout", async (c) => {
       await endSession(parts, bearerToken(c) ?? "");
       return c.body(null, 204);

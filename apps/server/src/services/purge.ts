@@ -5,6 +5,7 @@ import { giveWay } from "../database/give-way";
 import { tableOf } from "../database/records";
 import type { Tables } from "../database/tables";
 import type { Parts } from "../parts";
+import { historyTables } from "./history/tables";
 
 // Deleting a team or an account only shuts it, and marks it with `deletedAt`. Its rows, of which there may be
 // 200,000, are removed here in short transactions, so that other teams are served between them.
@@ -43,6 +44,13 @@ async function purgeTeam(parts: Parts, teamId: string): Promise<void> {
   const children = kindNames.map(tableOf).filter((table) => !parents.includes(table));
   for (const table of [...children, ...parents, "binRecords", "binEntries"] as const)
     await deleteInSteps(parts, table, sql`"teamId" = ${teamId}`);
+  for (const table of historyTables)
+    await deleteInSteps(
+      parts,
+      table,
+      sql`"teamId" = ${teamId}`,
+      sql`"teamId", "matchId", revision, "recordId"`,
+    );
   // The team's own tombstone stays, to tell a deletion from a loss in a restore.
   await deleteInSteps(parts, "changes", sql`"teamId" = ${teamId} and id <> ${teamId}`);
   await parts.commit((trx) => trx.deleteFrom("teams").where("id", "=", teamId).execute());

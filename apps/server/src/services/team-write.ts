@@ -11,6 +11,7 @@ import {
 } from "../database/records";
 import type { ChangeRow, Db, TeamRow } from "../database/tables";
 import type { Parts } from "../parts";
+import { HistoryRecorder } from "./history/recorder";
 import { teamSeenBy } from "./teams/invitations";
 import { describeWholeTeam } from "./teams/read";
 
@@ -29,6 +30,7 @@ export class TeamWrite {
   /** Run once the transaction has committed. They must not throw. */
   readonly afterCommit = new Set<(parts: Parts) => Promise<void>>();
   readonly now: number;
+  readonly history: HistoryRecorder;
   /** How many revisions this write took before the first of `changes`. */
   private earlierRevisions = 0;
   /** How many of `changes` are in the feed already. */
@@ -42,6 +44,8 @@ export class TeamWrite {
     readonly userId: string | null,
   ) {
     this.now = parts.clock();
+    const author = { teamId: team.id, changedBy: userId, changedAt: new Date(this.now).toISOString() };
+    this.history = new HistoryRecorder(trx, author, () => this.nextRevision);
   }
 
   /** The revision of the last change so far. */
@@ -68,6 +72,7 @@ export class TeamWrite {
     const stored: Stored = { id, teamId: this.team.id, createdAt: at, updatedAt: at, updatedBy: this.userId };
     const record = { ...stored, ...fields } as RecordOf<K>;
     await insertRecords(this.trx, kind, [record]);
+    this.history.created(kind, record);
     return this.noteSaved(kind, record);
   }
 
@@ -79,7 +84,10 @@ export class TeamWrite {
       updatedBy: this.userId,
     }));
     await insertRecords(this.trx, kind, records);
-    for (const record of records) this.noteSaved(kind, record);
+    for (const record of records) {
+      this.history.restored(kind, record);
+      this.noteSaved(kind, record);
+    }
   }
 
   async update<K extends Kind>(
@@ -94,6 +102,7 @@ export class TeamWrite {
       updatedBy: this.userId,
     };
     await updateRecord(this.trx, kind, before, record);
+    this.history.edited(kind, before, record);
     return this.noteSaved(kind, record);
   }
 
@@ -101,6 +110,7 @@ export class TeamWrite {
   async updateAll<K extends Kind>(kind: K, where: Where, fields: Partial<Fields[K]>): Promise<void> {
     const previous = await lastUpdate(this.trx, kind, where);
     if (previous === null) return;
+    await this.history.editingAll(kind, where, fields);
     await this.storeChanges();
     this.earlierRevisions += this.changes.splice(0).length;
     this.storedChanges = 0;
@@ -164,5 +174,6 @@ export class TeamWrite {
       await this.trx.updateTable("teams").set({ revision }).where("id", "=", this.team.id).execute();
     }
     await this.storeChanges();
+    await this.history.store();
   }
 }

@@ -1,8 +1,15 @@
 import { QueryClient } from "@tanstack/react-query";
-import { type Registration, sameValue, type Session, type SignIn, type User } from "@ysr/rules";
+import {
+  type Recovery,
+  type Registration,
+  sameValue,
+  type Session,
+  type SignIn,
+  type User,
+} from "@ysr/rules";
 import { createStore } from "zustand/vanilla";
 import { keys } from "../hooks/keys";
-import { type Api, createApi } from "../http/api";
+import { type Api, createApi, withKey } from "../http/api";
 import type { Platform } from "../platform";
 import { oneAtATime } from "../sync/turns";
 import { Account } from "./account";
@@ -89,6 +96,12 @@ export class Client {
   async register(registration: Registration, key = this.platform.newId()): Promise<void> {
     const headers = { "Idempotency-Key": key };
     await this.adopt(await this.api<Session>("POST", "/auth/register", registration, { headers }));
+  }
+
+  /** Sets a new password with a recovery code, and signs in. Repeat `key` when trying again, as the code is spent. */
+  async recover(recovery: Recovery, key: string): Promise<void> {
+    const body = { ...recovery, devicePasses: await readDevicePasses(this.platform.store) };
+    await this.adopt(await this.api<Session>("POST", "/auth/recover", body, withKey(key)));
   }
 
   /** Takes a session that the server issued, or the same one with its user changed. */

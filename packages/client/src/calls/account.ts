@@ -1,4 +1,4 @@
-import type { Session, User } from "@ysr/rules";
+import type { RecoveryStatus, Session, User } from "@ysr/rules";
 import { type Api, withKey } from "../http/api";
 
 export async function fetchAppleNonce(api: Api): Promise<string> {
@@ -25,6 +25,25 @@ export function changePassword(
   key: string,
 ): Promise<void> {
   return api("POST", "/account/password", passwords, withKey(key));
+}
+
+export function fetchRecoveryStatus(api: Api): Promise<RecoveryStatus> {
+  return api("GET", "/account/recovery-code");
+}
+
+/** The same key gives the same code. */
+export async function makeRecoveryCode(api: Api, currentPassword: string, key: string): Promise<string> {
+  const made = await api<{ code: string }>(
+    "POST",
+    "/account/recovery-code",
+    { currentPassword },
+    withKey(key),
+  );
+  return made.code;
+}
+
+export function declineRecoveryCode(api: Api): Promise<void> {
+  return api("POST", "/account/recovery-code/decline");
 }
 
 export function renameAccount(api: Api, displayName: string): Promise<User> {

@@ -18,6 +18,29 @@ export interface Session {
   devicePass?: string;
 }
 
+export interface RecoveryStatus {
+  hasCode: boolean;
+  /** The user turned down the offer of a code, which is not made again until their password changes. */
+  wasDeclined: boolean;
+}
+
+/** Crockford's base 32, which has no I, L or O to be mistaken for a digit. */
+export const recoveryCodeAlphabet = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
+export const recoveryCodeLength = 20;
+
+const recoveryCode = z
+  .string(say("required"))
+  .max(inputLimits.name, { ...say("invalid"), abort: true })
+  .overwrite((typed) =>
+    typed
+      .normalize("NFKC")
+      .toUpperCase()
+      .replace(/[^\dA-Z]/g, "")
+      .replaceAll("O", "0")
+      .replace(/[IL]/g, "1"),
+  )
+  .min(1, say("required"));
+
 const email = z
   .string(say("required"))
   .max(2 * inputLimits.email, { ...say("emailInvalid"), abort: true })
@@ -46,6 +69,9 @@ export const appleSignInSchema = z.object({
 export const displayNameSchema = z.object({ displayName: name });
 export const passwordChangeSchema = z.object({ currentPassword: typedPassword, newPassword });
 export const passwordResetSchema = z.object({ token: z.string(say("required")), newPassword });
+export const recoveryCodeRequestSchema = z.object({ currentPassword: typedPassword });
+export const recoverySchema = z.object({ email, code: recoveryCode, newPassword });
 
+export type Recovery = z.output<typeof recoverySchema>;
 export type SignIn = z.output<typeof signInSchema>;
 export type Registration = z.output<typeof registrationSchema>;

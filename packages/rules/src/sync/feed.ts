@@ -1,7 +1,7 @@
 import type { Problem } from "../input/problems";
 import type { PlanLimit } from "../records/plan";
 import type { Team } from "../records/team";
-import type { Kind, Records } from "./kind-rules";
+import type { Fields, Kind, Records } from "./kind-rules";
 
 /** One record as it now stands. Each changed record takes the team's next revision, so there are no gaps. */
 export type Change =
@@ -52,4 +52,21 @@ export function isOlderVersion(version: string, than: string): boolean {
   const [ours, theirs] = [version.split("."), than.split(".")];
   const differences = theirs.map((part, index) => Number(ours[index] ?? 0) - Number(part));
   return (differences.find((difference) => difference !== 0) ?? 0) < 0;
+}
+
+export const changesKeptPerRecord = 200;
+
+/** One change to a match, or to a record under it. */
+export interface HistoryEntry<K extends Kind = Kind> {
+  revision: number;
+  kind: K;
+  recordId: string;
+  action: "create" | "edit" | "delete" | "restore";
+  /** Null once that account is deleted. */
+  changedBy: string | null;
+  changedAt: string;
+  /** An edit has the fields that changed, each with the rest of its group. */
+  before: Partial<Fields[K]>;
+  /** A create has the fields that do not have their default. */
+  after: Partial<Fields[K]>;
 }

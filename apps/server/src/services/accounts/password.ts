@@ -11,6 +11,33 @@ import { findUserId } from "./sign-in";
 /** How better-auth names a reset token among its verifications. */
 const resetIdentifier = (token: string): string => `reset-password:${token}`;
 
+/** Whoever knew the old password may have made the recovery code, so every new password ends it. */
+export const withoutRecoveryCode = { recoveryHash: null, recoveryDeclined: 0 } as const;
+
+/** Checks a signed-in user's password, counting wrong ones as signing in does. */
+export async function requirePassword(
+  { db, auth, rateLimits }: Parts,
+  userId: string,
+  password: string,
+): Promise<{ accountId: string; passwordHash: string }> {
+  const { password: hasher } = await auth.$context;
+  const found = await limitGuesses([rateLimits.failedSignIns(userId)], async () => {
+    const account = await db
+      .selectFrom("accounts")
+      .select(["id", "password"])
+      .where("userId", "=", userId)
+      .where("providerId", "=", "credential")
+      .executeTakeFirst();
+    if (!account?.password || !(await hasher.verify({ hash: account.password, password }))) return undefined;
+    return { accountId: account.id, passwordHash: account.password };
+  });
+  if (found) return found;
+  const message = "This is not your current password";
+  throw new Refusal(400, {
+    error: { code: "wrong_password", message, fields: { currentPassword: message } },
+  });
+}
+
 /** Ends every session of the account but the one that asked. */
 export async function changePassword(
   parts: Parts,
@@ -18,34 +45,19 @@ export async function changePassword(
   sessionId: string,
   input: unknown,
 ): Promise<void> {
-  const { db, auth, rateLimits, events } = parts;
+  const { db, auth, events } = parts;
   const { userId } = caller;
   if ((await findRepeat(db, caller)) !== undefined) return;
   const { currentPassword, newPassword } = parse(passwordChangeSchema, input);
-  const { password: hasher } = await auth.$context;
-
-  const accountId = await limitGuesses([rateLimits.failedSignIns(userId)], async () => {
-    const account = await db
-      .selectFrom("accounts")
-      .select(["id", "password"])
-      .where("userId", "=", userId)
-      .where("providerId", "=", "credential")
-      .executeTakeFirst();
-    const isRight =
-      account?.password && (await hasher.verify({ hash: account.password, password: currentPassword }));
-    return isRight ? account.id : undefined;
-  });
-  if (!accountId) {
-    const message = "This is not your current password";
-    throw new Refusal(400, {
-      error: { code: "wrong_password", message, fields: { currentPassword: message } },
-    });
-  }
-
-  const password = await hasher.hash(newPassword);
+  const { accountId } = await requirePassword(parts, userId, currentPassword);
+  const password = await (await auth.$context).password.hash(newPassword);
   await db.transaction().execute(async (trx) => {
     if ((await claimKey(trx, caller)) !== undefined) return;
-    await trx.updateTable("accounts").set({ password }).where("id", "=", accountId).execute();
+    await trx
+      .updateTable("accounts")
+      .set({ password, ...withoutRecoveryCode })
+      .where("id", "=", accountId)
+      .execute();
     await trx.deleteFrom("sessions").where("userId", "=", userId).where("id", "!=", sessionId).execute();
     await trx.deleteFrom("verifications").where("value", "=", userId).execute();
   });
@@ -72,7 +84,7 @@ export async function createResetLink({ db, auth }: Parts, typedEmail: string): 
 }
 
 /** Ends every session of the account. */
-export async function resetPassword({ auth, events }: Parts, input: unknown): Promise<void> {
+export async function resetPassword({ db, auth, events }: Parts, input: unknown): Promise<void> {
   const body = parse(passwordResetSchema, input);
   const linkSpent = refusal(
     400,
@@ -86,5 +98,6 @@ export async function resetPassword({ auth, events }: Parts, input: unknown): Pr
   await auth.api.resetPassword({ body }).catch((error: unknown) => {
     throw isAPIError(error) && error.body?.code === "INVALID_TOKEN" ? linkSpent : error;
   });
+  await db.updateTable("accounts").set(withoutRecoveryCode).where("userId", "=", link.value).execute();
   events.emit("sessionsEnded", link.value);
 }

@@ -1,4 +1,4 @@
-import { devicePassesSchema, registrationSchema, type Session, signInSchema } from "@ysr/rules";
+import { devicePassesSchema, registrationSchema, type Session, type SignIn, signInSchema } from "@ysr/rules";
 import { isAPIError } from "better-auth/api";
 import type { Db } from "../../database/tables";
 import { parse, Refusal, refusal } from "../../errors";
@@ -26,21 +26,24 @@ async function issueWithPass(parts: Parts, userId: string, storedToken: string):
  * Behind a proxy or on a club's Wi-Fi a stranger has the coach's address. So the devices that have signed in to
  * an account have a count of their own, which only they can use up.
  */
-async function wrongPasswordCounter(
+export async function wrongPasswordCounter(
   parts: Parts,
   email: string,
   address: string,
-  passes: string[],
+  input: unknown,
 ): Promise<Counter> {
+  const { devicePasses } = parse(devicePassesSchema, input);
   const userId = await findUserId(parts.db, email);
-  const isKnown = userId && passes.some((pass) => isSigned(parts.secret, "device", userId, pass));
+  const isKnown = userId && devicePasses.some((pass) => isSigned(parts.secret, "device", userId, pass));
   return parts.rateLimits.failedSignIns(isKnown ? `devices:${userId}` : `${email} ${address}`);
 }
 
 export async function signIn(parts: Parts, address: string, input: unknown): Promise<Session> {
   const body = parse(signInSchema, input);
-  const { devicePasses } = parse(devicePassesSchema, input);
-  const counter = await wrongPasswordCounter(parts, body.email, address, devicePasses);
+  return signInCounting(parts, await wrongPasswordCounter(parts, body.email, address, input), body);
+}
+
+export async function signInCounting(parts: Parts, counter: Counter, body: SignIn): Promise<Session> {
   const signedIn = await limitGuesses([counter], () =>
     parts.auth.api.signInEmail({ body }).catch((error: unknown) => {
       if (isAPIError(error) && error.body?.code === "INVALID_EMAIL_OR_PASSWORD") return undefined;

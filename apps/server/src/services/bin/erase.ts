@@ -13,6 +13,12 @@ import { findEntry, oldestKept, takeFromBin } from "./entries";
  */
 export async function eraseFromBin(write: TeamWrite, id: string): Promise<void> {
   const under = await write.trx.selectFrom("binEntries").select("id").where("parentId", "=", id).execute();
+  const own = await write.trx
+    .selectFrom("binEntries")
+    .select("parentId")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  await write.history.erase(id, own?.parentId ?? null);
   for (const entry of [...under, { id }]) {
     for (const { record } of await takeFromBin(write, entry.id))
       if ("storagePath" in record) await discardFiles(write, record);

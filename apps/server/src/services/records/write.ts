@@ -128,6 +128,7 @@ export async function applyRemoval<K extends Kind>(
   if (kept) return kept;
   await putInBin(write, { kind, record }, await listUnder(write.trx, kind, id), usedBy);
   for (const { child, field } of kindsUnder(kind)) await write.deleteAll(child, { [field]: id });
+  write.history.deleted(kind, record);
   await write.delete(kind, id);
   return undefined;
 }
