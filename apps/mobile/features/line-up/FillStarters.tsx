@@ -9,16 +9,16 @@ import {
   startersOf,
   type StatFields,
 } from "@ysr/rules";
-import { Chip, confirm, List, ListRow, Row, Sheet, toast } from "@ysr/ui";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
-import Copy from "lucide-react-native/icons/copy";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import Users from "lucide-react-native/icons/users";
+import { Button, confirm, List, ListRow, Row, Sheet, toast } from "@ysr/ui";
 import { type ReactNode, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { kickOffText } from "../results/words";
 import type { PeriodProps } from "./useLineUp";
 import { namesOf } from "./words";
+
+function ShortCut(props: { children: string; onPress: () => void }): ReactNode {
+  return <Button variant="outline" compact flexGrow={1} flexBasis="40%" paddingHorizontal="sm" {...props} />;
+}
 
 /** Short cuts that add a period's starters: from the period or the match before, any recent match, or everyone. */
 export function FillStarters({ lineUp, players, index }: PeriodProps): ReactNode {
@@ -60,30 +60,16 @@ export function FillStarters({ lineUp, players, index }: PeriodProps): ReactNode
   }
 
   return (
-    <Row gap="sm" flexWrap="wrap">
-      {index === 0 && previous && (
-        <Chip icon={Copy} onPress={() => copy(previous)}>
-          {t("lineUp.copyLast")}
-        </Chip>
-      )}
+    <Row gap="sm" flexWrap="wrap" alignItems="stretch">
+      {index === 0 && previous && <ShortCut onPress={() => copy(previous)}>{t("lineUp.copyLast")}</ShortCut>}
       {index > 0 && (
-        <Chip icon={ArrowRight} onPress={() => add(finishers(rows(), index - 1))}>
+        <ShortCut onPress={() => add(finishers(rows(), index - 1))}>
           {t(match.format === "halves" ? "lineUp.carryHalf" : "lineUp.carry")}
-        </Chip>
+        </ShortCut>
       )}
-      <Chip icon={Users} onPress={() => add(new Set(everyone))}>
-        {t("lineUp.everyone")}
-      </Chip>
-      {(index > 0 || previous) && (
-        <Chip icon={RefreshCw} onPress={addRested}>
-          {t("lineUp.satOut")}
-        </Chip>
-      )}
-      {recent.length > 0 && (
-        <Chip icon={Copy} onPress={() => setChoosing(true)}>
-          {t("lineUp.copyOther")}
-        </Chip>
-      )}
+      <ShortCut onPress={() => add(new Set(everyone))}>{t("lineUp.everyone")}</ShortCut>
+      {(index > 0 || previous) && <ShortCut onPress={addRested}>{t("lineUp.satOut")}</ShortCut>}
+      {recent.length > 0 && <ShortCut onPress={() => setChoosing(true)}>{t("lineUp.copyOther")}</ShortCut>}
       {choosing && (
         <Sheet open title={t("lineUp.copyTitle")} onClose={() => setChoosing(false)}>
           <List>

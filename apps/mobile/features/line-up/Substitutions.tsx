@@ -35,7 +35,7 @@ export function Substitutions(period: PeriodProps): ReactNode {
             <ListRow
               key={from.minute}
               leading={
-                <Text variant="strong" color="accent-text" tabular minWidth={30}>
+                <Text variant="strong" color="accent-text" tabular minWidth={40}>
                   {t("lineUp.atMinute", { minute: from.minute })}
                 </Text>
               }
