@@ -99,5 +99,5 @@ test("a merge keeps the other opponent's spelling, and the CSV has one spelling 
     "Reds",
     ...Array(3).fill("St Mary's"),
   ]);
-  for (const row of rows) expect(row).toMatch(/^2026-05-10,10:00,.*,"'4-4-2"$/);
+  for (const row of rows) expect(row).toMatch(/^2026-05-10,10:00,.*,"'4-4-2",,,,,,2,20$/);
 });

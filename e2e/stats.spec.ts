@@ -95,8 +95,8 @@ test("the filtered matches export as CSV that a spreadsheet reads as typed", asy
   const [headings, ...rows] = (await readFile(await download.path(), "utf8")).split("\r\n");
   expect(headings).toMatch(/^\uFEFFDate,Kick-off,/);
   expect(rows).toEqual([
-    `2026-05-24,10:00,2026,Practice,青葉SC,,,,,,,,,,,"'2-1"`,
-    `2026-05-17,10:00,2026,Practice,青葉SC,,Loss,1,2,1,2,,,,,"'=1+1\nrain"`,
+    `2026-05-24,10:00,2026,Practice,青葉SC,,,,,,,,,,,"'2-1",,,,,,2,20`,
+    `2026-05-17,10:00,2026,Practice,青葉SC,,Loss,1,2,1,2,,,,,"'=1+1\nrain",,,,,,2,20`,
   ]);
 });
 

@@ -14,7 +14,7 @@ export { Heading, Text, type TextProps } from "./display/Text";
 export { DateField, TimeField } from "./fields/DateField";
 export { FieldRow } from "./fields/FieldRow";
 export { Field, type FieldProps } from "./fields/Field";
-export { type ChoiceProps, type Option, SegmentedControl } from "./fields/SegmentedControl";
+export { type Option, SegmentedControl, type SegmentsProps } from "./fields/SegmentedControl";
 export { Select, type SelectProps } from "./fields/Select";
 export { Stepper, type StepperProps } from "./fields/Stepper";
 export { SwitchRow, type SwitchRowProps } from "./fields/SwitchRow";

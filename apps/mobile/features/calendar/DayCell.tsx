@@ -8,7 +8,9 @@ export const DAY_PERCENT = 14.28;
 
 interface DayCellProps {
   day: string;
+  /** Without those that are called off. */
   matches: number;
+  calledOff: number;
   today: boolean;
   selected: boolean;
   onPress: (day: string) => void;
@@ -17,6 +19,7 @@ interface DayCellProps {
 export const DayCell = memo(function DayCell({
   day,
   matches,
+  calledOff,
   today,
   selected,
   onPress,
@@ -25,7 +28,9 @@ export const DayCell = memo(function DayCell({
     formatDay(day, "full"),
     today && t("calendar.today"),
     matches > 0 && t("calendar.matches", { count: matches }),
+    calledOff > 0 && t("calendar.calledOff", { count: calledOff }),
   ];
+  const dotColor = selected ? "on-accent" : "accent";
   return (
     <Tappable
       aria-label={label.filter(Boolean).join(", ")}
@@ -54,7 +59,9 @@ export const DayCell = memo(function DayCell({
         width={6}
         height={6}
         borderRadius={3}
-        backgroundColor={matches === 0 ? "transparent" : selected ? "on-accent" : "accent"}
+        borderWidth={1}
+        borderColor={matches + calledOff > 0 ? dotColor : "transparent"}
+        backgroundColor={matches > 0 ? dotColor : "transparent"}
       />
     </Tappable>
   );

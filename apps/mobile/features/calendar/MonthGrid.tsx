@@ -1,4 +1,4 @@
-import type { LoggedMatch } from "@ysr/rules";
+import { isCalledOff, type LoggedMatch } from "@ysr/rules";
 import { Column, Heading, IconButton, Row, Text } from "@ysr/ui";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -16,6 +16,11 @@ interface MonthGridProps {
   matchesByDay: ReadonlyMap<string, readonly LoggedMatch[]>;
   onMonth: (month: string) => void;
   onDay: (day: string) => void;
+}
+
+function countsOf(entries: readonly LoggedMatch[]): { matches: number; calledOff: number } {
+  const calledOff = entries.filter(({ match }) => isCalledOff(match)).length;
+  return { matches: entries.length - calledOff, calledOff };
 }
 
 const Weekdays = memo(function Weekdays(): ReactNode {
@@ -78,7 +83,7 @@ export function MonthGrid({
               <DayCell
                 key={day.slice(8)}
                 day={day}
-                matches={matchesByDay.get(day)?.length ?? 0}
+                {...countsOf(matchesByDay.get(day) ?? [])}
                 today={day === today}
                 selected={day === selected}
                 onPress={onDay}

@@ -1,9 +1,9 @@
 import { isProblem } from "@ysr/rules";
 import {
-  type ChoiceProps,
   DateField,
   type DateFieldProps,
   SegmentedControl,
+  type SegmentsProps,
   Select,
   type SelectProps,
   Stepper,
@@ -100,7 +100,7 @@ export function FormSegments<Values extends FieldValues, Name extends FieldPath<
   name,
   onChanged,
   ...props
-}: Binding<Values, Name, Output> & Unbound<ChoiceProps<FieldPathValue<Values, Name>>>): ReactNode {
+}: Binding<Values, Name, Output> & Unbound<SegmentsProps<FieldPathValue<Values, Name>>>): ReactNode {
   const [bound] = useBinding(control, name, onChanged);
   return <SegmentedControl {...bound} {...props} />;
 }

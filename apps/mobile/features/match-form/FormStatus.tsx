@@ -1,20 +1,24 @@
 import { useMatchLog } from "@ysr/client";
-import { type Match, nameKey } from "@ysr/rules";
+import { isCalledOff, type Match, nameKey, resultOf } from "@ysr/rules";
 import { Badge, Notice, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { t } from "@/locales";
-import { outcomeTones, resultInWords, resultLetter } from "../results/words";
-import { typedResult } from "./reading";
+import { outcomeTones, resultInWords, resultLetter, statusName } from "../results/words";
+import { typedScores } from "./reading";
 import type { MatchForm, MatchValues } from "./values";
 
 /** The result in words as it is entered, or why the last save did not go through. */
 export function LiveResult({ form: { control } }: { form: MatchForm }): ReactNode {
   const { errors } = useFormState({ control });
-  const result = useWatch({
+  const { result, status } = useWatch({
     control,
-    compute: (values: MatchValues) => (values.recordResult ? typedResult(values) : null),
+    compute: (values: MatchValues) => ({
+      result: values.recordResult ? resultOf({ ...typedScores(values), status: values.status }) : null,
+      status: values.status,
+    }),
   });
+  const noResult = status ? statusName(status) : t("matches.noResult");
   const failed = Object.keys(errors).length > 0;
   // A shoot-out that is still level has decided nothing.
   const shown = result?.outcome === "draw" ? { ...result, shootOut: null } : result;
@@ -22,7 +26,7 @@ export function LiveResult({ form: { control } }: { form: MatchForm }): ReactNod
     <Row role="status" gap="sm" minHeight={24} justifyContent="center">
       {shown && !failed && <Badge tone={outcomeTones[shown.outcome]}>{resultLetter(shown)}</Badge>}
       <Text variant="label" flexShrink={1} color={failed ? "danger" : shown ? "color" : "muted"}>
-        {failed ? t("matches.form.hasProblems") : shown ? resultInWords(shown) : t("matches.noResult")}
+        {failed ? t("matches.form.hasProblems") : shown ? resultInWords(shown) : noResult}
       </Text>
     </Row>
   );
@@ -36,14 +40,19 @@ export function TwinWarning({
   form: MatchForm;
   from: Match | undefined;
 }): ReactNode {
-  const [opponent, day, time] = useWatch({ control, name: ["opponent", "day", "time"] });
+  const [opponent, day, time, hasTime] = useWatch({ control, name: ["opponent", "day", "time", "hasTime"] });
   const key = nameKey(opponent);
   const twin = useMatchLog().find(
     (entry) =>
-      entry.day === day && entry.time === time && entry.opponentKey === key && entry.match.id !== from?.id,
+      entry.day === day &&
+      entry.time === time &&
+      entry.opponentKey === key &&
+      entry.match.id !== from?.id &&
+      entry.match.hasTime &&
+      !isCalledOff(entry.match),
   );
   const { isSubmitting } = useFormState({ control });
   // A new match is in the log before its form has closed, and is not its own twin.
-  if (!twin || isSubmitting) return null;
+  if (!twin || !hasTime || isSubmitting) return null;
   return <Notice tone="warning">{t("matches.form.twin", { opponent: twin.match.opponent })}</Notice>;
 }

@@ -1,5 +1,11 @@
 import { PauseWhile, useRecord, useTeam } from "@ysr/client";
-import { type Match, type MatchFields, resultFieldNames, withImpliedChanges } from "@ysr/rules";
+import {
+  type Match,
+  type MatchFields,
+  opponentNames,
+  resultFieldNames,
+  withImpliedChanges,
+} from "@ysr/rules";
 import { Notice, Screen, toast } from "@ysr/ui";
 import { router } from "expo-router";
 import { memo, type ReactNode, useEffect, useRef, useState } from "react";
@@ -14,13 +20,22 @@ import { useLeaveGuard } from "../common/useLeaveGuard";
 import { useSubmit } from "../common/useSubmit";
 import { DraftNotice } from "../record-status/DraftNotice";
 import { typeOptions } from "../results/filters";
+import { CompetitionFields } from "./CompetitionFields";
 import { LiveResult, TwinWarning } from "./FormStatus";
-import { OpponentField } from "./OpponentField";
+import { NameField, useKnownNames } from "./NameField";
 import { isDay, matchResolver } from "./reading";
-import { ResultFields } from "./ResultFields";
+import { type FieldsProps, ResultFields } from "./ResultFields";
 import { SettingFields } from "./SettingFields";
 import { useSaveMatch } from "./useSaveMatch";
-import { followingValues, type MatchForm, type MatchValues, movedTo, setValues, valuesOf } from "./values";
+import {
+  completed,
+  followingValues,
+  type MatchForm,
+  type MatchValues,
+  movedTo,
+  setValues,
+  valuesOf,
+} from "./values";
 
 interface MatchEditorProps {
   /** The match as it was when the form opened; left out for a new one. */
@@ -33,7 +48,7 @@ interface MatchEditorProps {
 }
 
 // Half of a score, laid over someone else's later edit, would make a result that nobody entered.
-const togetherInEdit = [resultFieldNames, ["day", "time"]];
+const togetherInEdit = [resultFieldNames, ["day", "time", "hasTime"]];
 
 /** One field can settle another's problem, so while any is shown every change checks them all. */
 function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm): void {
@@ -51,10 +66,9 @@ function useRecheck({ subscribe, trigger, getValues, getFieldState }: MatchForm)
   );
 }
 
-interface FieldsProps {
-  form: MatchForm;
-  from: Match | undefined;
-  timeZone: string;
+function OpponentField({ form }: { form: MatchForm }): ReactNode {
+  const known = useKnownNames(opponentNames);
+  return <NameField form={form} name="opponent" label={t("matches.form.opponent")} known={known} />;
 }
 
 const Fields = memo(function Fields({ form, from, timeZone }: FieldsProps): ReactNode {
@@ -69,8 +83,9 @@ const Fields = memo(function Fields({ form, from, timeZone }: FieldsProps): Reac
       />
       <OpponentField form={form} />
       <TwinWarning form={form} from={from} />
-      <ResultFields form={form} />
+      <ResultFields form={form} from={from} timeZone={timeZone} />
       <SettingFields form={form} timeZone={timeZone} />
+      <CompetitionFields form={form} />
     </>
   );
 });
@@ -90,9 +105,9 @@ export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEdito
     groups: from ? togetherInEdit : [Object.keys(start)],
     saved: current && valuesOf(current, timeZone),
     about: { match: from },
-    onRestore: (typed) => movedTo(start.calendarDay, typed),
+    onRestore: (typed) => movedTo(start.calendarDay, completed(typed)),
   });
-  const day = useWatch({ control: form.control, name: "day" });
+  const [day, competition] = useWatch({ control: form.control, name: ["day", "competition"] });
   const [saved, setSaved] = useState(false);
   const allowLeaving = useLeaveGuard(form.formState.isDirty && !saved, draft.clear);
   const saveMatch = useSaveMatch(form, from);
@@ -130,7 +145,7 @@ export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEdito
   return (
     <Screen
       title={t(from ? "matches.form.editTitle" : "matches.form.newTitle")}
-      subtitle={isDay(day) ? formatDay(day) : undefined}
+      subtitle={[isDay(day) && formatDay(day), competition.trim()].filter(Boolean).join(" · ")}
       onBack={() => goBack(from ? `/match/${from.id}` : "/")}
       footer={footer}
     >

@@ -1,13 +1,14 @@
-import { type Result, totalsAreLevel } from "@ysr/rules";
+import { isWalkover, type Match, type Result, totalsAreLevel } from "@ysr/rules";
 import { Button, Column, Heading, Notice, Row, Text } from "@ysr/ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { t } from "@/locales";
 import { FormSwitch } from "../common/fields";
 import { scoreText } from "../results/words";
-import { typedResult, typedScores } from "./reading";
+import { movesKickOff, typedResult, typedScores } from "./reading";
 import { ScorePair } from "./ScorePair";
 import { ShootOutFields } from "./ShootOutFields";
+import { NotPlayedButton, statusChoices, StatusFields } from "./StatusFields";
 import { type MatchForm, type MatchValues, noScore, setValues } from "./values";
 
 function ExtraTimeScore({ form, result }: { form: MatchForm; result: Result | null }): ReactNode {
@@ -24,8 +25,15 @@ function ExtraTimeScore({ form, result }: { form: MatchForm; result: Result | nu
   );
 }
 
+interface StagesProps {
+  form: MatchForm;
+  values: MatchValues;
+  /** Offered beside the heading while the score is empty. */
+  notPlayed: ReactNode;
+}
+
 /** Leads from regulation to extra time to penalties, offering each stage only once it can apply. */
-function Stages({ form, values }: { form: MatchForm; values: MatchValues }): ReactNode {
+function Stages({ form, values, notPlayed }: StagesProps): ReactNode {
   const result = typedResult(values);
   const level = totalsAreLevel(typedScores(values));
   const started = values.goalsFor !== "" || values.goalsAgainst !== "" || values.hasExtraTime || values.hasPk;
@@ -34,10 +42,12 @@ function Stages({ form, values }: { form: MatchForm; values: MatchValues }): Rea
       <Column>
         <Row minHeight={44} justifyContent="space-between">
           <Heading>{t("matches.form.score")}</Heading>
-          {started && (
+          {started ? (
             <Button variant="ghost" compact onPress={() => setValues(form, noScore)}>
               {t("matches.form.clearScore")}
             </Button>
+          ) : (
+            notPlayed
           )}
         </Row>
         <ScorePair form={form} stage="goals" />
@@ -60,12 +70,27 @@ function Stages({ form, values }: { form: MatchForm; values: MatchValues }): Rea
   );
 }
 
-export function ResultFields({ form }: { form: MatchForm }): ReactNode {
+export interface FieldsProps {
+  form: MatchForm;
+  from: Match | undefined;
+  timeZone: string;
+}
+
+export function ResultFields({ form, from, timeZone }: FieldsProps): ReactNode {
   const values = useWatch({ control: form.control, compute: (all: MatchValues) => all });
+  const { status, recordResult } = values;
+  const isMoved = from !== undefined && movesKickOff(values, timeZone, from);
+  const choices = statusChoices(recordResult, isMoved);
+  const notPlayed = <NotPlayedButton form={form} choices={choices} />;
+  useEffect(() => {
+    if (isMoved && status === "postponed") setValues(form, { status: null });
+  }, [form, isMoved, status]);
+
+  // A refused edit can have turned the result off in a match that someone has made official since.
+  const offersSwitch = !recordResult || (values.type === "practice" && !isWalkover(values));
   return (
     <>
-      {/* A refused edit can have turned the result off in a match that someone has made official since. */}
-      {(values.type === "practice" || !values.recordResult) && (
+      {offersSwitch && (
         <FormSwitch
           control={form.control}
           name="recordResult"
@@ -73,7 +98,8 @@ export function ResultFields({ form }: { form: MatchForm }): ReactNode {
           hint={t("matches.form.recordResultHint")}
         />
       )}
-      {values.recordResult && <Stages form={form} values={values} />}
+      {status && <StatusFields {...{ form, choices, status }} />}
+      {!status && (recordResult ? <Stages {...{ form, values, notPlayed }} /> : <Row>{notPlayed}</Row>)}
     </>
   );
 }

@@ -1,15 +1,43 @@
-import { inputLimits, matchFormats } from "@ysr/rules";
-import { FieldRow, Section } from "@ysr/ui";
+import { homeOrAwayValues, inputLimits, matchFormats } from "@ysr/rules";
+import { Chip, FieldRow, Row, Section, SwitchRow } from "@ysr/ui";
+import Bus from "lucide-react-native/icons/bus";
+import House from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { t } from "@/locales";
 import { FormDate, FormSegments, FormStepper, FormTime } from "../common/fields";
-import { zoneNote } from "../results/words";
+import { formatName, homeOrAwayName, zoneNote } from "../results/words";
 import { type MatchForm, onDay, setValues } from "./values";
 import { VenueField } from "./VenueField";
 
+const sideIcons = { home: House, away: Bus };
+
+function HomeOrAwayChips({ form }: { form: MatchForm }): ReactNode {
+  const chosen = useWatch({ control: form.control, name: "homeOrAway" });
+  return (
+    <Row role="group" aria-label={t("matches.homeOrAway")} gap="sm" flexWrap="wrap">
+      {homeOrAwayValues.map((side) => (
+        <Chip
+          key={side}
+          icon={sideIcons[side]}
+          selected={side === chosen}
+          onPress={() => setValues(form, { homeOrAway: side === chosen ? null : side })}
+        >
+          {homeOrAwayName(side)}
+        </Chip>
+      ))}
+    </Row>
+  );
+}
+
 export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: string }): ReactNode {
   const { control } = form;
-  const formats = matchFormats.map((value) => ({ value, label: t(`matches.form.formats.${value}`) }));
+  const hasTime = useWatch({ control, name: "hasTime" });
+  const formats = matchFormats.map((value) => ({
+    value,
+    label: t(`matches.form.shortFormats.${value}`),
+    description: formatName(value),
+  }));
   return (
     <Section title={t("matches.form.whenAndWhere")} description={zoneNote(timeZone)}>
       <FieldRow>
@@ -19,14 +47,22 @@ export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: s
           label={t("matches.form.day")}
           onChanged={(day) => setValues(form, onDay(day, form.getValues("suggestion")))}
         />
-        <FormTime
-          control={control}
-          name="time"
-          label={t("matches.form.time")}
-          onChanged={() => setValues(form, { suggestion: null })}
-        />
+        {hasTime && (
+          <FormTime
+            control={control}
+            name="time"
+            label={t("matches.form.time")}
+            onChanged={() => setValues(form, { suggestion: null })}
+          />
+        )}
       </FieldRow>
+      <SwitchRow
+        label={t("matches.form.noTime")}
+        value={!hasTime}
+        onChange={(isUnknown) => setValues(form, { hasTime: !isUnknown })}
+      />
       <VenueField form={form} />
+      <HomeOrAwayChips form={form} />
       <FormSegments control={control} name="format" label={t("matches.form.format")} options={formats} />
       <FormStepper
         control={control}

@@ -19,9 +19,10 @@ import type { MatchValues } from "./values";
 export function lossesOf(values: MatchValues, from: MatchFields | undefined, to: MatchFields): string[] {
   const stored = from ? resultOf(from) : null;
   const kept = resultOf(to);
-  if (!kept) {
+  if (!kept || kept.isWalkover) {
     const result = typedResult(values) ?? stored;
-    return result ? [t("matches.losses.score", { result: resultInWords(result) })] : [];
+    const isLost = result && !(result.isWalkover && kept);
+    return isLost ? [t("matches.losses.score", { result: resultInWords(result) })] : [];
   }
   const losses: string[] = [];
   if (stored?.extraTime && !kept.extraTime) {

@@ -1,4 +1,5 @@
 import {
+  type EveryField,
   keptStages,
   type Match,
   type MatchFields,
@@ -8,7 +9,6 @@ import {
   problemsByField,
   type Result,
   resultOf,
-  sameValue,
   type Score,
   type Scores,
   toInstant,
@@ -70,15 +70,24 @@ function keptResult(values: MatchValues): ResultValues {
   };
 }
 
-function startsAtOf({ day, time }: WallTime, timeZone: string, from: Match | undefined): string | null {
+// Noon stays on its day if the team's time zone is changed by less than twelve hours.
+const UNKNOWN_KICK_OFF = "12:00";
+
+function startsAtOf(values: MatchValues, timeZone: string, from: Match | undefined): string | null {
+  const { day, time, hasTime } = values;
+  const stored = from && toWallTime(from.startsAt, timeZone);
   // The form shows neither seconds nor which passing of a repeated hour, so an untouched time is kept as it is.
-  if (from && sameValue(toWallTime(from.startsAt, timeZone), { day, time })) return from.startsAt;
-  return kickOffOf({ day, time }, timeZone);
+  if (from && stored?.day === day && (!hasTime || stored.time === time)) return from.startsAt;
+  return kickOffOf({ day, time: hasTime ? time : UNKNOWN_KICK_OFF }, timeZone);
+}
+
+export function movesKickOff(values: MatchValues, timeZone: string, from: Match): boolean {
+  return (startsAtOf(values, timeZone, from) ?? from.startsAt) !== from.startsAt;
 }
 
 /** The match has one kick-off, where the form has a date and a time. */
-function kickOffProblem({ day, time }: WallTime): Record<string, Problem> {
-  if (time === "") return { time: "required" };
+function kickOffProblem({ day, time, hasTime }: MatchValues): Record<string, Problem> {
+  if (hasTime && time === "") return { time: "required" };
   return { day: isDay(day) ? "yearRange" : "dateInvalid" };
 }
 
@@ -90,7 +99,7 @@ export function matchResolver(timeZone: string, from?: Match): Resolver<MatchVal
       startsAt: startsAtOf(values, timeZone, from),
       memo: from?.memo,
       etMinutes: from?.etMinutes,
-    } satisfies Record<keyof MatchFields, unknown>);
+    } satisfies EveryField<"match">);
     if (!error) return { values: data, errors: {} };
     const { startsAt, ...others } = problemsByField(error);
     const problems = Object.entries({ ...others, ...(startsAt && kickOffProblem(values)) });

@@ -97,23 +97,34 @@ export function newValues(log: readonly LoggedMatch[], now: number, timeZone: st
   return blankValues(last?.match ?? firstSetting, toWallTime(now, timeZone));
 }
 
-/** The next game, after this one and a break. */
+/** The day alone where the kick-off is not known, so that the form never shows a made-up time. */
+function whenOf({ startsAt, hasTime }: MatchFields, timeZone: string): WallTime {
+  const when = toWallTime(startsAt, timeZone);
+  return hasTime ? when : { ...when, time: "" };
+}
+
+/** The next game of the same competition, after this one and a break. */
 export function followingValues(saved: MatchFields, timeZone: string): MatchValues {
+  const when = whenOf(saved, timeZone);
+  const { recordResult, hasTime } = saved;
+  const alike = { ...blankValues(saved, when), recordResult, hasTime, competition: saved.competition ?? "" };
+  if (!hasTime) return alike;
   const next = toWallTime(
     Date.parse(saved.startsAt) + (matchMinutes(saved) + BREAK_MINUTES) * 60_000,
     timeZone,
   );
-  return {
-    ...blankValues(saved, next),
-    recordResult: saved.recordResult,
-    suggestion: { ...next, timeOnOtherDays: toWallTime(saved.startsAt, timeZone).time },
-  };
+  return { ...alike, ...next, suggestion: { ...next, timeOnOtherDays: when.time } };
 }
 
 /** A draft moves to a day that was tapped in the calendar, unless it was begun from that same day. */
 export function movedTo(calendarDay: string | null, draft: Partial<MatchValues>): Partial<MatchValues> {
   if (calendarDay === null || draft.calendarDay === calendarDay) return draft;
   return { ...draft, ...onDay(calendarDay, draft.suggestion), calendarDay };
+}
+
+/** A draft from version 0.1.0 has no `status` beside its score, and no `hasTime` beside its time. */
+export function completed(draft: Partial<MatchValues>): Partial<MatchValues> {
+  return { ...(draft.goalsFor && { status: null }), ...(draft.time && { hasTime: true }), ...draft };
 }
 
 /** The new date, and the kick-off that goes with it while that is only suggested. */
@@ -125,7 +136,7 @@ export function onDay(day: string, suggestion: Suggestion | null | undefined): P
 export function valuesOf(match: Match, timeZone: string): MatchValues {
   const text = (count: number | null): string => String(count ?? "");
   return {
-    ...blankValues(match, toWallTime(match.startsAt, timeZone)),
+    ...blankValues(match, whenOf(match, timeZone)),
     opponent: match.opponent,
     hasTime: match.hasTime,
     competition: match.competition ?? "",

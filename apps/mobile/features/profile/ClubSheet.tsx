@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { clubHistorySchema } from "@ysr/rules";
+import { clubHistorySchema, type EveryField } from "@ysr/rules";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
@@ -16,7 +16,7 @@ export function ClubSheet({ playerId, entry, onDone, onClose }: EntrySheetProps<
       club: entry?.club ?? "",
       fromDate: entry?.fromDate ?? "",
       toDate: entry?.toDate ?? "",
-    },
+    } satisfies EveryField<"clubHistory">,
   });
   const { control, formState } = form;
   const submission = useSubmit(form, async (fields) => onDone(fields));

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useTeam } from "@ysr/client";
-import { seasonOf, trainingCentreSchema } from "@ysr/rules";
+import { type EveryField, seasonOf, trainingCentreSchema } from "@ysr/rules";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
@@ -19,7 +19,12 @@ export function TrainingCentreSheet({
   const [year] = useState(() => String(entry?.year ?? seasonOf(new Date().toISOString(), team)));
   const form = useForm({
     resolver: zodResolver(trainingCentreSchema),
-    defaultValues: { playerId, year, level: entry?.level ?? "", note: entry?.note ?? "" },
+    defaultValues: {
+      playerId,
+      year,
+      level: entry?.level ?? "",
+      note: entry?.note ?? "",
+    } satisfies EveryField<"trainingCentre">,
   });
   const { control, formState } = form;
   const submission = useSubmit(form, async (fields) => onDone(fields));

@@ -1,11 +1,11 @@
-import { useTable, useTeam } from "@ysr/client";
-import type { LoggedMatch, Score } from "@ysr/rules";
+import { useMatchLog, useTable, useTeam } from "@ysr/client";
+import { competitionNames, type LoggedMatch, periodCount, type Score } from "@ysr/rules";
 import { IconButton } from "@ysr/ui";
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
-import { resultName, typeName } from "../results/words";
+import { homeOrAwayName, resultName, statusName, typeName } from "../results/words";
 import { type CsvRow, shareCsv } from "../common/csv";
 
 function headings(): CsvRow {
@@ -24,6 +24,13 @@ function headings(): CsvRow {
       t(`stats.csv.${stage}Against`),
     ]),
     t("stats.csv.memo"),
+    t("matches.competition"),
+    t("matches.round"),
+    t("matches.placing"),
+    t("matches.homeOrAway"),
+    t("matches.status"),
+    t("matches.periodCount"),
+    t("matches.form.periodMinutes"),
   ];
 }
 
@@ -34,19 +41,26 @@ function sides(score: Score | null | undefined): CsvRow {
 
 function rowOf(
   { match, day, time, season, result }: LoggedMatch,
-  opponent: string | undefined,
-  venue: string | undefined,
+  { opponent, competition, venue }: Record<"opponent" | "competition" | "venue", string | undefined>,
 ): CsvRow {
+  const played = result?.isWalkover ? null : result;
   return [
     { when: day },
-    { when: time },
+    match.hasTime ? { when: time } : null,
     season,
     typeName(match.type),
     opponent ?? match.opponent,
     venue ?? null,
     result && resultName(result),
-    ...[result?.goals, result?.regulation, result?.extraTime, result?.shootOut].flatMap(sides),
+    ...[played?.goals, played?.regulation, played?.extraTime, played?.shootOut].flatMap(sides),
     match.memo,
+    competition ?? null,
+    match.round,
+    match.placing,
+    match.homeOrAway && homeOrAwayName(match.homeOrAway),
+    match.status && statusName(match.status),
+    periodCount(match),
+    match.periodMinutes,
   ];
 }
 
@@ -59,9 +73,15 @@ interface ExportButtonProps {
 export function ExportButton({ matches, names }: ExportButtonProps): ReactNode {
   const team = useTeam();
   const venues = useTable("venue");
+  const log = useMatchLog();
   function share(): void {
+    const competitions = competitionNames(log);
     const rows = matches.map((entry) =>
-      rowOf(entry, names.get(entry.opponentKey), venues.get(entry.match.venueId ?? "")?.name),
+      rowOf(entry, {
+        opponent: names.get(entry.opponentKey),
+        competition: competitions.get(entry.competitionKey),
+        venue: venues.get(entry.match.venueId ?? "")?.name,
+      }),
     );
     shareCsv(t("stats.csv.fileName", { team: team.name }), [headings(), ...rows]).catch(toastError);
   }

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor, useTable } from "@ysr/client";
-import { nameKey, readCoordinates, type Venue, venueSchema } from "@ysr/rules";
+import { type EveryField, nameKey, readCoordinates, type Venue, venueSchema } from "@ysr/rules";
 import { Button, confirm, FieldRow, Notice, Text } from "@ysr/ui";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
@@ -35,7 +35,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       lat: String(from?.lat ?? ""),
       lng: String(from?.lng ?? ""),
       placeId: from?.placeId ?? null,
-    },
+    } satisfies EveryField<"venue">,
   });
   const draft = useDraft(`venue/${from?.id ?? "new"}`, form, { groups: [["lat", "lng"]] });
   const submission = useSubmit(form, async (to) => {

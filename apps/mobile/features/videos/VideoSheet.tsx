@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEditor, useRecord, useRecordsUnder, useTable } from "@ysr/client";
 import {
+  type EveryField,
   hasSeveralAddresses,
   inputLimits,
   inVideoOrder,
@@ -85,7 +86,7 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
     await editor.save({
       kind: "video",
       from: current && from,
-      to: { ...typed, matchId, sortOrder },
+      to: { ...typed, matchId, sortOrder } satisfies EveryField<"video">,
       isReviewed: true,
     });
     if (video && !current) await editor.discard(editor.refusedSaves("video", video.id));

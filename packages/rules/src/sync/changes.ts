@@ -2,6 +2,9 @@ import { sameValue } from "../input/same-value";
 import type { Edit, FieldName, Fields, Kind } from "./kind-rules";
 import { fieldNames, kinds } from "./kinds";
 
+/** For `satisfies` on what a form saves. A field left out would get its default, and so be erased by every save. */
+export type EveryField<K extends Kind> = Record<FieldName<K>, unknown>;
+
 /** The fields in which two versions differ, each with the rest of its group. */
 export function changedFields<K extends Kind>(kind: K, before: Fields[K], after: Fields[K]): FieldName<K>[] {
   const differing = fieldNames(kind).filter((name) => !sameValue(before[name], after[name]));

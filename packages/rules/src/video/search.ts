@@ -6,10 +6,15 @@ import type { Video } from "../records/video";
 // Records never change in place, so each is folded for searching once.
 const keys = new WeakMap<Match | Video, string>();
 
+function competitionLine({ competition, round, placing }: Match): string {
+  return [competition, round, placing].filter(Boolean).join(" · ");
+}
+
 export function recordSearchKey(record: Match | Video): string {
   let key = keys.get(record);
   if (key === undefined) {
-    key = searchText(`${"opponent" in record ? record.opponent : (record.title ?? "")} ${record.memo}`);
+    const names = "opponent" in record ? [record.opponent, competitionLine(record)] : [record.title];
+    key = searchText([...names, record.memo].filter(Boolean).join(" "));
     keys.set(record, key);
   }
   return key;
@@ -30,7 +35,7 @@ export function searchWords(query: string): RegExp[] {
   return query.slice(0, inputLimits.memo).split(/\s+/).map(searchKey).filter(Boolean).map(finderOf);
 }
 
-/** Every word is somewhere in the opponent, the memo, or a link's title or memo. */
+/** Every word is somewhere in the opponent, the competition, the memo, or a link's title or memo. */
 export function matchHasWords(match: Match, videos: readonly Video[], words: readonly RegExp[]): boolean {
   return words.every(
     (word) => word.test(recordSearchKey(match)) || videos.some((video) => word.test(recordSearchKey(video))),
@@ -53,13 +58,17 @@ function fromJustBefore(word: RegExp, line: string): string {
   return low > 2 * leadLength ? `…${letters.slice(low - leadLength).join("")}` : line;
 }
 
-/** The line of a memo or title that has the most words. Null when only the opponent has any. */
+/** The competition, title or line of a memo that has the most words. Null when only the opponent has any. */
 export function matchingLine(
   match: Match,
   videos: readonly Video[],
   words: readonly RegExp[],
 ): string | null {
-  const lines = [match.memo, ...videos.flatMap(({ title, memo }) => [title ?? "", memo])]
+  const lines = [
+    competitionLine(match),
+    match.memo,
+    ...videos.flatMap(({ title, memo }) => [title ?? "", memo]),
+  ]
     .join("\n")
     .split("\n");
   let best = { line: "", found: [] as RegExp[] };

@@ -17,12 +17,18 @@ export interface ChoiceProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
 }
 
+export interface SegmentsProps<Value> extends ChoiceProps<Value> {
+  /** Sets long labels in a grid, where one row would wrap unevenly. */
+  columns?: number;
+}
+
 export function SegmentedControl<Value>({
   value,
   onChange,
   options,
+  columns,
   ...field
-}: ChoiceProps<Value>): ReactNode {
+}: SegmentsProps<Value>): ReactNode {
   return (
     <Field {...field}>
       <Row
@@ -44,6 +50,7 @@ export function SegmentedControl<Value>({
               disabled={field.disabled}
               onPress={() => onChange(option.value)}
               flexGrow={1}
+              {...(columns && { flexBasis: `${100 / columns}%` })}
               maxWidth="100%"
               paddingHorizontal={5}
               borderWidth={1}
