@@ -67,7 +67,11 @@ test("a match that was not played adds at most a win or a loss, whatever its for
         played: before.played + won + lost,
         wins: before.wins + won,
         losses: before.losses + lost,
-        ...{ draws, goalsFor, goalsAgainst, cleanSheets, players },
+        draws,
+        goalsFor,
+        goalsAgainst,
+        cleanSheets,
+        players,
       });
     }),
     seeded,
@@ -134,6 +138,22 @@ test("a new date rearranges a postponed match only for someone who saw it postpo
   expect(statusAfter(postponed, postponed)).toBeNull();
   expect(statusAfter(planned, postponed)).toBe("postponed");
   expect(statusAfter(postponed, match({ status: "cancelled" }))).toBe("cancelled");
+});
+
+test("a result queued by 0.1.0, which has no status, ends the status that the match has got since", () => {
+  fc.assert(
+    fc.property(anyScore, anyStatus, (score, status) => {
+      const { seen, changes } = editOf(match(), match(score));
+      const { status: _, ...queued } = changes;
+      const current = match({ status, competition: "City Cup" });
+      expect({ ...current, ...mergeEdit("match", { seen, changes: queued }, current) }).toMatchObject({
+        ...score,
+        status: null,
+        competition: "City Cup",
+      });
+    }),
+    seeded,
+  );
 });
 
 test("a competition's figures are those of its matches, in any spelling", () => {
