@@ -14,8 +14,8 @@ import { VideoSection } from "@/features/videos/VideoSection";
 import { VideoSheetHost } from "@/features/videos/VideoSheetHost";
 import { DeleteMatch } from "@/features/matches/detail/DeleteMatch";
 import { MatchFacts } from "@/features/matches/detail/MatchFacts";
-import { ScoreBreakdown } from "@/features/matches/detail/ScoreBreakdown";
 import { Scoreboard } from "@/features/matches/detail/Scoreboard";
+import { ShootOut } from "@/features/matches/detail/ShootOut";
 import { MatchGone } from "@/features/matches/MatchGone";
 
 function MatchDetail({ id }: { id: string }): ReactNode {
@@ -24,26 +24,27 @@ function MatchDetail({ id }: { id: string }): ReactNode {
   if (!entry) return <MatchGone id={id} />;
   const { match } = entry;
   const actions = canEdit && (
-    <>
-      <DeleteMatch match={match} />
-      <IconButton
-        variant="accent"
-        icon={Pencil}
-        label={t("matches.detail.edit")}
-        onPress={() => router.push(`/match/${id}/edit`)}
-      />
-    </>
+    <IconButton
+      variant="accent"
+      icon={Pencil}
+      label={t("matches.detail.edit")}
+      onPress={() => router.push(`/match/${id}/edit`)}
+    />
   );
   return (
     <Screen title={t("matches.detail.title")} onBack={() => goBack()} actions={actions}>
       <Scoreboard entry={entry} />
-      <ScoreBreakdown entry={entry} />
-      <MatchFacts entry={entry} />
       <PhotoSection matchId={match.id} />
       <VideoSection matchId={match.id} />
       <MemoSection match={match} />
       <InTurn>
-        <MatchPlayers match={match} />
+        <MatchPlayers entry={entry} />
+      </InTurn>
+      <InTurn>
+        <ShootOut kicks={match.kicks} />
+      </InTurn>
+      <InTurn>
+        <MatchFacts entry={entry} />
       </InTurn>
       <InTurn>
         <HeadToHead opponent={match.opponent} />
@@ -51,6 +52,11 @@ function MatchDetail({ id }: { id: string }): ReactNode {
       <InTurn>
         <LastEdited record={match} />
       </InTurn>
+      {canEdit && (
+        <InTurn>
+          <DeleteMatch match={match} />
+        </InTurn>
+      )}
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { useCanEdit, useMatchLog, usePlan, useTeam } from "@ysr/client";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { PlanBanner } from "@/features/plan/PlanBanner";
 import { LeftDrafts } from "@/features/matches/LeftDrafts";
-import { everything, ListFilters } from "@/features/matches/list/ListFilters";
 import { MatchList } from "@/features/matches/list/MatchList";
 import { NoMatches } from "@/features/matches/list/NoMatches";
+import { useListFilters } from "@/features/matches/list/useListFilters";
 
 function NoneFound({ onClear }: { onClear: () => void }): ReactNode {
   return (
@@ -25,16 +25,17 @@ export function MatchesScreen(): ReactNode {
   const plan = usePlan();
   const canEdit = useCanEdit();
   const log = useMatchLog();
-  const [criteria, setCriteria] = useState(everything);
+  const filters = useListFilters();
   return (
     <Screen
       title={t("matches.title")}
       subtitle={team.name}
+      actions={log.length > 0 && filters.icons}
       scroll={log.length === 0}
       toolbar={
         <>
           <LeftDrafts />
-          {log.length > 0 && <ListFilters value={criteria} onChange={setCriteria} />}
+          {log.length > 0 && filters.fields}
         </>
       }
       fab={canEdit && <Fab label={t("matches.add")} onPress={() => router.push("/match/new")} />}
@@ -43,7 +44,7 @@ export function MatchesScreen(): ReactNode {
       {log.length === 0 ? (
         <NoMatches />
       ) : (
-        <MatchList criteria={criteria} empty={<NoneFound onClear={() => setCriteria(everything)} />} />
+        <MatchList criteria={filters.criteria} empty={<NoneFound onClear={filters.clear} />} />
       )}
     </Screen>
   );

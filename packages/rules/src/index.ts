@@ -1,6 +1,7 @@
 export * from "./football/breakdowns";
 export * from "./football/career";
 export * from "./football/line-up";
+export * from "./football/match-day";
 export * from "./football/match-log";
 export * from "./football/nearby-line-ups";
 export * from "./football/player-totals";

@@ -23,6 +23,7 @@ export type { DateFieldProps } from "./fields/wallClock";
 export { Card, PressableCard } from "./layout/Card";
 export { BelowBanner } from "./layout/BelowBanner";
 export { InTurn } from "./layout/InTurn";
+export { JoinedCard, type Place } from "./layout/JoinedCard";
 export { List, ListRow } from "./layout/List";
 export { listPadding, Screen, type ScreenProps } from "./layout/Screen";
 export { scrollToError } from "./layout/ScrollArea";

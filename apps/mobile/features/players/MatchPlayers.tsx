@@ -1,26 +1,52 @@
 import { useCanEdit, usePlan, useTable } from "@ysr/client";
-import { isAppearance, type Match, totalsInMatch } from "@ysr/rules";
-import { Button, Loading, Section, Text } from "@ysr/ui";
+import {
+  countsForPlayers,
+  hasLineUp,
+  isAppearance,
+  type LoggedMatch,
+  type Player,
+  squadOf,
+  totalsInMatch,
+} from "@ysr/rules";
+import { Button, Card, Loading, Section, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { useNow } from "../common/useNow";
 import { UpsellCard } from "../plan/UpsellCard";
 import { GoalTally } from "../roster/GoalTally";
 import { linesOf, TotalsTable } from "./totals/TotalsTable";
-import { useAllPlayers } from "../roster/useRoster";
+import { playerLabel, useAllPlayers } from "../roster/useRoster";
 
 const figures = ["goals", "assists", "blocks", "minutes"] as const;
 
-export function MatchPlayers({ match }: { match: Match }): ReactNode {
+function LeftOut({ entry, players }: { entry: LoggedMatch; players: readonly Player[] }): ReactNode {
+  const isPlayed = countsForPlayers(entry, useNow());
+  if (players.length === 0) return null;
+  return (
+    <Card variant="outline" gap={2} padding="md">
+      <Text variant="tag" color="muted">
+        {t(isPlayed ? "matchDay.didNotPlay" : "matchDay.notInLineUp")}
+      </Text>
+      <Text variant="small">{players.map(playerLabel).join(t("matchDay.separator"))}</Text>
+    </Card>
+  );
+}
+
+export function MatchPlayers({ entry }: { entry: LoggedMatch }): ReactNode {
+  const { match } = entry;
   const isPaid = usePlan() === "family";
   const canEdit = useCanEdit();
   const stats = useTable("stat");
   const rows = stats.under(match.id).filter(isAppearance);
+  const players = useAllPlayers();
   const lines = linesOf(
-    useAllPlayers(),
+    players,
     rows.map((row) => totalsInMatch(row, match)),
   );
+  const squad = hasLineUp(rows) ? squadOf(players, match.startsAt, rows) : [];
+  const leftOut = squad.filter(({ id }) => !rows.some((row) => row.playerId === id));
   const edit = isPaid && canEdit && (
     <Button variant="ghost" compact icon={Pencil} onPress={() => router.push(`/match/${match.id}/stats`)}>
       {t("players.editStats")}
@@ -36,7 +62,8 @@ export function MatchPlayers({ match }: { match: Match }): ReactNode {
       )}
       {stats.loaded && lines.length > 0 && (
         <>
-          <TotalsTable label={t("players.stats")} lines={lines} figures={figures} />
+          <TotalsTable label={t("players.stats")} lines={lines} figures={figures} blankZeros />
+          <LeftOut entry={entry} players={leftOut} />
           <GoalTally match={match} entered={lines.reduce((sum, line) => sum + line.goals, 0)} />
         </>
       )}

@@ -2,7 +2,8 @@ import type { LoggedMatch } from "@ysr/rules";
 import { Button, Column, InTurn } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
-import { MatchCard } from "./MatchCard";
+import { ResultRow } from "./ResultRow";
+import { kickOffText } from "./words";
 
 const PAGE_SIZE = 20;
 
@@ -16,13 +17,17 @@ interface MatchCardsProps {
 export function MatchCards({ matches, inSight }: MatchCardsProps): ReactNode {
   const [shown, setShown] = useState(PAGE_SIZE);
   // Keyed by place, so that another set of matches changes the text and keeps the cards.
-  const cards = matches.slice(0, shown).map((entry, place) => <MatchCard key={place} entry={entry} />);
+  const cards = matches
+    .slice(0, shown)
+    .map((entry, place) => (
+      <ResultRow key={place} entry={entry} when={kickOffText(entry.match, entry.timeZone, "medium")} />
+    ));
   return (
-    <Column gap="md">
+    <Column gap="sm">
       {cards.slice(0, inSight)}
       {cards.length > inSight && (
         <InTurn>
-          <Column gap="md">
+          <Column gap="sm">
             {cards.slice(inSight)}
             {matches.length > shown && (
               <Button variant="ghost" onPress={() => setShown(shown + PAGE_SIZE)}>

@@ -36,6 +36,12 @@ export function competitionText({ competition, round }: Pick<MatchFields, "compe
   return [competition, round].filter(Boolean).join(" · ");
 }
 
+/** "City Cup · Final · Away", or as much of it as is known. */
+export function occasionText(match: MatchFields): string {
+  const side = match.homeOrAway && homeOrAwayName(match.homeOrAway);
+  return [competitionText(match), side].filter(Boolean).join(" · ");
+}
+
 /** "Two halves". */
 export function formatName(format: MatchFormat): string {
   return t(`matches.form.formats.${format}`);

@@ -38,7 +38,7 @@ export function VenueSection(): ReactNode {
               subtitle={venue.address}
               trailing={<SyncBadge mark={marks.get(venue.id)} />}
               onPress={canEdit ? () => setSheet({ venue }) : undefined}
-              actions={<OpenInMap venue={venue} iconOnly />}
+              actions={<OpenInMap venue={venue} />}
             />
           ))}
         </List>

@@ -4,6 +4,7 @@ import { calendar } from "./calendar";
 import { common } from "./common";
 import { lineUp } from "./line-up";
 import { invitations } from "./invitations";
+import { matchDay } from "./matchDay";
 import { matches } from "./matches";
 import { photos } from "./photos";
 import { plan } from "./plan";
@@ -24,6 +25,7 @@ export const ja = {
   common,
   lineUp,
   invitations,
+  matchDay,
   matches,
   photos,
   plan,

@@ -1,3 +1,4 @@
+import { hasLineUp } from "./match-day";
 import type { LoggedMatch } from "./match-log";
 import { countsForPlayers, type RowsOfMatch } from "./player-totals";
 import { matchMinutes } from "./playing-time";
@@ -10,8 +11,7 @@ export function minutesWithLineUp(log: readonly LoggedMatch[], rowsOf: RowsOfMat
   let minutes = 0;
   for (const entry of log) {
     if (!countsForPlayers(entry, now)) continue;
-    const hasLineUp = rowsOf(entry.match.id).some((row) => row.periods.some(({ start }) => start !== "none"));
-    if (hasLineUp) minutes += matchMinutes(entry.match);
+    if (hasLineUp(rowsOf(entry.match.id))) minutes += matchMinutes(entry.match);
   }
   return minutes;
 }

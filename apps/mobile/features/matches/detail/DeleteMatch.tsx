@@ -1,6 +1,6 @@
 import { useEditor } from "@ysr/client";
 import type { Match } from "@ysr/rules";
-import { confirm, IconButton, toast } from "@ysr/ui";
+import { Button, confirm, toast } from "@ysr/ui";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -22,11 +22,8 @@ export function DeleteMatch({ match }: { match: Match }): ReactNode {
     toast(t("matches.detail.deleted"));
   }
   return (
-    <IconButton
-      variant="filled"
-      icon={Trash}
-      label={t("matches.detail.delete")}
-      onPress={() => remove().catch(toastError)}
-    />
+    <Button variant="danger" compact icon={Trash} onPress={() => remove().catch(toastError)}>
+      {t("matches.detail.delete")}
+    </Button>
   );
 }

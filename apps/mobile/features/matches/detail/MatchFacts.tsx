@@ -1,32 +1,29 @@
-import { useRecord, useTeam } from "@ysr/client";
 import type { LoggedMatch } from "@ysr/rules";
-import { Column, List, ListRow } from "@ysr/ui";
+import { List, ListRow } from "@ysr/ui";
+import { router } from "expo-router";
 import Calendar from "lucide-react-native/icons/calendar";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { formatInstant } from "../../common/dates";
-import { OpenInMap } from "../../venues/OpenInMap";
-import { zoneNote } from "../../results/words";
+import { lengthText } from "../../results/words";
+import { useDayGames } from "../day/useDayGames";
+import { dayInWords } from "../day/words";
 
-export function MatchFacts({ entry: { match } }: { entry: LoggedMatch }): ReactNode {
-  const team = useTeam();
-  const venue = useRecord("venue", match.venueId);
+/** What the scoreboard leaves out. */
+export function MatchFacts({ entry: { match, day } }: { entry: LoggedMatch }): ReactNode {
+  const games = useDayGames(day);
+  const extraTime = match.etMinutes ? t("matchDay.extraTimeHalves", { minutes: match.etMinutes }) : undefined;
   return (
     <List>
-      <ListRow
-        icon={Calendar}
-        title={formatInstant(match.startsAt, team.timeZone)}
-        subtitle={zoneNote(team.timeZone)}
-      />
-      <ListRow icon={Timer} title={t(`matches.detail.${match.format}`, { minutes: match.periodMinutes })} />
-      {venue && <ListRow icon={MapPin} title={venue.name} subtitle={venue.address} />}
-      {venue && (
-        <Column padding="md">
-          <OpenInMap venue={venue} />
-        </Column>
+      {games.length > 1 && (
+        <ListRow
+          icon={Calendar}
+          title={t("matchDay.wholeDay")}
+          subtitle={dayInWords(games)}
+          onPress={() => router.push(`/day/${day}`)}
+        />
       )}
+      <ListRow icon={Timer} title={lengthText(match)} subtitle={extraTime} />
     </List>
   );
 }

@@ -1,58 +1,161 @@
-import { useCanEdit, useTeam } from "@ysr/client";
-import { awaitsScore, type LoggedMatch } from "@ysr/rules";
-import { Badge, Button, Card, Heading, Row, Text } from "@ysr/ui";
-import { router } from "expo-router";
+import { useTeam } from "@ysr/client";
+import type { LoggedMatch, Result } from "@ysr/rules";
+import { Avatar, Badge, Column, Heading, Icon, readAsOne, Row, StatTile, Text } from "@ysr/ui";
+import Football from "lucide-react-native/icons/football";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { useNow } from "../../common/useNow";
-import { noScoreLabel, outcomeTones, resultInWords, resultName, typeName } from "../../results/words";
+import { useScorers } from "../../results/useScorers";
+import {
+  competitionText,
+  goalsText,
+  homeOrAwayName,
+  kickOffText,
+  noScoreLabel,
+  outcomeTones,
+  resultInWords,
+  resultName,
+  scoreText,
+  typeName,
+  zoneNote,
+} from "../../results/words";
+import { EnterScore, useAsksForScore } from "../EnterScore";
+import { MatchCard } from "../MatchCard";
+import { Placing } from "./Placing";
 
-function Goals({ goals }: { goals: number | undefined }): ReactNode {
+interface PartProps {
+  entry: LoggedMatch;
+}
+
+const stages = ["regulation", "extraTime", "shootOut"] as const;
+const teamName = { variant: "strong", color: "on-navy", flex: 1, minWidth: 0 } as const;
+
+function Occasion({ entry: { match, timeZone } }: PartProps): ReactNode {
+  const competition = competitionText(match);
+  const isToPlay = !match.status && match.goalsFor === null;
+  const note = match.hasTime ? zoneNote(timeZone) : isToPlay && t("matches.noTime");
   return (
-    <Text variant="display" color="on-navy" tabular>
-      {goals ?? "–"}
-    </Text>
+    <Column gap={6} alignItems="center">
+      <Row gap={6} flexWrap="wrap" justifyContent="center">
+        <Badge tone="navy">{typeName(match.type)}</Badge>
+        {match.homeOrAway && <Badge tone="navy">{homeOrAwayName(match.homeOrAway)}</Badge>}
+      </Row>
+      {competition ? (
+        <Text variant="strong" fontWeight="700" color="on-navy" textAlign="center" maxWidth="100%">
+          {competition}
+        </Text>
+      ) : null}
+      <Text variant="note" color="on-navy-muted" textAlign="center">
+        {kickOffText(match, timeZone)}
+      </Text>
+      {note ? (
+        <Text variant="caption" color="on-navy-muted" textAlign="center" marginTop={-4}>
+          {note}
+        </Text>
+      ) : null}
+    </Column>
   );
 }
 
-export function Scoreboard({ entry }: { entry: LoggedMatch }): ReactNode {
-  const { match, result } = entry;
-  const team = useTeam();
-  const canEdit = useCanEdit();
+/** An initial stands for the club's crest. */
+function Crest({ name, isOurs = false }: { name: string; isOurs?: boolean }): ReactNode {
+  const [initial = ""] = name;
+  return (
+    <Column aria-hidden>
+      <Avatar size={52} tone={isOurs ? "accent" : "navy"} text={initial.toUpperCase()} />
+    </Column>
+  );
+}
+
+function Score({ entry }: PartProps): ReactNode {
+  const { result } = entry;
   const now = useNow();
   return (
-    <Card variant="navy" gap="sm">
-      <Row gap="sm" justifyContent="space-between" flexWrap="wrap">
-        <Badge tone="navy">{typeName(match.type)}</Badge>
-        {result ? (
-          <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>
-        ) : (
-          <Badge>{noScoreLabel(entry, now)}</Badge>
-        )}
-      </Row>
-      <Row gap="md">
-        <Text variant="figure" color="on-navy" flex={1} minWidth={0}>
-          {team.name}
-        </Text>
-        <Goals goals={result?.goals.for} />
-      </Row>
-      <Row gap="md">
-        <Heading variant="figure" color="on-navy" flex={1} minWidth={0}>
-          {match.opponent}
-        </Heading>
-        <Goals goals={result?.goals.against} />
-      </Row>
-      {awaitsScore(entry, now) ? (
-        canEdit && (
-          <Button variant="secondary" onPress={() => router.push(`/match/${match.id}/edit`)}>
-            {t("matches.enterScore")}
-          </Button>
-        )
+    <Column flex={1} gap="xs" alignItems="center">
+      {result ? (
+        <Column role="img" aria-label={resultInWords(result)} {...readAsOne}>
+          <Text variant="display" fontSize={40} color="on-navy" tabular unbroken maxFontSizeMultiplier={1.2}>
+            {goalsText(result)}
+          </Text>
+        </Column>
       ) : (
-        <Text variant="label" color="on-navy-muted">
-          {result ? resultInWords(result) : t("matches.detail.notCounted")}
+        <Text variant="title" color="on-navy-muted">
+          {t("matchDay.versus")}
         </Text>
       )}
-    </Card>
+      {result ? (
+        <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>
+      ) : (
+        <Badge>{noScoreLabel(entry, now)}</Badge>
+      )}
+    </Column>
+  );
+}
+
+function Scorers({ entry }: PartProps): ReactNode {
+  const scorers = useScorers(entry);
+  if (scorers === "") return null;
+  return (
+    <Row gap={6} alignItems="flex-start" marginTop={-4}>
+      <Column role="img" aria-label={t("matchDay.scorers")} marginTop={2} {...readAsOne}>
+        <Icon icon={Football} size={15} color="on-navy-muted" />
+      </Column>
+      <Text variant="small" color="on-navy-muted" flex={1}>
+        {scorers}
+      </Text>
+    </Row>
+  );
+}
+
+/** Nothing for a match that ended in regulation time. */
+function Stages({ result }: { result: Result }): ReactNode {
+  if (!result.extraTime && !result.shootOut) return null;
+  return (
+    <Row flexWrap="wrap" borderRadius="md" backgroundColor="navy-tint">
+      {stages.map((stage) => {
+        const score = result[stage];
+        return (
+          score && (
+            <StatTile key={stage} onNavy label={t(`matches.stages.${stage}`)} value={scoreText(score)} />
+          )
+        );
+      })}
+    </Row>
+  );
+}
+
+/** The match's story, told once: the occasion, the score and who scored. */
+export function Scoreboard({ entry }: PartProps): ReactNode {
+  const { match, result } = entry;
+  const team = useTeam();
+  const asksForScore = useAsksForScore(entry);
+  return (
+    <MatchCard venueId={match.venueId} showsAddress>
+      <Column gap="md" padding="lg">
+        <Occasion entry={entry} />
+        <Column gap={6}>
+          <Row gap="xs">
+            <Crest name={team.name} isOurs />
+            <Score entry={entry} />
+            <Crest name={match.opponent} />
+          </Row>
+          <Row gap="lg" alignItems="flex-start">
+            <Text {...teamName}>{team.name}</Text>
+            <Heading {...teamName} textAlign="right">
+              {match.opponent}
+            </Heading>
+          </Row>
+        </Column>
+        <Scorers entry={entry} />
+        {result && <Stages result={result} />}
+        {match.placing ? <Placing placing={match.placing} /> : null}
+        {asksForScore && <EnterScore entry={entry} aria-label={t("matches.enterScore")} />}
+        {!match.recordResult && (
+          <Text variant="note" color="on-navy-muted" textAlign="center">
+            {t("matches.detail.notCounted")}
+          </Text>
+        )}
+      </Column>
+    </MatchCard>
   );
 }

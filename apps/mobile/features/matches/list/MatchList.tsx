@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useMatchLog, useSyncMarks } from "@ysr/client";
-import { matchTest } from "@ysr/rules";
-import { Button, Heading, listPadding } from "@ysr/ui";
+import { useMatchLog, useSyncMarks, useTeam } from "@ysr/client";
+import { matchTest, toWallTime } from "@ysr/rules";
+import { listPadding } from "@ysr/ui";
 import {
   type ReactElement,
   type ReactNode,
@@ -11,13 +11,11 @@ import {
   useRef,
   useState,
 } from "react";
-import { t } from "@/locales";
-import { formatDay } from "../../common/dates";
 import { useMatchSearch } from "../../videos/search";
 import { useNow } from "../../common/useNow";
-import type { Criteria } from "./ListFilters";
-import { MatchRow } from "./MatchRow";
+import { ListEntry } from "./ListEntry";
 import { type ListItem, listItems } from "./rows";
+import type { Criteria } from "./useListFilters";
 
 interface MatchListProps {
   criteria: Criteria;
@@ -36,44 +34,27 @@ const showsNewRows = { disabled: true };
 export function MatchList({ criteria, empty }: MatchListProps): ReactNode {
   const log = useMatchLog();
   const now = useNow();
+  const today = toWallTime(now, useTeam().timeZone).day;
   const marks = useSyncMarks();
   const { isFound, lineOf } = useMatchSearch(criteria.query, criteria.onlyWithVideos);
-  const [allFixtures, setAllFixtures] = useState(false);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isSeeking = criteria.query.trim() !== "" || criteria.competition !== undefined;
+  const allFixtures = isUnfolded || isSeeking;
   const [scrolled, setScrolled] = useState({ criteria, rows: FIRST_ROWS });
   const rows = scrolled.criteria === criteria ? scrolled.rows : FIRST_ROWS;
   const { items, hasMore } = useMemo(() => {
     const passes = matchTest(criteria);
-    return listItems(log, (entry) => passes(entry) && isFound(entry), { now, allFixtures, rows });
-  }, [log, criteria, isFound, now, allFixtures, rows]);
+    return listItems(log, (entry) => passes(entry) && isFound(entry), { now, today, allFixtures, rows });
+  }, [log, criteria, isFound, now, today, allFixtures, rows]);
   // New criteria first redraw only the rows in the window, and then those ready for a scroll.
   const drawDistance = useDeferredValue<Criteria | null>(criteria, null) === criteria ? 250 : 0;
   const list = useRef<FlashListRef<ListItem>>(null);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [criteria]);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    if (item.kind === "match") {
-      return (
-        <MatchRow
-          entry={item.entry}
-          upcoming={item.upcoming}
-          mark={marks.get(item.key)}
-          found={lineOf(item.entry)}
-        />
-      );
-    }
-    if (item.kind === "allUpcoming") {
-      return (
-        <Button variant="ghost" compact onPress={() => setAllFixtures(true)}>
-          {t("matches.list.allUpcoming", { count: item.count })}
-        </Button>
-      );
-    }
-    return (
-      <Heading variant="label" color="muted" paddingTop="xs" paddingBottom="sm">
-        {item.kind === "month" ? formatDay(item.day, "monthAndYear") : t("matches.upcoming")}
-      </Heading>
-    );
-  }
+  const fold = isSeeking ? undefined : { isOpen: isUnfolded, toggle: () => setUnfolded(!isUnfolded) };
+  const renderItem = ({ item }: { item: ListItem }): ReactElement => (
+    <ListEntry {...{ item, today, marks, lineOf, fold }} />
+  );
   return (
     <FlashList
       ref={list}

@@ -1,64 +1,60 @@
-import { type SyncMark, useCanEdit, useRecordsUnder } from "@ysr/client";
-import { awaitsScore, type LoggedMatch } from "@ysr/rules";
-import { Badge, Button, Column, Row, Text } from "@ysr/ui";
-import { router } from "expo-router";
+import { type SyncMark, useRecordsUnder } from "@ysr/client";
+import type { LoggedMatch } from "@ysr/rules";
+import { type Glyph, Icon, type Place, Row, Text } from "@ysr/ui";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import Video from "lucide-react-native/icons/video";
 import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
-import { useNow } from "../../common/useNow";
 import { SyncBadge } from "../../record-status/SyncBadge";
-import { MatchCard } from "../../results/MatchCard";
+import { ResultRow } from "../../results/ResultRow";
+import { EnterScore, useAsksForScore } from "../EnterScore";
 
 interface MatchRowProps {
   entry: LoggedMatch;
-  upcoming: boolean;
+  when: string;
+  place: Place;
   mark: SyncMark | undefined;
   /** The text that a search found in this match. */
-  found: string | null;
+  found?: string | null;
 }
 
-export const MatchRow = memo(function MatchRow({ entry, upcoming, mark, found }: MatchRowProps): ReactNode {
-  const { match } = entry;
-  const now = useNow();
-  const videos = useRecordsUnder("video", match.id).length;
-  const canEdit = useCanEdit();
-  const hasMemo = match.memo.trim() !== "";
+function Mark({ icon, label }: { icon: Glyph; label: string }): ReactNode {
   return (
-    <Column gap="xs" paddingBottom="md">
-      <MatchCard entry={entry} shortDate={!upcoming}>
-        {found ? (
-          <Text variant="note" color="on-navy" numberOfLines={2} textAlign="left">
-            {found}
-          </Text>
-        ) : null}
-        {(videos > 0 || hasMemo || mark) && (
-          <Row gap={6} flexWrap="wrap">
-            {videos > 0 && (
-              <Badge tone="navy" icon={Video}>
-                {t("matches.list.videos", { count: videos })}
-              </Badge>
-            )}
-            {hasMemo && (
-              <Badge tone="navy" icon={StickyNote}>
-                {t("matches.list.memo")}
-              </Badge>
-            )}
-            <SyncBadge mark={mark} />
-          </Row>
-        )}
-      </MatchCard>
-      {canEdit && awaitsScore(entry, now) && (
-        <Button
-          variant="secondary"
-          compact
-          borderRadius="lg"
-          aria-label={t("matches.enterScoreAgainst", { opponent: match.opponent })}
-          onPress={() => router.push(`/match/${match.id}/edit`)}
-        >
-          {t("matches.enterScore")}
-        </Button>
-      )}
-    </Column>
+    <Row role="img" aria-label={label}>
+      <Icon icon={icon} size={15} />
+    </Row>
+  );
+}
+
+/** A result row with what the match holds, whether it has been sent, and a way to enter a missing score. */
+export const MatchRow = memo(function MatchRow({
+  entry,
+  when,
+  place,
+  mark,
+  found,
+}: MatchRowProps): ReactNode {
+  const { match } = entry;
+  const asksForScore = useAsksForScore(entry);
+  const videos = useRecordsUnder("video", match.id).length;
+  const hasMemo = match.memo.trim() !== "";
+  const marks = (videos > 0 || hasMemo || mark) && (
+    <Row gap={6} marginLeft="auto" maxWidth="100%">
+      {videos > 0 && <Mark icon={Video} label={t("matches.list.videos", { count: videos })} />}
+      {hasMemo && <Mark icon={StickyNote} label={t("matches.list.memo")} />}
+      <SyncBadge mark={mark} />
+    </Row>
+  );
+  const action = asksForScore && (
+    <EnterScore entry={entry} paddingHorizontal={10} marginRight="sm" maxWidth="42%" />
+  );
+  return (
+    <ResultRow {...{ entry, when, place, marks, action }}>
+      {found ? (
+        <Text variant="note" numberOfLines={2}>
+          {found}
+        </Text>
+      ) : null}
+    </ResultRow>
   );
 });

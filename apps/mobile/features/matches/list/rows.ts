@@ -1,54 +1,96 @@
-import { isUpcoming, type LoggedMatch } from "@ysr/rules";
+import { awaitsScore, groupBy, isUpcoming, type LoggedMatch, matchMinutes } from "@ysr/rules";
+import type { Place } from "@ysr/ui";
 
 export type ListItem =
-  | { kind: "upcoming"; key: string }
-  | { kind: "allUpcoming"; key: string; count: number }
+  | { kind: "upcoming"; key: string; next: LoggedMatch | undefined; count: number; isFoldable: boolean }
+  | { kind: "next"; key: string; entry: LoggedMatch }
   | { kind: "month"; key: string; day: string }
-  | { kind: "match"; key: string; entry: LoggedMatch; upcoming: boolean };
+  | { kind: "day"; key: string; day: string; games: readonly LoggedMatch[] }
+  | { kind: "match"; key: string; entry: LoggedMatch; place: Place };
 
-const FIXTURES_AT_FIRST = 2;
+const CALLED_OFF_AT_FIRST = 2;
+/** For breaks and a late start. */
+const OVERRUN_MINUTES = 30;
 
-function fixtureItems(soonestFirst: readonly LoggedMatch[], showAll: boolean): ListItem[] {
-  if (soonestFirst.length === 0) return [];
-  const shown = showAll ? soonestFirst : soonestFirst.slice(0, FIXTURES_AT_FIRST);
-  const items: ListItem[] = [{ kind: "upcoming", key: "upcoming" }];
-  for (const entry of shown) items.push({ kind: "match", key: entry.match.id, entry, upcoming: true });
-  if (shown.length < soonestFirst.length)
-    items.push({ kind: "allUpcoming", key: "all", count: soonestFirst.length });
-  return items;
+/** A match keeps the top of the list while it is being played. */
+function isStillToEnd(entry: LoggedMatch, now: number): boolean {
+  if (isUpcoming(entry, now)) return true;
+  const { match } = entry;
+  return (
+    awaitsScore(entry, now) &&
+    now < Date.parse(match.startsAt) + (matchMinutes(match) + OVERRUN_MINUTES) * 60_000
+  );
+}
+
+/** One day's games share a card. The next match counts among them, but has a card of its own. */
+function dayItems(day: string, games: readonly LoggedMatch[], next: LoggedMatch | undefined): ListItem[] {
+  const rows = games.filter((entry) => entry !== next);
+  const item = (entry: LoggedMatch, place: Place): ListItem => ({
+    kind: "match",
+    key: entry.match.id,
+    entry,
+    place,
+  });
+  if (games.length === 1) return rows.map((entry) => item(entry, "alone"));
+  return [
+    { kind: "day", key: `${day} ${games[0]?.match.id}`, day, games },
+    ...rows.map((entry) => item(entry, entry === rows.at(-1) ? "last" : "middle")),
+  ];
+}
+
+function daysOf(entries: readonly LoggedMatch[], next: LoggedMatch | undefined): ListItem[] {
+  return [...groupBy(entries, (entry) => entry.day)].flatMap(([day, games]) => dayItems(day, games, next));
+}
+
+/** Folded, it shows the next match and what was called off before it, since a parent needs to know that too. */
+function fixtureItems(
+  ahead: readonly LoggedMatch[],
+  next: LoggedMatch | undefined,
+  unfolded: boolean,
+): ListItem[] {
+  if (!next && ahead.length === 0) return [];
+  const others = ahead.filter((entry) => entry !== next);
+  const calledOff = others
+    .filter(({ match }) => !next || match.startsAt < next.match.startsAt)
+    .slice(0, CALLED_OFF_AT_FIRST);
+  const count = others.length + (next ? 1 : 0);
+  const items: ListItem[] = [
+    { kind: "upcoming", key: "upcoming", next, count, isFoldable: calledOff.length < others.length },
+  ];
+  if (next) items.push({ kind: "next", key: "next", entry: next });
+  return items.concat(daysOf(unfolded ? ahead : calledOff, next));
 }
 
 interface Extent {
   now: number;
+  today: string;
   allFixtures: boolean;
-  /** How many rows of past matches to give. The log is read no further than they need. */
+  /** About how many matches up to today to give. The log is read no further than they need. */
   rows: number;
 }
 
-/** The next fixtures, then the matches played, newest first under their months. */
+/** The next match and the fixtures after today, then everything else, newest first under its months. */
 export function listItems(
   log: readonly LoggedMatch[],
   isListed: (entry: LoggedMatch) => boolean,
-  { now, allFixtures, rows }: Extent,
+  { now, today, allFixtures, rows }: Extent,
 ): { items: ListItem[]; hasMore: boolean } {
-  const fixtures: LoggedMatch[] = [];
-  const played: ListItem[] = [];
-  let month: string | undefined;
+  const ahead: LoggedMatch[] = [];
+  const past: LoggedMatch[] = [];
+  let next: LoggedMatch | undefined;
   let hasMore = false;
   for (const entry of log) {
     if (!isListed(entry)) continue;
-    if (isUpcoming(entry, now)) {
-      fixtures.push(entry);
-      continue;
-    }
-    // Every fixture lies before the first match that has kicked off.
-    hasMore = played.length >= rows && Date.parse(entry.match.startsAt) <= now;
+    hasMore = past.length >= rows && entry.day < today && entry.day !== past.at(-1)?.day;
     if (hasMore) break;
-    if (month === undefined || !entry.day.startsWith(month)) {
-      month = entry.day.slice(0, 7);
-      played.push({ kind: "month", key: month, day: entry.day });
-    }
-    played.push({ kind: "match", key: entry.match.id, entry, upcoming: false });
+    if (isStillToEnd(entry, now)) next = entry;
+    (entry.day > today && !entry.result ? ahead : past).push(entry);
   }
-  return { items: [...fixtureItems(fixtures.reverse(), allFixtures), ...played], hasMore };
+  const months = [...groupBy(past, (entry) => entry.day.slice(0, 7))].flatMap(
+    ([month, entries]): ListItem[] => {
+      const days = daysOf(entries, next);
+      return days.length === 0 ? [] : [{ kind: "month", key: month, day: `${month}-01` }, ...days];
+    },
+  );
+  return { items: [...fixtureItems(ahead.reverse(), next, allFixtures), ...months], hasMore };
 }

@@ -27,9 +27,11 @@ interface TotalsTableProps {
   label: string;
   lines: readonly PlayerLine[];
   figures: readonly PlayerFigure[];
+  /** For one match, where most figures are 0 and would hide the few that are not. */
+  blankZeros?: boolean;
 }
 
-export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactNode {
+export function TotalsTable({ label, lines, figures, blankZeros }: TotalsTableProps): ReactNode {
   const columns: TableColumn<PlayerLine>[] = [
     {
       key: "player",
@@ -44,7 +46,7 @@ export function TotalsTable({ label, lines, figures }: TotalsTableProps): ReactN
       title: t(`players.short.${figure}`),
       label: t(`players.figures.${figure}`),
       width: Math.max(figures.length > 4 ? 31 : 44, headingWidth(t(`players.short.${figure}`))),
-      render: (line) => line[figure],
+      render: (line) => (blankZeros && line[figure] === 0 ? "" : line[figure]),
       compare: (a, b) => a[figure] - b[figure],
     })),
   ];

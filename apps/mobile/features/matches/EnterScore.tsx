@@ -1,0 +1,30 @@
+import { useCanEdit } from "@ysr/client";
+import { awaitsScore, type LoggedMatch } from "@ysr/rules";
+import { Button, type ButtonProps } from "@ysr/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { useNow } from "../common/useNow";
+
+/** Whether to offer `EnterScore`: from the match's day on, and never to a viewer. */
+export function useAsksForScore(entry: LoggedMatch): boolean {
+  const now = useNow();
+  return useCanEdit() && awaitsScore(entry, now);
+}
+
+export function EnterScore({
+  entry: { match },
+  ...look
+}: { entry: LoggedMatch } & Omit<ButtonProps, "children">): ReactNode {
+  return (
+    <Button
+      variant="secondary"
+      compact
+      aria-label={t("matches.enterScoreAgainst", { opponent: match.opponent })}
+      onPress={() => router.push(`/match/${match.id}/edit`)}
+      {...look}
+    >
+      {t("matches.enterScore")}
+    </Button>
+  );
+}

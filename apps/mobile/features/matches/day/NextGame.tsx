@@ -1,0 +1,20 @@
+import { Button, type ButtonProps } from "@ysr/ui";
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { formatDay } from "../../common/dates";
+
+/** Opens the form on the game after the day's last. */
+export function NextGame({ day, ...look }: { day: string } & Omit<ButtonProps, "children">): ReactNode {
+  return (
+    <Button
+      icon={Plus}
+      aria-label={t("matchDay.nextGameOn", { day: formatDay(day, "short") })}
+      onPress={() => router.push(`/match/new?day=${day}&next=1`)}
+      {...look}
+    >
+      {t("matchDay.nextGame")}
+    </Button>
+  );
+}
