@@ -26,6 +26,7 @@ test("the keyboard reaches the add button before the rows, and returns to a shee
 }) => {
   await team.addMatch({ goalsFor: 3, goalsAgainst: 1 });
   await open();
+  await page.getByRole("button", { name: "Filters" }).press("Enter");
   await page.getByRole("checkbox", { name: "With videos" }).focus();
   await page.keyboard.press("Tab");
   await expect(page.getByRole("button", { name: "Add match" })).toBeFocused();

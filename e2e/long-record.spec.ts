@@ -32,6 +32,7 @@ test("the list scrolls to its oldest match, finds it, and keeps its place under 
   await page.getByRole("button", { name: "Back" }).click();
   await expect(oldest).toBeInViewport();
 
+  await page.getByRole("button", { name: "Search" }).click();
   await page.getByRole("searchbox").fill("club 10");
   await expect(card(page, "Club 110")).toBeInViewport();
   await expect(oldest).toBeHidden();

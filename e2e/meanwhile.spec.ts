@@ -15,7 +15,7 @@ test("an old draft shows the score that was saved since, and can give way to it"
   await button(page, "Increase Our goals").click();
   await page.goto(`/match/${id}`);
   await owner.patch(`/teams/${team.id}/matches/${id}`, { updatedAt, goalsFor: 3, goalsAgainst: 2 });
-  await expect(page.getByText("Won 3–2")).toBeVisible();
+  await expect(page.getByRole("img", { name: "Won 3–2" })).toBeVisible();
 
   await button(page, "Edit match").click();
   await expect(page.getByText(/Saving replaces it/)).toContainText("Result: Won 3–2");

@@ -34,7 +34,7 @@ test("check 8: on at 5 in a 15-minute match is 10 minutes, also in Stats", async
   await expect(page.getByText("Goals entered: 1, but the team scored 0.")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Save").click();
-  await expect(cells(page, "Player stats", "Aoi")).toHaveText(["7 Aoi", "1", "0", "0", "10"]);
+  await expect(cells(page, "Player stats", "Aoi")).toHaveText(["7 Aoi", "1", "", "", "10"]);
 
   await button(page, "Back").click();
   await page.getByRole("tab", { name: "Stats" }).click();
@@ -119,7 +119,7 @@ test("a coach's minutes and a parent's goal for one child both survive", async (
   await button(parent, "Save").click();
   await button(page, "Save").click();
   for (const device of [page, parent]) {
-    await expect(cells(device, "Player stats", "Aoi")).toHaveText(["Aoi", "1", "0", "0", "13"]);
+    await expect(cells(device, "Player stats", "Aoi")).toHaveText(["Aoi", "1", "", "", "13"]);
   }
 });
 
