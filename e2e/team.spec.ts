@@ -50,8 +50,9 @@ test("the owner edits the team, removes a member, renews the code and deletes th
   await expect(page.getByText("regrouped into the new seasons")).toBeVisible();
   await press(page, "Time zone: UTC");
   await page.getByRole("searchbox").fill(" new york ");
-  await expect(page.getByRole("radio")).toHaveText(["America/New York"]);
-  await page.getByRole("radio").click();
+  const zones = page.getByRole("dialog").getByRole("radio");
+  await expect(zones).toHaveText(["America/New York"]);
+  await zones.click();
   await expect(page.getByText("kick-off time in the new zone")).toBeVisible();
   await press(page, "Save");
   await expect(page.getByRole("dialog")).toHaveCount(0);
