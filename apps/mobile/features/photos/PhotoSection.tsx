@@ -13,9 +13,10 @@ export function PhotoSection({ matchId }: { matchId: string }): ReactNode {
   const adder = useAddPhotos(matchId, photos.length);
   const canEdit = useCanEdit();
   const isFamily = usePlan() === "family";
-  const used = isFamily
-    ? t("photos.used", { used: photos.length, most: inputLimits.photosPerMatch })
-    : undefined;
+  const used =
+    isFamily && canEdit
+      ? t("photos.used", { used: photos.length, most: inputLimits.photosPerMatch })
+      : undefined;
   return (
     <Section
       title={t("photos.title")}
