@@ -83,6 +83,7 @@ const table = {
   "GET /matches/:id/videos": [readers],
   "POST /matches/:id/videos": [members, () => ({ url: "https://vimeo.com/1234" })],
   "GET /matches/:id/history": [readers],
+  "GET /matches/:id/log": [readers],
   "GET /matches/:id/stats": [readers],
   "PUT /matches/:id/stats": [members, () => ({ rows: [] })],
   "GET /matches/:id/photos": [readers],

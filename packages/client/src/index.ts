@@ -9,6 +9,7 @@ export * from "./calls/server";
 export * from "./calls/team-admin";
 export { unsentVersion } from "./copy/overlay";
 export type { TableView } from "./copy/table";
+export * from "./hooks/live";
 export { PauseWhile, usePause } from "./hooks/pause";
 export * from "./hooks/queue";
 export * from "./hooks/records";

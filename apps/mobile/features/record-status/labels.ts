@@ -8,6 +8,7 @@ export const kindLabels = {
   photo: "sync.kinds.photo",
   clubHistory: "profile.clubHistory.title",
   trainingCentre: "profile.trainingCentre.title",
+  moment: "sync.kinds.moment",
   stat: "players.stats",
 } as const;
 

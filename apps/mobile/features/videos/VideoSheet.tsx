@@ -86,7 +86,7 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
     await editor.save({
       kind: "video",
       from: current && from,
-      to: { ...typed, matchId, sortOrder } satisfies EveryField<"video">,
+      to: { ...typed, matchId, sortOrder, kickOffs: from?.kickOffs ?? [] } satisfies EveryField<"video">,
       isReviewed: true,
     });
     if (video && !current) await editor.discard(editor.refusedSaves("video", video.id));

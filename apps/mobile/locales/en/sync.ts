@@ -66,6 +66,6 @@ export const sync = {
     delete: "{{kind}} deleted",
     restore: "{{kind}} restored",
   },
-  kinds: { video: "Video link", photo: "Photo" },
+  kinds: { moment: "Moment", video: "Video link", photo: "Photo" },
   fields: { result: "Result", title: "Title", order: "Order", note: "Note" },
 };

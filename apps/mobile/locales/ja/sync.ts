@@ -68,6 +68,6 @@ export const sync: Translation<"sync"> = {
     delete: "{{kind}}の削除",
     restore: "{{kind}}の復元",
   },
-  kinds: { video: "動画リンク", photo: "写真" },
+  kinds: { moment: "できごと", video: "動画リンク", photo: "写真" },
   fields: { result: "結果", title: "タイトル", order: "並び順", note: "メモ" },
 };

@@ -35,6 +35,7 @@ const order: Record<keyof Tables, true> = {
   photos: true,
   clubHistory: true,
   trainingCentres: true,
+  moments: true,
   stats: true,
 };
 

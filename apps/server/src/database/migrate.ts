@@ -16,6 +16,7 @@ import * as matchDays from "./migrations/20270110061714-match-days";
 import * as bin from "./migrations/20270110061833-bin";
 import * as history from "./migrations/20270110062704-history";
 import * as recoveryCodes from "./migrations/20270110062705-recovery-codes";
+import * as moments from "./migrations/20270110062753-moments";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -37,6 +38,7 @@ export const migrations: Record<string, Migration> = {
   "20270110061833-bin": bin,
   "20270110062704-history": history,
   "20270110062705-recovery-codes": recoveryCodes,
+  "20270110062753-moments": moments,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

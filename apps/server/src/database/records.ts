@@ -22,10 +22,15 @@ const storage: Record<Kind, Storage> = {
   },
   venue: { table: "venues" },
   player: { table: "players", booleans: ["archived"] },
-  video: { table: "videos", orderBy: ["sortOrder"] },
+  video: { table: "videos", orderBy: ["sortOrder"], lists: ["kickOffs"] },
   photo: { table: "photos", orderBy: ["sortOrder"] },
   clubHistory: { table: "clubHistory", orderBy: ["fromDate"] },
   trainingCentre: { table: "trainingCentres", orderBy: ["year"] },
+  moment: {
+    table: "moments",
+    booleans: ["extraTime", "ownGoal", "separate", "scored"],
+    lists: ["onIds", "offIds"],
+  },
   stat: { table: "stats", lists: ["periods"] },
 };
 
@@ -111,15 +116,15 @@ export async function listRecords<K extends Kind>(
   return toRecords(kind, await inListOrder(select(db, kind, where), kind, paging).execute());
 }
 
-/** How many of the team's records of a kind, other than `id`, meet all the conditions. */
+/** How many of these records, other than `id`, meet all the conditions. */
 export async function countOthers(
   db: Db,
   kind: Kind,
-  teamId: string,
+  where: Where,
   id: string,
-  conditions: readonly Condition[],
+  conditions: readonly Condition[] = [],
 ): Promise<number> {
-  let query = matching(db, kind, { teamId }).where("id", "!=", id);
+  let query = matching(db, kind, where).where("id", "!=", id);
   for (const condition of conditions) {
     const { field } = condition;
     query = query.where((row) =>

@@ -140,6 +140,7 @@ export interface Tables {
   photos: Row<Records["photo"]>;
   clubHistory: Row<Records["clubHistory"]>;
   trainingCentres: Row<Records["trainingCentre"]>;
+  moments: Row<Records["moment"]>;
   stats: Row<Records["stat"]>;
 }
 

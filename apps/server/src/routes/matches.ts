@@ -6,6 +6,7 @@ import { readJson } from "../middleware/body";
 import { answer, type AppEnv, type Call, idParam, memberOf, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
 import { listHistory } from "../services/history/list";
+import { readLog } from "../services/live-log";
 import { listStats, saveStats } from "../services/records/stats";
 import { createRecord, requireRecord } from "../services/records/write";
 import { readQuery, wholeNumber } from "./query";
@@ -33,6 +34,7 @@ export function matchRoutes(parts: Parts): Routes {
       return answer(c, video && withSite(video), 201);
     })
     .get("/history", async (c) => c.json(await listHistory(db, await matchOf(c), readQuery(c, historyQuery))))
+    .get("/log", async (c) => c.json(await readLog(db, c.get("teamId"), idParam(c, "id"))))
     .get("/stats", async (c) => c.json(await listStats(db, await matchOf(c))))
     .put("/stats", async (c) =>
       answer(c, await saveStats(parts, memberOf(c), idParam(c, "id"), await readJson(c))),

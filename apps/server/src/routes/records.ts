@@ -50,7 +50,8 @@ export function recordRoutes(parts: Parts): Routes {
     .get("/changes", compress(), async (c) => {
       const position = readPosition(c);
       await noticeRewind(parts, c.get("teamId"), position);
-      return c.json(await readChanges(parts, c.get("teamId"), c.get("session").userId, position.since));
+      const page = await readChanges(parts, c.get("teamId"), c.get("session").userId, position.since);
+      return c.json(c.req.query("clock") ? { ...page, now: new Date(parts.clock()).toISOString() } : page);
     })
     .get("/statistics", async (c) =>
       c.json(await readStatistics(parts, c.get("teamId"), readQuery(c, matchFilter))),

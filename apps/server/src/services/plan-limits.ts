@@ -20,6 +20,7 @@ export async function enforcePlan<K extends Kind>(
   if (!place) return;
   const allowed = freeLimits[place.limit];
   const isFull =
-    allowed === 0 || (await countOthers(write.trx, kind, write.team.id, id, place.among)) >= allowed;
+    allowed === 0 ||
+    (await countOthers(write.trx, kind, { teamId: write.team.id }, id, place.among)) >= allowed;
   if (isFull) throw beyondFreePlan(place.limit);
 }

@@ -49,6 +49,7 @@ export const samples = {
   venues: { name: "River Ground" },
   players: { name: "Aoi", position: "MF" },
   videos: { url: "https://youtu.be/abcdefghijk", sortOrder: 0 },
+  moments: { type: "highlight", phone: "coach" },
   "club-history": { club: "Kita SC", fromDate: "2024-04-01" },
   "training-centres": { year: 2025, level: "District" },
 };

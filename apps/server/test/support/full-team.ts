@@ -12,6 +12,7 @@ export async function fullTeam(server) {
   const shootOut = { goalsFor: 1, goalsAgainst: 1, hasPk: true, pkFor: 1, pkAgainst: 0, kicks };
   const match = await team.add("matches", { venueId: venue.id, memo: "Two\nlines", ...shootOut });
   await team.add("videos", { matchId: match.id });
+  await team.add("moments", { matchId: match.id, playerId, note: "Great run" });
   await team.add("club-history", { playerId });
   await team.add("training-centres", { playerId });
   await team.putStats(match, [

@@ -24,6 +24,7 @@ export interface TeamLayout {
   queue: string;
   notices: string;
   acknowledged: string;
+  recorder: string;
   drafts: string;
 }
 
@@ -54,6 +55,7 @@ export function teamLayout(userId: string, teamId: string): TeamLayout {
     queue: area("queue"),
     notices: area("notices"),
     acknowledged: area("acknowledged"),
+    recorder: area("recorder"),
     drafts: area("drafts"),
   };
 }

@@ -16,6 +16,7 @@ export interface FollowerParts {
   teamId: string;
   copy: LocalCopy;
   onChange(): void;
+  onServerTime(time: string | undefined, askedAt: number): Promise<void>;
   onReconnected(): void;
   onRemoved(): void;
 }
@@ -115,11 +116,13 @@ export class Follower {
   private async followFeed(): Promise<void> {
     const { api, copy, teamId } = this.parts;
     for (let since = copy.cursor?.revision ?? 0; ;) {
+      const askedAt = Date.now();
       const page = await api<ChangePage>(
         "GET",
-        `/teams/${teamId}/changes?${positionQuery(copy.cursor, since)}`,
+        `/teams/${teamId}/changes?clock=1&${positionQuery(copy.cursor, since)}`,
       );
       if (this.stopped) return;
+      await this.parts.onServerTime(page.now, askedAt);
       if (since > 0 && page.epoch !== copy.cursor?.epoch) {
         since = 0;
         continue;

@@ -15,6 +15,7 @@ import { teamLayout } from "../storage/layout";
 import { Shelf } from "../storage/shelf";
 import { Downloads } from "./downloads";
 import { Follower } from "./follower";
+import { Recorder } from "./recorder";
 import { Sender } from "./sender";
 
 export interface SyncStatus {
@@ -55,6 +56,7 @@ export class OpenTeam {
   /** Half-filled forms, by a name of the form's choosing. */
   readonly drafts: Shelf<unknown>;
   readonly downloads: Downloads;
+  readonly recorder: Recorder;
   private readonly follower: Follower;
   private readonly sender: Sender;
   private readonly opened: Promise<void>;
@@ -79,6 +81,7 @@ export class OpenTeam {
     this.notices = new Shelf(store, layout.notices, onChange);
     this.acknowledged = new Shelf(store, layout.acknowledged);
     this.drafts = new Shelf(store, layout.drafts);
+    this.recorder = new Recorder(new Shelf(store, layout.recorder), platform.newId);
     this.downloads = new Downloads(id, this.copy, platform.photoFiles);
     const { copy, queue, notices } = this;
     const onRemoved = (): void => {
@@ -92,6 +95,7 @@ export class OpenTeam {
       teamId: id,
       copy,
       onChange,
+      onServerTime: (time, askedAt) => this.recorder.hear(time, askedAt),
       onReconnected: send,
       onRemoved,
     });
@@ -158,7 +162,13 @@ export class OpenTeam {
   }
 
   private async load(): Promise<void> {
-    await Promise.all([this.queue.load(), this.notices.load(), this.acknowledged.load(), this.drafts.load()]);
+    await Promise.all([
+      this.queue.load(),
+      this.notices.load(),
+      this.acknowledged.load(),
+      this.drafts.load(),
+      this.recorder.load(),
+    ]);
     await this.copy.load(() => this.publish());
   }
 

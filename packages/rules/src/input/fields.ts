@@ -67,6 +67,11 @@ export function list<Item extends z.ZodType>(
     .pipe(z.array(item, say(notAList)));
 }
 
+export const flag = z
+  .boolean(say("invalid"))
+  .nullish()
+  .transform((value) => value ?? false);
+
 export const id = z.guid(say("invalid")).toLowerCase();
 export const optionalId = id.nullish().transform((value) => value ?? null);
 
@@ -107,6 +112,7 @@ export function integer(min: number, max: number, problem: Problem): Field<numbe
 }
 
 export const optionalCount = optionalInteger(0, inputLimits.score, "countRange");
+export const videoSeconds = optionalInteger(0, inputLimits.videoSeconds, "invalid");
 export const year = integer(inputLimits.firstYear, inputLimits.lastYear, "yearRange");
 
 function isInYearRange(iso: string): boolean {

@@ -17,6 +17,8 @@ export const inputLimits = {
   kicks: 200,
   returnsPerPeriod: 20,
   videosPerMatch: 10,
+  videoSeconds: 999_999,
+  momentsPerMatch: 500,
   photosPerMatch: 20,
   members: 200,
   statRows: 200,

@@ -52,6 +52,7 @@ export const problems = {
   tooManyPhotos: `A match can have at most ${limits.photosPerMatch} photos`,
   tooManyWrites: `Send at most ${limits.writesPerRequest} writes at once`,
   tooManyRows: `Save at most ${limits.statRows} players' stats at once`,
+  tooManyMoments: `A match can have at most ${limits.momentsPerMatch} moments`,
   venueUnknown: "This venue no longer exists",
   playerUnknown: "This player no longer exists",
 } as const;

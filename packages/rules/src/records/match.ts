@@ -12,11 +12,6 @@ export const walkovers = ["walkoverWin", "walkoverLoss"] as const;
 export const matchStatuses = ["postponed", "cancelled", ...walkovers] as const;
 export const homeOrAwayValues = ["home", "away"] as const;
 
-const flag = z
-  .boolean(say("invalid"))
-  .nullish()
-  .transform((value) => value ?? false);
-
 const kickSchema = z.object({
   side: z.enum(["for", "against"], say("invalid")),
   scored: z.boolean(say("invalid")),
@@ -30,10 +25,10 @@ const resultSchema = z.object({
   recordResult: z.boolean(say("invalid")).default(true),
   goalsFor: field.optionalCount,
   goalsAgainst: field.optionalCount,
-  hasExtraTime: flag,
+  hasExtraTime: field.flag,
   etFor: field.optionalCount,
   etAgainst: field.optionalCount,
-  hasPk: flag,
+  hasPk: field.flag,
   pkFor: field.optionalCount,
   pkAgainst: field.optionalCount,
   kicks: field

@@ -5,6 +5,12 @@ import { inputLimits } from "../input/limits";
 import { parseVideoLink } from "../video/link";
 import type { Stored } from "./stored";
 
+const kickOffSchema = z.object({
+  period: field.integer(1, inputLimits.periods, "invalid"),
+  extraTime: field.flag,
+  seconds: field.integer(0, inputLimits.videoSeconds, "invalid"),
+});
+
 export const videoSchema = z.object({
   matchId: field.id,
   url: z
@@ -16,6 +22,11 @@ export const videoSchema = z.object({
   memo: field.memo,
   /** May be fractional, so that moving a link edits that link alone. */
   sortOrder: z.number(say("invalid")),
+  /** Where in the video each period that it shows begins. */
+  kickOffs: field
+    .list(kickOffSchema, inputLimits.periods + 2, "invalid")
+    .nullish()
+    .transform((kickOffs) => kickOffs ?? []),
 });
 
 export type VideoFields = z.output<typeof videoSchema>;

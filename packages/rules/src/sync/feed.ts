@@ -16,6 +16,8 @@ export interface ChangePage {
   revision: number;
   /** The team's newest revision. More pages follow while `revision` is below it. */
   latest: number;
+  /** The server's time, by which devices correct their own. Given when asked for with `clock=1`. */
+  now?: string;
   /** The last change of each record, oldest first. */
   changes: Change[];
 }

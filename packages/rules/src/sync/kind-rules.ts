@@ -2,6 +2,7 @@ import type * as z from "zod";
 import type { TeamCalendar } from "../football/time";
 import type { Problem } from "../input/problems";
 import type { Match, MatchFields } from "../records/match";
+import type { Moment, MomentFields } from "../records/moment";
 import type { Photo, PhotoFields } from "../records/photo";
 import type { PlanLimit } from "../records/plan";
 import type {
@@ -26,6 +27,7 @@ export interface Records {
   photo: Photo;
   clubHistory: ClubHistory;
   trainingCentre: TrainingCentre;
+  moment: Moment;
   stat: Stat;
 }
 
@@ -38,6 +40,7 @@ export interface Fields {
   photo: PhotoFields;
   clubHistory: ClubHistoryFields;
   trainingCentre: TrainingCentreFields;
+  moment: MomentFields;
   stat: StatFields;
 }
 
@@ -93,6 +96,8 @@ export interface KindRules<K extends Kind> {
 
   /** The server asks before it refuses invalid fields, so those may be missing. */
   place?: (fields: Partial<Fields[K]>, team: TeamCalendar) => Place<FieldName<K>> | null;
+  /** How many one parent can have, for a kind with too many for `checkAmong` to be given them all. */
+  mostUnderParent?: { count: number; problem: Problem };
   /** What is wrong with it beside the other records of its kind under its parent, by field. */
   checkAmong?: (fields: Fields[K], others: readonly Fields[K][]) => Record<string, Problem> | null;
 

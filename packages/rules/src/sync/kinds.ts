@@ -3,6 +3,7 @@ import { blankStat, fitPeriods } from "../football/playing-time";
 import { seasonBounds, seasonOf } from "../football/time";
 import { inputLimits } from "../input/limits";
 import { matchSchema, mergeMatchEdit, resultFieldNames, walkovers } from "../records/match";
+import { momentSchema, playersIn } from "../records/moment";
 import { photoSchema } from "../records/photo";
 import { clubHistorySchema, playerSchema, trainingCentreSchema } from "../records/player";
 import { matchIdOfStat, mergeStatEdit, statId, statSchema } from "../records/stat";
@@ -81,6 +82,21 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     nameOf: ({ level }) => level,
     parents: ["player"],
     place: () => ({ limit: "profile", among: [] }),
+  },
+  moment: {
+    path: "moments",
+    schema: momentSchema,
+    parents: ["match"],
+    needs: playersIn,
+    groups: [
+      ["period", "extraTime", "minute"],
+      ["playerId", "ownGoal"],
+      ["onIds", "offIds"],
+      ["videoId", "videoSeconds"],
+    ],
+    place: (moment) => (playersIn(moment).length > 0 ? { limit: "playerStats", among: [] } : null),
+    mostUnderParent: { count: inputLimits.momentsPerMatch, problem: "tooManyMoments" },
+    loadsLate: true,
   },
   stat: {
     path: "stats",

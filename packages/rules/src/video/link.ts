@@ -12,8 +12,6 @@ export interface VideoLink {
   urlAt: ((seconds: number) => string) | null;
 }
 
-const longestStartSeconds = 999_999;
-
 /** Reads "90", "90s", "1h2m3s" and "1:02:03". */
 function readStart(address: URL): number | null {
   const fragment = new URLSearchParams(address.hash.slice(1));
@@ -23,7 +21,7 @@ function readStart(address: URL): number | null {
     /^(?:(\d{1,2}):)?(\d{1,3}):(\d\d)$/.exec(typed);
   const [, hours = 0, minutes = 0, seconds = 0] = parts ?? [];
   const total = 3600 * Number(hours) + 60 * Number(minutes) + Number(seconds);
-  return total > 0 && total <= longestStartSeconds ? total : null;
+  return total > 0 && total <= inputLimits.videoSeconds ? total : null;
 }
 
 function readPage(address: URL): VideoPage | null {

@@ -12,6 +12,7 @@ export const historyTableOf: Record<Kind, HistoryTable | null> = {
   video: "history",
   photo: "history",
   stat: "statHistory",
+  moment: null,
   venue: null,
   player: null,
   clubHistory: null,

@@ -4,6 +4,7 @@ import { fillInBin } from "../bin/entries";
 import type { TeamWrite } from "../team-write";
 import type { Behaviour } from "./behaviour";
 import { match } from "./match";
+import { isNamedInMoments, moment } from "./moment";
 
 const venue: Behaviour<"venue"> = {
   release: (write, { id: venueId }) => write.updateAll("match", { venueId }, { venueId: null }),
@@ -36,7 +37,7 @@ async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Prom
 const player: Behaviour<"player"> = {
   async release(write, record) {
     const playerId = record.id;
-    if (await hasStatsOrKicks(write, playerId)) {
+    if ((await hasStatsOrKicks(write, playerId)) || (await isNamedInMoments(write, playerId))) {
       return record.archived ? record : write.update("player", record, { archived: true });
     }
     await write.deleteAll("stat", { playerId });
@@ -58,5 +59,6 @@ export const behaviours: { [K in Kind]?: Behaviour<K> } = {
   venue,
   player,
   video,
+  moment,
   stat: { isBlank: (row) => !isAppearance(row) },
 };

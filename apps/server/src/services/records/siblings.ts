@@ -1,5 +1,5 @@
 import { type Fields, type Kind, kinds, parentFields, parentOfRecord } from "@ysr/rules";
-import { listRecords } from "../../database/records";
+import { countOthers, listRecords } from "../../database/records";
 import type { Db } from "../../database/tables";
 import { invalid } from "../../errors";
 
@@ -10,13 +10,15 @@ export async function requireFitAmongOthers<K extends Kind>(
   id: string,
   fields: Fields[K],
 ): Promise<void> {
-  const { checkAmong } = kinds[kind];
+  const { checkAmong, mostUnderParent } = kinds[kind];
   const parent = parentOfRecord(kind, fields);
-  if (!checkAmong || !parent) return;
-  const siblings = await listRecords(db, kind, { [parentFields[parent.kind]]: parent.id });
-  const found = checkAmong(
-    fields,
-    siblings.filter((other) => other.id !== id),
-  );
+  if (!parent) return;
+  const field = parentFields[parent.kind];
+  const under = { [field]: parent.id };
+  if (mostUnderParent && (await countOthers(db, kind, under, id)) >= mostUnderParent.count) {
+    throw invalid({ [field]: mostUnderParent.problem });
+  }
+  const others = checkAmong && (await listRecords(db, kind, under)).filter((other) => other.id !== id);
+  const found = others && checkAmong(fields, others);
   if (found) throw invalid(found);
 }
