@@ -2,7 +2,6 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { button, field } from "./support/find";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { saveScreenshots } from "./support/looks";
 
 const chip = (page: Page, name: string) => page.getByRole("checkbox", { name, exact: true });
 const radio = (page: Page, name: string) => page.getByRole("radio", { name, exact: true });
@@ -22,7 +21,6 @@ test("a cup day: the competition is typed once, and reaches the statistics and t
   await team.addMatch({ hasTime: false, status: "walkoverWin", competition: "city cup" });
   await open("/match/new?day=2026-06-06");
   await field(page, "Opponent").fill("Kita");
-  await saveScreenshots(page, "days-blank", 1200);
   await page.getByLabel("Kick-off", { exact: true }).fill("09:00");
   await button(page, "Increase Our goals").click();
   await radio(page, "Three periods").click();
@@ -31,7 +29,6 @@ test("a cup day: the competition is typed once, and reaches the statistics and t
   await field(page, "Competition").fill("City Cup");
   await chip(page, "Semi-final").click();
   await expectAccessible(page);
-  await saveScreenshots(page, "days-cup", 1700);
   await button(page, "Save and add another").click();
 
   await expect(field(page, "Round")).toHaveValue("");
@@ -72,14 +69,12 @@ test("a rained-off match stops asking for its score, and a new day with no time 
   await button(page, "Not played").click();
   await expect(radio(page, "Postponed")).toBeChecked();
   await expectAccessible(page);
-  await saveScreenshots(page, "days-postponed");
   await save(page);
   await expect(button(page, /^Enter score/)).toBeHidden();
   await expect.poll(stored).toMatchObject({ status: "postponed" });
 
   await page.goto("/calendar");
   await expect(button(page, /Today, 1 match called off$/)).toBeVisible();
-  await saveScreenshots(page, "days-calendar");
 
   await page.goto(`/match/${match.id}/edit`);
   await page.getByRole("switch", { name: "Time not known" }).click();

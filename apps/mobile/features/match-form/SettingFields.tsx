@@ -1,5 +1,5 @@
 import { homeOrAwayValues, inputLimits, matchFormats } from "@ysr/rules";
-import { Chip, FieldRow, Row, Section, SwitchRow } from "@ysr/ui";
+import { Chip, Field, FieldRow, Row, Section, SwitchRow } from "@ysr/ui";
 import Bus from "lucide-react-native/icons/bus";
 import House from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
@@ -15,29 +15,27 @@ const sideIcons = { home: House, away: Bus };
 function HomeOrAwayChips({ form }: { form: MatchForm }): ReactNode {
   const chosen = useWatch({ control: form.control, name: "homeOrAway" });
   return (
-    <Row role="group" aria-label={t("matches.homeOrAway")} gap="sm" flexWrap="wrap">
-      {homeOrAwayValues.map((side) => (
-        <Chip
-          key={side}
-          icon={sideIcons[side]}
-          selected={side === chosen}
-          onPress={() => setValues(form, { homeOrAway: side === chosen ? null : side })}
-        >
-          {homeOrAwayName(side)}
-        </Chip>
-      ))}
-    </Row>
+    <Field label={t("matches.homeOrAway")}>
+      <Row gap="sm" flexWrap="wrap">
+        {homeOrAwayValues.map((side) => (
+          <Chip
+            key={side}
+            icon={sideIcons[side]}
+            selected={side === chosen}
+            onPress={() => setValues(form, { homeOrAway: side === chosen ? null : side })}
+          >
+            {homeOrAwayName(side)}
+          </Chip>
+        ))}
+      </Row>
+    </Field>
   );
 }
 
 export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: string }): ReactNode {
   const { control } = form;
   const hasTime = useWatch({ control, name: "hasTime" });
-  const formats = matchFormats.map((value) => ({
-    value,
-    label: t(`matches.form.shortFormats.${value}`),
-    description: formatName(value),
-  }));
+  const formats = matchFormats.map((value) => ({ value, label: formatName(value) }));
   return (
     <Section title={t("matches.form.whenAndWhere")} description={zoneNote(timeZone)}>
       <FieldRow>
@@ -63,7 +61,13 @@ export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: s
       />
       <VenueField form={form} />
       <HomeOrAwayChips form={form} />
-      <FormSegments control={control} name="format" label={t("matches.form.format")} options={formats} />
+      <FormSegments
+        control={control}
+        name="format"
+        label={t("matches.form.format")}
+        options={formats}
+        columns={2}
+      />
       <FormStepper
         control={control}
         name="periodMinutes"

@@ -102,7 +102,6 @@ export const matches = {
       thirds: "Three periods",
       quarters: "Four quarters",
     },
-    shortFormats: { halves: "Halves", single: "Single", thirds: "Three periods", quarters: "Quarters" },
     noTime: "Time not known",
     notPlayed: "Not played",
     goesAhead: "Back to the score",

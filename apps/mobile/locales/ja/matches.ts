@@ -87,7 +87,6 @@ export const matches: Translation<"matches"> = {
     allVenues: "すべての会場",
     format: "試合形式",
     formats: { halves: "前後半", single: "1本", thirds: "3ピリオド", quarters: "4クォーター" },
-    shortFormats: { halves: "前後半", single: "1本", thirds: "3ピリオド", quarters: "4クォーター" },
     noTime: "時刻は未定",
     notPlayed: "延期・中止・不戦",
     goesAhead: "スコアに戻る",
