@@ -7,7 +7,7 @@ const tab = (page: Page, name: string) => page.getByRole("tab", { name }).click(
 
 /** How the names of the controls that write begin. */
 const writing =
-  /^(Add|Edit|Enter|Delete|Remove|Archive|Restore|Rename|Move|Take|Import|Start|Put back|Regenerate|Team settings)\b/;
+  /^(Add|Edit|Enter|Delete|Remove|Archive|Restore|Rename|Move|Next game|Take|Import|Start|Put back|Regenerate|Team settings)\b/;
 
 test("a viewer sees every screen and is offered nothing that writes", async ({
   page: ownersPage,
@@ -45,6 +45,7 @@ test("a viewer sees every screen and is offered nothing that writes", async ({
 
   const details = {
     [`/match/${fixture.id}`]: "Yellow SC",
+    "/day/2026-05-17": "Yellow SC",
     [`/player/${player.id}`]: "Aoi",
     [`/player/${archived.id}`]: "Ren",
     [`/match/${match.id}/edit`]: /but not change them/,
