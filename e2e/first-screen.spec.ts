@@ -7,7 +7,6 @@ const row = (page: Page, opponent: string) => rows(page).filter({ hasText: oppon
 const won = { goalsFor: 2, goalsAgainst: 1 };
 const starter = { start: "starter" };
 
-// A Wednesday. The server's clock is later, so that what it stores is never ahead of it.
 const wednesday = "2026-05-13T08:00:00Z";
 
 test("the first screen has the next match and four results, and asks for a score from the match's day", async ({

@@ -8,7 +8,7 @@ import {
   squadOf,
   totalsInMatch,
 } from "@ysr/rules";
-import { Button, Card, Loading, Section, Text } from "@ysr/ui";
+import { Button, Card, Loading, Row, Section, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
@@ -29,7 +29,13 @@ function LeftOut({ entry, players }: { entry: LoggedMatch; players: readonly Pla
       <Text variant="tag" color="muted">
         {t(isPlayed ? "matchDay.didNotPlay" : "matchDay.notInLineUp")}
       </Text>
-      <Text variant="small">{players.map(playerLabel).join(t("matchDay.separator"))}</Text>
+      <Row role="list" columnGap="lg" rowGap={2} flexWrap="wrap">
+        {players.map((player) => (
+          <Text key={player.id} role="listitem" variant="small" flexShrink={1}>
+            {playerLabel(player)}
+          </Text>
+        ))}
+      </Row>
     </Card>
   );
 }

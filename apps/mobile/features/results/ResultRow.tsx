@@ -1,13 +1,14 @@
 import type { LoggedMatch, Result } from "@ysr/rules";
 import { Badge, Column, Icon, JoinedCard, type Place, Row, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
+import Award from "lucide-react-native/icons/award";
 import Football from "lucide-react-native/icons/football";
-import Medal from "lucide-react-native/icons/medal";
 import type { ReactNode } from "react";
 import { useNow } from "../common/useNow";
 import { useScorers } from "./useScorers";
 import {
   goalsText,
+  homeOrAwayName,
   noScoreLabel,
   occasionText,
   outcomeTones,
@@ -21,7 +22,7 @@ interface ResultRowProps {
   /** As much of the date and time as the headings above the row leave unsaid. */
   when: string;
   place?: Place;
-  /** Small marks after the scorers. */
+  /** Small marks at the right, under the score. */
   marks?: ReactNode;
   /** A button at the right, in place of the score. */
   action?: ReactNode;
@@ -51,34 +52,33 @@ function Score({ result }: { result: Result }): ReactNode {
   );
 }
 
-function Scorers({ entry }: { entry: LoggedMatch }): ReactNode {
+/** They share what is left of the date's line, or take a line of their own. */
+function ScorersAndMarks({ entry, marks }: Pick<ResultRowProps, "entry" | "marks">): ReactNode {
   const scorers = useScorers(entry);
-  if (scorers === "") return null;
+  if (scorers === "") return marks;
   return (
-    <Row flexGrow={1} flexShrink={1} flexBasis={80} minWidth={0} gap="xs">
+    <Row flexGrow={1} flexShrink={1} flexBasis={marks ? 100 : 64} minWidth={0} gap="xs">
       <Icon icon={Football} size={13} />
       <Text variant="caption" color="muted" flex={1} numberOfLines={1}>
         {scorers}
       </Text>
+      {marks}
     </Row>
   );
 }
 
-function Occasion({ match }: Pick<LoggedMatch, "match">): ReactNode {
-  const occasion = occasionText(match);
-  if (!occasion && !match.placing) return null;
+function Occasion({ entry: { match }, marks }: Pick<ResultRowProps, "entry" | "marks">): ReactNode {
   return (
     <Row columnGap={6} rowGap={3} flexWrap="wrap">
-      {occasion ? (
-        <Text variant="tag" color="muted" flexShrink={1} numberOfLines={2}>
-          {occasion}
-        </Text>
-      ) : null}
+      <Text variant="tag" color="muted" flexShrink={1} numberOfLines={2}>
+        {occasionText(match)}
+      </Text>
       {match.placing ? (
-        <Badge tone="warning" icon={Medal} {...slim}>
+        <Badge tone="warning" icon={Award} {...slim}>
           {match.placing}
         </Badge>
       ) : null}
+      {marks}
     </Row>
   );
 }
@@ -86,6 +86,9 @@ function Occasion({ match }: Pick<LoggedMatch, "match">): ReactNode {
 /** One match in a list, with the result's colour at its edge. */
 export function ResultRow({ entry, when, place, marks, action, children }: ResultRowProps): ReactNode {
   const { match, result } = entry;
+  const hasOccasion = Boolean(match.competition ?? match.round ?? match.placing);
+  const side = !hasOccasion && match.homeOrAway && homeOrAwayName(match.homeOrAway);
+  const whenAndWhere = [when, side].filter(Boolean).join(" · ");
   return (
     <JoinedCard place={place}>
       <Column width={4} alignSelf="stretch" backgroundColor={result ? edges[result.outcome] : "border"} />
@@ -110,17 +113,16 @@ export function ResultRow({ entry, when, place, marks, action, children }: Resul
           {result ? <Score result={result} /> : !action && <NoScore entry={entry} />}
         </Row>
         <Row columnGap={6} rowGap={3} flexWrap="wrap">
-          {when ? (
+          {whenAndWhere ? (
             <Text variant="caption" color="muted" flexShrink={1}>
-              {when}
+              {whenAndWhere}
             </Text>
           ) : null}
           <Badge {...slim}>{typeName(match.type)}</Badge>
           {action ? <NoScore entry={entry} isSlim /> : null}
-          <Scorers entry={entry} />
-          {marks}
+          <ScorersAndMarks entry={entry} marks={!hasOccasion && marks} />
         </Row>
-        <Occasion match={match} />
+        {hasOccasion && <Occasion entry={entry} marks={marks} />}
         {result && (result.extraTime || result.shootOut) ? (
           <Text variant="caption" color="muted">
             {resultInWords(result)}

@@ -10,7 +10,6 @@ export const matchDay = {
   goalsBy: "{{name}} ×{{goals}}",
   separator: ", ",
   versus: "vs",
-  afterExtraTime: "After extra time",
   extraTimeHalves: "Extra time: 2 halves of {{minutes}} min",
   didNotPlay: "Did not play",
   notInLineUp: "Not in the line-up",

@@ -12,7 +12,6 @@ export const matchDay: Translation<"matchDay"> = {
   goalsBy: "{{name}}×{{goals}}",
   separator: "、",
   versus: "vs",
-  afterExtraTime: "延長戦の末",
   extraTimeHalves: "延長戦: {{minutes}}分ハーフ",
   didNotPlay: "出場なし",
   notInLineUp: "出場予定なし",

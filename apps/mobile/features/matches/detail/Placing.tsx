@@ -1,12 +1,12 @@
 import { Badge } from "@ysr/ui";
-import Medal from "lucide-react-native/icons/medal";
+import Award from "lucide-react-native/icons/award";
 import type { ReactNode } from "react";
 
 export function Placing({ placing }: { placing: string }): ReactNode {
   return (
     <Badge
       tone="warning"
-      icon={Medal}
+      icon={Award}
       alignSelf="center"
       borderRadius="full"
       paddingHorizontal="md"

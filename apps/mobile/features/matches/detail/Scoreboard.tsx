@@ -74,7 +74,7 @@ function Score({ entry }: PartProps): ReactNode {
     <Column flex={1} gap="xs" alignItems="center">
       {result ? (
         <Column role="img" aria-label={resultInWords(result)} {...readAsOne}>
-          <Text variant="display" fontSize={40} color="on-navy" tabular unbroken maxFontSizeMultiplier={1.2}>
+          <Text variant="display" fontSize={40} color="on-navy" unbroken maxFontSizeMultiplier={1.2}>
             {goalsText(result)}
           </Text>
         </Column>
@@ -86,7 +86,7 @@ function Score({ entry }: PartProps): ReactNode {
       {result ? (
         <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>
       ) : (
-        <Badge>{noScoreLabel(entry, now)}</Badge>
+        <Badge tone={entry.match.status ? "accent" : "navy"}>{noScoreLabel(entry, now)}</Badge>
       )}
     </Column>
   );
@@ -113,7 +113,8 @@ function Stages({ result }: { result: Result }): ReactNode {
   return (
     <Row flexWrap="wrap" borderRadius="md" backgroundColor="navy-tint">
       {stages.map((stage) => {
-        const score = result[stage];
+        // Without extra time, the score above is the regulation score.
+        const score = stage === "regulation" && !result.extraTime ? null : result[stage];
         return (
           score && (
             <StatTile key={stage} onNavy label={t(`matches.stages.${stage}`)} value={scoreText(score)} />

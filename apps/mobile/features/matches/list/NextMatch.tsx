@@ -32,7 +32,7 @@ function DateTile({ day }: { day: string }): ReactNode {
       <Text variant="tag" color="on-navy-muted">
         {formatDay(day, "shortMonth")}
       </Text>
-      <Text variant="title" color="on-navy" tabular>
+      <Text variant="title" color="on-navy">
         {Number(day.slice(8))}
       </Text>
       <Text variant="tag" color="on-navy-muted">

@@ -83,6 +83,7 @@ export function useListFilters(): ListFilters {
           )}
           {(isUnfolded || onlyWithVideos) && (
             <Chip
+              flexGrow={1}
               icon={Video}
               selected={onlyWithVideos}
               onPress={() => change({ onlyWithVideos: !onlyWithVideos })}
