@@ -39,7 +39,7 @@ test("a match that was called off is never the next, and shows without unfolding
 
 test("unfolded, every match is listed once, and a page of the list never ends within a day", () => {
   expect(outline("03T08:00", { allFixtures: true })).toBe(
-    "upcoming, [Second], Third, Rained off, Later, month, First, Unscored",
+    "upcoming, [Second], day, Third, Rained off, Later, month, First, Unscored",
   );
   expect(outline("20T08:00", { rows: 3 })).toBe("month, Later, Rained off, day, Third, Second, First");
 });

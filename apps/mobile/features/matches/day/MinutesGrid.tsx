@@ -1,5 +1,5 @@
 import type { DayGame, DayLine, DayMinutes, LoggedMatch } from "@ysr/rules";
-import { Card, Column, Row, Text } from "@ysr/ui";
+import { Card, Column, COLUMN_WIDTH, Row, space, Text, type TextProps } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { t } from "@/locales";
@@ -12,12 +12,27 @@ const line = {
   gap: 3,
   paddingHorizontal: "md",
 } as const;
-const name = { flexGrow: 1, flexShrink: 1, flexBasis: 64 } as const;
 const TOTAL_WIDTH = 40;
+const NAME_WIDTH = 64;
+const ROOMY_NAME_WIDTH = 84;
 const LEAST_CELL = 24;
 const MOST_CELL = 44;
-/** The screen's and the card's padding, the name and the total. */
-const BESIDE_CELLS = 64 + 84 + TOTAL_WIDTH;
+/** The screen's and the card's padding and border, on both sides. */
+const MARGINS = 2 * (space.lg + space.md + 1);
+
+/** Where the games do not fit beside a name, the name takes a line of its own above them. */
+function useLayout(games: number): { width: number; name: TextProps } {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const room = Math.min(windowWidth, COLUMN_WIDTH) - MARGINS - TOTAL_WIDTH * fontScale - line.gap;
+  const cellIn = (shared: number): number => Math.floor(shared / games) - line.gap;
+  const least = Math.ceil(LEAST_CELL * fontScale);
+  const isStacked = cellIn(room - NAME_WIDTH * fontScale) < least;
+  const width = cellIn(isStacked ? room : room - ROOMY_NAME_WIDTH * fontScale);
+  return {
+    width: Math.max(least, Math.min(MOST_CELL, width)),
+    name: isStacked ? { width: "100%", marginTop: 6 } : { flexGrow: 1, flexShrink: 1, flexBasis: NAME_WIDTH },
+  };
+}
 
 function Cell({ game, minutes, width }: { game: DayGame; minutes: number; width: number }): ReactNode {
   const isSolid = !game.isPlanned && minutes === game.length;
@@ -56,8 +71,7 @@ function Total({ played, planned }: Pick<DayLine, "played" | "planned">): ReactN
 
 /** A cell for each game: solid for all of it, tinted for part, and empty for none. */
 export function MinutesGrid({ games, lines, day }: DayMinutes & { day: readonly LoggedMatch[] }): ReactNode {
-  const room = useWindowDimensions().width - BESIDE_CELLS;
-  const width = Math.max(LEAST_CELL, Math.min(MOST_CELL, Math.floor(room / games.length) - line.gap));
+  const { width, name } = useLayout(games.length);
   return (
     <Card role="table" aria-label={t("matchDay.minutes.title")} padding={0} paddingBottom="sm" gap={0}>
       <Row {...line} minHeight={40}>

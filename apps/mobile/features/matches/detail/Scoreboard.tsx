@@ -28,7 +28,13 @@ interface PartProps {
 }
 
 const stages = ["regulation", "extraTime", "shootOut"] as const;
-const teamName = { variant: "strong", color: "on-navy", flex: 1, minWidth: 0 } as const;
+const teamName = {
+  variant: "strong",
+  color: "on-navy",
+  flexGrow: 1,
+  flexShrink: 1,
+  minWidth: "36%",
+} as const;
 
 function Occasion({ entry: { match, timeZone } }: PartProps): ReactNode {
   const competition = competitionText(match);
@@ -74,7 +80,14 @@ function Score({ entry }: PartProps): ReactNode {
     <Column flex={1} gap="xs" alignItems="center">
       {result ? (
         <Column role="img" aria-label={resultInWords(result)} {...readAsOne}>
-          <Text variant="display" fontSize={40} color="on-navy" unbroken maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="display"
+            fontSize={40}
+            letterSpacing={2}
+            color="on-navy"
+            unbroken
+            maxFontSizeMultiplier={1.2}
+          >
             {goalsText(result)}
           </Text>
         </Column>
