@@ -48,6 +48,7 @@ test("a memo's draft shows a teammate's newer memo, and outlasts its match", asy
   await expect(page.getByText(/Saving replaces it/)).toContainText("Memo: Theirs");
 
   await owner.delete(`/teams/${team.id}/matches/${id}`);
+  await owner.delete(`/teams/${team.id}/bin/${id}`);
   await expect(page.getByText("Someone deleted this match.")).toBeVisible();
   await page.goto("/");
   await expect(page.getByText("unsaved entries for something that was deleted")).toBeVisible();

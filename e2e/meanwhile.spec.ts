@@ -85,6 +85,7 @@ test.describe("a match deleted under what is being typed becomes a new match", (
     await button(page, "Add memo").click();
     await field(page, "Match memo").fill("Worth keeping");
     await owner.delete(`/teams/${team.id}/matches/${id}`);
+    await owner.delete(`/teams/${team.id}/bin/${id}`);
     await expect(page.getByText("Someone deleted this match.")).toBeVisible();
     await button(page, "Save memo").click();
     await button(page, "1 not saved. Tap to fix.").click();
@@ -101,6 +102,7 @@ test.describe("a match deleted under what is being typed becomes a new match", (
     await field(page, "Link").fill("https://vimeo.com/918273645");
     await field(page, "Title (optional)").fill("First half");
     await owner.delete(`/teams/${team.id}/matches/${id}`);
+    await owner.delete(`/teams/${team.id}/bin/${id}`);
     await expect(page.getByRole("dialog")).toContainText("Someone deleted this match.");
     await button(page, "Save").click();
     await button(page, "1 not saved. Tap to fix.").click();
@@ -119,6 +121,7 @@ test.describe("a match deleted under what is being typed becomes a new match", (
     await open(`/match/${id}/stats`);
     for (const name of ["Aoi", "Ben"]) await page.getByRole("checkbox", { name }).click();
     await owner.delete(`/teams/${team.id}/matches/${id}`);
+    await owner.delete(`/teams/${team.id}/bin/${id}`);
     await expect(page.getByText("Someone deleted this match.")).toBeVisible();
     await button(page, "Save").click();
     await button(page, "2 not saved. Tap to fix.").click();

@@ -172,7 +172,7 @@ test("totals by season and type outlast archiving and a downgrade", async ({ pag
   await expect(page.getByRole("dialog").getByText("Green SC")).toBeVisible();
   await button(page, "Close").click();
 
-  await button(page, "Delete player").click();
+  await button(page, "Archive player").click();
   await button(page, "Archive").click();
   await page.getByRole("tab", { name: "Stats" }).click();
   await expect(cells(page, "Player totals", "Aoi")).toHaveText(["7 Aoi", "3", "3", "6", "0", "0", "90"]);
@@ -189,5 +189,5 @@ test("totals by season and type outlast archiving and a downgrade", async ({ pag
   await button(page, "Show archived (1)").click();
   await button(page, /Aoi/).click();
   await button(page, "Restore").click();
-  await expect(button(page, "Delete player")).toBeVisible();
+  await expect(button(page, "Archive player")).toBeVisible();
 });

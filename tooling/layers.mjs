@@ -24,6 +24,7 @@ const features = [
   "account",
   "team-select",
   "team-admin",
+  "bin",
   "sync",
   "shell",
 ];

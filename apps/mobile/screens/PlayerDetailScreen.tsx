@@ -1,9 +1,8 @@
-import { useCanEdit, useEditor, useMatchLog, useTable } from "@ysr/client";
-import { isAppearance, kicksOf, type Player } from "@ysr/rules";
-import { Button, confirm, IconButton, Notice, Screen } from "@ysr/ui";
+import { useCanEdit, useEditor } from "@ysr/client";
+import type { Player } from "@ysr/rules";
+import { Button, IconButton, InTurn, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "@/features/common/errors";
@@ -11,40 +10,8 @@ import { goBack } from "@/features/common/navigation";
 import { ProfileSection } from "@/features/profile/ProfileSection";
 import { LastEdited } from "@/features/record-status/LastEdited";
 import { PlayerCard } from "@/features/players/PlayerCard";
+import { RemovePlayer } from "@/features/players/RemovePlayer";
 import { Career } from "@/features/players/totals/Career";
-
-function DeleteButton({ player }: { player: Player }): ReactNode {
-  const editor = useEditor();
-  const log = useMatchLog();
-  const stats = useTable("stat");
-
-  async function remove(): Promise<void> {
-    const hasRecord =
-      stats.all().some((row) => row.playerId === player.id && isAppearance(row)) ||
-      kicksOf(player.id, log).taken.length > 0;
-    const action = hasRecord ? "archive" : "delete";
-    const agreed = await confirm({
-      title: t(`players.${action}.title`, { name: player.name }),
-      message: t(`players.${action}.message`),
-      confirmLabel: t(`players.${action}.confirm`),
-      destructive: true,
-    });
-    if (!agreed) return;
-    if (hasRecord) await editor.save({ kind: "player", from: player, to: { ...player, archived: true } });
-    else await editor.remove("player", player);
-    goBack("/players");
-  }
-
-  return (
-    <IconButton
-      icon={Trash}
-      variant="filled"
-      label={t("players.delete.action")}
-      disabled={!stats.loaded}
-      onPress={() => remove().catch(toastError)}
-    />
-  );
-}
 
 function ArchivedNotice({ player }: { player: Player }): ReactNode {
   const editor = useEditor();
@@ -63,16 +30,14 @@ function ArchivedNotice({ player }: { player: Player }): ReactNode {
 }
 
 export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
-  const actions = useCanEdit() && (
-    <>
-      {!player.archived && <DeleteButton player={player} />}
-      <IconButton
-        icon={Pencil}
-        variant="accent"
-        label={t("players.edit")}
-        onPress={() => router.push(`/player/${player.id}/edit`)}
-      />
-    </>
+  const canEdit = useCanEdit();
+  const actions = canEdit && (
+    <IconButton
+      icon={Pencil}
+      variant="accent"
+      label={t("players.edit")}
+      onPress={() => router.push(`/player/${player.id}/edit`)}
+    />
   );
   return (
     <Screen title={t("players.player")} onBack={() => goBack("/players")} actions={actions}>
@@ -81,6 +46,11 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
       <Career player={player} />
       <ProfileSection playerId={player.id} />
       <LastEdited record={player} />
+      {canEdit && !player.archived && (
+        <InTurn>
+          <RemovePlayer player={player} />
+        </InTurn>
+      )}
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import { LostTeam } from "@/features/sync/LostTeam";
 import { DeletedMatch, matchOf } from "@/features/sync/DeletedMatch";
 import { DiscardButton } from "@/features/sync/DiscardButton";
 import { OtherTeams } from "@/features/sync/OtherTeams";
+import { OvertakenDeletion } from "@/features/sync/OvertakenDeletion";
 import { RefusedWrite } from "@/features/sync/RefusedWrite";
 import { failureOf } from "@/features/sync/trouble";
 import { useRecordWords } from "@/features/record-status/useRecordWords";
@@ -34,7 +35,10 @@ function refusedCards(writes: readonly Write[], matches: TableView<"match">): Re
     const { id, refusal } = write;
     if (!refusal) continue;
     const match = matchOf(write);
-    if (match && !matches.get(match.id)) cards.set(match.id, <DeletedMatch key={match.id} match={match} />);
+    const isUndoOfKept = write.action === "restore" && refusal.code !== "not_found";
+    if (refusal.code === "changed_since_seen") cards.set(id, <OvertakenDeletion key={id} write={write} />);
+    else if (match && !matches.get(match.id) && !isUndoOfKept)
+      cards.set(match.id, <DeletedMatch key={match.id} match={match} />);
     else cards.set(id, <RefusedWrite key={id} write={write} refusal={refusal} />);
   }
   return [...cards.values()];

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import LogOut from "lucide-react-native/icons/log-out";
 import Settings from "lucide-react-native/icons/settings";
+import Trash from "lucide-react-native/icons/trash";
 import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
@@ -42,6 +43,7 @@ export function TeamScreen(): ReactNode {
       <VenueSection />
       <PlanSection />
       <List>
+        <ListRow icon={Trash} title={t("bin.title")} onPress={() => router.push("/bin")} />
         <ListRow icon={ArrowLeftRight} title={t("team.switch")} onPress={() => router.push("/teams")} />
         <ListRow
           icon={UserRound}

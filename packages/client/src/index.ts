@@ -3,6 +3,7 @@ export { Client, type SessionState } from "./account/client";
 export type { Backlog, News } from "./account/news";
 export * from "./calls/account";
 export * from "./calls/billing";
+export * from "./calls/bin";
 export * from "./calls/history";
 export * from "./calls/photos";
 export * from "./calls/server";
@@ -14,7 +15,15 @@ export { PauseWhile, usePause } from "./hooks/pause";
 export * from "./hooks/queue";
 export * from "./hooks/records";
 export * from "./hooks/session";
-export { useCanEdit, useEditor, useOpenTeam, usePlan, useSyncStatus, useTeam } from "./hooks/team";
+export {
+  useCanEdit,
+  useEditor,
+  useOpenTeam,
+  usePlan,
+  useRevision,
+  useSyncStatus,
+  useTeam,
+} from "./hooks/team";
 export type { Api } from "./http/api";
 export { ApiError } from "./http/api-error";
 export type { PhotoFiles, Platform, SecretStore } from "./platform";

@@ -1,4 +1,3 @@
-import { useEditor } from "@ysr/client";
 import type { Photo } from "@ysr/rules";
 import { Column, confirm, FullScreen, IconButton, Row, Text } from "@ysr/ui";
 import { StatusBar } from "expo-status-bar";
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/locales";
 import { IfCanEdit } from "../common/IfCanEdit";
 import { toastError } from "../common/errors";
+import { useDelete } from "../common/useDelete";
 import { FullPhoto } from "./FullPhoto";
 
 export interface PhotoViewerProps {
@@ -40,7 +40,7 @@ function Bar({ edge, children }: { edge: "top" | "bottom"; children: ReactNode }
 }
 
 export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoViewerProps): ReactNode {
-  const editor = useEditor();
+  const deleteRecord = useDelete();
   const gallery = useRef<GalleryRef>(null);
 
   function show(next: number): void {
@@ -61,7 +61,7 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (agreed && photo) editor.remove("photo", photo).catch(toastError);
+    if (agreed && photo) deleteRecord("photo", photo, t("bin.deleted.photo")).catch(toastError);
   }
 
   return (

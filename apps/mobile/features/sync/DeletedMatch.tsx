@@ -1,12 +1,11 @@
 import { fieldsAfter, isTo, parentOf, useEditor, type Write } from "@ysr/client";
 import type { MatchFields } from "@ysr/rules";
-import { Button, Card, Row, Text } from "@ysr/ui";
-import { router } from "expo-router";
+import { Card, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { toastError } from "../common/errors";
 import { DiscardButton } from "./DiscardButton";
 import { useRecordWords } from "../record-status/useRecordWords";
+import { WaysBack } from "./WaysBack";
 
 /** The match that a write is to or under, as the user saw it. */
 export function matchOf(write: Write): (MatchFields & { id: string }) | undefined {
@@ -21,11 +20,6 @@ export function DeletedMatch({ match }: { match: MatchFields & { id: string } })
   const words = useRecordWords(match);
   const writes = editor.writesWithin(match.id);
 
-  async function saveAsNew(): Promise<void> {
-    const id = await editor.saveAsNew(match.id);
-    if (id) router.replace(`/match/${id}`);
-  }
-
   return (
     <Card>
       <Text variant="strong">{match.opponent}</Text>
@@ -39,9 +33,7 @@ export function DeletedMatch({ match }: { match: MatchFields & { id: string } })
       ))}
       <Row gap="sm" flexWrap="wrap" justifyContent="flex-end">
         <DiscardButton writes={writes} />
-        <Button compact onPress={() => void saveAsNew().catch(toastError)}>
-          {t("sync.saveAsNew")}
-        </Button>
+        <WaysBack deleted={{ kind: "match", id: match.id }} canBeRemade />
       </Row>
     </Card>
   );

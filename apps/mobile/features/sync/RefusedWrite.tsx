@@ -1,4 +1,4 @@
-import { ApiError, fieldsAfter, type Refusal, useEditor, type Write } from "@ysr/client";
+import { ApiError, fieldsAfter, missingFor, type Refusal, useOpenTeam, type Write } from "@ysr/client";
 import { Button, Card, Row, Text } from "@ysr/ui";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
@@ -9,6 +9,7 @@ import { DiscardButton } from "./DiscardButton";
 import { useRecordWords } from "../record-status/useRecordWords";
 import { useRetry } from "../record-status/useRetry";
 import { WaitingPhoto } from "./WaitingPhoto";
+import { WaysBack } from "./WaysBack";
 
 function reasonFor({ file }: Write, { code, message, problems, limit }: Refusal): string {
   if (code === "device" && file) return t("sync.photoUnread");
@@ -33,7 +34,8 @@ function canBeFixed({ kind }: Write, { code }: Refusal): boolean {
 }
 
 export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusal }): ReactNode {
-  const editor = useEditor();
+  const { editor, copy } = useOpenTeam();
+  const deleted = missingFor(write, refusal, copy);
   const retry = useRetry();
   const words = useRecordWords();
   return (
@@ -63,6 +65,14 @@ export function RefusedWrite({ write, refusal }: { write: Write; refusal: Refusa
               {t(refusal.limit ? "plan.see" : "sync.fix")}
             </Button>
           </>
+        )}
+        {deleted && (
+          <WaysBack
+            deleted={deleted}
+            canBeRemade={
+              deleted.id === write.recordId && write.action === "edit" && !canBeFixed(write, refusal)
+            }
+          />
         )}
       </Row>
     </Card>

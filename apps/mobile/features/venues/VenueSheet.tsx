@@ -9,6 +9,7 @@ import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
+import { useDelete } from "../common/useDelete";
 import { useDraft } from "../common/useDraft";
 import { useSubmit } from "../common/useSubmit";
 import { DraftNotice } from "../record-status/DraftNotice";
@@ -26,6 +27,7 @@ const coordinateInput = { keyboardType: "numbers-and-punctuation", autoCorrect: 
 
 export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactNode {
   const editor = useEditor();
+  const deleteRecord = useDelete();
   const [from] = useState(venue);
   const form = useForm({
     resolver: zodResolver(venueSchema),
@@ -71,7 +73,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (agreed) await editor.remove("venue", saved).then(close, toastError);
+    if (agreed) await deleteRecord("venue", saved, t("bin.deleted.venue")).then(close, toastError);
   }
 
   return (

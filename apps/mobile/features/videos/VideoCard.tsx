@@ -12,6 +12,7 @@ import { t } from "@/locales";
 import { IfCanEdit } from "../common/IfCanEdit";
 import { openInApp } from "@/platform/video-player";
 import { toastError } from "../common/errors";
+import { useDelete } from "../common/useDelete";
 import { SyncBadge } from "../record-status/SyncBadge";
 import { play } from "./play";
 import { TimedMemo } from "./TimedMemo";
@@ -26,6 +27,7 @@ interface VideoCardProps {
 
 function Actions({ video, videos, onEdit, name }: VideoCardProps & { name: string }): ReactNode {
   const editor = useEditor();
+  const deleteRecord = useDelete();
   const index = videos.indexOf(video);
 
   function move(step: -1 | 1): void {
@@ -40,7 +42,7 @@ function Actions({ video, videos, onEdit, name }: VideoCardProps & { name: strin
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (sure) await editor.remove("video", video).catch(toastError);
+    if (sure) await deleteRecord("video", video, t("bin.deleted.video")).catch(toastError);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { problems } from "@ysr/rules";
 import { account } from "./account";
 import { auth } from "./auth";
+import { bin } from "./bin";
 import { calendar } from "./calendar";
 import { common } from "./common";
 import { lineUp } from "./line-up";
@@ -21,6 +22,7 @@ import { videos } from "./videos";
 export const en = {
   account,
   auth,
+  bin,
   calendar,
   common,
   lineUp,

@@ -49,10 +49,11 @@ export const players = {
   delete: {
     action: "Delete player",
     title: "Delete {{name}}?",
-    message: "The player and their profile are deleted for the whole team. This cannot be undone.",
+    message: "The player and their profile are deleted for the whole team.",
     confirm: "Delete",
   },
   archive: {
+    action: "Archive player",
     title: "Archive {{name}}?",
     message: "This player has stats or kicks, so the record is kept. You can restore the player later.",
     confirm: "Archive",

@@ -27,7 +27,8 @@ export const sync = {
   fix: "Fix",
   saveAsNew: "Save as a new match",
   wasDeleted: "Someone deleted this before your edit arrived.",
-  deletedWhileOpen: "Someone deleted this match. Save what you entered, and it can become a new match.",
+  deletedWhileOpen:
+    "Someone deleted this match. Save what you entered, and you can restore the match with it.",
   discardTitle: "Discard this edit?",
   discardMessage: "Unsent edits that will be lost: {{total}}",
   lastEdited: "Last edited by {{name}} · {{when}}",

@@ -1,5 +1,6 @@
 import { account } from "./account";
 import { auth } from "./auth";
+import { bin } from "./bin";
 import { calendar } from "./calendar";
 import { common } from "./common";
 import { lineUp } from "./line-up";
@@ -21,6 +22,7 @@ import { videos } from "./videos";
 export const ja = {
   account,
   auth,
+  bin,
   calendar,
   common,
   lineUp,

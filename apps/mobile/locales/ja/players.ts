@@ -54,10 +54,11 @@ export const players: Translation<"players"> = {
   delete: {
     action: "選手を削除",
     title: "{{name}}を削除しますか？",
-    message: "選手とプロフィールがチーム全体から削除されます。元に戻せません。",
+    message: "選手とプロフィールがチーム全体から削除されます。",
     confirm: "削除",
   },
   archive: {
+    action: "選手をアーカイブ",
     title: "{{name}}をアーカイブしますか？",
     message: "成績またはPKの記録があるため、記録は残ります。あとで元に戻せます。",
     confirm: "アーカイブ",

@@ -29,7 +29,7 @@ export const sync: Translation<"sync"> = {
   fix: "修正",
   saveAsNew: "新しい試合として保存",
   wasDeleted: "編集が届く前に、ほかのメンバーが削除しました。",
-  deletedWhileOpen: "この試合は削除されました。入力を保存すると、新しい試合として登録できます。",
+  deletedWhileOpen: "この試合は削除されました。入力を保存すると、その内容で試合を復元できます。",
   discardTitle: "この編集を破棄しますか？",
   discardMessage: "失われる未送信の編集: {{total}}件",
   lastEdited: "最終更新: {{name}} · {{when}}",

@@ -8,6 +8,7 @@ export const keys = {
   details: (teamId: string) => ["local", teamId, "details"] as const,
   table: (teamId: string, kind: Kind) => ["local", teamId, "table", kind] as const,
   status: (teamId: string) => ["local", teamId, "status"] as const,
+  revision: (teamId: string) => ["local", teamId, "revision"] as const,
   writes: (teamId: string) => ["local", teamId, "writes"] as const,
   notices: (teamId: string) => ["local", teamId, "notices"] as const,
 };

@@ -47,6 +47,11 @@ export function useCanEdit(): boolean {
   return useLocal(keys.details, (team: Team) => !isViewer(team, id));
 }
 
+/** Changes whenever the team does, for what only the server can answer. */
+export function useRevision(): number {
+  return useLocal(keys.revision);
+}
+
 export function useEditor(): Editor {
   return useOpenTeam().editor;
 }

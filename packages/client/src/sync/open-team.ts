@@ -221,6 +221,7 @@ export class OpenTeam {
     if (team && team !== queryClient.getQueryData(keys.details(this.id))) this.context.onDetails(team);
     set(keys.details(this.id), team);
     for (const kind of kindNames) set(keys.table(this.id, kind), this.copy.table(kind).view());
+    set(keys.revision(this.id), this.copy.cursor?.revision ?? 0);
     set(keys.writes(this.id), this.queue.writes);
     set(keys.notices(this.id), this.notices.all(), sameValue);
     set(keys.status(this.id), this.status(), sameValue);

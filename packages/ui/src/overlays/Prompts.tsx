@@ -13,6 +13,8 @@ import { usePrompts } from "./store";
 
 const TOAST_MS = 3500;
 const TOAST_WITH_ACTION_MS = 8000;
+/** The height of the sync bar and a header together. */
+const HEADER_CLEARANCE = 108;
 
 // iOS presents and dismisses one modal at a time, and an answer often closes the sheet under its question.
 const QuestionFrame = Platform.OS === "ios" ? InlineFrame : ModalFrame;
@@ -43,11 +45,11 @@ function Toast(): ReactNode {
       {action.label}
     </Button>
   );
-  // A toast with nothing to press lets taps through to the header under it.
+  // A toast with nothing to press lets taps through to the header under it. One with a button lies below it.
   return (
     <Column
       position="absolute"
-      top={top + 10}
+      top={top + (action ? HEADER_CLEARANCE : 10)}
       left="lg"
       right="lg"
       zIndex={10}

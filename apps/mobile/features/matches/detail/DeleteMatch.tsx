@@ -1,14 +1,14 @@
-import { useEditor } from "@ysr/client";
 import type { Match } from "@ysr/rules";
-import { Button, confirm, toast } from "@ysr/ui";
+import { Button, confirm } from "@ysr/ui";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../../common/errors";
 import { goBack } from "../../common/navigation";
+import { useDelete } from "../../common/useDelete";
 
 export function DeleteMatch({ match }: { match: Match }): ReactNode {
-  const editor = useEditor();
+  const deleteRecord = useDelete();
   async function remove(): Promise<void> {
     const agreed = await confirm({
       title: t("matches.detail.deleteTitle"),
@@ -17,9 +17,8 @@ export function DeleteMatch({ match }: { match: Match }): ReactNode {
       destructive: true,
     });
     if (!agreed) return;
-    await editor.remove("match", match);
+    await deleteRecord("match", match, t("matches.detail.deleted"));
     goBack();
-    toast(t("matches.detail.deleted"));
   }
   return (
     <Button variant="danger" compact icon={Trash} onPress={() => remove().catch(toastError)}>

@@ -1,0 +1,1 @@
+export { BinScreen as default } from "@/screens/BinScreen";

@@ -1,0 +1,48 @@
+import { parentOf, useEditor, useRecord, type Write } from "@ysr/client";
+import { Button, Card, Row, Text } from "@ysr/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { toastError } from "../common/errors";
+import { useDelete } from "../common/useDelete";
+import { kindLabels } from "../record-status/labels";
+import { useRecordWords } from "../record-status/useRecordWords";
+
+/** A deletion that arrived after someone else's work on the record. */
+export function OvertakenDeletion({ write }: { write: Write }): ReactNode {
+  const editor = useEditor();
+  const deleteRecord = useDelete();
+  const words = useRecordWords();
+  const record = useRecord(write.kind, write.recordId);
+  const kind = t(kindLabels[write.kind]);
+  const matchId = write.kind === "match" ? write.recordId : write.kind === "video" && parentOf(write);
+
+  async function deleteAnyway(): Promise<void> {
+    if (record) await deleteRecord(write.kind, record, t("sync.actions.delete", { kind }));
+    await editor.discard([write]);
+  }
+
+  return (
+    <Card>
+      <Text variant="strong">
+        {[kind, words.subjectOf(record ?? write.seen)].filter(Boolean).join(" · ")}
+      </Text>
+      <Text variant="small" color="danger">
+        {t("bin.overtaken")}
+      </Text>
+      <Row gap="sm" flexWrap="wrap" justifyContent="flex-end">
+        {matchId && (
+          <Button variant="ghost" compact onPress={() => router.push(`/match/${matchId}`)}>
+            {t("bin.look")}
+          </Button>
+        )}
+        <Button variant="danger" compact onPress={() => deleteAnyway().catch(toastError)}>
+          {t("bin.deleteAnyway")}
+        </Button>
+        <Button compact onPress={() => editor.discard([write]).catch(toastError)}>
+          {t("bin.keep")}
+        </Button>
+      </Row>
+    </Card>
+  );
+}
