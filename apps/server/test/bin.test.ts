@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { backUp, restore } from "../src/commands/backup";
-import { clientOf, keyed, newTeam, times, uuid } from "./support/client";
+import { clientOf, keyed, newTeam, samples, times, uuid } from "./support/client";
 import { days, installation, serverForFile } from "./support/server";
 
 const server = serverForFile();
@@ -14,7 +14,7 @@ const binIds = async (team) => (await team.list("bin")).map(({ id }) => id);
 
 /** Every record of the team, less the versions, which a restore renews. */
 async function contents(team) {
-  const paths = ["matches", "venues", "players", "videos", "photos", "stats", "club-history"];
+  const paths = ["matches", "venues", "players", "videos", "photos", "stats", "moments", "club-history"];
   const lists = await Promise.all(paths.map(team.list));
   return lists.flat().map(({ updatedAt: _at, updatedBy: _by, ...record }) => record);
 }
@@ -59,6 +59,29 @@ test("a match leaves every call with all that is under it, and any member brings
   expect(await team.list("bin")).toEqual([]);
   const types = (await team.changes(revision)).changes.map(({ type }) => type);
   expect(types).toEqual(["match.updated", "video.updated", "photo.updated", "stat.updated"]);
+});
+
+test("a match comes back with 500 moments, which lose a player who is gone for good", async () => {
+  const { team, match, player } = await playedMatch();
+  const fields = { ...samples.moments, matchId: match.id, playerId: player.id };
+  const writes = await times(500, () => ({
+    key: uuid(),
+    kind: "moment",
+    action: "create",
+    id: uuid(),
+    fields,
+  }));
+  await team.api.ok("POST", `${team.at}/writes`, { writes });
+  const before = await contents(team);
+  await team.remove("matches", match);
+  await bringBack(team, match);
+  expect(await contents(team)).toEqual(before);
+
+  await team.remove("matches", match);
+  await team.remove("players", player);
+  await erase(team, player);
+  await bringBack(team, match);
+  expect((await team.list("moments")).map(({ playerId }) => playerId)).toEqual(Array(500).fill(null));
 });
 
 test("a venue comes back onto its matches, also one in the bin, but not onto one that has another by now", async () => {

@@ -15,8 +15,11 @@ export function RemovePlayer({ player }: { player: Player }): ReactNode {
   const deleteRecord = useDelete();
   const matches = useTable("match");
   const stats = useTable("stat");
-  if (!stats.loaded) return null;
-  const isKept = [stats, matches].some((table) => table.all().some((one) => keepsPlayer(player.id, one)));
+  const moments = useTable("moment");
+  if (!stats.loaded || !moments.loaded) return null;
+  const isKept = [stats, matches, moments].some((table) =>
+    table.all().some((one) => keepsPlayer(player.id, one)),
+  );
   const action = isKept ? "archive" : "delete";
 
   async function remove(): Promise<void> {

@@ -1,5 +1,6 @@
 import { isAppearance } from "../football/player-totals";
 import type { MatchFields } from "../records/match";
+import { type MomentFields, playersIn } from "../records/moment";
 import type { StatFields } from "../records/stat";
 import type { Kind } from "./kind-rules";
 
@@ -21,8 +22,9 @@ export interface BinEntry {
   startsAt: string | null;
 }
 
-/** Whether this stats row or match has the player archived in place of deleted. */
-export function keepsPlayer(playerId: string, record: StatFields | MatchFields): boolean {
+/** Whether this stats row, match or moment has the player archived in place of deleted. */
+export function keepsPlayer(playerId: string, record: StatFields | MatchFields | MomentFields): boolean {
   if ("kicks" in record) return record.kicks.some((kick) => kick.playerId === playerId);
+  if ("phone" in record) return playersIn(record).includes(playerId);
   return record.playerId === playerId && isAppearance(record);
 }
