@@ -13,6 +13,7 @@ export async function isNamedInMoments({ trx, team }: TeamWrite, playerId: strin
         row("playerId", "=", playerId),
         row("assistId", "=", playerId),
         row("onIds", "like", `%${playerId}%`),
+        row("offIds", "like", `%${playerId}%`),
       ]),
     )
     .limit(1)
