@@ -11,8 +11,8 @@ import {
   type RecordOf,
   sameValue,
 } from "@ysr/rules";
-import { sql } from "kysely";
-import { groupsByValues, inGroups, type Where } from "../../database/records";
+import { CompiledQuery, sql } from "kysely";
+import { groupsByValues, type Where } from "../../database/records";
 import type { Db, HistoryRow } from "../../database/tables";
 import { type HistoryTable, historyTableOf, historyTables } from "./tables";
 
@@ -32,12 +32,16 @@ const columns = [
   "before",
   "after",
 ] as const satisfies (keyof HistoryRow)[];
+const allColumns = [...columns, "matchId", "recordId"] as const;
+
+/** Written out once, because building this statement for each edit took longer than running it. */
+const insertedRow = `("${allColumns.join('", "')}") values (${allColumns.map((_, index) => `$${index + 1}`).join()})`;
 
 type Values = Pick<HistoryEntry, "action"> & Partial<Pick<HistoryEntry, "before" | "after">>;
 
 /** Gathers what one write does to matches and the records under them, and stores it when the write ends. */
 export class HistoryRecorder {
-  private readonly rows: HistoryRow[] = [];
+  private readonly noted: [HistoryTable, HistoryRow][] = [];
   private readonly restoredMatches = new Set<string>();
 
   constructor(
@@ -88,11 +92,7 @@ export class HistoryRecorder {
         sql.ref(matchId).as("matchId"),
         sql.ref("id").as("recordId"),
       ]);
-      await this.trx
-        .insertInto(table)
-        .columns([...columns, "matchId", "recordId"])
-        .expression(copies)
-        .execute();
+      await this.trx.insertInto(table).columns(allColumns).expression(copies).execute();
     }
   }
 
@@ -110,13 +110,13 @@ export class HistoryRecorder {
   }
 
   async store(): Promise<void> {
-    const noted = this.rows.splice(0);
-    for (const table of historyTables) {
-      const rows = noted.filter(({ kind }) => historyTableOf[kind] === table);
-      for (const group of inGroups(rows)) await this.trx.insertInto(table).values(group).execute();
-      for (const row of rows) {
-        if (row.action !== "create" && row.revision % trimEvery === 0) await this.trim(table, row);
-      }
+    const noted = this.noted.splice(0);
+    for (const [table, row] of noted) {
+      const values = allColumns.map((name) => row[name]);
+      await this.trx.executeQuery(CompiledQuery.raw(`insert into "${table}" ${insertedRow}`, values));
+    }
+    for (const [table, row] of noted) {
+      if (row.action !== "create" && row.revision % trimEvery === 0) await this.trim(table, row);
     }
   }
 
@@ -131,8 +131,10 @@ export class HistoryRecorder {
   }
 
   private note<K extends Kind>(kind: K, record: RecordOf<K>, values: Values): void {
-    const matchId = historyTableOf[kind] && matchIdOf(kind, record);
-    if (matchId) this.rows.push({ ...this.rowFor(kind, values), matchId, recordId: record.id });
+    const table = historyTableOf[kind];
+    const matchId = matchIdOf(kind, record);
+    if (table && matchId)
+      this.noted.push([table, { ...this.rowFor(kind, values), matchId, recordId: record.id }]);
   }
 
   private rowFor(
