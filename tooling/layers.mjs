@@ -8,6 +8,7 @@ const features = [
   "charts",
   "results",
   "record-status",
+  "history",
   "photos",
   "venues",
   "memo",

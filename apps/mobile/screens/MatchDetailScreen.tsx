@@ -50,7 +50,7 @@ function MatchDetail({ id }: { id: string }): ReactNode {
         <HeadToHead opponent={match.opponent} />
       </InTurn>
       <InTurn>
-        <LastEdited record={match} />
+        <LastEdited record={match} onOpenHistory={() => router.push(`/match/${id}/history`)} />
       </InTurn>
       {canEdit && (
         <InTurn>

@@ -86,7 +86,7 @@ function PlayerForm({ id, from, onAnother, onStartAgain }: PlayerFormProps): Rea
       }
     >
       {isDeleted && <Notice tone="warning">{t("players.form.deleted")}</Notice>}
-      <DraftNotice draft={draft} saved={current} onDiscarded={onStartAgain} />
+      <DraftNotice kind="player" draft={draft} saved={current} onDiscarded={onStartAgain} />
       <FormText
         control={control}
         name="name"

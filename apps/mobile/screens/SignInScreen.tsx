@@ -29,7 +29,17 @@ export function SignInScreen(): ReactNode {
       <Button variant="ghost" compact aria-expanded={forgot} onPress={() => setForgot(!forgot)}>
         {t("auth.forgot")}
       </Button>
-      {forgot && <Notice>{t("auth.forgotHelp")}</Notice>}
+      {forgot && (
+        <Notice
+          actions={
+            <Button compact onPress={() => router.push("/recover")}>
+              {t("account.recovery.use")}
+            </Button>
+          }
+        >
+          {t("auth.forgotHelp")}
+        </Notice>
+      )}
       <OperatorLinks />
     </Screen>
   );

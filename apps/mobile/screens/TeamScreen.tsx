@@ -15,6 +15,7 @@ import { InvitationSection } from "@/features/team-admin/InvitationSection";
 import { LeaveTeamButton } from "@/features/team-admin/LeaveTeamButton";
 import { MemberSection } from "@/features/team-admin/MemberSection";
 import { TeamSettingsSheet } from "@/features/team-admin/TeamSettingsSheet";
+import { RecoveryOffer } from "@/features/account/RecoveryOffer";
 
 export function TeamScreen(): ReactNode {
   const { name } = useTeam();
@@ -39,6 +40,7 @@ export function TeamScreen(): ReactNode {
     >
       {!canEdit && <Notice>{t("common.errors.readOnly")}</Notice>}
       <InvitationSection />
+      <RecoveryOffer />
       <MemberSection />
       <VenueSection />
       <PlanSection />

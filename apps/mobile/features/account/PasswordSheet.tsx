@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { changePassword, useAccount } from "@ysr/client";
 import { passwordChangeSchema } from "@ysr/rules";
-import { Text, toast } from "@ysr/ui";
+import { Notice, Text, toast } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
@@ -10,11 +10,14 @@ import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
 import { useRepeatable } from "../common/useRepeatable";
 import { useSubmit } from "../common/useSubmit";
-import { newPasswordInput } from "./new-password";
+import { currentPasswordInput, newPasswordInput } from "./new-password";
+import { useRecoveryStatus, useRefreshRecoveryStatus } from "./useRecoveryStatus";
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { api } = useAccount();
   const repeatable = useRepeatable();
+  const recovery = useRecoveryStatus();
+  const refreshRecovery = useRefreshRecoveryStatus();
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: "", newPassword: "" },
@@ -23,6 +26,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
     form,
     async (passwords) => {
       await repeatable(passwords, (key) => changePassword(api, passwords, key));
+      void refreshRecovery();
       onClose();
       toast(t("account.password.changed"));
     },
@@ -40,10 +44,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       <FormText
         control={form.control}
         name="currentPassword"
-        label={t("account.password.current")}
-        password
-        autoFocus
-        autoComplete="current-password"
+        {...currentPasswordInput()}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("newPassword")}
@@ -57,6 +58,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       <Text variant="note" color="muted">
         {t("account.password.endsSessions")}
       </Text>
+      {recovery?.hasCode && <Notice tone="warning">{t("account.recovery.endsWithPassword")}</Notice>}
     </FormSheet>
   );
 }

@@ -11,3 +11,12 @@ export function newPasswordInput(): Omit<TextFieldProps, "value" | "onChange"> {
     enterKeyHint: "go",
   };
 }
+
+export function currentPasswordInput(): Omit<TextFieldProps, "value" | "onChange"> {
+  return {
+    label: t("account.password.current"),
+    password: true,
+    autoFocus: true,
+    autoComplete: "current-password",
+  };
+}

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatDay, formatInstant } from "../common/dates";
 import { useConfirmed } from "../common/useConfirmed";
-import { kindLabels } from "../record-status/labels";
+import { kindWords } from "../record-status/kind-words";
 import { memberName } from "../record-status/members";
 import { useTeamCall } from "../team-admin/useTeamCall";
 import { RestoreButton } from "./RestoreButton";
@@ -17,7 +17,7 @@ export function BinCard({ entry, onChanged }: { entry: BinEntry; onChanged: () =
   const call = useTeamCall();
   const { run, busy } = useConfirmed();
   const { id, name, parentName, startsAt, deletedBy, deletedAt } = entry;
-  const kind = t(kindLabels[entry.kind]);
+  const kind = t(kindWords[entry.kind].label);
   const title = name ?? kind;
   const day = startsAt && formatDay(toWallTime(startsAt, team.timeZone).day, "medium");
   const question = {

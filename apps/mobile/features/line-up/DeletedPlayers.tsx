@@ -39,7 +39,7 @@ function Entries({ lineUp, players, row }: DeletedPlayersProps & { row: StatFiel
   return (
     <Card>
       <Notice tone="warning" title={t("lineUp.deleted", { name: deleted?.name ?? t("lineUp.aPlayer") })}>
-        {words.linesOf(row, ["goals", "assists", "blocks", "periods"]).join("\n")}
+        {words.linesOf("stat", row, ["goals", "assists", "blocks", "periods"]).join("\n")}
       </Notice>
       <Select
         label={t("lineUp.giveTo")}

@@ -150,7 +150,7 @@ export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEdito
       footer={footer}
     >
       {from && !stored && <Notice tone="warning">{t("sync.deletedWhileOpen")}</Notice>}
-      <DraftNotice draft={draft} saved={current} onDiscarded={onStartAgain} />
+      <DraftNotice kind="match" draft={draft} saved={current} onDiscarded={onStartAgain} />
       {/* The save itself changes the team, and the form is about to close. */}
       <PauseWhile paused={busy || saved}>
         <Fields form={form} from={from} timeZone={timeZone} />

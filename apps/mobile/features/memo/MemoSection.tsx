@@ -50,7 +50,7 @@ function MemoEditor({ from, onClose }: { from: Match; onClose: () => void }): Re
 
   return (
     <Section title={t("videos.memo.title")}>
-      <DraftNotice draft={draft} saved={current} onDiscarded={onClose} />
+      <DraftNotice kind="match" draft={draft} saved={current} onDiscarded={onClose} />
       <FormText
         control={form.control}
         name="memo"

@@ -24,7 +24,7 @@ interface HistoryListProps<K extends HistoryKind> {
 export function HistoryList<K extends HistoryKind>({ history, Sheet }: HistoryListProps<K>): ReactNode {
   const { editing, setEditing } = history;
   const kind: HistoryKind = history.kind;
-  const entries = [...history.entries].sort((a, b) => latestFirst(a.fields, b.fields));
+  const entries = [...history.entries].sort((a, b) => latestFirst(history.kind, a.fields, b.fields));
 
   function done(fields: Fields[K]): void {
     history.put({ id: newId(), ...editing, fields });
@@ -32,7 +32,7 @@ export function HistoryList<K extends HistoryKind>({ history, Sheet }: HistoryLi
   }
 
   function row(entry: Entry<K>): ReactNode {
-    const text = entryText(entry.fields);
+    const text = entryText(history.kind, entry.fields);
     const label = t("profile.deleteEntry", { name: text.title });
     return (
       <ListRow

@@ -17,9 +17,11 @@ function History({
   return (
     <Section title={t(`profile.${kind}.title`)}>
       <List>
-        {[...entries].sort(latestFirst).map((entry) => (
-          <ListRow key={entry.id} {...entryText(entry)} />
-        ))}
+        {[...entries]
+          .sort((a, b) => latestFirst(kind, a, b))
+          .map((entry) => (
+            <ListRow key={entry.id} {...entryText(kind, entry)} />
+          ))}
       </List>
     </Section>
   );

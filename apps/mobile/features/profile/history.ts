@@ -4,20 +4,31 @@ import { formatDay } from "../common/dates";
 
 export type HistoryKind = "clubHistory" | "trainingCentre";
 
-export function entryText(fields: Fields[HistoryKind]): { title: string; subtitle: string | undefined } {
-  if ("level" in fields)
-    return { title: `${fields.year} · ${fields.level}`, subtitle: fields.note ?? undefined };
-  const from = formatDay(fields.fromDate, "medium");
-  const subtitle = fields.toDate
-    ? t("profile.clubHistory.span", { from, to: formatDay(fields.toDate, "medium") })
-    : t("profile.clubHistory.since", { from });
-  return { title: fields.club, subtitle };
+interface EntryText {
+  title: string;
+  subtitle: string | undefined;
 }
 
-function startOf(fields: Fields[HistoryKind]): string {
-  return "level" in fields ? String(fields.year) : fields.fromDate;
+const texts: { [K in HistoryKind]: (fields: Fields[K]) => EntryText } = {
+  clubHistory({ club, fromDate, toDate }) {
+    const from = formatDay(fromDate, "medium");
+    const subtitle = toDate
+      ? t("profile.clubHistory.span", { from, to: formatDay(toDate, "medium") })
+      : t("profile.clubHistory.since", { from });
+    return { title: club, subtitle };
+  },
+  trainingCentre: ({ year, level, note }) => ({ title: `${year} · ${level}`, subtitle: note ?? undefined }),
+};
+
+const starts: { [K in HistoryKind]: (fields: Fields[K]) => string } = {
+  clubHistory: ({ fromDate }) => fromDate,
+  trainingCentre: ({ year }) => String(year),
+};
+
+export function entryText<K extends HistoryKind>(kind: K, fields: Fields[K]): EntryText {
+  return texts[kind](fields);
 }
 
-export function latestFirst(a: Fields[HistoryKind], b: Fields[HistoryKind]): number {
-  return startOf(b).localeCompare(startOf(a));
+export function latestFirst<K extends HistoryKind>(kind: K, a: Fields[K], b: Fields[K]): number {
+  return starts[kind](b).localeCompare(starts[kind](a));
 }

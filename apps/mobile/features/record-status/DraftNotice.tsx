@@ -5,21 +5,27 @@ import { t } from "@/locales";
 import type { Draft } from "../common/useDraft";
 import { useRecordWords } from "./useRecordWords";
 
-interface DraftNoticeProps {
+interface DraftNoticeProps<K extends Kind> {
+  kind: K;
   draft: Draft;
   /** The record as the team has it now. */
-  saved: Fields[Kind] | undefined;
+  saved: Fields[K] | undefined;
   /** Lets a form that opened on an older version start again from `saved`. */
   onDiscarded?: (() => void) | undefined;
 }
 
 /** Says that typed input is back, and shows what it would replace of a teammate's later save. */
-export function DraftNotice({ draft, saved, onDiscarded }: DraftNoticeProps): ReactNode {
+export function DraftNotice<K extends Kind>({
+  kind,
+  draft,
+  saved,
+  onDiscarded,
+}: DraftNoticeProps<K>): ReactNode {
   const words = useRecordWords();
   const newer = useSyncExternalStore(draft.subscribe, () => {
     // The match form has a day where the match has a kick-off.
     const fields = draft.overtaken().map((field) => (field === "day" ? "startsAt" : field));
-    return saved ? words.linesOf(saved, fields).join("\n") : "";
+    return saved ? words.linesOf(kind, saved, fields).join("\n") : "";
   });
   function discard(): void {
     draft.discard();

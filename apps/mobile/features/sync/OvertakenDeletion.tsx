@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { useDelete } from "../common/useDelete";
-import { kindLabels } from "../record-status/labels";
+import { kindWords } from "../record-status/kind-words";
 import { useRecordWords } from "../record-status/useRecordWords";
 
 /** A deletion that arrived after someone else's work on the record. */
@@ -14,7 +14,7 @@ export function OvertakenDeletion({ write }: { write: Write }): ReactNode {
   const deleteRecord = useDelete();
   const words = useRecordWords();
   const record = useRecord(write.kind, write.recordId);
-  const kind = t(kindLabels[write.kind]);
+  const kind = t(kindWords[write.kind].label);
   const matchId = write.kind === "match" ? write.recordId : write.kind === "video" && parentOf(write);
 
   async function deleteAnyway(): Promise<void> {
@@ -25,7 +25,7 @@ export function OvertakenDeletion({ write }: { write: Write }): ReactNode {
   return (
     <Card>
       <Text variant="strong">
-        {[kind, words.subjectOf(record ?? write.seen)].filter(Boolean).join(" · ")}
+        {[kind, words.subjectOf(write.kind, record ?? write.seen)].filter(Boolean).join(" · ")}
       </Text>
       <Text variant="small" color="danger">
         {t("bin.overtaken")}

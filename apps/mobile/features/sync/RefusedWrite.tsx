@@ -1,4 +1,5 @@
 import { ApiError, fieldsAfter, missingFor, type Refusal, useOpenTeam, type Write } from "@ysr/client";
+import type { Fields, Kind } from "@ysr/rules";
 import { Button, Card, Row, Text } from "@ysr/ui";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
@@ -17,15 +18,21 @@ function reasonFor({ file }: Write, { code, message, problems, limit }: Refusal)
   return limit ? limitInWords(limit) : errorMessage(new ApiError(400, { code, message, problems }));
 }
 
-/** The screen where the record is edited. Saving there corrects the refused write. */
-function placeToFix(write: Write): Href {
-  const fields = fieldsAfter(write);
-  if (write.kind === "match") return `/match/${write.recordId}/edit`;
-  if (write.kind === "player") return `/player/${write.recordId}/edit`;
-  if ("url" in fields) return `/match/${fields.matchId}?video=${write.recordId}`;
-  if ("periods" in fields) return `/match/${fields.matchId}/stats`;
-  if ("matchId" in fields && fields.matchId) return `/match/${fields.matchId}`;
-  return "playerId" in fields ? `/player/${fields.playerId}/edit` : "/team";
+/** The screen where each kind is edited. Saving there corrects the refused write. */
+const forms: { [K in Kind]: (id: string, fields: Fields[K]) => Href } = {
+  match: (id) => `/match/${id}/edit`,
+  venue: () => "/team",
+  player: (id) => `/player/${id}/edit`,
+  video: (id, { matchId }) => `/match/${matchId}?video=${id}`,
+  photo: (_, { matchId, playerId }) => (matchId ? `/match/${matchId}` : `/player/${playerId}/edit`),
+  clubHistory: (_, { playerId }) => `/player/${playerId}/edit`,
+  trainingCentre: (_, { playerId }) => `/player/${playerId}/edit`,
+  moment: (_, { matchId }) => `/match/${matchId}`,
+  stat: (_, { matchId }) => `/match/${matchId}/stats`,
+};
+
+function placeToFix<K extends Kind>(write: Write<K>): Href {
+  return forms[write.kind](write.recordId, fieldsAfter(write));
 }
 
 /** The forms for links and stats can save an edit whose link or player was deleted as something new. */

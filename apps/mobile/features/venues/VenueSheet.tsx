@@ -84,7 +84,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
       dirty={form.formState.isDirty}
       onClose={close}
     >
-      {draft.restored && <DraftNotice draft={draft} saved={from} />}
+      {draft.restored && <DraftNotice kind="venue" draft={draft} saved={from} />}
       <FormText {...field} name="name" label={t("venues.name")} autoFocus={!from} />
       {namesake && !submission.busy && (
         <Notice tone="warning">{t("venues.nameTaken", { name: namesake.name })}</Notice>

@@ -5,6 +5,7 @@ import {
   hasSeveralAddresses,
   inputLimits,
   inVideoOrder,
+  kinds,
   parseVideoLink,
   type VideoFields,
   videoSchema,
@@ -55,17 +56,19 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
     : video && !current && t("videos.deleted");
   const videos = inVideoOrder(useRecordsUnder("video", matchId));
   const others = videos.filter(({ id }) => id !== video?.id);
+
+  function fieldsFrom(typed: z.output<typeof formSchema>): VideoFields {
+    const sortOrder = video?.sortOrder ?? (videos.at(-1)?.sortOrder ?? -1) + 1;
+    return { ...typed, matchId, sortOrder, kickOffs: from?.kickOffs ?? [] } satisfies EveryField<"video">;
+  }
+
   const form = useForm({
     resolver: zodResolver(
-      formSchema
-        .refine(({ url }) => others.every((other) => other.url !== url), {
-          path: ["url"],
-          error: "linkAlreadyAdded",
-        })
-        .refine(() => current !== undefined || others.length < inputLimits.videosPerMatch, {
-          path: ["url"],
-          error: "tooManyLinks",
-        }),
+      formSchema.superRefine((typed, context) => {
+        const problems = kinds.video.checkAmong?.(fieldsFrom(typed), others) ?? {};
+        for (const [name, message] of Object.entries(problems))
+          context.addIssue({ code: "custom", path: [name], message });
+      }),
     ),
     defaultValues: valuesOf(video),
   });
@@ -82,11 +85,10 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
   }
 
   const submission = useSubmit(form, async (typed) => {
-    const sortOrder = video?.sortOrder ?? (videos.at(-1)?.sortOrder ?? -1) + 1;
     await editor.save({
       kind: "video",
       from: current && from,
-      to: { ...typed, matchId, sortOrder, kickOffs: from?.kickOffs ?? [] } satisfies EveryField<"video">,
+      to: fieldsFrom(typed),
       isReviewed: true,
     });
     if (video && !current) await editor.discard(editor.refusedSaves("video", video.id));
@@ -108,7 +110,12 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
       onClose={close}
     >
       {deleted && <Notice tone="warning">{deleted}</Notice>}
-      <DraftNotice draft={draft} saved={current} onDiscarded={current === from ? undefined : onClose} />
+      <DraftNotice
+        kind="video"
+        draft={draft}
+        saved={current}
+        onDiscarded={current === from ? undefined : onClose}
+      />
       <Column gap="sm">
         <FormText
           control={control}

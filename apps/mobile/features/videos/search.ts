@@ -1,5 +1,12 @@
 import { useMatchLog, useTable } from "@ysr/client";
-import { type LoggedMatch, matchHasWords, matchingLine, recordSearchKey, searchWords } from "@ysr/rules";
+import {
+  type LoggedMatch,
+  matchHasWords,
+  matchingLine,
+  matchSearchKey,
+  searchWords,
+  videoSearchKey,
+} from "@ysr/rules";
 import { useMemo } from "react";
 import { useWarmUp } from "../common/useWarmUp";
 
@@ -13,7 +20,10 @@ export function useMatchSearch(query: string, onlyWithVideos: boolean): MatchSea
   const videos = useTable("video");
   // Folds the text beforehand, so that the first letter typed is answered as fast as the next.
   useWarmUp(useMatchLog(), (turn) => {
-    for (const { match } of turn) [match, ...videos.under(match.id)].forEach(recordSearchKey);
+    for (const { match } of turn) {
+      matchSearchKey(match);
+      videos.under(match.id).forEach(videoSearchKey);
+    }
   });
   return useMemo(() => {
     const words = searchWords(query);

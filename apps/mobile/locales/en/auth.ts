@@ -13,7 +13,8 @@ export const auth = {
   unsaved: "A memo or form that you began was never saved. Signing out deletes it from this device.",
   register: "Create account",
   forgot: "Forgot your password?",
-  forgotHelp: "This app sends no email. Ask whoever runs your server for a link that sets a new password.",
+  forgotHelp:
+    "This app sends no email, but your recovery code sets a new password. Have none? Ask whoever runs your server for a reset link.",
   newHere: "New here?",
   wrongCredentials: "Wrong email or password",
   appleFailed: "Signing in with Apple did not work. Try again.",

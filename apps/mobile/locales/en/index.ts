@@ -7,11 +7,13 @@ import { common } from "./common";
 import { lineUp } from "./line-up";
 import { invitations } from "./invitations";
 import { matchDay } from "./matchDay";
+import { history } from "./history";
 import { matches } from "./matches";
 import { photos } from "./photos";
 import { plan } from "./plan";
 import { players } from "./players";
 import { profile } from "./profile";
+import { records } from "./records";
 import { stats } from "./stats";
 import { sync } from "./sync";
 import { team } from "./team";
@@ -28,12 +30,14 @@ export const en = {
   lineUp,
   invitations,
   matchDay,
+  history,
   matches,
   photos,
   plan,
   players,
   problems,
   profile,
+  records,
   stats,
   sync,
   team,

@@ -10,15 +10,25 @@ function competitionLine({ competition, round, placing }: Match): string {
   return [competition, round, placing].filter(Boolean).join(" · ");
 }
 
-export function recordSearchKey(record: Match | Video): string {
-  let key = keys.get(record);
-  if (key === undefined) {
-    const names = "opponent" in record ? [record.opponent, competitionLine(record)] : [record.title];
-    key = searchText([...names, record.memo].filter(Boolean).join(" "));
-    keys.set(record, key);
-  }
-  return key;
+function searchKeyOf<Item extends Match | Video>(
+  textsOf: (record: Item) => (string | null)[],
+): (record: Item) => string {
+  return (record) => {
+    let key = keys.get(record);
+    if (key === undefined) {
+      key = searchText(textsOf(record).filter(Boolean).join(" "));
+      keys.set(record, key);
+    }
+    return key;
+  };
 }
+
+export const matchSearchKey = searchKeyOf<Match>((match) => [
+  match.opponent,
+  competitionLine(match),
+  match.memo,
+]);
+export const videoSearchKey = searchKeyOf<Video>(({ title, memo }) => [title, memo]);
 
 /**
  * Ignores spaces in the text. Latin words join only from the start of one,
@@ -38,7 +48,7 @@ export function searchWords(query: string): RegExp[] {
 /** Every word is somewhere in the opponent, the competition, the memo, or a link's title or memo. */
 export function matchHasWords(match: Match, videos: readonly Video[], words: readonly RegExp[]): boolean {
   return words.every(
-    (word) => word.test(recordSearchKey(match)) || videos.some((video) => word.test(recordSearchKey(video))),
+    (word) => word.test(matchSearchKey(match)) || videos.some((video) => word.test(videoSearchKey(video))),
   );
 }
 

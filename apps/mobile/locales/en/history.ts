@@ -1,0 +1,22 @@
+export const history = {
+  title: "History",
+  actions: {
+    create: "{{kind}} added",
+    edit: "{{kind}} edited",
+    delete: "{{kind}} deleted",
+    restore: "{{kind}} restored",
+  },
+  was: "Was: {{value}}",
+  putBack: "Put back",
+  putBackField: "Put back: {{field}}",
+  putBackTitle: "Put back the earlier value?",
+  replaces: "{{field}}: “{{from}}” becomes “{{to}}”",
+  done: "The earlier value is back",
+  cutsMinutes: "This would cut players' minutes. Use Edit match, which shows what is lost.",
+  venueDeleted: "That venue was deleted. Restore it first.",
+  showEarlier: "Show earlier changes",
+  noEarlier: "Earlier changes to this match were not kept.",
+  unsent: "This match has not reached the server yet, so it has no history.",
+  waiting: "Edits that wait on this device appear here once they are sent.",
+  offline: "The history is kept on the server, so it needs a connection.",
+};

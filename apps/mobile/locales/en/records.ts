@@ -1,0 +1,17 @@
+export const records = {
+  comma: ", ",
+  deletedVenue: "A deleted venue",
+  deletedPlayer: "A deleted player",
+  etMinutes: "Minutes per half of extra time",
+  withExtraTime: "{{result}} ({{score}} in extra time)",
+  kickOffs: "Kick-offs in the video",
+  kicks: "Us: {{ours}}. Them: {{theirs}}",
+  kick: "{{name}} {{outcome}}",
+  scored: "scored",
+  missed: "missed",
+  didNotPlay: "Did not play",
+  started: "Started",
+  on: "Came on at {{minute}} min",
+  backOn: "back on at {{minute}} min",
+  off: "off at {{minute}} min",
+};
