@@ -50,11 +50,13 @@ test("long figures never wrap, touch or get cut on the narrowest phone", async (
   await page.setViewportSize({ width: 320, height: 3000 });
 
   for (const [path, figure] of [
+    ["/stats", "Red FC"],
     ["/stats", "13200"],
     [`/player/${player.id}`, "Career"],
     [`/match/${matches[1].id}`, "120"],
   ]) {
     await open(path);
+    if (figure === "13200") await page.getByRole("radio", { name: "Players" }).click();
     if (figure === "Career") {
       await page.getByRole("button", { name: /^Figure:/ }).click();
       await page.getByRole("radio", { name: "Minutes" }).click();

@@ -67,6 +67,7 @@ test("a tab that was covered during a change shows it on return, and the keyboar
 
   await page.getByRole("tab", { name: "Stats" }).click();
   await expect(page.getByRole("button", { name: `Played: ${MATCHES + 1}` })).toBeVisible();
+  await page.getByRole("radio", { name: "Players" }).click();
   const totals = page.getByRole("table", { name: "Player totals" }).getByRole("cell");
   await expect(totals).toHaveText(["Aoi", "1", "1", "1", "0", "0", "20"]);
 });

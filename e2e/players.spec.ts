@@ -38,6 +38,7 @@ test("check 8: on at 5 in a 15-minute match is 10 minutes, also in Stats", async
 
   await button(page, "Back").click();
   await page.getByRole("tab", { name: "Stats" }).click();
+  await radio(page, "Players").click();
   await expect(cells(page, "Player totals", "Aoi")).toHaveText(["7 Aoi", "1", "0", "1", "0", "0", "10"]);
 });
 
@@ -175,6 +176,7 @@ test("totals by season and type outlast archiving and a downgrade", async ({ pag
   await button(page, "Archive player").click();
   await button(page, "Archive").click();
   await page.getByRole("tab", { name: "Stats" }).click();
+  await radio(page, "Players").click();
   await expect(cells(page, "Player totals", "Aoi")).toHaveText(["7 Aoi", "3", "3", "6", "0", "0", "90"]);
   const download = page.waitForEvent("download");
   await button(page, "Export player totals").click();

@@ -1,31 +1,15 @@
-import { useCanEdit, useSyncMarks } from "@ysr/client";
-import type { Player } from "@ysr/rules";
-import { Button, Fab, List, ListRow, Screen, Section } from "@ysr/ui";
+import { useCanEdit, usePlan, useTeam } from "@ysr/client";
+import { seasonOf } from "@ysr/rules";
+import { Button, Fab, Screen, Section } from "@ysr/ui";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
-import { SyncBadge } from "@/features/record-status/SyncBadge";
+import { useNow } from "@/features/common/useNow";
+import { PlayerList } from "@/features/players/PlayerList";
+import { useSeasonTotals } from "@/features/players/totals/usePlayerTotals";
+import { useSeasonName } from "@/features/results/useSeasonName";
 import { NoPlayers } from "@/features/roster/NoPlayers";
-import { PlayerAvatar } from "@/features/roster/PlayerAvatar";
 import { useAllPlayers } from "@/features/roster/useRoster";
-
-function PlayerList({ players }: { players: readonly Player[] }): ReactNode {
-  const marks = useSyncMarks();
-  return (
-    <List>
-      {players.map((player) => (
-        <ListRow
-          key={player.id}
-          title={player.name}
-          subtitle={t(`players.positions.${player.position}`)}
-          leading={<PlayerAvatar player={player} size={44} tone={player.archived ? "neutral" : "accent"} />}
-          trailing={<SyncBadge mark={marks.get(player.id)} />}
-          onPress={() => router.push(`/player/${player.id}`)}
-        />
-      ))}
-    </List>
-  );
-}
 
 export function PlayersScreen(): ReactNode {
   const players = useAllPlayers();
@@ -33,17 +17,26 @@ export function PlayersScreen(): ReactNode {
   const [showsArchived, setShowsArchived] = useState(false);
   const roster = players.filter((player) => !player.archived);
   const archived = players.filter((player) => player.archived);
+
+  const year = seasonOf(useNow(), useTeam());
+  const season = useSeasonName()(year);
+  const thisSeason = useSeasonTotals(year);
+  // The free plan shows figures only if some were entered while the team paid.
+  const totals = usePlan() === "family" || thisSeason?.length ? thisSeason : undefined;
+  const count = t("players.counted.players", { count: roster.length });
+  const subtitle = totals ? t("players.list.inSeason", { players: count, season }) : count;
+
   return (
     <Screen
       title={t("players.title")}
-      subtitle={roster.length > 0 ? t("players.counted.players", { count: roster.length }) : undefined}
+      subtitle={roster.length > 0 ? subtitle : undefined}
       fab={canEdit && <Fab label={t("players.add")} onPress={() => router.push("/player/new")} />}
     >
-      {roster.length > 0 ? <PlayerList players={roster} /> : <NoPlayers />}
+      {roster.length > 0 ? <PlayerList players={roster} totals={totals} /> : <NoPlayers />}
       {archived.length > 0 &&
         (showsArchived ? (
           <Section title={t("players.archived")} description={t("players.archivedHint")}>
-            <PlayerList players={archived} />
+            <PlayerList players={archived} totals={totals} />
           </Section>
         ) : (
           <Button variant="ghost" compact onPress={() => setShowsArchived(true)}>

@@ -1,57 +1,22 @@
 import { useMatchLog, useTeam } from "@ysr/client";
-import { filterLog, isPlayed, type MatchFilter, nameKey, opponentNames, teamRecord } from "@ysr/rules";
-import { Button, EmptyState, IconButton, InTurn, Screen } from "@ysr/ui";
+import { filterLog, isPlayed, type MatchFilter, nameKey, opponentNames } from "@ysr/rules";
+import { Button, EmptyState, IconButton, Screen, type ScrollRef, ViewTabs } from "@ysr/ui";
 import { router } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import PencilLine from "lucide-react-native/icons/pencil-line";
-import { memo, type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import { t } from "@/locales";
 import { IfCanEdit } from "@/features/common/IfCanEdit";
-import { PlayerTotalsSection } from "@/features/players/PlayerTotalsSection";
-import { ByOpponent } from "@/features/stats/ByOpponent";
+import { usePreference } from "@/features/common/usePreference";
+import { PlayerStats } from "@/features/players/PlayerStats";
 import { ExportButton } from "@/features/stats/ExportButton";
-import { RecentForm } from "@/features/stats/RecentForm";
-import { Records } from "@/features/stats/Records";
 import { RenameOpponentSheet } from "@/features/stats/RenameOpponentSheet";
-import { ByMonth, BySeason, ByType } from "@/features/stats/Splits";
 import { StatsFilters } from "@/features/stats/StatsFilters";
-import { Summary } from "@/features/stats/Summary";
-import { type StatsPartProps, useMatchesSheet } from "@/features/results/useMatchesSheet";
+import { TeamStats } from "@/features/stats/TeamStats";
 
-const Breakdowns = memo(function Breakdowns({
-  names,
-  ...part
-}: StatsPartProps & { names: ReadonlyMap<string, string> }): ReactNode {
-  return (
-    <>
-      {part.matches.some(isPlayed) && (
-        <>
-          <InTurn first>
-            <RecentForm matches={part.matches} />
-          </InTurn>
-          <InTurn>
-            <ByMonth {...part} />
-          </InTurn>
-          <InTurn>
-            <Records {...part} />
-          </InTurn>
-          <InTurn>
-            <ByType {...part} />
-          </InTurn>
-          <InTurn>
-            <BySeason {...part} />
-          </InTurn>
-          <InTurn>
-            <ByOpponent {...part} names={names} />
-          </InTurn>
-        </>
-      )}
-      <InTurn>
-        <PlayerTotalsSection matches={part.matches} />
-      </InTurn>
-    </>
-  );
-});
+const views = ["team", "players"] as const;
+
+type View = (typeof views)[number];
 
 function NoResults({ filter, onClear }: { filter: MatchFilter; onClear: () => void }): ReactNode {
   return Object.values(filter).some((value) => value !== undefined) ? (
@@ -71,12 +36,17 @@ function NoResults({ filter, onClear }: { filter: MatchFilter; onClear: () => vo
 
 export function StatsScreen(): ReactNode {
   const log = useMatchLog();
-  const [filter, setFilter] = useState<MatchFilter>({});
+  const [filter, setFilter] = usePreference<MatchFilter>("stats-filter", {});
+  const [view, setView] = usePreference<View>("stats-view", "team");
   const [renaming, setRenaming] = useState(false);
   const names = useMemo(() => opponentNames(log), [log]);
   const matches = useMemo(() => filterLog(log, filter), [log, filter]);
-  const record = useMemo(() => teamRecord(matches), [matches]);
-  const { show, sheet } = useMatchesSheet(matches);
+  const scroller = useRef<ScrollRef>(null);
+
+  function showView(next: View): void {
+    setView(next);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function followRename(opponent: string, name: string): void {
     if (nameKey(filter.opponent ?? "") === nameKey(opponent)) setFilter({ ...filter, opponent: name });
@@ -100,14 +70,25 @@ export function StatsScreen(): ReactNode {
           </>
         )
       }
-      toolbar={<StatsFilters filter={filter} names={names} onChange={setFilter} />}
+      scrollRef={scroller}
+      toolbar={
+        <ViewTabs
+          label={t("stats.views.label")}
+          value={view}
+          options={views.map((value) => ({ value, label: t(`stats.views.${value}`) }))}
+          onChange={showView}
+        />
+      }
     >
-      {record.played === 0 && <NoResults filter={filter} onClear={() => setFilter({})} />}
-      <InTurn first>
-        <Summary record={record} show={show} />
-      </InTurn>
-      <Breakdowns matches={matches} names={names} show={show} />
-      {sheet}
+      <StatsFilters filter={filter} names={names} onChange={setFilter} />
+      {view === "team" ? (
+        <>
+          {!matches.some(isPlayed) && <NoResults filter={filter} onClear={() => setFilter({})} />}
+          <TeamStats matches={matches} names={names} />
+        </>
+      ) : (
+        <PlayerStats matches={matches} />
+      )}
       {renaming && (
         <RenameOpponentSheet
           names={names}

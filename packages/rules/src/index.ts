@@ -1,5 +1,6 @@
 export * from "./football/breakdowns";
 export * from "./football/career";
+export * from "./football/competitions";
 export * from "./football/line-up";
 export * from "./football/match-day";
 export * from "./football/match-log";

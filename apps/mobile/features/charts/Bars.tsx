@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { BarChart } from "react-native-gifted-charts";
 import type { Bar, Series } from "./BarChart";
 
-const WIDEST_BAR = 44;
+const WIDEST_BAR = 56;
 
 export interface BarsProps {
   series: readonly Series[];

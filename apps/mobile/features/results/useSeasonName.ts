@@ -7,3 +7,8 @@ export function useSeasonName(): (season: number) => string {
   const { seasonStartMonth } = useTeam();
   return (year) => t("stats.seasonName", { year, span: seasonLabel(year, seasonStartMonth) });
 }
+
+/** "’26", for under a narrow bar. */
+export function shortSeasonName(season: number): string {
+  return `’${String(season).slice(2)}`;
+}

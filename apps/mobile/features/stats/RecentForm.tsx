@@ -4,11 +4,18 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
-import { outcomeTones, resultLetter, resultName, scoreText } from "../results/words";
+import { goalsText, outcomeTones, resultLetter, resultName } from "../results/words";
 
 export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): ReactNode {
   return (
-    <Section title={t("stats.form.title")} description={t("stats.form.order")}>
+    <Section
+      title={t("stats.form.title")}
+      action={
+        <Text variant="note" color="muted">
+          {t("stats.form.order")}
+        </Text>
+      }
+    >
       <Row flexWrap="wrap" rowGap="sm">
         {recentForm(matches).map(({ match, day, result }) => (
           <Tappable
@@ -16,7 +23,7 @@ export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): Re
             aria-label={t("stats.form.result", {
               letter: resultLetter(result),
               result: resultName(result),
-              score: scoreText(result.goals),
+              score: goalsText(result),
               opponent: match.opponent,
               day: formatDay(day, "medium"),
             })}
@@ -29,7 +36,7 @@ export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): Re
               {resultLetter(result)}
             </Badge>
             <Text variant="label" tabular unbroken textAlign="center">
-              {scoreText(result.goals)}
+              {goalsText(result)}
             </Text>
           </Tappable>
         ))}

@@ -12,6 +12,8 @@ interface RecordTableProps<Row> {
   heading: string;
   rows: readonly Row[];
   nameOf: (row: Row) => string;
+  /** For names that are all short, so that they stay beside their figures on a narrow phone. */
+  nameWidth?: number | undefined;
   onRowPress: (row: Row) => void;
   /** Makes the columns sortable. */
   initialSort?: TableSort;
@@ -21,12 +23,14 @@ interface RecordTableProps<Row> {
 export function RecordTable<Row extends TeamRecord>({
   heading,
   nameOf,
+  nameWidth,
   ...table
 }: RecordTableProps<Row>): ReactNode {
   const columns: TableColumn<Row>[] = [
     {
       key: "name",
       title: heading,
+      width: nameWidth,
       render: nameOf,
       look: { fontSize: 13 },
       compare: table.initialSort && ((a, b) => nameOf(a).localeCompare(nameOf(b))),

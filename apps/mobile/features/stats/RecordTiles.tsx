@@ -1,8 +1,8 @@
-import { type Figure, matchesBehind, type TeamRecord } from "@ysr/rules";
+import type { TeamRecord } from "@ysr/rules";
 import { type ColorName, StatStrip, StatTile } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { figureText, type RecordFigure } from "./figures";
+import { figureText, type RecordFigure, showFigure } from "./figures";
 import type { ShowMatches } from "../results/useMatchesSheet";
 
 const colors: Partial<Record<RecordFigure, ColorName>> = {
@@ -11,29 +11,18 @@ const colors: Partial<Record<RecordFigure, ColorName>> = {
   losses: "danger",
 };
 
-function figureBehind(figure: RecordFigure): Figure & RecordFigure {
-  return figure === "winRate" || figure === "goalDifference" ? "played" : figure;
-}
-
 interface RecordTilesProps {
   record: TeamRecord;
   show: ShowMatches;
 }
 
-export function RecordTile({
-  record,
-  figure,
-  show,
-  onNavy,
-}: RecordTilesProps & { figure: RecordFigure; onNavy?: boolean }): ReactNode {
-  const behind = figureBehind(figure);
+export function RecordTile({ record, figure, show }: RecordTilesProps & { figure: RecordFigure }): ReactNode {
   return (
     <StatTile
       label={t(`stats.figures.${figure}`)}
       value={figureText(record, figure)}
-      color={onNavy ? undefined : colors[figure]}
-      onNavy={onNavy}
-      onPress={() => show(t(`stats.figures.${behind}`), (matches) => matchesBehind(matches, behind))}
+      color={colors[figure]}
+      onPress={() => showFigure(show, figure)}
     />
   );
 }

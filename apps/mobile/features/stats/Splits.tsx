@@ -1,120 +1,64 @@
-import { useTeam } from "@ysr/client";
 import {
+  type HomeOrAway,
+  homeOrAwayValues,
   isPlayed,
-  type LoggedMatch,
+  type MatchType,
   matchTypes,
-  monthOf,
-  monthsOfSeason,
   recordsBy,
-  seasonLabel,
-  seasonsIn,
 } from "@ysr/rules";
-import { Button, Section } from "@ysr/ui";
-import { type ReactNode, useState } from "react";
+import { Section } from "@ysr/ui";
+import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { formatDay } from "../common/dates";
-import { typeName } from "../results/words";
-import { BarChart } from "../charts/BarChart";
-import { RecordTable } from "./RecordTable";
 import type { StatsPartProps } from "../results/useMatchesSheet";
+import { homeOrAwayName, typeName } from "../results/words";
+import { RecordTable } from "./RecordTable";
+import { showPart, type Split } from "./split";
 
 interface SplitTableProps<Key> extends StatsPartProps {
-  label: string;
-  heading: string;
-  keys: readonly Key[];
-  keyOf: (entry: LoggedMatch) => Key;
-  nameOf: (key: Key) => string;
+  split: Split<Key>;
+  nameWidth?: number;
 }
 
-function SplitTable<Key>({ matches, show, keys, keyOf, nameOf, ...table }: SplitTableProps<Key>): ReactNode {
+export function SplitTable<Key>({ matches, show, split, nameWidth }: SplitTableProps<Key>): ReactNode {
   return (
     <RecordTable
-      {...table}
-      rows={recordsBy(matches, keys, keyOf).filter((row) => row.played > 0)}
-      nameOf={({ key }) => nameOf(key)}
-      onRowPress={({ key }) =>
-        show(nameOf(key), (all) => all.filter((entry) => isPlayed(entry) && keyOf(entry) === key))
-      }
+      label={split.title}
+      heading={split.heading}
+      nameWidth={nameWidth}
+      rows={recordsBy(matches, split.keys, split.keyOf).filter((row) => row.played > 0)}
+      nameOf={({ key }) => split.nameOf(key)}
+      onRowPress={({ key }) => showPart(show, split, key)}
     />
   );
 }
 
 export function ByType(props: StatsPartProps): ReactNode {
+  const split: Split<MatchType> = {
+    title: t("stats.byType"),
+    heading: t("matches.type"),
+    keys: matchTypes,
+    keyOf: (entry) => entry.match.type,
+    nameOf: typeName,
+  };
   return (
-    <Section title={t("stats.byType")}>
-      <SplitTable
-        {...props}
-        label={t("stats.byType")}
-        heading={t("matches.type")}
-        keys={matchTypes}
-        keyOf={(entry) => entry.match.type}
-        nameOf={typeName}
-      />
+    <Section title={split.title}>
+      <SplitTable {...props} split={split} />
     </Section>
   );
 }
 
-export function BySeason(props: StatsPartProps): ReactNode {
-  const { seasonStartMonth } = useTeam();
+export function HomeAndAway(props: StatsPartProps): ReactNode {
+  if (!props.matches.some((entry) => isPlayed(entry) && entry.match.homeOrAway)) return null;
+  const split: Split<HomeOrAway | null> = {
+    title: t("stats.homeAndAway.title"),
+    heading: t("stats.homeAndAway.where"),
+    keys: [...homeOrAwayValues, null],
+    keyOf: (entry) => entry.match.homeOrAway,
+    nameOf: (side) => (side ? homeOrAwayName(side) : t("stats.homeAndAway.neither")),
+  };
   return (
-    <Section title={t("stats.bySeason")}>
-      <SplitTable
-        {...props}
-        label={t("stats.bySeason")}
-        heading={t("matches.season")}
-        keys={seasonsIn(props.matches)}
-        keyOf={(entry) => entry.season}
-        nameOf={(season) => seasonLabel(season, seasonStartMonth)}
-      />
-    </Section>
-  );
-}
-
-function monthName(month: number, style: "month" | "shortMonth" = "month"): string {
-  return formatDay(`2000-${String(month).padStart(2, "0")}-01`, style);
-}
-
-export function ByMonth(props: StatsPartProps): ReactNode {
-  const { matches } = props;
-  const months = monthsOfSeason(useTeam().seasonStartMonth);
-  const [asTable, setAsTable] = useState(false);
-  const title = t("stats.months.title");
-  const spansSeasons = seasonsIn(matches.filter(isPlayed)).length > 1;
-  const toggle = (
-    <Button variant="ghost" compact onPress={() => setAsTable(!asTable)}>
-      {t(asTable ? "stats.months.showChart" : "stats.months.showTable")}
-    </Button>
-  );
-  return (
-    <Section
-      title={title}
-      description={spansSeasons ? t("stats.months.allSeasons") : undefined}
-      action={toggle}
-    >
-      {asTable ? (
-        <SplitTable
-          {...props}
-          label={title}
-          heading={t("stats.months.month")}
-          keys={months}
-          keyOf={monthOf}
-          nameOf={monthName}
-        />
-      ) : (
-        <BarChart
-          label={title}
-          series={[
-            { label: t("stats.figures.wins"), color: "success" },
-            { label: t("stats.figures.draws"), color: "outline" },
-            { label: t("stats.figures.losses"), color: "danger" },
-          ]}
-          bars={recordsBy(matches, months, monthOf).map(({ key, wins, draws, losses }) => ({
-            label: monthName(key, "shortMonth"),
-            name: monthName(key),
-            values: [wins, draws, losses],
-          }))}
-        />
-      )}
+    <Section title={split.title}>
+      <SplitTable {...props} split={split} nameWidth={68} />
     </Section>
   );
 }

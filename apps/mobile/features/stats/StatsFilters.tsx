@@ -1,8 +1,8 @@
-import { type MatchFilter, nameKey } from "@ysr/rules";
-import { Column, Row, Select } from "@ysr/ui";
+import type { MatchFilter } from "@ysr/rules";
+import { Column, Row } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { SeasonFilter, TypeFilter } from "../results/filters";
+import { CompetitionFilter, NameFilter, SeasonFilter, TypeFilter } from "../results/filters";
 
 interface StatsFiltersProps {
   filter: MatchFilter;
@@ -11,29 +11,26 @@ interface StatsFiltersProps {
 }
 
 export function StatsFilters({ filter, names, onChange }: StatsFiltersProps): ReactNode {
-  // The chosen opponent stays on offer when someone renames it or deletes its last match.
-  const chosen = filter.opponent && (names.get(nameKey(filter.opponent)) ?? filter.opponent);
-  const opponents = new Set([...names.values(), ...(chosen ? [chosen] : [])]);
+  const change = (part: MatchFilter): void => onChange({ ...filter, ...part });
   return (
-    <>
-      <TypeFilter value={filter.type} onChange={(type) => onChange({ ...filter, type })} />
-      <Row gap="sm" alignItems="stretch">
-        <Column flex={1.15}>
-          <Select
-            label={t("stats.opponent")}
-            hideLabel
-            value={chosen}
-            options={[
-              { value: undefined, label: t("stats.allOpponents") },
-              ...Array.from(opponents, (name) => ({ value: name, label: name })),
-            ]}
-            onChange={(opponent) => onChange({ ...filter, opponent })}
-          />
-        </Column>
-        <Column flex={1}>
-          <SeasonFilter value={filter.year} onChange={(year) => onChange({ ...filter, year })} />
-        </Column>
+    <Column gap="sm">
+      <TypeFilter value={filter.type} onChange={(type) => change({ type })} />
+      <Row gap={6} flexWrap="wrap">
+        <SeasonFilter pill value={filter.year} onChange={(year) => change({ year })} />
+        <CompetitionFilter
+          pill
+          value={filter.competition}
+          onChange={(competition) => change({ competition })}
+        />
+        <NameFilter
+          pill
+          label={t("stats.opponent")}
+          allLabel={t("stats.allOpponents")}
+          names={names}
+          value={filter.opponent}
+          onChange={(opponent) => change({ opponent })}
+        />
       </Row>
-    </>
+    </Column>
   );
 }

@@ -1,48 +1,70 @@
-import { isPlayed, matchesBehind, type TeamRecord } from "@ysr/rules";
-import { Card, Column, Row, Tappable, Text } from "@ysr/ui";
+import { isCalledOff, isPlayed, type LoggedMatch, teamRecord } from "@ysr/rules";
+import { Card, Column, Divider, Row, Tappable, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { figureText } from "./figures";
-import { RecordStrip, RecordTile } from "./RecordTiles";
-import type { ShowMatches } from "../results/useMatchesSheet";
+import { Ring } from "../charts/Ring";
+import type { StatsPartProps } from "../results/useMatchesSheet";
+import { figureText, outcomeShares, showFigure } from "./figures";
+import { RecordTile } from "./RecordTiles";
 
-export function Summary({ record, show }: { record: TeamRecord; show: ShowMatches }): ReactNode {
+const resultRows = [
+  ["played", "wins"],
+  ["draws", "losses"],
+] as const;
+const goalFigures = ["goalsFor", "goalsAgainst", "goalDifference", "cleanSheets"] as const;
+
+function withoutResult(matches: readonly LoggedMatch[]): LoggedMatch[] {
+  return matches.filter((entry) => !isPlayed(entry) && !isCalledOff(entry.match));
+}
+
+export function Summary({ matches, show }: StatsPartProps): ReactNode {
+  const record = teamRecord(matches);
   const winRate = figureText(record, "winRate");
+  const leftOut = withoutResult(matches).length;
   return (
-    <Column gap="sm">
-      <Card variant="navy" padding="sm" gap={0}>
-        <Tappable
-          aria-label={`${t("stats.figures.winRate")}: ${winRate}`}
-          alignItems="center"
-          padding="sm"
-          onPress={() => show(t("stats.figures.played"), (matches) => matchesBehind(matches, "played"))}
-        >
-          <Text variant="label" color="on-navy-muted">
-            {t("stats.figures.winRate")}
-          </Text>
-          <Text variant="display" color="on-navy" tabular>
-            {winRate}
-          </Text>
-        </Tappable>
-        <Row flexWrap="wrap" alignItems="stretch">
-          {(["played", "wins", "draws", "losses"] as const).map((figure) => (
-            <RecordTile key={figure} record={record} figure={figure} show={show} onNavy />
+    <Column>
+      <Card padding={0} gap={0} borderRadius="lg">
+        <Row padding="md" paddingLeft="lg" gap="sm" flexWrap="wrap" justifyContent="center">
+          <Tappable
+            aria-label={`${t("stats.figures.winRate")}: ${winRate}`}
+            onPress={() => showFigure(show, "winRate")}
+          >
+            <Ring shares={outcomeShares(record)}>
+              <Column flexDirection="column-reverse" alignItems="center">
+                <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+                  {t("stats.figures.winRate")}
+                </Text>
+                <Text variant="title" tabular unbroken maxFontSizeMultiplier={1.15}>
+                  {winRate}
+                </Text>
+              </Column>
+            </Ring>
+          </Tappable>
+          <Column flexGrow={1}>
+            {resultRows.map((figures) => (
+              <Row key={figures[0]} alignItems="stretch">
+                {figures.map((figure) => (
+                  <RecordTile key={figure} record={record} figure={figure} show={show} />
+                ))}
+              </Row>
+            ))}
+          </Column>
+        </Row>
+        <Divider />
+        <Row flexWrap="wrap" alignItems="stretch" padding={6}>
+          {goalFigures.map((figure) => (
+            <RecordTile key={figure} record={record} figure={figure} show={show} />
           ))}
         </Row>
       </Card>
-      <RecordStrip
-        record={record}
-        figures={["goalsFor", "goalsAgainst", "goalDifference", "cleanSheets"]}
-        show={show}
-      />
-      {record.withoutResult > 0 && (
+      {leftOut > 0 && (
         <Tappable
-          onPress={() =>
-            show(t("stats.withoutResult"), (matches) => matches.filter((entry) => !isPlayed(entry)))
-          }
+          paddingTop="xs"
+          marginBottom={-13}
+          onPress={() => show(t("stats.withoutResult"), withoutResult)}
         >
           <Text variant="note" color="accent-text" textAlign="center">
-            {t("stats.leftOut", { count: record.withoutResult })}
+            {t("stats.leftOut", { count: leftOut })}
           </Text>
         </Tappable>
       )}

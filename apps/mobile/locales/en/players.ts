@@ -26,6 +26,14 @@ export const players = {
     minutes: "Minutes",
   },
   short: { appearances: "App", starts: "St", goals: "G", assists: "A", blocks: "B", minutes: "Min" },
+  list: {
+    position: "{{name}}",
+    inSeason: "{{players}} · {{season}} season",
+    appearances: "Apps",
+    goals: "Goals",
+    minutes: "Min",
+  },
+  leaders: { goals: "Most goals", assists: "Most assists", blocks: "Most blocks", separator: ", " },
   counted: {
     players_one: "{{count}} player",
     players_other: "{{count}} players",
@@ -69,7 +77,7 @@ export const players = {
     export: "Export player totals",
     none: "No appearances yet",
     noneHint: "Open a match and choose Edit stats.",
-    noneFiltered: "No player stats in these matches. Open a match and choose Edit stats.",
+    noneFiltered: "No player stats in these matches",
     bySeason: "By season and type",
     bySeasonHint: "Tap a figure to see its matches.",
     figure: "Figure",

@@ -1,5 +1,6 @@
 export const stats = {
   title: "Stats",
+  views: { label: "Stats of", team: "Team", players: "Players" },
   matchCount_one: "{{count}} match",
   matchCount_other: "{{count}} matches",
   opponent: "Opponent",
@@ -41,15 +42,22 @@ export const stats = {
     extraTimeRecord: "Won {{wins}}, drew {{draws}}, lost {{losses}} · goals {{scored}}",
     shootOutRecord: "Won {{wins}}, lost {{losses}} · kicks {{scored}}",
   },
-  months: {
-    title: "Results by month",
+  unplayed: {
+    walkovers: "Walkovers",
+    walkoversRecord: "Won {{wins}}, lost {{losses}} · no goals counted",
+    calledOff: "Postponed or cancelled",
+    notCounted: "Not counted",
+  },
+  chart: {
+    byMonth: "Results by month",
+    bySeason: "Results by season",
     month: "Month",
-    allSeasons: "Every season added together",
     showTable: "Table",
     showChart: "Chart",
   },
+  competitions: { title: "Competitions", record: "Won {{wins}}, drew {{draws}}, lost {{losses}}" },
+  homeAndAway: { title: "Home and away", where: "Where", neither: "Other" },
   byType: "By match type",
-  bySeason: "By season",
   byOpponent: "By opponent",
   headToHead: { title: "Head to head", against: "Every result against {{opponent}}" },
   rename: {

@@ -35,6 +35,14 @@ export const players: Translation<"players"> = {
     blocks: "ブロック",
     minutes: "時間",
   },
+  list: {
+    position: "{{code}}",
+    inSeason: "{{players}}・{{season}}の成績",
+    appearances: "出場",
+    goals: "得点",
+    minutes: "分",
+  },
+  leaders: { goals: "最多得点", assists: "最多アシスト", blocks: "最多ブロック", separator: "、" },
   counted: {
     players_other: "{{count}}人",
     goals_other: "{{count}}得点",
@@ -74,7 +82,7 @@ export const players: Translation<"players"> = {
     export: "選手別の成績を書き出す",
     none: "まだ出場記録がありません",
     noneHint: "試合を開いて「成績を編集」を選んでください。",
-    noneFiltered: "該当する試合に個人成績がありません。試合を開いて「成績を編集」を選んでください。",
+    noneFiltered: "該当する試合に個人成績がありません",
     bySeason: "年度・種別ごとの成績",
     bySeasonHint: "数字をタップすると該当する試合を表示します。",
     figure: "項目",

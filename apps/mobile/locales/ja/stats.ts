@@ -2,6 +2,7 @@ import type { Translation } from "../translation";
 
 export const stats: Translation<"stats"> = {
   title: "成績",
+  views: { label: "成績の対象", team: "チーム", players: "個人" },
   matchCount_other: "{{count}}試合",
   opponent: "対戦相手",
   allOpponents: "全相手",
@@ -25,7 +26,7 @@ export const stats: Translation<"stats"> = {
     goalsFor: "得点",
     goalsAgainst: "失点",
     goalDifference: "得失点差",
-    cleanSheets: "無失点試合",
+    cleanSheets: "無失点",
   },
   short: { played: "試", wins: "勝", draws: "分", losses: "負", winRate: "勝率", goalDifference: "差" },
   form: {
@@ -41,15 +42,22 @@ export const stats: Translation<"stats"> = {
     extraTimeRecord: "{{wins}}勝{{draws}}分{{losses}}敗・延長の得点 {{scored}}",
     shootOutRecord: "{{wins}}勝{{losses}}敗・成功数 {{scored}}",
   },
-  months: {
-    title: "月別の結果",
+  unplayed: {
+    walkovers: "不戦勝・不戦敗",
+    walkoversRecord: "{{wins}}勝{{losses}}敗・得点には含みません",
+    calledOff: "延期・中止",
+    notCounted: "集計に含みません",
+  },
+  chart: {
+    byMonth: "月別の結果",
+    bySeason: "年度別の結果",
     month: "月",
-    allSeasons: "全年度の合計",
     showTable: "表",
     showChart: "グラフ",
   },
+  competitions: { title: "大会別の成績", record: "{{wins}}勝{{draws}}分{{losses}}敗" },
+  homeAndAway: { title: "ホームとアウェイ", where: "開催地", neither: "その他" },
   byType: "試合種別ごと",
-  bySeason: "年度ごと",
   byOpponent: "対戦相手ごと",
   headToHead: { title: "対戦成績", against: "{{opponent}}との通算成績" },
   rename: {

@@ -173,13 +173,17 @@ export class Account {
     team.close();
     this.open.delete(teamId);
     this.showBacklogs();
-    const { copy, queue, notices, acknowledged, recorder, drafts } = teamLayout(this.session.user.id, teamId);
+    const { copy, queue, notices, acknowledged, preferences, recorder, drafts } = teamLayout(
+      this.session.user.id,
+      teamId,
+    );
     const wiping = this.platform.store.commit({
       deletePrefixes: [
         copy,
         queue,
         notices,
         acknowledged,
+        preferences,
         recorder,
         drafts,
         ...(wasSelected ? [this.layout.selectedTeam] : []),

@@ -24,6 +24,7 @@ export interface TeamLayout {
   queue: string;
   notices: string;
   acknowledged: string;
+  preferences: string;
   recorder: string;
   drafts: string;
 }
@@ -56,6 +57,7 @@ export function teamLayout(userId: string, teamId: string): TeamLayout {
     notices: area("notices"),
     acknowledged: area("acknowledged"),
     recorder: area("recorder"),
+    preferences: area("preferences"),
     drafts: area("drafts"),
   };
 }

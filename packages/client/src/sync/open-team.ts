@@ -53,6 +53,8 @@ export class OpenTeam {
   readonly notices: Shelf<Notice>;
   /** What the user has already been told, such as the epoch that they know of. */
   readonly acknowledged: Shelf<string | undefined>;
+  /** How the user last left a screen, such as its filters. */
+  readonly preferences: Shelf<unknown>;
   /** Half-filled forms, by a name of the form's choosing. */
   readonly drafts: Shelf<unknown>;
   readonly downloads: Downloads;
@@ -80,6 +82,7 @@ export class OpenTeam {
     this.editor = new Editor(this.queue, this.copy, platform.newId, send);
     this.notices = new Shelf(store, layout.notices, onChange);
     this.acknowledged = new Shelf(store, layout.acknowledged);
+    this.preferences = new Shelf(store, layout.preferences);
     this.drafts = new Shelf(store, layout.drafts);
     this.recorder = new Recorder(new Shelf(store, layout.recorder), platform.newId);
     this.downloads = new Downloads(id, this.copy, platform.photoFiles);
@@ -166,6 +169,7 @@ export class OpenTeam {
       this.queue.load(),
       this.notices.load(),
       this.acknowledged.load(),
+      this.preferences.load(),
       this.drafts.load(),
       this.recorder.load(),
     ]);

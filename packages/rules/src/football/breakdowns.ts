@@ -12,11 +12,14 @@ export function isPlayed(entry: LoggedMatch): entry is PlayedMatch {
 
 const figures = {
   played: () => true,
+  winRate: () => true,
   wins: ({ outcome }) => outcome === "win",
   draws: ({ outcome }) => outcome === "draw",
   losses: ({ outcome }) => outcome === "loss",
   goalsFor: ({ goals }) => goals.for > 0,
   goalsAgainst: ({ goals }) => goals.against > 0,
+  goalDifference: ({ isWalkover }) => !isWalkover,
+  walkovers: ({ isWalkover }) => isWalkover === true,
   cleanSheets: isCleanSheet,
   extraTime: ({ extraTime }) => extraTime !== null,
   shootOut: ({ shootOut }) => shootOut !== null,

@@ -1,19 +1,21 @@
-import { percentage, type Player } from "@ysr/rules";
+import { useTable } from "@ysr/client";
+import { type LoggedMatch, minutesWithLineUp, percentage, type Player } from "@ysr/rules";
 import { Card, Column, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { useNow } from "../../common/useNow";
 import { playerLabel } from "../../roster/useRoster";
 import type { PlayerLine } from "./TotalsTable";
 
 interface PlayingSharesProps {
   players: readonly Player[];
   lines: readonly PlayerLine[];
-  /** The minutes of the matches with a line-up. */
-  available: number;
+  matches: readonly LoggedMatch[];
 }
 
 /** Fewest minutes first, with those who never played, so that a coach sees who is short. */
-export function PlayingShares({ players, lines, available }: PlayingSharesProps): ReactNode {
+export function PlayingShares({ players, lines, matches }: PlayingSharesProps): ReactNode {
+  const available = minutesWithLineUp(matches, useTable("stat").under, useNow());
   const played = new Map(lines.map((line) => [line.playerId, line.minutes]));
   const shares = players
     .filter((player) => !player.archived || played.has(player.id))

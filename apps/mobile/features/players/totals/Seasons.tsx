@@ -1,21 +1,19 @@
-import { useTeam } from "@ysr/client";
 import {
   type CareerLine,
   matchesWith,
   matchTypes,
   type PlayerFigure,
   playerFigures,
-  seasonLabel,
   sumOf,
 } from "@ysr/rules";
 import { InTurn, Section, Select, Table, type TableColumn } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { typeName } from "../../results/words";
-import { BarChart } from "../../charts/BarChart";
+import { shortSeasonName, useSeasonName } from "../../results/useSeasonName";
+import { BarChart, MOST_BARS } from "../../charts/BarChart";
 import type { ShowMatches } from "./ShootOutRecord";
 
-const CHARTED_SEASONS = 12;
 const columnNames = [...matchTypes, "all"] as const;
 const typeColors = { official: "accent", subOfficial: "success", practice: "outline" } as const;
 
@@ -33,11 +31,11 @@ function columnLabel(column: ColumnName): string {
 
 /** One figure at a time, as seasons by match type and as a chart. */
 export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
-  const { seasonStartMonth } = useTeam();
+  const seasonName = useSeasonName();
   const [figure, setFigure] = useState<PlayerFigure>("goals");
   const figureName = t(`players.figures.${figure}`);
   const nameOf = ({ season }: CareerLine): string =>
-    season === null ? t("players.totals.career") : seasonLabel(season, seasonStartMonth);
+    season === null ? t("players.totals.career") : seasonName(season);
 
   const columns: TableColumn<CareerLine>[] = [
     { key: "season", title: t("players.totals.season"), width: 80, render: nameOf },
@@ -59,11 +57,12 @@ export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
     })),
   ];
   const bars = seasons
-    .slice(0, CHARTED_SEASONS)
+    .slice(0, MOST_BARS)
     .reverse()
     .map((line) => ({
-      label: seasons.length > 4 ? `’${String(line.season).slice(2)}` : nameOf(line),
       name: nameOf(line),
+      shortName: shortSeasonName(line.season ?? 0),
+      onPress: () => onShow(`${figureName}, ${nameOf(line)}`, matchesWith(line.all, figure)),
       values: matchTypes.map((type) => sumOf(line[type], figure)),
     }));
 

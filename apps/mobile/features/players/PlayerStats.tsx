@@ -1,0 +1,82 @@
+import { useCanEdit, usePlan, useTeam } from "@ysr/client";
+import { type LoggedMatch, playerFigures } from "@ysr/rules";
+import { Button, Column, EmptyState, Loading, SegmentedControl, Text } from "@ysr/ui";
+import Download from "lucide-react-native/icons/download";
+import Shirt from "lucide-react-native/icons/shirt";
+import { type ReactNode, useState } from "react";
+import { t } from "@/locales";
+import { shareCsv } from "../common/csv";
+import { toastError } from "../common/errors";
+import { UpsellCard } from "../plan/UpsellCard";
+import { useAllPlayers } from "../roster/useRoster";
+import { Leaders } from "./totals/Leaders";
+import { PlayingShares } from "./totals/PlayingShares";
+import { linesOf, type PlayerLine, TotalsTable } from "./totals/TotalsTable";
+import { usePlayerTotals } from "./totals/usePlayerTotals";
+
+const views = ["table", "playingTime"] as const;
+
+function shareTotals(teamName: string, lines: readonly PlayerLine[]): Promise<void> {
+  const headings = [
+    t("players.form.number"),
+    t("players.form.name"),
+    t("players.form.position"),
+    ...playerFigures.map((figure) => t(`players.figures.${figure}`)),
+  ];
+  const rows = lines.map(({ player, ...totals }) => [
+    player.number,
+    player.name,
+    player.position,
+    ...playerFigures.map((figure) => totals[figure]),
+  ]);
+  return shareCsv(`${teamName} ${t("players.totals.title")}`, [headings, ...rows]);
+}
+
+/** Each player's figures in `matches`, which the Stats tab has filtered. */
+export function PlayerStats({ matches }: { matches: readonly LoggedMatch[] }): ReactNode {
+  const team = useTeam();
+  const isPaid = usePlan() === "family";
+  const canEdit = useCanEdit();
+  const players = useAllPlayers();
+  const [view, setView] = useState<(typeof views)[number]>("table");
+  const totals = usePlayerTotals(matches);
+  const lines = linesOf(players, totals ?? []);
+
+  if (lines.length === 0) {
+    if (!isPaid) return <UpsellCard limit="playerStats" />;
+    if (!totals) return <Loading />;
+    const hint = canEdit ? t("players.totals.noneHint") : undefined;
+    return <EmptyState icon={Shirt} title={t("players.totals.noneFiltered")} message={hint} />;
+  }
+  return (
+    <Column gap="md">
+      <Leaders lines={lines} />
+      <SegmentedControl
+        label={t("players.totals.view")}
+        hideLabel
+        value={view}
+        options={views.map((value) => ({ value, label: t(`players.totals.${value}`) }))}
+        onChange={setView}
+      />
+      {view === "table" ? (
+        <>
+          <TotalsTable label={t("players.totals.title")} lines={lines} figures={playerFigures} />
+          <Text variant="caption" color="muted">
+            {t("players.totals.legend")}
+          </Text>
+        </>
+      ) : (
+        <PlayingShares players={players} lines={lines} matches={matches} />
+      )}
+      <Button
+        variant="outline"
+        compact
+        icon={Download}
+        onPress={() => shareTotals(team.name, lines).catch(toastError)}
+      >
+        {t("players.totals.export")}
+      </Button>
+      {!isPaid && <UpsellCard limit="playerStats" />}
+    </Column>
+  );
+}
