@@ -3,8 +3,9 @@ import { useEditor, useTable } from "@ysr/client";
 import { type EveryField, nameKey, readCoordinates, type Venue, venueSchema } from "@ysr/rules";
 import { Button, confirm, FieldRow, Notice, Text } from "@ysr/ui";
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import * as z from "zod";
 import { t } from "@/locales";
 import { toastError } from "../common/errors";
 import { FormText } from "../common/fields";
@@ -22,6 +23,11 @@ interface VenueSheetProps {
   onClose: () => void;
 }
 
+const formSchema = z.preprocess((typed: z.input<typeof venueSchema>) => {
+  const pair = readCoordinates(String(typed.lat)) ?? readCoordinates(String(typed.lng));
+  return { ...typed, ...pair };
+}, venueSchema);
+
 // A decimal keypad has no minus sign on iOS.
 const coordinateInput = { keyboardType: "numbers-and-punctuation", autoCorrect: false } as const;
 
@@ -30,7 +36,7 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
   const deleteRecord = useDelete();
   const [from] = useState(venue);
   const form = useForm({
-    resolver: zodResolver(venueSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: {
       name: from?.name ?? "",
       address: from?.address ?? "",
@@ -52,13 +58,17 @@ export function VenueSheet({ venue, onSaved, onClose }: VenueSheetProps): ReactN
     .all()
     .find(({ id, name }) => id !== from?.id && nameKey(name) === key);
 
-  function splitPair(typed: unknown): void {
-    const pair = readCoordinates(String(typed));
+  const lastTyped = useRef("");
+
+  /** A pasted pair is split at once. One typed key by key has more digits to come, and is split by the save. */
+  function splitPair(value: unknown): void {
+    const typed = String(value);
+    const isPasted = Math.abs(typed.length - lastTyped.current.length) > 1;
+    lastTyped.current = typed;
+    const pair = isPasted && readCoordinates(typed);
     if (!pair) return;
     for (const name of ["lat", "lng"] as const) form.setValue(name, pair[name], { shouldDirty: true });
     form.clearErrors(["lat", "lng"]);
-    // Someone who types the pair by hand has more digits of the longitude to come.
-    form.setFocus("lng");
   }
 
   function close(): void {
