@@ -4,6 +4,7 @@ export * from "./football/competitions";
 export * from "./football/line-up";
 export * from "./football/match-day";
 export * from "./football/match-log";
+export * from "./football/milestones";
 export * from "./football/nearby-line-ups";
 export * from "./football/player-totals";
 export * from "./football/playing-share";
