@@ -37,6 +37,8 @@ await buildWeb();
 await run("bun", [
   "build",
   "apps/server/src/main.ts",
+  "apps/server/src/services/imports/reader.ts",
+  "--entry-naming=[name].js",
   "--outdir=apps/server/dist",
   "--target=bun",
   "--external=sharp",

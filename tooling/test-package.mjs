@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { createInterface } from "node:readline";
@@ -83,6 +83,18 @@ test("a team is backed up while serving, restored, and its owner's password rese
   assert.deepEqual(await call(restored, token, `/teams/${team.id}/matches`), [match]);
   assert.equal((await fetch(restored.url + photo.url)).status, 200);
   assert.match(operate("restored", "reset-password", owner.email), /^\/reset-password\?token=/m);
+});
+
+test("the command starts the process that reads a spreadsheet", async () => {
+  const server = await serve("importing");
+  const owner = { email: "coach@example.com", password: "invented team", displayName: "Coach" };
+  const { token } = await call(server, "", "/auth/register", owner);
+  const team = await call(server, token, "/teams", { name: "Heron Park U11" });
+  for (const name of ["results.xls", "fixtures.ics", "parent-us.csv"]) {
+    const form = new FormData();
+    form.set("file", new Blob([readFileSync(join(root, "apps/server/test/imports", name))]), name);
+    assert.ok((await call(server, token, `/teams/${team.id}/imports`, form)).added.match > 0, name);
+  }
 });
 
 test("the command lists what it can do, and fails when it could not", () => {

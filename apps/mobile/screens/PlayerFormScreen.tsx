@@ -31,7 +31,7 @@ function valuesOf(player: Player | undefined): Omit<PlayerFields, "number"> & { 
   return {
     name: player?.name ?? "",
     number: String(player?.number ?? ""),
-    position: player?.position ?? "MF",
+    position: player ? player.position : "MF",
     archived: player?.archived ?? false,
   };
 }

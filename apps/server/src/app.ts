@@ -13,6 +13,7 @@ import { notificationRoutes, receiptRoutes } from "./routes/billing";
 import { binRoutes } from "./routes/bin";
 import { openEvents } from "./routes/events";
 import { healthRoutes } from "./routes/health";
+import { importRoutes } from "./routes/imports";
 import { matchRoutes } from "./routes/matches";
 import { facePhotoRoutes, photoFileRoutes, photoRoutes } from "./routes/photos";
 import { recordRoutes } from "./routes/records";
@@ -40,6 +41,7 @@ function apiRoutes(parts: Parts): Routes {
     .route("/teams/:teamId", recordRoutes(parts))
     .route("/teams/:teamId", writeRoutes(parts))
     .route("/teams/:teamId", binRoutes(parts))
+    .route("/teams/:teamId", importRoutes(parts))
     .route("/teams/:teamId", facePhotoRoutes(parts))
 
     .use("/matches/:id/*", requireTeamOfRecord(parts))

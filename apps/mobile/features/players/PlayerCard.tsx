@@ -34,7 +34,7 @@ export function PlayerCard({ player }: { player: Player }): ReactNode {
           {player.name}
         </Text>
         <Text variant="small" color="on-navy-muted">
-          {t(`players.positions.${player.position}`)}
+          {player.position && t(`players.positions.${player.position}`)}
         </Text>
         {face && <UploadBadge photo={face} label={label} />}
       </Column>

@@ -54,12 +54,14 @@ export function PlayerList({ players, totals }: PlayerListProps): ReactNode {
             <Text variant="strong" maxWidth="100%">
               {player.name}
             </Text>
-            <Text variant="caption" color="muted">
-              {t("players.list.position", {
-                code: player.position,
-                name: t(`players.positions.${player.position}`),
-              })}
-            </Text>
+            {player.position && (
+              <Text variant="caption" color="muted">
+                {t("players.list.position", {
+                  code: player.position,
+                  name: t(`players.positions.${player.position}`),
+                })}
+              </Text>
+            )}
             <SyncBadge mark={marks.get(player.id)} />
           </Column>
           {totals && <Figures totals={byPlayer.get(player.id) ?? noTotals(player.id)} />}

@@ -26,6 +26,8 @@ const order: Record<keyof Tables, true> = {
   purchases: true,
   history: true,
   statHistory: true,
+  imports: true,
+  importSteps: true,
   binEntries: true,
   binRecords: true,
   venues: true,

@@ -17,6 +17,7 @@ import * as bin from "./migrations/20270110061833-bin";
 import * as history from "./migrations/20270110062704-history";
 import * as recoveryCodes from "./migrations/20270110062705-recovery-codes";
 import * as moments from "./migrations/20270110062753-moments";
+import * as imports from "./migrations/20270110064555-imports";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -39,6 +40,7 @@ export const migrations: Record<string, Migration> = {
   "20270110062704-history": history,
   "20270110062705-recovery-codes": recoveryCodes,
   "20270110062753-moments": moments,
+  "20270110064555-imports": imports,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

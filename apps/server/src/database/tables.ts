@@ -8,6 +8,7 @@ import type {
   Records,
   TeamFields,
 } from "@ysr/rules";
+import type { ImportSummary } from "@ysr/rules/import/contract";
 import type { Kysely } from "kysely";
 
 /** Booleans are 0 or 1, lists are JSON and times are ISO text, so that both databases take one set of queries. */
@@ -60,6 +61,14 @@ export interface HistoryRow extends Omit<HistoryEntry, "before" | "after"> {
   matchId: string;
   before: string;
   after: string;
+}
+
+export interface ImportRow extends Omit<Row<ImportSummary>, "added"> {
+  teamId: string;
+  /** JSON. */
+  added: string;
+  /** While it is being saved or undone: when to take its server for dead. */
+  busyUntil: string | null;
 }
 
 interface AuthRow {
@@ -122,6 +131,9 @@ export interface Tables {
   purchases: PurchaseRow;
   history: HistoryRow;
   statHistory: HistoryRow;
+  imports: ImportRow;
+  /** The records that one transaction of an import saved, as JSON. */
+  importSteps: { importId: string; position: number; entries: string };
   binEntries: BinEntryRow;
   /** An entry's own record and those that were deleted with it, as JSON. */
   binRecords: {

@@ -4,6 +4,7 @@ import type { Db, Tables } from "../database/tables";
 import type { Parts } from "../parts";
 import { dayMs } from "./accounts/auth";
 import { eraseExpiredEntries } from "./bin/erase";
+import { removeExpiredImports } from "./imports/undo";
 
 const everyMs = 3_600_000;
 const rowsPerStep = 500;
@@ -73,6 +74,7 @@ async function removeExpired(parts: Parts): Promise<void> {
     for (const table of ["sessions", "verifications"] as const)
       await parts.db.deleteFrom(table).where("expiresAt", "<", now).execute();
     await eraseExpiredEntries(parts);
+    await removeExpiredImports(parts);
     await forgetKeysOfDeletedTeams(parts);
     await forgetSurplusKeys(parts);
   } catch (err) {

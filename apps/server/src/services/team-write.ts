@@ -67,13 +67,33 @@ export class TeamWrite {
     return record;
   }
 
-  async insert<K extends Kind>(kind: K, id: string, fields: Fields[K]): Promise<RecordOf<K>> {
+  private stamped<K extends Kind>(id: string, fields: Fields[K]): RecordOf<K> {
     const at = new Date(this.now).toISOString();
     const stored: Stored = { id, teamId: this.team.id, createdAt: at, updatedAt: at, updatedBy: this.userId };
-    const record = { ...stored, ...fields } as RecordOf<K>;
-    await insertRecords(this.trx, kind, [record]);
-    this.history.created(kind, record);
-    return this.noteSaved(kind, record);
+    return { ...stored, ...fields } as RecordOf<K>;
+  }
+
+  private async store<K extends Kind>(kind: K, records: readonly RecordOf<K>[]): Promise<void> {
+    await insertRecords(this.trx, kind, records);
+    for (const record of records) {
+      this.history.created(kind, record);
+      this.noteSaved(kind, record);
+    }
+  }
+
+  async insert<K extends Kind>(kind: K, id: string, fields: Fields[K]): Promise<RecordOf<K>> {
+    const record = this.stamped<K>(id, fields);
+    await this.store(kind, [record]);
+    return record;
+  }
+
+  async insertAll<K extends Kind>(
+    kind: K,
+    all: readonly { id: string; fields: Fields[K] }[],
+  ): Promise<RecordOf<K>[]> {
+    const records = all.map(({ id, fields }) => this.stamped<K>(id, fields));
+    await this.store(kind, records);
+    return records;
   }
 
   /** Stores deleted records again, under their own ids and with new versions. */

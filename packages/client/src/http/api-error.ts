@@ -10,6 +10,7 @@ export class ApiError extends Error {
   readonly wasDeleted: boolean;
   /** Of several writes, the one that was refused. */
   readonly key: string | null;
+  readonly row: number | null;
 
   constructor(
     readonly status: number | null,
@@ -22,6 +23,7 @@ export class ApiError extends Error {
     this.limit = error.limit ?? null;
     this.wasDeleted = error.deleted ?? false;
     this.key = error.key ?? null;
+    this.row = error.row ?? null;
   }
 }
 

@@ -30,7 +30,7 @@ export function percentage(part: number, whole: number): number | null {
   return (doubledTenths - (doubledTenths % (2 * whole))) / (2 * whole) / 10;
 }
 
-export function teamRecord(log: readonly LoggedMatch[]): TeamRecord {
+export function teamRecord(log: readonly Pick<LoggedMatch, "result">[]): TeamRecord {
   const all = { win: 0, draw: 0, loss: 0 };
   const onPenalties = { win: 0, draw: 0, loss: 0 };
   let goalsFor = 0;

@@ -9,7 +9,7 @@ export const positions = ["GK", "DF", "MF", "FW"] as const;
 export const playerSchema = z.object({
   name: field.name,
   number: field.optionalInteger(0, inputLimits.shirtNumber, "countRange"),
-  position: z.enum(positions, say("required")),
+  position: field.optionalChoice(positions),
   archived: z.boolean(say("invalid")).default(false),
 });
 

@@ -37,6 +37,8 @@ export interface ErrorBody {
     fields?: Record<string, string>;
     /** The same as keys, for the app to translate. */
     problems?: Record<string, Problem>;
+    /** The row at which a file could not be read. */
+    row?: number;
     /** With 402. */
     limit?: PlanLimit;
     /** In a request that saves several records, the key of the write that was refused. */

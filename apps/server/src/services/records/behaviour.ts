@@ -18,6 +18,8 @@ export interface Behaviour<K extends Kind> {
   settle?: (write: TeamWrite, saving: Saving<K>) => Promise<Fields[K]>;
   /** Deals with what depends on it, other than the records under it. Answering a record keeps it in place of deleting it. */
   release?: (write: TeamWrite, record: RecordOf<K>) => Promise<RecordOf<K> | void>;
+  /** Other records point to it, so undoing an import leaves it. */
+  isInUse?: (write: TeamWrite, id: string) => Promise<boolean>;
   /** The records that `release` takes it off. The bin remembers them. */
   usedBy?: (write: TeamWrite, id: string) => Promise<string[]>;
   /** Puts a restored record back on some of those. */

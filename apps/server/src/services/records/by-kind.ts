@@ -8,6 +8,7 @@ import { isNamedInMoments, moment } from "./moment";
 
 const venue: Behaviour<"venue"> = {
   release: (write, { id: venueId }) => write.updateAll("match", { venueId }, { venueId: null }),
+  isInUse: async ({ trx }, venueId) => (await listIds(trx, "match", { venueId }, { limit: 1 })).length > 0,
   usedBy: ({ trx }, venueId) => listIds(trx, "match", { venueId }),
   async rejoin(write, venueId, matchIds) {
     const matches = await write.trx
@@ -34,14 +35,19 @@ async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Prom
   return naming !== undefined && someRecord(trx, "match", naming, (one) => keepsPlayer(playerId, one));
 }
 
+async function isPlayerInUse(write: TeamWrite, playerId: string): Promise<boolean> {
+  return (await hasStatsOrKicks(write, playerId)) || isNamedInMoments(write, playerId);
+}
+
 const player: Behaviour<"player"> = {
   async release(write, record) {
     const playerId = record.id;
-    if ((await hasStatsOrKicks(write, playerId)) || (await isNamedInMoments(write, playerId))) {
+    if (await isPlayerInUse(write, playerId)) {
       return record.archived ? record : write.update("player", record, { archived: true });
     }
     await write.deleteAll("stat", { playerId });
   },
+  isInUse: isPlayerInUse,
   setAside: (archived) => ({ archived }),
 };
 
