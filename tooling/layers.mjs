@@ -26,6 +26,7 @@ const features = [
   "team-select",
   "team-admin",
   "bin",
+  "import",
   "sync",
   "shell",
 ];

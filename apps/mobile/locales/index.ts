@@ -1,10 +1,11 @@
 import { createInstance } from "i18next";
 import { languageTags } from "@/platform/languages";
 import { en } from "./en";
+import type { importTexts } from "./en/import";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & { import: typeof importTexts } };
   }
 }
 
@@ -39,6 +40,11 @@ export const t = new Proxy(i18n.t, {
     return plainTexts.get(args[0]);
   },
 });
+
+/** The import screen brings its own text, which keeps that out of the first download. */
+export function addImportTexts(texts: Record<typeof language, object>): void {
+  i18n.addResourceBundle(language, "translation", { import: texts[language] });
+}
 
 export async function loadLanguage(): Promise<void> {
   if (language !== "ja") return;

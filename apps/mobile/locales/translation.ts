@@ -1,7 +1,7 @@
 import type { en } from "./en";
 
 /** Japanese has one plural form, so it needs no `_one` keys. */
-type Translated<Texts> = {
+export type Translated<Texts> = {
   [Key in keyof Texts as Key extends `${string}_one` ? never : Key]: Texts[Key] extends string
     ? string
     : Translated<Texts[Key]>;

@@ -9,6 +9,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { useSignOut } from "@/features/auth/useSignOut";
+import { ImportRow } from "@/features/common/ImportRow";
 import { PlanSection } from "@/features/plan/PlanSection";
 import { VenueSection } from "@/features/venues/VenueSection";
 import { InvitationSection } from "@/features/team-admin/InvitationSection";
@@ -45,6 +46,7 @@ export function TeamScreen(): ReactNode {
       <VenueSection />
       <PlanSection />
       <List>
+        {canEdit && <ImportRow />}
         <ListRow icon={Trash} title={t("bin.title")} onPress={() => router.push("/bin")} />
         <ListRow icon={ArrowLeftRight} title={t("team.switch")} onPress={() => router.push("/teams")} />
         <ListRow

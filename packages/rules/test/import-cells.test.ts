@@ -356,21 +356,23 @@ describe("tables", () => {
     const rows = [headings, newer, older];
     expect(plan(rows).records.map(({ fields }) => fields)).toMatchObject([
       {
-        ...{
-          startsAt: "2026-05-10T01:30:00.000Z",
-          type: "subOfficial",
-          opponent: "At Home FC",
-          memo: "4-4-2",
-        },
-        ...{ goalsFor: 1, goalsAgainst: 1, etFor: 1, etAgainst: 1, pkFor: 3, pkAgainst: 4 },
-        ...{
-          competition: "Cup",
-          round: "1",
-          placing: "Third",
-          homeOrAway: "away",
-          format: "thirds",
-          periodMinutes: 12,
-        },
+        startsAt: "2026-05-10T01:30:00.000Z",
+        type: "subOfficial",
+        opponent: "At Home FC",
+        memo: "4-4-2",
+        goalsFor: 1,
+        goalsAgainst: 1,
+        etFor: 1,
+        etAgainst: 1,
+        pkFor: 3,
+        pkAgainst: 4,
+
+        competition: "Cup",
+        round: "1",
+        placing: "Third",
+        homeOrAway: "away",
+        format: "thirds",
+        periodMinutes: 12,
       },
       { hasTime: false, opponent: "1860", status: "walkoverWin", format: "single", periodMinutes: 15 },
     ]);

@@ -14,6 +14,11 @@ export function NoPlayers(): ReactNode {
       message={canEdit ? t("players.emptyHint") : undefined}
     >
       {canEdit && <Button onPress={() => router.push("/player/new")}>{t("players.addFirst")}</Button>}
+      {canEdit && (
+        <Button variant="ghost" onPress={() => router.push("/import")}>
+          {t("common.import")}
+        </Button>
+      )}
     </EmptyState>
   );
 }

@@ -17,6 +17,8 @@ export const common = {
   discardDraft: "Discard my entries",
   remove: "Remove",
   update: "Update",
+  import: "Import",
+  importHint: "From a spreadsheet or a calendar",
   retry: "Retry",
   save: "Save",
   saveAndAdd: "Save and add another",

@@ -19,6 +19,8 @@ export const common: Translation<"common"> = {
   discardDraft: "自分の入力を破棄",
   remove: "削除",
   update: "アップデート",
+  import: "取り込む",
+  importHint: "表計算ファイルやカレンダーから",
   retry: "再試行",
   save: "保存",
   saveAndAdd: "保存して次を追加",

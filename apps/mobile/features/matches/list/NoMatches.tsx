@@ -7,6 +7,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { ImportRow } from "../../common/ImportRow";
 
 function FirstSteps(): ReactNode {
   const hasRoster = useTable("player").all().length > 0;
@@ -25,6 +26,7 @@ function FirstSteps(): ReactNode {
         onPress={() => router.navigate(hasRoster ? "/players" : "/player/new")}
       />
       <ListRow icon={Trophy} title={t("matches.list.addFirst")} onPress={() => router.push("/match/new")} />
+      <ImportRow />
       <ListRow
         icon={UserPlus}
         title={t("invitations.steps.invite")}
