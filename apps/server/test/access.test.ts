@@ -29,6 +29,12 @@ async function recovery() {
   return { email: login.email, code, newPassword: uuid() };
 }
 
+function rosterForm() {
+  const form = new FormData();
+  form.set("file", "Name\nBen");
+  return form;
+}
+
 /** Route → who may call it, and a body that is right for them. */
 const table = {
   "GET /health": [anyone],
@@ -78,6 +84,10 @@ const table = {
   [`GET ${team}/bin`]: [readers],
   [`POST ${team}/bin/:id/restore`]: [members],
   [`DELETE ${team}/bin/:id`]: [ownerOnly],
+  [`GET ${team}/imports`]: [readers],
+  [`POST ${team}/imports`]: [members, rosterForm],
+  [`POST ${team}/imports/preview`]: [members, rosterForm],
+  [`DELETE ${team}/imports/:id`]: [members],
   [`GET ${team}/face-photos`]: [readers],
   [`DELETE ${team}/photos/:id`]: [members],
   "GET /matches/:id/videos": [readers],
@@ -132,6 +142,7 @@ async function stage(route, { viewer, member, owner, bystander }) {
   if (path === "photos") record = (await made.upload("matches", match)).body;
   else if (path === "stats") [record] = (await made.putStats(match, [{ playerId: player.id }])).body;
   else if (path === "bin") await made.remove("matches", match);
+  else if (path === "imports") record = await owner.ok("POST", `${made.at}/imports`, rosterForm());
   else if (path) record = await made.add(path, parents);
   return { ...made, parents, record };
 }
