@@ -21,7 +21,7 @@ export interface ScoreContext {
   extraText: string;
 }
 
-export const noScore: Scores = {
+const noScore: Scores = {
   status: null,
   recordResult: true,
   goalsFor: null,

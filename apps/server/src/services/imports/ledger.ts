@@ -20,7 +20,7 @@ export interface Entry {
 /** Each step renews it. An import that has been silent for longer has died with its server. */
 const leaseMs = 60_000;
 
-export const importRunning = (): Error =>
+const importRunning = (): Error =>
   refusal(409, "import_running", "Another import of this team is still running");
 
 export function oldestUndoable(now: number): string {

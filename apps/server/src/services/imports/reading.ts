@@ -82,8 +82,8 @@ async function runReader(job: ReaderJob, file: Blob): Read {
     },
   );
   const [output, complaint, exitCode] = await Promise.all([
-    reader.stdout.text(),
-    reader.stderr.text(),
+    new Response(reader.stdout).text(),
+    new Response(reader.stderr).text(),
     reader.exited,
   ]);
   if (reader.signalCode === "SIGKILL") throw refusalOf("file_too_heavy");
