@@ -14,6 +14,7 @@ const features = [
   "memo",
   "videos",
   "roster",
+  "timeline",
   "profile",
   "match-form",
   "line-up",

@@ -18,6 +18,7 @@ import { stats } from "./stats";
 import { sync } from "./sync";
 import { team } from "./team";
 import { teams } from "./teams";
+import { timeline } from "./timeline";
 import { venues } from "./venues";
 import { videos } from "./videos";
 
@@ -42,6 +43,7 @@ export const en = {
   sync,
   team,
   teams,
+  timeline,
   venues,
   videos,
 };

@@ -1,5 +1,9 @@
-import { type LiveLog, type Match, type Moment, readLiveLog } from "@ysr/rules";
+import { type LiveLog, type LogEdit, type Match, type Moment, readLiveLog } from "@ysr/rules";
+import type { TableView } from "../copy/table";
+import { editLog, settleLog } from "../queue/log-edit";
+import { keys } from "./keys";
 import { useRecordsUnder } from "./records";
+import { useLocal, useOpenTeam } from "./team";
 
 const logs = new WeakMap<Match, { moments: readonly Moment[]; log: LiveLog }>();
 
@@ -15,4 +19,28 @@ export function liveLogOf(match: Match, moments: readonly Moment[]): LiveLog {
 /** Moments are read after the app has opened: until `useTable("moment").loaded`, the log may be incomplete. */
 export function useLiveLog(match: Match): LiveLog {
   return liveLogOf(match, useRecordsUnder("moment", match.id));
+}
+
+export interface LogEditor {
+  /** False until the device has read the match's moments and rows, which a correction must see. */
+  isReady: boolean;
+  /** After Full time the result and the rows follow in the same save. */
+  edit: (edit: LogEdit) => Promise<void>;
+  /** Ends a disagreement between the log and the record, in favour of one of them. */
+  settle: (winner: "log" | "record") => Promise<void>;
+}
+
+/** The one way to correct a match's log. */
+export function useLogEditor(matchId: string): LogEditor {
+  const team = useOpenTeam();
+  // Rows are read after moments.
+  const isReady = useLocal(
+    (teamId) => keys.table(teamId, "stat"),
+    (table: TableView<"stat">) => table.loaded,
+  );
+  return {
+    isReady,
+    edit: (edit) => editLog(team, matchId, edit),
+    settle: (winner) => settleLog(team, matchId, winner),
+  };
 }

@@ -4,6 +4,7 @@ import {
   fieldNames,
   type Fields,
   type Kind,
+  type KindedRecord,
   kinds,
   type Match,
   parentFields,
@@ -59,9 +60,13 @@ export class Editor {
   }
 
   /** Queued all or none, and sent in one transaction. If the server refuses one, the others go again without it. */
-  async saveAll(saves: readonly Save[]): Promise<void> {
+  async saveAll(saves: readonly Save[], removals: readonly KindedRecord[] = []): Promise<void> {
     const save = this.newId();
-    await this.enqueue(saves.map((one) => ({ ...this.writeFor(one), save })));
+    const writes = [
+      ...removals.map((one) => this.deletionOf(one)),
+      ...saves.map((one) => this.writeFor(one)),
+    ];
+    await this.enqueue(writes.map((write) => ({ ...write, save })));
   }
 
   /**
@@ -69,20 +74,10 @@ export class Editor {
    * refused edits cannot go to the bin, so they stay on the device for that long.
    */
   async remove<K extends Kind>(kind: K, record: RecordOf<K>, undoMs?: number): Promise<Write> {
-    const { id } = record;
-    const discardsSome = this.writesWithin(id).some(
+    const discardsSome = this.writesWithin(record.id).some(
       (write) => write.file ?? (write.refusal && isSave(write)),
     );
-    const write = this.stamp<Kind>({
-      kind,
-      recordId: id,
-      action: "delete",
-      seen: writableFields(kind, record),
-      seenVersion: null,
-      changes: {},
-      contents: [{ kind, record }, ...shownUnder(this.copy, kind, id)],
-      heldMs: discardsSome ? undoMs : undefined,
-    });
+    const write = { ...this.deletionOf({ kind, record }), heldMs: discardsSome ? undoMs : undefined };
     await this.queue.change({ add: [write] });
     this.onQueued();
     return write;
@@ -140,10 +135,10 @@ export class Editor {
   }
 
   private async enqueue(writes: readonly Write[]): Promise<void> {
-    const effective = writes.filter((write) => Object.keys(write.changes).length > 0);
-    guardPlan(effective, this.copy);
+    const effective = writes.filter((write) => !isSave(write) || Object.keys(write.changes).length > 0);
+    guardPlan(effective.filter(isSave), this.copy);
     await this.queue.change({
-      add: effective.map((write, index) => (index === 0 ? this.readied(write) : write)),
+      add: effective.map((write, index) => (index === 0 && isSave(write) ? this.readied(write) : write)),
     });
     this.onQueued();
   }
@@ -180,6 +175,18 @@ export class Editor {
       match: match && writableFields("match", match),
       confirmedCuts,
       file,
+    });
+  }
+
+  private deletionOf({ kind, record }: KindedRecord): Write {
+    return this.stamp<Kind>({
+      kind,
+      recordId: record.id,
+      action: "delete",
+      seen: writableFields(kind, record),
+      seenVersion: null,
+      changes: {},
+      contents: [{ kind, record }, ...shownUnder(this.copy, kind, record.id)],
     });
   }
 

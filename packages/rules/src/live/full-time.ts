@@ -90,6 +90,11 @@ function scoresOf(result: ResultFields): unknown[] {
   ];
 }
 
+/** The stored score is the one that the log gives. */
+export function scoreAgrees(log: LiveLog, match: Match): boolean {
+  return sameValue(scoresOf(resultOfLog(log, match)), scoresOf(match));
+}
+
 /** Names a log together with the stored score. Once a person has confirmed a pair, its differences are settled. */
 export function settlementKey(log: LiveLog, match: Match): string {
   const rows = log.rows.filter(isAppearance).map((row) => JSON.stringify(row));
@@ -110,8 +115,7 @@ export function disagreementOf(log: LiveLog, match: Match, stored: readonly Stat
   if (log.phase !== "finished" || log.periods.length === 0 || match.status !== null) return null;
   const key = settlementKey(log, match);
   if (log.confirmations.some(({ settled }) => settled === key)) return null;
-  const logged = resultOfLog(log, match);
-  const result = match.recordResult && !sameValue(scoresOf(logged), scoresOf(match)) ? logged : null;
+  const result = match.recordResult && !scoreAgrees(log, match) ? resultOfLog(log, match) : null;
   const rows = rowsOfLog(log, match, stored);
   return result || rows.length > 0 ? { result, rows } : null;
 }
@@ -127,8 +131,7 @@ export function carriedEdit(
   stored: readonly Stat[],
 ): Disagreement {
   const logged = resultOfLog(after, match);
-  const agreed =
-    before.periods.length > 0 && sameValue(scoresOf(resultOfLog(before, match)), scoresOf(match));
+  const agreed = before.periods.length > 0 && scoreAgrees(before, match);
   const keepsShootOut = logged.hasPk || !match.hasPk;
   const follows = agreed && keepsShootOut && matchSchema.safeParse({ ...match, ...logged }).success;
   const rows = rowChanges(match, stored, [before, after], (row, rowIn) => {

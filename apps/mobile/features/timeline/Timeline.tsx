@@ -1,0 +1,62 @@
+import { useCanEdit, useLiveLog, useLogEditor, useRecordsUnder } from "@ysr/client";
+import { type LiveTime, type Match, type Moment, timelineOf } from "@ysr/rules";
+import { Button, Card, Column, Text } from "@ysr/ui";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useMemo, useState } from "react";
+import { t } from "@/locales";
+import { GoalForm } from "./forms/GoalForm";
+import { LineForm } from "./forms/LineForm";
+import { LineRow } from "./LineRow";
+import { useNames } from "./words";
+
+export interface TimelineProps {
+  match: Match;
+  /** Draws a play button beside a goal or a highlight. Its arguments are those of `videoSpotOf`. */
+  playButton?: (taps: readonly Moment[], time: LiveTime | null) => ReactNode;
+}
+
+const newGoal = "new goal";
+
+/** A match's story, with the newest first while it is on. Whoever can edit corrects a line by pressing it. */
+export function Timeline({ match, playButton }: TimelineProps): ReactNode {
+  const moments = useRecordsUnder("moment", match.id);
+  const log = useLiveLog(match);
+  const names = useNames();
+  const { isReady } = useLogEditor(match.id);
+  const canCorrect = useCanEdit() && isReady;
+  const [openKey, setOpenKey] = useState<string>();
+  const lines = useMemo(() => {
+    const inOrder = timelineOf(log, moments);
+    return log.phase === "finished" ? inOrder : inOrder.reverse();
+  }, [log, moments]);
+  const opened = lines.find(({ key }) => key === openKey);
+  const form = { match, log, onClose: () => setOpenKey(undefined) };
+
+  return (
+    <Column gap="sm">
+      {lines.length === 0 ? (
+        <Text color="muted">{t("timeline.empty")}</Text>
+      ) : (
+        <Card role="list" aria-label={t("timeline.title")} padding={0} gap={0} overflow="hidden">
+          {lines.map((line) => (
+            <LineRow
+              key={line.key}
+              {...{ line, match, names }}
+              onPress={canCorrect ? () => setOpenKey(line.key) : undefined}
+              action={
+                (line.type === "goal" || line.type === "highlight") && playButton?.(line.taps, line.time)
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {canCorrect && log.periods.length > 0 && (
+        <Button variant="ghost" compact icon={Plus} onPress={() => setOpenKey(newGoal)}>
+          {t("timeline.form.addGoal")}
+        </Button>
+      )}
+      {canCorrect && openKey === newGoal && <GoalForm {...form} />}
+      {canCorrect && opened && <LineForm {...form} line={opened} />}
+    </Column>
+  );
+}
