@@ -61,3 +61,25 @@ for (const [locale, week] of [
     });
   });
 }
+
+test("Add to my calendar gives a viewer an address that can be replaced", async ({
+  team,
+  openAsMember,
+  request,
+}) => {
+  await team.addMatch({ opponent: "Green FC", startsAt: "2099-05-24T10:00:00Z" });
+  const { page } = await openAsMember("/calendar", team.viewerCode);
+  await page.getByRole("button", { name: "Add to my calendar" }).click();
+  const address = page.getByText(/calendar\.ics\?key=/);
+  const first = await address.innerText();
+  expect(await (await request.get(first)).text()).toContain("SUMMARY:Blue U10 v Green FC");
+  await expectAccessible(page);
+
+  await page.getByRole("button", { name: "Replace the address" }).click();
+  await page.getByRole("button", { name: "Replace", exact: true }).click();
+  await expect(address).not.toHaveText(first);
+  expect([
+    (await request.get(first)).status(),
+    (await request.get(await address.innerText())).status(),
+  ]).toEqual([404, 200]);
+});

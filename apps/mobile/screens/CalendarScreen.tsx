@@ -2,6 +2,7 @@ import { useCanEdit, useMatchLog, useTeam } from "@ysr/client";
 import { groupBy, toWallTime } from "@ysr/rules";
 import { Button, Column, EmptyState, Heading, Screen } from "@ysr/ui";
 import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { t } from "@/locales";
 import { deviceTimeZone, formatDay } from "@/features/common/dates";
@@ -9,6 +10,7 @@ import { MatchCards } from "@/features/results/MatchCards";
 import { useNow } from "@/features/common/useNow";
 import { monthOf } from "@/features/calendar/month";
 import { MonthGrid } from "@/features/calendar/MonthGrid";
+import { SubscribeSheet } from "@/features/calendar/SubscribeSheet";
 
 export function CalendarScreen(): ReactNode {
   const { timeZone } = useTeam();
@@ -17,6 +19,7 @@ export function CalendarScreen(): ReactNode {
   const today = toWallTime(useNow(), timeZone).day;
   const [month, setMonth] = useState(monthOf(today));
   const [day, setDay] = useState<string | null>(null);
+  const [isSubscribing, setSubscribing] = useState(false);
 
   const inMonth = useMemo(() => log.filter((entry) => entry.day.startsWith(month)).reverse(), [log, month]);
   const matchesByDay = useMemo(() => groupBy(inMonth, (entry) => entry.day), [inMonth]);
@@ -61,6 +64,10 @@ export function CalendarScreen(): ReactNode {
           <EmptyState title={t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}>{add}</EmptyState>
         )}
       </Column>
+      <Button icon={CalendarPlus} variant="ghost" onPress={() => setSubscribing(true)}>
+        {t("calendar.subscribe.title")}
+      </Button>
+      {isSubscribing && <SubscribeSheet onClose={() => setSubscribing(false)} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
 import { notificationRoutes, receiptRoutes } from "./routes/billing";
 import { binRoutes } from "./routes/bin";
+import { calendarRoutes } from "./routes/calendar";
 import { openEvents } from "./routes/events";
 import { healthRoutes } from "./routes/health";
 import { importRoutes } from "./routes/imports";
@@ -30,6 +31,7 @@ function apiRoutes(parts: Parts): Routes {
     .route("/billing", notificationRoutes(parts))
     .route("/auth", authRoutes(parts))
     .route("/account", accountRoutes(parts))
+    .route("/", calendarRoutes(parts))
     .route("/photo-files", photoFileRoutes(parts))
     .route("/invitations", invitationRoutes(parts))
     .route("/teams", teamListRoutes(parts))

@@ -60,6 +60,8 @@ const table = {
   "POST /account/recovery-code": [signedIn, ({ caller }) => ({ currentPassword: caller.login?.password })],
   "POST /account/recovery-code/decline": [signedIn],
   "DELETE /account": [signedIn, ({ id }) => ({ teams: { [id]: { delete: true } } })],
+  "POST /account/calendars/:teamId": [readers],
+  "GET /calendar.ics": [[404, 404, 404, 404, 404]],
   "GET /photo-files/:folder/:name": [[404, 404, 404, 404, 404]],
   "POST /invitations/preview": [anyone, ({ viewerSecret }) => ({ secret: viewerSecret })],
   "GET /teams": [signedIn],

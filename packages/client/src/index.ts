@@ -3,6 +3,7 @@ export { Client, type SessionState } from "./account/client";
 export type { Backlog, News } from "./account/news";
 export * from "./calls/account";
 export * from "./calls/billing";
+export * from "./calls/calendar";
 export * from "./calls/bin";
 export * from "./calls/history";
 export * from "./calls/photos";

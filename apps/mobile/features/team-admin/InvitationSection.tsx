@@ -11,7 +11,7 @@ import { canShareText, shareText } from "@/platform/share-text";
 import { toastError } from "../common/errors";
 import { useConfirmed } from "../common/useConfirmed";
 import { useIsOwner } from "../common/useIsOwner";
-import { copy } from "./copy";
+import { copy } from "../common/copy";
 import { QrSheet } from "./QrSheet";
 import { useTeamCall } from "./useTeamCall";
 

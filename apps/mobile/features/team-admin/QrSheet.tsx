@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
 import { encode } from "uqr";
 import { t } from "@/locales";
-import { copy } from "./copy";
+import { copy } from "../common/copy";
 
 const SIDE = 260;
 

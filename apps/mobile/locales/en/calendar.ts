@@ -11,4 +11,18 @@ export const calendar = {
   wholeMonth: "All matches of the month",
   emptyMonth: "No matches in this month",
   emptyDay: "No matches on this day",
+  subscribe: {
+    title: "Add to my calendar",
+    about:
+      "Your calendar app shows the team's fixtures, and keeps them up to date. It gets no child's name and no memo.",
+    open: "Open in my calendar app",
+    noApp: "No app here takes it. Copy the address instead.",
+    copy: "Copy the address",
+    copied: "Address copied",
+    hint: "In Google Calendar, add it on the website, under Other calendars. The address is yours alone: anyone who has it can see when and where the team plays.",
+    replace: "Replace the address",
+    replaceTitle: "Replace the address?",
+    replaceMessage: "Calendars that use the old one stop updating.",
+    replaceConfirm: "Replace",
+  },
 };

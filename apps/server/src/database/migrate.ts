@@ -18,6 +18,7 @@ import * as history from "./migrations/20270110062704-history";
 import * as recoveryCodes from "./migrations/20270110062705-recovery-codes";
 import * as moments from "./migrations/20270110062753-moments";
 import * as imports from "./migrations/20270110064555-imports";
+import * as calendars from "./migrations/20270110064921-calendars";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -41,6 +42,7 @@ export const migrations: Record<string, Migration> = {
   "20270110062705-recovery-codes": recoveryCodes,
   "20270110062753-moments": moments,
   "20270110064555-imports": imports,
+  "20270110064921-calendars": calendars,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -122,7 +122,13 @@ export interface Tables {
 
   teams: TeamRow;
   /** The owner's role is "member" here: `teams.ownerId` says who owns a team. */
-  memberships: { teamId: string; userId: string; role: InvitedRole; joinedAt: string };
+  memberships: {
+    teamId: string;
+    userId: string;
+    role: InvitedRole;
+    joinedAt: string;
+    calendarSecret: string | null;
+  };
   /** Those who left or were removed, until they join again. Rows from version 0.1.0 have no time. */
   removedMembers: { teamId: string; userId: string; removedAt: string | null };
   /** When the server last started with a team at this revision. */

@@ -22,6 +22,8 @@ const publicCalls = [
   /^POST \/api\/invitations\/preview$/,
   // The address carries a signature.
   /^(GET|HEAD) \/api\/photo-files\//,
+  // The address carries a member's secret.
+  /^(GET|HEAD) \/api\/calendar\.ics$/,
   // The socket's first message carries the token.
   /^GET \/api\/teams\/[^/]+\/events$/,
 ];
