@@ -5,7 +5,6 @@ import { open } from "node:fs/promises";
 import { join } from "node:path";
 import { readSettings } from "../src";
 import { runCommand } from "../src/commands";
-import { eraseSoon } from "../src/database/erasure";
 import { clientOf, newTeam, signUp, times } from "./support/client";
 import { fullTeam } from "./support/full-team";
 import { installation } from "./support/server";
@@ -103,7 +102,7 @@ test("one record can be erased too, also when a reader holds up the first try", 
   using reader = new Database(join(site.dataDir, "database.sqlite"), { readonly: true });
   reader.run("begin; select * from matches");
   await team.remove("matches", match);
-  await server.parts.commit(eraseSoon);
+  await team.remove("bin", match);
   await passHalfMinute();
   expect(traces(site, "Sprained ankle")).toHaveLength(1);
   reader.run("commit");
@@ -141,6 +140,7 @@ test("a backup holds exactly the photos that it lists, though a match is deleted
   const backup = operate(site, "backup", folder);
   const pipe = await open(file, "w");
   await team.remove("matches", doomed);
+  await team.remove("bin", doomed);
   await team.upload("matches", kept);
   await pipe.writeFile(bytes).finally(() => pipe.close());
   await backup;

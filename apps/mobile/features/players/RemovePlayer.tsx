@@ -17,9 +17,10 @@ export function RemovePlayer({ player }: { player: Player }): ReactNode {
   const stats = useTable("stat");
   const moments = useTable("moment");
   if (!stats.loaded || !moments.loaded) return null;
-  const isKept = [stats, matches, moments].some((table) =>
-    table.all().some((one) => keepsPlayer(player.id, one)),
-  );
+  const isKept =
+    stats.all().some((row) => keepsPlayer(player.id, "stat", row)) ||
+    matches.all().some((match) => keepsPlayer(player.id, "match", match)) ||
+    moments.all().some((moment) => keepsPlayer(player.id, "moment", moment));
   const action = isKept ? "archive" : "delete";
 
   async function remove(): Promise<void> {

@@ -1,8 +1,5 @@
-import { isAppearance } from "../football/player-totals";
-import type { MatchFields } from "../records/match";
-import { type MomentFields, playersIn } from "../records/moment";
-import type { StatFields } from "../records/stat";
-import type { Kind } from "./kind-rules";
+import type { Fields, Kind } from "./kind-rules";
+import { kinds } from "./kinds";
 
 export const daysInBin = 30;
 
@@ -22,9 +19,7 @@ export interface BinEntry {
   startsAt: string | null;
 }
 
-/** Whether this stats row, match or moment has the player archived in place of deleted. */
-export function keepsPlayer(playerId: string, record: StatFields | MatchFields | MomentFields): boolean {
-  if ("kicks" in record) return record.kicks.some((kick) => kick.playerId === playerId);
-  if ("phone" in record) return playersIn(record).includes(playerId);
-  return record.playerId === playerId && isAppearance(record);
+/** Whether this record has the player archived in place of deleted. */
+export function keepsPlayer<K extends Kind>(playerId: string, kind: K, record: Fields[K]): boolean {
+  return kinds[kind].playersKept?.(record).includes(playerId) ?? false;
 }

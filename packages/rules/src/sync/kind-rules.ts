@@ -54,6 +54,10 @@ export interface KindedRecord<K extends Kind = Kind> {
   record: RecordOf<K>;
 }
 
+export function isOfKind<K extends Kind>(kind: K, one: KindedRecord): one is KindedRecord<K> {
+  return one.kind === kind;
+}
+
 /** A record points to its parent with the field `matchId` or `playerId`. */
 export type ParentKind = "match" | "player";
 
@@ -86,6 +90,8 @@ export interface KindRules<K extends Kind> {
   nameOf?: (fields: Fields[K]) => string;
   /** The other records that must exist before it can be saved. */
   needs?: (fields: Fields[K]) => (string | null)[];
+  /** The players whose record it is part of, and who are therefore archived and not deleted. */
+  playersKept?: (fields: Fields[K]) => (string | null)[];
 
   /** Fields that an edit carries together or not at all. */
   groups?: readonly (readonly FieldName<K>[])[];

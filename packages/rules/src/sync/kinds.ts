@@ -1,4 +1,5 @@
 import type * as z from "zod";
+import { isAppearance } from "../football/player-totals";
 import { blankStat, fitPeriods } from "../football/playing-time";
 import { seasonBounds, seasonOf } from "../football/time";
 import { inputLimits } from "../input/limits";
@@ -31,6 +32,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     schema: matchSchema,
     nameOf: ({ opponent }) => opponent,
     needs: ({ venueId, kicks }) => [venueId, ...kicks.map((kick) => kick.playerId)],
+    playersKept: ({ kicks }) => kicks.map((kick) => kick.playerId),
     groups: [resultFieldNames, ["startsAt", "hasTime"]],
     standsAlone: (name, after) =>
       (name === "recordResult" && after.recordResult) || (name === "status" && !after.status),
@@ -88,6 +90,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     schema: momentSchema,
     parents: ["match"],
     needs: playersIn,
+    playersKept: playersIn,
     groups: [
       ["period", "extraTime", "minute"],
       ["playerId", "ownGoal"],
@@ -103,6 +106,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     schema: statSchema,
     parents: ["match"],
     needs: ({ playerId }) => [playerId],
+    playersKept: (row) => (isAppearance(row) ? [row.playerId] : []),
     merge: mergeStatEdit,
     place: () => ({ limit: "playerStats", among: [] }),
     loadsLate: true,

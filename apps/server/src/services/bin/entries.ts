@@ -2,6 +2,7 @@ import {
   type BinEntry,
   daysInBin,
   fillDefaults,
+  isOfKind,
   type Kind,
   type KindedRecord,
   kinds,
@@ -36,7 +37,7 @@ export async function putInBin(
 ): Promise<void> {
   const parent = parentOfRecord(kind, record);
   const over = parent && (await findRecord(trx, parent.kind, team.id, parent.id));
-  const dated = over ?? record;
+  const dated: KindedRecord = parent && over ? { kind: parent.kind, record: over } : { kind, record };
   await trx
     .insertInto("binEntries")
     .values({
@@ -44,7 +45,7 @@ export async function putInBin(
       teamId: team.id,
       kind,
       name: nameOf(kind, record),
-      startsAt: "startsAt" in dated ? dated.startsAt : null,
+      startsAt: isOfKind("match", dated) ? dated.record.startsAt : null,
       parentId: parent?.id ?? null,
       parentName: parent && over ? nameOf(parent.kind, over) : null,
       usedBy: JSON.stringify(usedBy),
@@ -59,7 +60,7 @@ export async function putInBin(
     entryId: record.id,
     kind: one.kind,
     record: JSON.stringify(one.record),
-    storagePath: "storagePath" in one.record ? one.record.storagePath : null,
+    storagePath: isOfKind("photo", one) ? one.record.storagePath : null,
   }));
   for (const group of inGroups(rows)) await trx.insertInto("binRecords").values(group).execute();
 }

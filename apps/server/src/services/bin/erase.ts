@@ -1,3 +1,4 @@
+import { isOfKind } from "@ysr/rules";
 import { eraseSoon } from "../../database/erasure";
 import { giveWay } from "../../database/give-way";
 import { notFound, refusal } from "../../errors";
@@ -20,8 +21,8 @@ export async function eraseFromBin(write: TeamWrite, id: string): Promise<void> 
     .executeTakeFirst();
   await write.history.erase(id, own?.parentId ?? null);
   for (const entry of [...under, { id }]) {
-    for (const { record } of await takeFromBin(write, entry.id))
-      if ("storagePath" in record) await discardFiles(write, record);
+    for (const one of await takeFromBin(write, entry.id))
+      if (isOfKind("photo", one)) await discardFiles(write, one.record);
   }
   await eraseSoon(write.trx);
 }

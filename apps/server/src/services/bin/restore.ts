@@ -1,4 +1,4 @@
-import { groupBy, type Kind, type KindedRecord, kindNames, kinds, type RecordOf } from "@ysr/rules";
+import { groupBy, isOfKind, type Kind, type KindedRecord, kindNames, kinds, type RecordOf } from "@ysr/rules";
 import { findRecord, inGroups, listRecords } from "../../database/records";
 import type { BinEntryRow } from "../../database/tables";
 import { notFound } from "../../errors";
@@ -56,8 +56,8 @@ function without(gone: ReadonlySet<string>, one: KindedRecord): KindedRecord[] {
 
 /** An account may have been deleted while its records lay in the bin. */
 async function withLivingAuthor({ trx }: TeamWrite, one: KindedRecord): Promise<KindedRecord> {
+  if (!isOfKind("match", one) || one.record.createdBy === null) return one;
   const { kind, record } = one;
-  if (!("createdBy" in record) || record.createdBy === null) return one;
   const author = await trx
     .selectFrom("users")
     .select("id")
@@ -67,12 +67,13 @@ async function withLivingAuthor({ trx }: TeamWrite, one: KindedRecord): Promise<
 }
 
 /** Only the entry's own record must fit the plan. What is under it comes back as it was, like all paid data. */
-async function makeRoom(write: TeamWrite, { kind, record }: KindedRecord): Promise<void> {
+async function makeRoom(write: TeamWrite, one: KindedRecord): Promise<void> {
+  const { kind, record } = one;
   await enforcePlan(write, kind, record.id, record);
   await requireFitAmongOthers(write.trx, kind, record.id, record);
   // A player has one face photo.
-  if ("storagePath" in record && record.playerId) {
-    for (const photo of await listRecords(write.trx, "photo", { playerId: record.playerId }))
+  if (isOfKind("photo", one) && one.record.playerId) {
+    for (const photo of await listRecords(write.trx, "photo", { playerId: one.record.playerId }))
       await applyRemoval(write, "photo", photo);
   }
 }

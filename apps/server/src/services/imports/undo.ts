@@ -1,7 +1,9 @@
 import {
   type Fields,
   groupBy,
+  isOfKind,
   type Kind,
+  type KindedRecord,
   kindNames,
   kinds,
   kindsUnder,
@@ -116,7 +118,8 @@ async function undoRecords<K extends Kind>(
 }
 
 function describe<K extends Kind>(kind: K, record: RecordOf<K>): KeptRecord {
-  const startsAt = "startsAt" in record ? record.startsAt : undefined;
+  const one: KindedRecord = { kind, record };
+  const startsAt = isOfKind("match", one) ? one.record.startsAt : undefined;
   return { kind, id: record.id, name: kinds[kind].nameOf?.(record) ?? "", startsAt };
 }
 

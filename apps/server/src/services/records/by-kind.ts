@@ -24,7 +24,7 @@ const venue: Behaviour<"venue"> = {
 };
 
 async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Promise<boolean> {
-  if (await someRecord(trx, "stat", { playerId }, (row) => keepsPlayer(playerId, row))) return true;
+  if (await someRecord(trx, "stat", { playerId }, (row) => keepsPlayer(playerId, "stat", row))) return true;
   const naming = await trx
     .selectFrom("matches")
     .select("id")
@@ -32,7 +32,9 @@ async function hasStatsOrKicks({ trx, team }: TeamWrite, playerId: string): Prom
     .where("kicks", "like", `%${playerId}%`)
     .limit(1)
     .executeTakeFirst();
-  return naming !== undefined && someRecord(trx, "match", naming, (one) => keepsPlayer(playerId, one));
+  return (
+    naming !== undefined && someRecord(trx, "match", naming, (one) => keepsPlayer(playerId, "match", one))
+  );
 }
 
 async function isPlayerInUse(write: TeamWrite, playerId: string): Promise<boolean> {
