@@ -11,7 +11,7 @@ import { ProfileSection } from "@/features/profile/ProfileSection";
 import { LastEdited } from "@/features/record-status/LastEdited";
 import { PlayerCard } from "@/features/players/PlayerCard";
 import { RemovePlayer } from "@/features/players/RemovePlayer";
-import { Career } from "@/features/players/totals/Career";
+import { Career } from "@/features/players/page/Career";
 
 function ArchivedNotice({ player }: { player: Player }): ReactNode {
   const editor = useEditor();

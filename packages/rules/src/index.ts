@@ -9,6 +9,7 @@ export * from "./football/nearby-line-ups";
 export * from "./football/player-totals";
 export * from "./football/playing-share";
 export * from "./football/playing-time";
+export * from "./football/reel";
 export * from "./football/result";
 export * from "./football/schedule";
 export * from "./football/statistics";

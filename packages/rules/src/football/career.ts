@@ -1,4 +1,5 @@
 import type { MatchType } from "../records/match";
+import type { Player } from "../records/player";
 import { groupBy, type LoggedMatch } from "./match-log";
 import {
   countsForPlayers,
@@ -44,6 +45,16 @@ export function sumOf(appearances: readonly Appearance[], figure: PlayerFigure):
 
 export function matchesWith(appearances: readonly Appearance[], figure: PlayerFigure): LoggedMatch[] {
   return appearances.filter(({ totals }) => totals[figure] > 0).map(({ entry }) => entry);
+}
+
+/** The figure that says most about a player, of those that they have. A keeper's is never goals. */
+export function leadFigure(
+  { position }: Pick<Player, "position">,
+  appearances: readonly Appearance[],
+): PlayerFigure {
+  const preferred: PlayerFigure[] =
+    position === "GK" ? ["blocks", "minutes"] : ["goals", "assists", "blocks", "minutes"];
+  return preferred.find((figure) => sumOf(appearances, figure) > 0) ?? "appearances";
 }
 
 function careerLine(season: number | null, all: readonly Appearance[]): CareerLine {

@@ -22,6 +22,8 @@ type ColumnName = (typeof columnNames)[number];
 interface SeasonsProps {
   seasons: readonly CareerLine[];
   total: CareerLine;
+  /** Shown until another is chosen. */
+  lead: PlayerFigure;
   onShow: ShowMatches;
 }
 
@@ -30,9 +32,9 @@ function columnLabel(column: ColumnName): string {
 }
 
 /** One figure at a time, as seasons by match type and as a chart. */
-export function Seasons({ seasons, total, onShow }: SeasonsProps): ReactNode {
+export function Seasons({ seasons, total, lead, onShow }: SeasonsProps): ReactNode {
   const seasonName = useSeasonName();
-  const [figure, setFigure] = useState<PlayerFigure>("goals");
+  const [figure = lead, setFigure] = useState<PlayerFigure>();
   const figureName = t(`players.figures.${figure}`);
   const nameOf = ({ season }: CareerLine): string =>
     season === null ? t("players.totals.career") : seasonName(season);

@@ -1,17 +1,20 @@
 import { useMatchLog, usePlan, useTable } from "@ysr/client";
-import { appearancesOf, careerOf, matchesWith, type Player, playerFigures, sumOf } from "@ysr/rules";
-import { Column, EmptyState, InTurn, Loading, StatStrip, StatTile } from "@ysr/ui";
+import { appearancesOf, careerOf, leadFigure, type Player } from "@ysr/rules";
+import { EmptyState, InTurn, Loading } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
 import { useNow } from "../../common/useNow";
 import { UpsellCard } from "../../plan/UpsellCard";
 import { useMatchesSheet } from "../../results/useMatchesSheet";
-import { Seasons } from "./Seasons";
-import { ShootOutRecord, type ShowMatches } from "./ShootOutRecord";
+import { useMilestones } from "../milestones";
+import { Seasons } from "../totals/Seasons";
+import { ShootOutRecord, type ShowMatches } from "../totals/ShootOutRecord";
+import { Milestones } from "./Milestones";
+import { RecentMatches } from "./RecentMatches";
+import { Reel } from "./Reel";
+import { SeasonAndCareer } from "./SeasonAndCareer";
 
-const strips = [playerFigures.slice(0, 3), playerFigures.slice(3)];
-
-/** A player's totals. Each figure opens the matches behind it. */
+/** A player's record. Each figure opens the matches behind it. */
 export function Career({ player }: { player: Player }): ReactNode {
   const isPaid = usePlan() === "family";
   const log = useMatchLog();
@@ -26,37 +29,36 @@ export function Career({ player }: { player: Player }): ReactNode {
     const ids = new Set(matches.map(({ match }) => match.id));
     showPicked(title, (current) => current.filter(({ match }) => ids.has(match.id)));
   };
+  const milestones = useMilestones(player.id);
   const { all } = career.total;
+  const lead = leadFigure(player, all);
 
   if (!loaded) return <Loading />;
   return (
     <>
       {all.length > 0 && (
         <>
-          <Column gap="sm">
-            {strips.map((figures) => (
-              <StatStrip key={figures[0]}>
-                {figures.map((figure) => {
-                  const label = t(`players.figures.${figure}`);
-                  const value = sumOf(all, figure);
-                  const open = (): void => show(label, matchesWith(all, figure));
-                  return (
-                    <StatTile
-                      key={figure}
-                      label={label}
-                      value={value}
-                      onPress={value > 0 ? open : undefined}
-                    />
-                  );
-                })}
-              </StatStrip>
-            ))}
-          </Column>
-          <Seasons {...career} onShow={show} />
+          <SeasonAndCareer appearances={all} lead={lead} onShow={show} />
+          <InTurn>
+            <RecentMatches appearances={all} milestones={milestones} onShow={show} />
+          </InTurn>
         </>
       )}
       {all.length === 0 && isPaid && (
         <EmptyState title={t("players.totals.none")} message={t("players.totals.noneHint")} />
+      )}
+      <InTurn>
+        <Reel playerId={player.id} />
+      </InTurn>
+      {all.length > 0 && (
+        <>
+          <InTurn>
+            <Milestones milestones={milestones} />
+          </InTurn>
+          <InTurn>
+            <Seasons {...career} lead={lead} onShow={show} />
+          </InTurn>
+        </>
       )}
       <InTurn>
         <ShootOutRecord player={player} onShow={show} />

@@ -1,0 +1,31 @@
+import type { Milestone } from "@ysr/rules";
+import { Avatar, List, ListRow, Section } from "@ysr/ui";
+import { router } from "expo-router";
+import Star from "lucide-react-native/icons/star";
+import type { ReactNode } from "react";
+import { t } from "@/locales";
+import { milestoneName } from "../milestones";
+import { usePaging } from "../usePaging";
+import { matchInWords } from "./words";
+
+const SHOWN_AT_FIRST = 5;
+
+export function Milestones({ milestones }: { milestones: readonly Milestone[] }): ReactNode {
+  const { rows, more } = usePaging(SHOWN_AT_FIRST);
+  return (
+    <Section title={t("players.milestones.title")}>
+      <List>
+        {milestones.slice(0, rows).map((milestone) => (
+          <ListRow
+            key={`${milestone.kind} ${milestone.entry.match.id}`}
+            leading={<Avatar size={32} icon={Star} tone="warning" />}
+            title={milestoneName(milestone)}
+            subtitle={matchInWords(milestone.entry)}
+            onPress={() => router.push(`/match/${milestone.entry.match.id}`)}
+          />
+        ))}
+        {more(milestones.length)}
+      </List>
+    </Section>
+  );
+}
