@@ -1,5 +1,6 @@
 import { inputLimits } from "../input/limits";
 import { findAddress } from "./find-address";
+import { readVideoTime } from "./memo-times";
 import { readersByHost, type VideoPage, type VideoSite } from "./sites";
 
 export interface VideoLink {
@@ -12,16 +13,11 @@ export interface VideoLink {
   urlAt: ((seconds: number) => string) | null;
 }
 
-/** Reads "90", "90s", "1h2m3s" and "1:02:03". */
 function readStart(address: URL): number | null {
   const fragment = new URLSearchParams(address.hash.slice(1));
   const typed = address.searchParams.get("t") ?? address.searchParams.get("start") ?? fragment.get("t") ?? "";
-  const parts =
-    /^(?:(\d{1,2})h)?(?:(\d{1,4})m)?(?:(\d{1,6})(?:\.\d+)?s?)?$/i.exec(typed) ??
-    /^(?:(\d{1,2}):)?(\d{1,3}):(\d\d)$/.exec(typed);
-  const [, hours = 0, minutes = 0, seconds = 0] = parts ?? [];
-  const total = 3600 * Number(hours) + 60 * Number(minutes) + Number(seconds);
-  return total > 0 && total <= inputLimits.videoSeconds ? total : null;
+  // Some sites add a fraction of a second.
+  return readVideoTime(typed.replace(/(\d)\.\d+s?$/, "$1")) || null;
 }
 
 function readPage(address: URL): VideoPage | null {
@@ -42,4 +38,14 @@ export function parseVideoLink(text: string): VideoLink | null {
     seconds > 0 ? `${page.url}${startPrefix}${seconds}s` : page.url;
   const startSeconds = readStart(address);
   return { url: urlAt(startSeconds ?? 0), site, videoId, startSeconds, urlAt };
+}
+
+export type TypedSpot = number | "unreadable" | "otherVideo" | "noStartTime";
+
+/** A time in this video, typed or pasted as a link that was shared at that time, or why it is not one. */
+export function readSpot(text: string, video: VideoLink | null): TypedSpot {
+  const pasted = parseVideoLink(text);
+  if (!pasted) return readVideoTime(text) ?? "unreadable";
+  if (video && pasted.videoId !== video.videoId) return "otherVideo";
+  return pasted.startSeconds ?? "noStartTime";
 }

@@ -1,0 +1,90 @@
+import { resultOf } from "../football/result";
+import { searchText } from "../input/text";
+import type { LiveTime } from "../live/clock";
+import type { Scorer, Side } from "../live/goals";
+import type { LiveLog } from "../live/log";
+import { pinOf, videoSpotOf } from "../live/on-video";
+import type { Match } from "../records/match";
+import type { Moment } from "../records/moment";
+import type { Player } from "../records/player";
+import type { Video } from "../records/video";
+
+interface OnVideo {
+  key: string;
+  /** Empty for a goal that is only a number in the result. */
+  taps: readonly Moment[];
+  time: LiveTime | null;
+}
+
+export interface GoalScene extends OnVideo, Scorer {
+  type: "goal";
+  side: Side;
+  place: number;
+  extraTime: boolean;
+}
+
+/** Something to watch: a goal or a highlight. */
+export type Scene =
+  | GoalScene
+  | (OnVideo & { type: "highlight"; playerId: string | null; note: string | null });
+
+type Goal = Omit<GoalScene, "type" | "key">;
+
+/** The result's goals that the log lacks. They take the free places, those of extra time last. */
+function unloggedGoals(side: Side, match: Match, log: LiveLog): Goal[] {
+  const result = resultOf(match);
+  const total = result?.goals[side] ?? 0;
+  const logged = log.goals.filter((goal) => goal.side === side);
+  const inExtraTime = (result?.extraTime?.[side] ?? 0) - (log.extraTime?.[side] ?? 0);
+  return Array.from({ length: total }, (_, index) => index + 1)
+    .filter((place) => logged.every((goal) => goal.place !== place))
+    .slice(0, Math.max(0, total - logged.length))
+    .map((place, index, { length }) => ({
+      ...{ side, place, taps: [], time: null, playerId: null, ownGoal: false },
+      extraTime: index >= length - inExtraTime,
+    }));
+}
+
+/** Our goals, their goals, then the highlights. */
+export function scenesOf(match: Match, log: LiveLog): Scene[] {
+  const goals = (["for", "against"] as const).flatMap((side) =>
+    [...log.goals.filter((goal) => goal.side === side), ...unloggedGoals(side, match, log)]
+      .sort((a, b) => a.place - b.place)
+      .map((goal): Scene => ({ ...goal, type: "goal", key: `${side} ${goal.place}` })),
+  );
+  const highlights = log.highlights.map(({ moment, time }): Scene => {
+    const { id, playerId, note } = moment;
+    return { type: "highlight", key: id, taps: [moment], time, playerId, note };
+  });
+  return [...goals, ...highlights];
+}
+
+const nearSeconds = 45;
+
+/** The scene that a time in a video most likely means: the one pinned there, or else a goal that plays close by. */
+export function sceneAt(scenes: readonly Scene[], video: Video, seconds: number): Scene | undefined {
+  const distanceOf = ({ taps, time }: Scene): number =>
+    Math.abs((videoSpotOf(taps, time, [video])?.seconds ?? Infinity) - seconds);
+  return (
+    scenes.find(({ taps }) => pinOf(taps, [video])?.seconds === seconds) ??
+    scenes
+      .filter((scene) => scene.type === "goal" && !pinOf(scene.taps, [video]))
+      .filter((scene) => distanceOf(scene) <= nearSeconds)
+      .sort((a, b) => distanceOf(a) - distanceOf(b))[0]
+  );
+}
+
+/** The one player whose name, or a part of it, is in the text. Latin names count only as whole words. */
+export function playerNamedIn(text: string, players: readonly Player[]): Player | undefined {
+  const spaced = (words: string): string => searchText(words).replace(/[a-z]+/g, " $& ");
+  const words = spaced(text);
+  const hits = players.map(
+    ({ name }) =>
+      searchText(name)
+        .split(" ")
+        .filter((part) => !/^[a-z]?$/.test(part) && words.includes(spaced(part))).length,
+  );
+  const most = Math.max(1, ...hits);
+  const named = players.filter((_, index) => hits[index] === most);
+  return named.length === 1 ? named[0] : undefined;
+}
