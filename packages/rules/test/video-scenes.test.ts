@@ -7,6 +7,7 @@ import {
   memoEntries,
   minuteOnVideo,
   parseVideoLink,
+  pinning,
   playerNamedIn,
   readSpot,
   readVideoTime,
@@ -122,6 +123,19 @@ test("the result's goals that the log lacks take the free places, and never outn
     ["for 4", 1, false],
   ]);
   expect(summary([], { status: "walkoverWin" })).toEqual([]);
+});
+
+test("pinning a number makes that goal, also when two people do it, and a new pin replaces another phone's", () => {
+  const result = { goalsFor: 2, goalsAgainst: 0 };
+  const pin = { videoId: players[11], videoSeconds: 7 };
+  const [entry] = pinning(scenesIn([], result)[1], pin).add;
+  const both = [goal(null, entry), goal(null, { ...entry, phone: "parent" })];
+  const scenes = scenesIn(both, result);
+  expect(scenes.map(({ taps }) => taps.length)).toEqual([0, 2]);
+  expect(pinning(scenes[1], { ...pin, videoSeconds: 9 }).change.map(({ to }) => to.videoSeconds)).toEqual([
+    9,
+    null,
+  ]);
 });
 
 test("a time in a video means the scene pinned there, or else the goal that plays close by", () => {

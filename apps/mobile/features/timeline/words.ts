@@ -25,7 +25,7 @@ export function scorerName({ playerId, ownGoal }: Scorer, names: Names): string 
   return ownGoal ? t("timeline.ownGoal") : names(playerId);
 }
 
-function nameOfPeriod({ extraTime, period, index }: PlannedPeriod, match: Match): string {
+export function nameOfPeriod({ extraTime, period, index }: PlannedPeriod, match: Match): string {
   return extraTime ? t("timeline.extraHalf", { half: period }) : periodName(match.format, index);
 }
 

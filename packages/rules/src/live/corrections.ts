@@ -68,6 +68,7 @@ export function tapsCorrected(taps: readonly Moment[], chosen: Partial<MomentFie
   const cleared = {
     ...("playerId" in chosen && { playerId: null, ownGoal: false }),
     ...("assistId" in chosen && { assistId: null }),
+    ...("videoId" in chosen && { videoId: null, videoSeconds: null }),
     ...("minute" in chosen && { period: null, extraTime: false, minute: null }),
   };
   return { change: taps.map((from, index) => ({ from, to: index === 0 ? chosen : cleared })) };

@@ -1,11 +1,12 @@
 import { resultOf } from "../football/result";
 import { searchText } from "../input/text";
 import type { LiveTime } from "../live/clock";
+import { type LogEdit, tapsCorrected } from "../live/corrections";
 import type { Scorer, Side } from "../live/goals";
 import type { LiveLog } from "../live/log";
 import { pinOf, videoSpotOf } from "../live/on-video";
 import type { Match } from "../records/match";
-import type { Moment } from "../records/moment";
+import type { Moment, MomentFields } from "../records/moment";
 import type { Player } from "../records/player";
 import type { Video } from "../records/video";
 
@@ -40,7 +41,12 @@ function unloggedGoals(side: Side, match: Match, log: LiveLog): Goal[] {
     .filter((place) => logged.every((goal) => goal.place !== place))
     .slice(0, Math.max(0, total - logged.length))
     .map((place, index, { length }) => ({
-      ...{ side, place, taps: [], time: null, playerId: null, ownGoal: false },
+      side,
+      place,
+      taps: [],
+      time: null,
+      playerId: null,
+      ownGoal: false,
       extraTime: index >= length - inExtraTime,
     }));
 }
@@ -57,6 +63,15 @@ export function scenesOf(match: Match, log: LiveLog): Scene[] {
     return { type: "highlight", key: id, taps: [moment], time, playerId, note };
   });
   return [...goals, ...highlights];
+}
+
+export type Pin = Pick<MomentFields, "videoId" | "videoSeconds">;
+
+/** Pins a scene, and can name its scorer. A goal that was only a number becomes a moment at its place in the result. */
+export function pinning(scene: Scene, fields: Pin & { playerId?: string }): LogEdit {
+  if (scene.type !== "goal" || scene.taps.length > 0) return tapsCorrected(scene.taps, fields);
+  const { type, side, place, extraTime } = scene;
+  return { add: [{ type, side, place, extraTime, ...fields }] };
 }
 
 const nearSeconds = 45;
