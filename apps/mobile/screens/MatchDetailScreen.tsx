@@ -1,4 +1,5 @@
-import { useCanEdit, useMatchLog } from "@ysr/client";
+import { useCanEdit, useLiveLog, useMatchLog } from "@ysr/client";
+import type { LoggedMatch } from "@ysr/rules";
 import { IconButton, InTurn, Screen } from "@ysr/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -16,13 +17,17 @@ import { DeleteMatch } from "@/features/matches/detail/DeleteMatch";
 import { MatchFacts } from "@/features/matches/detail/MatchFacts";
 import { Scoreboard } from "@/features/matches/detail/Scoreboard";
 import { ShootOut } from "@/features/matches/detail/ShootOut";
+import { useLiveState } from "@/features/results/live";
+import { Dispute } from "@/features/timeline/Dispute";
+import { TimelineSection } from "@/features/timeline/TimelineSection";
 import { MatchGone } from "@/features/matches/MatchGone";
 
-function MatchDetail({ id }: { id: string }): ReactNode {
-  const entry = useMatchLog().find(({ match }) => match.id === id);
-  const canEdit = useCanEdit();
-  if (!entry) return <MatchGone id={id} />;
+function MatchDetail({ entry }: { entry: LoggedMatch }): ReactNode {
   const { match } = entry;
+  const { id } = match;
+  const canEdit = useCanEdit();
+  const { kicks } = useLiveLog(match);
+  const isInPlay = useLiveState(match) !== null;
   const actions = canEdit && (
     <IconButton
       variant="accent"
@@ -34,9 +39,17 @@ function MatchDetail({ id }: { id: string }): ReactNode {
   return (
     <Screen title={t("matches.detail.title")} onBack={() => goBack()} actions={actions}>
       <Scoreboard entry={entry} />
+      <Dispute match={match} />
+      {isInPlay && <ShootOut kicks={kicks} />}
+      {isInPlay && <TimelineSection match={match} />}
       <PhotoSection matchId={match.id} />
       <VideoSection matchId={match.id} />
       <MemoSection match={match} />
+      {!isInPlay && (
+        <InTurn>
+          <TimelineSection match={match} />
+        </InTurn>
+      )}
       <InTurn>
         <MatchPlayers entry={entry} />
       </InTurn>
@@ -63,9 +76,10 @@ function MatchDetail({ id }: { id: string }): ReactNode {
 
 export function MatchDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useMatchLog().find(({ match }) => match.id === id);
   return (
     <VideoSheetHost key={id} matchId={id}>
-      <MatchDetail id={id} />
+      {entry ? <MatchDetail entry={entry} /> : <MatchGone id={id} />}
     </VideoSheetHost>
   );
 }

@@ -31,6 +31,7 @@ export * from "./input/same-value";
 export * from "./input/text";
 export * from "./live/clock";
 export * from "./live/corrections";
+export * from "./live/following";
 export * from "./live/full-time";
 export * from "./live/goals";
 export * from "./live/log";

@@ -5,11 +5,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { useNow } from "../common/useNow";
+import { useLiveState } from "../results/live";
 
-/** Whether to offer `EnterScore`: from the match's day on, and never to a viewer. */
+/** Whether to offer `EnterScore`: from the match's day on, unless its log is still open, and never to a viewer. */
 export function useAsksForScore(entry: LoggedMatch): boolean {
   const now = useNow();
-  return useCanEdit() && awaitsScore(entry, now);
+  const isBegun = useLiveState(entry.match) !== null;
+  return useCanEdit() && !isBegun && awaitsScore(entry, now);
 }
 
 export function EnterScore({

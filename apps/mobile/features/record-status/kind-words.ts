@@ -1,4 +1,4 @@
-import type { FieldName, Fields, Kind } from "@ysr/rules";
+import { type FieldName, type Fields, formatVideoTime, type Kind } from "@ysr/rules";
 import type { ParseKeys } from "i18next";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
@@ -9,9 +9,13 @@ import {
   type Line,
   type Lookups,
   minutesText,
+  momentName,
+  namesText,
   periodLines,
   placeText,
   resultText,
+  tapTimeText,
+  typedMinuteText,
 } from "./values";
 
 export interface FieldWords<K extends Kind> {
@@ -28,11 +32,8 @@ interface KindWords<K extends Kind> {
   label: ParseKeys;
   /** What a person would call the record. */
   subject: (fields: Fields[K], lookups: Lookups) => (string | null | undefined)[];
-  /**
-   * A field has words of its own, names the field whose words tell it too, or is null: users never edit it.
-   * Null for a kind that is not told field by field.
-   */
-  fields: Record<FieldName<K>, FieldWords<K> | FieldName<K> | null> | null;
+  /** A field has words of its own, names the field whose words tell it too, or is null: users never edit it. */
+  fields: Record<FieldName<K>, FieldWords<K> | FieldName<K> | null>;
 }
 
 /** Records and their fields go by the names that their own screens give them. */
@@ -143,8 +144,55 @@ export const kindWords: { [K in Kind]: KindWords<K> } = {
   },
   moment: {
     label: "sync.kinds.moment",
-    subject: ({ matchId }, { matches }) => [matches.get(matchId)?.opponent],
-    fields: null,
+    subject: (moment, { matches }) => [momentName(moment), matches.get(moment.matchId)?.opponent],
+    fields: {
+      matchId: null,
+      type: null,
+      phone: null,
+      side: null,
+      place: null,
+      separate: null,
+      settled: null,
+      at: { label: "records.tappedAt", value: tapTimeText, isQuiet: true },
+      minute: { label: "timeline.form.minute", value: typedMinuteText, isQuiet: true },
+      period: "minute",
+      extraTime: "minute",
+      playerId: {
+        label: "timeline.form.player",
+        value: ({ playerId, ownGoal }, lookups) =>
+          ownGoal ? t("timeline.ownGoal") : namesText([playerId], lookups),
+        isQuiet: true,
+      },
+      ownGoal: "playerId",
+      assistId: {
+        label: "timeline.form.assist",
+        value: ({ assistId }, lookups) => namesText([assistId], lookups),
+        isQuiet: true,
+      },
+      onIds: {
+        label: "lineUp.comingOn",
+        value: ({ onIds }, lookups) => namesText(onIds, lookups),
+        isQuiet: true,
+      },
+      offIds: {
+        label: "lineUp.goingOff",
+        value: ({ offIds }, lookups) => namesText(offIds, lookups),
+        isQuiet: true,
+      },
+      scored: {
+        label: "timeline.form.outcome",
+        value: ({ type, scored }) =>
+          type === "kick" ? t(scored ? "records.scored" : "records.missed") : null,
+        isQuiet: true,
+      },
+      note: { label: "timeline.form.note", isQuiet: true },
+      videoId: {
+        label: "sync.kinds.video",
+        value: ({ videoId, videoSeconds }) => videoId && formatVideoTime(videoSeconds ?? 0),
+        isQuiet: true,
+      },
+      videoSeconds: "videoId",
+    },
   },
   stat: {
     label: "players.stats",

@@ -30,7 +30,7 @@ type Worded<K extends Kind> = FieldWords<K> & { name: FieldName<K> };
 
 /** The fields with words of their own, in the table's order. With `names`, those that tell any of them. */
 function wordedFields<K extends Kind>(kind: K, names?: readonly string[]): Worded<K>[] {
-  const all = Object.entries<FieldWords<K> | string | null>(kindWords[kind].fields ?? {});
+  const all = Object.entries<FieldWords<K> | string | null>(kindWords[kind].fields);
   const wanted = all.flatMap(([name, words]) => {
     if (names && !names.includes(name)) return [];
     return typeof words === "string" ? words : name;

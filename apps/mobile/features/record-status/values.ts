@@ -1,18 +1,24 @@
 import type { TableView } from "@ysr/client";
 import {
   didNotPlay,
+  formatMinute,
   formatVideoTime,
+  isPeriod,
   type Kick,
   type MatchFields,
   matchFormats,
   minutesPlayed,
+  type MomentFields,
   type Period,
   periodCount,
+  plannedPeriods,
   resultOf,
   type StatFields,
+  toWallTime,
   type VideoFields,
 } from "@ysr/rules";
 import { t } from "@/locales";
+import { formatTime } from "../common/dates";
 import { periodName, resultInWords, scoreText, statusName } from "../results/words";
 
 // The values that take more than their own field to put into words.
@@ -96,4 +102,31 @@ export function periodLines({ periods }: StatFields, other: StatFields): Line[] 
     field: periodName(format ?? "quarters", index),
     value: periodText(periods[index] ?? didNotPlay),
   }));
+}
+
+/** "Our goal", "Change". */
+export function momentName({ type, side }: MomentFields): string {
+  return t(`records.moments.${type === "goal" && side === "against" ? "theirGoal" : type}`);
+}
+
+export function tapTimeText({ at }: MomentFields, { timeZone }: Lookups): string | null {
+  return at && formatTime(toWallTime(at, timeZone).time);
+}
+
+export function typedMinuteText(moment: MomentFields, { matches, deletedMatch }: Lookups): string | null {
+  const match = matches.get(moment.matchId) ?? deletedMatch;
+  const period = match && plannedPeriods(match).find((planned) => isPeriod(moment, planned));
+  if (!period || moment.minute === null) return null;
+  const played = Math.min(moment.minute, period.length);
+  return formatMinute({ minute: period.offset + played, added: moment.minute - played });
+}
+
+/** Passes over null. */
+export function namesText(
+  playerIds: readonly (string | null)[],
+  { players }: Pick<Lookups, "players">,
+): string {
+  return playerIds
+    .flatMap((id) => (id ? [players.lastSeen(id)?.name ?? t("records.deletedPlayer")] : []))
+    .join(t("records.comma"));
 }

@@ -4,7 +4,9 @@ import { router } from "expo-router";
 import Award from "lucide-react-native/icons/award";
 import Football from "lucide-react-native/icons/football";
 import type { ReactNode } from "react";
+import { t } from "@/locales";
 import { useNow } from "../common/useNow";
+import { LiveBadge, useLiveState } from "./live";
 import { useScorers } from "./useScorers";
 import {
   goalsText,
@@ -34,9 +36,12 @@ const edges = { win: "success-solid", draw: "warning-solid", loss: "danger-solid
 const slim = { paddingVertical: 1, paddingHorizontal: 5 } as const;
 
 function NoScore({ entry, isSlim }: { entry: LoggedMatch; isSlim?: boolean }): ReactNode {
+  const now = useNow();
+  const state = useLiveState(entry.match);
+  if (state === "live") return <LiveBadge match={entry.match} />;
   return (
-    <Badge tone={entry.match.status ? "accent" : "neutral"} {...(isSlim && slim)}>
-      {noScoreLabel(entry, useNow())}
+    <Badge tone={state ? "warning" : entry.match.status ? "accent" : "neutral"} {...(isSlim && slim)}>
+      {state ? t("timeline.live.unfinished") : noScoreLabel(entry, now)}
     </Badge>
   );
 }

@@ -10,6 +10,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { scoreText } from "../results/words";
+import { PlayButton } from "../videos/PlayButton";
 import { minuteOfLine, type Names, scorerName, textsOfLine } from "./words";
 
 interface LineRowProps {
@@ -18,8 +19,6 @@ interface LineRowProps {
   names: Names;
   /** Left out for someone who cannot correct it. */
   onPress: (() => void) | undefined;
-  /** A button at the right, outside the pressable part. */
-  action: ReactNode;
 }
 
 const icons = { goal: Football, change: ArrowLeftRight, block: Shield, highlight: Star, pause: Pause };
@@ -53,11 +52,12 @@ const body = {
   alignItems: "center",
   gap: "sm",
   minHeight: 44,
-  paddingHorizontal: "md",
+  paddingLeft: "md",
+  paddingRight: "sm",
   paddingVertical: "sm",
 } as const;
 
-export function LineRow({ line, match, names, onPress, action }: LineRowProps): ReactNode {
+export function LineRow({ line, match, names, onPress }: LineRowProps): ReactNode {
   const mark = markOf(line);
   const [title, ...notes] = textsOfLine(line, match, names).filter(Boolean);
   const score = "score" in line && line.score;
@@ -95,7 +95,7 @@ export function LineRow({ line, match, names, onPress, action }: LineRowProps): 
     </>
   );
   return (
-    <Row role="listitem" backgroundColor={mark ? "transparent" : "track"}>
+    <Row role="listitem" paddingRight={6} backgroundColor={mark ? "transparent" : "track"}>
       {onPress ? (
         <Tappable {...body} backgroundColor="transparent press:track" onPress={onPress}>
           {content}
@@ -105,7 +105,9 @@ export function LineRow({ line, match, names, onPress, action }: LineRowProps): 
           {content}
         </Row>
       )}
-      {action}
+      {(line.type === "goal" || line.type === "highlight") && (
+        <PlayButton taps={line.taps} time={line.time} name={`${minuteOfLine(line)} ${title}`.trim()} />
+      )}
     </Row>
   );
 }

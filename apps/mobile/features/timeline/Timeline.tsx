@@ -1,5 +1,5 @@
 import { useCanEdit, useLiveLog, useLogEditor, useRecordsUnder } from "@ysr/client";
-import { type LiveTime, type Match, type Moment, timelineOf } from "@ysr/rules";
+import { type Match, timelineOf } from "@ysr/rules";
 import { Button, Card, Column, Text } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useMemo, useState } from "react";
@@ -9,16 +9,10 @@ import { LineForm } from "./forms/LineForm";
 import { LineRow } from "./LineRow";
 import { useNames } from "./words";
 
-export interface TimelineProps {
-  match: Match;
-  /** Draws a play button beside a goal or a highlight. Its arguments are those of `videoSpotOf`. */
-  playButton?: (taps: readonly Moment[], time: LiveTime | null) => ReactNode;
-}
-
 const newGoal = "new goal";
 
 /** A match's story, with the newest first while it is on. Whoever can edit corrects a line by pressing it. */
-export function Timeline({ match, playButton }: TimelineProps): ReactNode {
+export function Timeline({ match }: { match: Match }): ReactNode {
   const moments = useRecordsUnder("moment", match.id);
   const log = useLiveLog(match);
   const names = useNames();
@@ -43,9 +37,6 @@ export function Timeline({ match, playButton }: TimelineProps): ReactNode {
               key={line.key}
               {...{ line, match, names }}
               onPress={canCorrect ? () => setOpenKey(line.key) : undefined}
-              action={
-                (line.type === "goal" || line.type === "highlight") && playButton?.(line.taps, line.time)
-              }
             />
           ))}
         </Card>

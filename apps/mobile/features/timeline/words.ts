@@ -8,6 +8,7 @@ import {
   type TimelineLine,
 } from "@ysr/rules";
 import { t } from "@/locales";
+import { namesText } from "../record-status/values";
 import { periodName } from "../results/words";
 
 export type Names = (...playerIds: (string | null)[]) => string;
@@ -15,10 +16,7 @@ export type Names = (...playerIds: (string | null)[]) => string;
 /** Returns a function that lists players' names, and passes over null. */
 export function useNames(): Names {
   const players = useTable("player");
-  return (...ids) =>
-    ids
-      .flatMap((id) => (id ? [players.lastSeen(id)?.name ?? t("timeline.deletedPlayer")] : []))
-      .join(t("matchDay.separator"));
+  return (...ids) => namesText(ids, { players });
 }
 
 export function scorerName({ playerId, ownGoal }: Scorer, names: Names): string {
@@ -29,7 +27,7 @@ export function nameOfPeriod({ extraTime, period, index }: PlannedPeriod, match:
   return extraTime ? t("timeline.extraHalf", { half: period }) : periodName(match.format, index);
 }
 
-export function isHalfTime({ index }: PlannedPeriod, match: Match): boolean {
+function isHalfTime({ index }: PlannedPeriod, match: Match): boolean {
   return match.format === "halves" && index === 0;
 }
 

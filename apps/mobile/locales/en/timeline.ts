@@ -23,7 +23,7 @@ export const timeline = {
   breakScores: "At the breaks {{scores}}",
   periodEnd: "End of {{period}}",
   extraHalf: "Extra time {{half}}",
-  deletedPlayer: "A deleted player",
+  otherScore: "The timeline's goals differ from the saved score, which is the one that counts.",
   form: {
     addGoal: "Add a goal",
     side: "Goal for",
@@ -65,10 +65,9 @@ export const timeline = {
     message: "A tap may have arrived after full time. Statistics count the record.",
     record: "Record",
     score: "Score",
-    minutes: "{{minutes}} min",
-    otherSpells: "{{minutes}} min, at other times",
+    otherSpells: "{{minutes}}, at other times",
     useLog: "Use the timeline",
     keepRecord: "Keep the record",
-    cannotUse: "The timeline's score cannot be saved: {{problem}}",
+    line: "{{label}}: {{record}} in the record, {{log}} on the timeline",
   },
 };

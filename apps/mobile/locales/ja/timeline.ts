@@ -25,7 +25,7 @@ export const timeline: Translation<"timeline"> = {
   breakScores: "各ピリオド終了時 {{scores}}",
   periodEnd: "{{period}}終了",
   extraHalf: "延長{{half}}本目",
-  deletedPlayer: "削除された選手",
+  otherScore: "タイムラインの得点は保存されたスコアと違います。成績には保存されたスコアが使われます。",
   form: {
     addGoal: "ゴールを追加",
     side: "得点したチーム",
@@ -66,10 +66,9 @@ export const timeline: Translation<"timeline"> = {
     message: "試合終了後に届いた入力があるようです。成績には「記録」が使われます。",
     record: "記録",
     score: "スコア",
-    minutes: "{{minutes}}分",
-    otherSpells: "{{minutes}}分（時間帯が違います）",
+    otherSpells: "{{minutes}}（時間帯が違います）",
     useLog: "タイムラインに合わせる",
     keepRecord: "記録のままにする",
-    cannotUse: "タイムラインのスコアは保存できません：{{problem}}",
+    line: "{{label}}：記録は{{record}}、タイムラインは{{log}}",
   },
 };

@@ -1,8 +1,17 @@
-import { type LiveLog, type LogEdit, type Match, type Moment, readLiveLog } from "@ysr/rules";
+import {
+  type LiveLog,
+  liveStateOf,
+  type LogEdit,
+  type Match,
+  mayBeInPlay,
+  type Moment,
+  readLiveLog,
+} from "@ysr/rules";
+import { useMemo } from "react";
 import type { TableView } from "../copy/table";
 import { editLog, settleLog } from "../queue/log-edit";
 import { keys } from "./keys";
-import { useRecordsUnder } from "./records";
+import { useRecordsUnder, useTable } from "./records";
 import { useLocal, useOpenTeam } from "./team";
 
 const logs = new WeakMap<Match, { moments: readonly Moment[]; log: LiveLog }>();
@@ -19,6 +28,20 @@ export function liveLogOf(match: Match, moments: readonly Moment[]): LiveLog {
 /** Moments are read after the app has opened: until `useTable("moment").loaded`, the log may be incomplete. */
 export function useLiveLog(match: Match): LiveLog {
   return liveLogOf(match, useRecordsUnder("moment", match.id));
+}
+
+/** The ids of the matches that are live. It reads only the logs of those begun and not finished, and a goal does not redraw the caller. */
+export function useLiveMatchIds(now: number): readonly string[] {
+  const matches = useTable("match").all();
+  const unscored = useMemo(() => matches.filter(({ goalsFor }) => goalsFor === null), [matches]);
+  const isLive = (match: Match, moments: readonly Moment[]): boolean =>
+    mayBeInPlay(match, moments) && liveStateOf(liveLogOf(match, moments), now) === "live";
+  const ids = useLocal(
+    (teamId) => keys.table(teamId, "moment"),
+    (table: TableView<"moment">) =>
+      unscored.flatMap((match) => (isLive(match, table.under(match.id)) ? [match.id] : [])).join(),
+  );
+  return useMemo(() => ids.split(",").filter(Boolean), [ids]);
 }
 
 export interface LogEditor {

@@ -88,6 +88,8 @@ export interface KindRules<K extends Kind> {
   parents?: readonly ParentKind[];
   /** What the bin calls it. */
   nameOf?: (fields: Fields[K]) => string;
+  /** Too slight for the list of the bin, which it would crowd. It can be restored all the same, as Undo does. */
+  isUnlistedInBin?: boolean;
   /** The other records that must exist before it can be saved. */
   needs?: (fields: Fields[K]) => (string | null)[];
   /** The players whose record it is part of, and who are therefore archived and not deleted. */

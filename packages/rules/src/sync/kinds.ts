@@ -89,6 +89,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     path: "moments",
     schema: momentSchema,
     parents: ["match"],
+    isUnlistedInBin: true,
     needs: playersIn,
     playersKept: playersIn,
     groups: [

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { formatDay, formatTime } from "../../common/dates";
 import { DayHeading } from "./DayHeading";
+import { LiveMatch } from "./LiveMatch";
 import { MatchRow } from "./MatchRow";
 import { NextMatch } from "./NextMatch";
 import type { ListItem } from "./rows";
@@ -64,9 +65,9 @@ export function ListEntry({ item, today, marks, lineOf, fold }: ListEntryProps):
   const row = { entry, mark: marks.get(entry.match.id), found: lineOf(entry) };
   return (
     <Column paddingBottom={item.kind === "match" && item.place === "middle" ? 0 : "sm"}>
-      {item.kind === "next" ? (
-        <NextMatch {...row} today={today} />
-      ) : (
+      {item.kind === "live" && <LiveMatch {...row} />}
+      {item.kind === "next" && <NextMatch {...row} today={today} />}
+      {item.kind === "match" && (
         <MatchRow {...row} place={item.place} when={whenText(entry, item.place === "alone", today)} />
       )}
     </Column>

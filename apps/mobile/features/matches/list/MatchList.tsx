@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useMatchLog, useSyncMarks, useTeam } from "@ysr/client";
+import { useLiveMatchIds, useMatchLog, useSyncMarks, useTeam } from "@ysr/client";
 import { matchTest, toWallTime } from "@ysr/rules";
 import { listPadding } from "@ysr/ui";
 import {
@@ -35,6 +35,7 @@ export function MatchList({ criteria, empty }: MatchListProps): ReactNode {
   const log = useMatchLog();
   const now = useNow();
   const today = toWallTime(now, useTeam().timeZone).day;
+  const liveIds = useLiveMatchIds(now);
   const marks = useSyncMarks();
   const { isFound, lineOf } = useMatchSearch(criteria.query, criteria.onlyWithVideos);
   const [isUnfolded, setUnfolded] = useState(false);
@@ -44,8 +45,14 @@ export function MatchList({ criteria, empty }: MatchListProps): ReactNode {
   const rows = scrolled.criteria === criteria ? scrolled.rows : FIRST_ROWS;
   const { items, hasMore } = useMemo(() => {
     const passes = matchTest(criteria);
-    return listItems(log, (entry) => passes(entry) && isFound(entry), { now, today, allFixtures, rows });
-  }, [log, criteria, isFound, now, today, allFixtures, rows]);
+    return listItems(log, (entry) => passes(entry) && isFound(entry), {
+      now,
+      today,
+      allFixtures,
+      liveIds,
+      rows,
+    });
+  }, [log, criteria, isFound, now, today, allFixtures, liveIds, rows]);
   // New criteria first redraw only the rows in the window, and then those ready for a scroll.
   const drawDistance = useDeferredValue<Criteria | null>(criteria, null) === criteria ? 250 : 0;
   const list = useRef<FlashListRef<ListItem>>(null);

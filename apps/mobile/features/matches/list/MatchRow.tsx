@@ -1,4 +1,4 @@
-import { type SyncMark, useRecordsUnder } from "@ysr/client";
+import { type SyncMark, useCanEdit, useRecordsUnder } from "@ysr/client";
 import type { LoggedMatch } from "@ysr/rules";
 import { type Glyph, Icon, type Place, Row, Text } from "@ysr/ui";
 import StickyNote from "lucide-react-native/icons/sticky-note";
@@ -6,8 +6,10 @@ import Video from "lucide-react-native/icons/video";
 import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
 import { SyncBadge } from "../../record-status/SyncBadge";
+import { useLiveState } from "../../results/live";
 import { ResultRow } from "../../results/ResultRow";
 import { EnterScore, useAsksForScore } from "../EnterScore";
+import { JoinIn } from "../following";
 
 interface MatchRowProps {
   entry: LoggedMatch;
@@ -17,6 +19,8 @@ interface MatchRowProps {
   /** The text that a search found in this match. */
   found?: string | null;
 }
+
+const beside = { paddingHorizontal: 10, marginRight: "sm", maxWidth: "42%" } as const;
 
 function Mark({ icon, label }: { icon: Glyph; label: string }): ReactNode {
   return (
@@ -36,6 +40,8 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps): ReactNode {
   const { match } = entry;
   const asksForScore = useAsksForScore(entry);
+  const isUnfinished = useLiveState(match) === "unfinished";
+  const asksToFinish = useCanEdit() && isUnfinished;
   const videos = useRecordsUnder("video", match.id).length;
   const hasMemo = match.memo.trim() !== "";
   const marks = (videos > 0 || hasMemo || mark) && (
@@ -45,8 +51,10 @@ export const MatchRow = memo(function MatchRow({
       <SyncBadge mark={mark} />
     </Row>
   );
-  const action = asksForScore && (
-    <EnterScore entry={entry} paddingHorizontal={10} marginRight="sm" maxWidth="42%" />
+  const action = asksToFinish ? (
+    <JoinIn match={match} {...beside} />
+  ) : (
+    asksForScore && <EnterScore entry={entry} {...beside} />
   );
   return (
     <ResultRow {...{ entry, when, place, marks, action }}>

@@ -5,6 +5,7 @@ import {
   isOfKind,
   type Kind,
   type KindedRecord,
+  kindNames,
   kinds,
   parentOfRecord,
   type RecordOf,
@@ -18,6 +19,7 @@ import type { TeamWrite } from "../team-write";
 // A deleted record is moved out of its own table, so no list, count or limit has to leave it out.
 
 const mostListed = 1000;
+const listedKinds = kindNames.filter((kind) => !kinds[kind].isUnlistedInBin);
 
 /** Entries from before this time are past their days, whether or not they have been erased yet. */
 export function oldestKept(now: number): string {
@@ -110,7 +112,7 @@ export function listBin(
     .select(["id", "kind", "deletedBy", "deletedAt", "name", "parentId", "parentName", "startsAt"])
     .where("teamId", "=", teamId)
     .where("deletedAt", ">", oldestKept(clock()));
-  return (id === undefined ? all : all.where("id", "=", id))
+  return (id === undefined ? all.where("kind", "in", listedKinds) : all.where("id", "=", id))
     .orderBy("deletedAt", "desc")
     .orderBy("revision", "desc")
     .limit(Math.min(limit, mostListed))
