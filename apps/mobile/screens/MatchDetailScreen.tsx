@@ -43,7 +43,7 @@ function MatchDetail({ entry }: { entry: LoggedMatch }): ReactNode {
       {isInPlay && <ShootOut kicks={kicks} />}
       {isInPlay && <TimelineSection match={match} />}
       <PhotoSection matchId={match.id} />
-      <VideoSection matchId={match.id} />
+      <VideoSection match={match} />
       <MemoSection match={match} />
       {!isInPlay && (
         <InTurn>

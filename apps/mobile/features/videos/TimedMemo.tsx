@@ -1,16 +1,21 @@
-import { type MemoPart, splitAtTimes, type VideoLink } from "@ysr/rules";
+import { type MemoEntry, memoEntries, type MemoPart, type VideoLink } from "@ysr/rules";
 import { Chip, Column, Row, Text } from "@ysr/ui";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { play } from "./play";
 
-type UrlAt = NonNullable<VideoLink["urlAt"]>;
+interface TimedMemoProps {
+  memo: string;
+  urlAt: VideoLink["urlAt"];
+  /** Draws a button at the end of each time's row. */
+  action: (entry: MemoEntry, seconds: number) => ReactNode;
+}
 
-function Part({ part: { text, seconds }, urlAt }: { part: MemoPart; urlAt: UrlAt }): ReactNode {
-  if (seconds === null) {
+function Part({ part: { text, seconds }, urlAt }: { part: MemoPart; urlAt: VideoLink["urlAt"] }): ReactNode {
+  if (seconds === null || !urlAt) {
     return (
-      <Text variant="small" flexShrink={1}>
+      <Text variant={seconds === null ? "small" : "label"} flexShrink={seconds === null ? 1 : 0}>
         {text.trim()}
       </Text>
     );
@@ -28,24 +33,19 @@ function Part({ part: { text, seconds }, urlAt }: { part: MemoPart; urlAt: UrlAt
   );
 }
 
-function Line({ line, urlAt }: { line: string; urlAt: UrlAt }): ReactNode {
-  const parts = splitAtTimes(line).filter(({ text }) => text.trim() !== "");
-  return (
-    <Row columnGap="sm" rowGap="xs" minHeight={13} flexWrap={parts.length > 2 ? "wrap" : "nowrap"}>
-      {parts.map((part, place) => (
-        <Part key={`${place} ${part.text}`} part={part} urlAt={urlAt} />
-      ))}
-    </Row>
-  );
-}
-
-/** A link's memo. Where the site takes a start time, each time in it is a button. */
-export function TimedMemo({ memo, urlAt }: { memo: string; urlAt: VideoLink["urlAt"] }): ReactNode {
-  if (!urlAt) return <Text variant="small">{memo}</Text>;
+/** A link's memo, with a row for each time. Where the site takes a start time, the time is a button. */
+export function TimedMemo({ memo, urlAt, action }: TimedMemoProps): ReactNode {
   return (
     <Column gap="sm" paddingTop="xs">
-      {memo.split("\n").map((line, place) => (
-        <Line key={`${place} ${line}`} line={line} urlAt={urlAt} />
+      {memoEntries(memo).map((entry, row) => (
+        <Row key={`${row} ${entry.seconds}`} minHeight={13}>
+          <Row flex={1} columnGap="sm" rowGap="xs" flexWrap={entry.parts.length > 2 ? "wrap" : "nowrap"}>
+            {entry.parts.map((part, place) => (
+              <Part key={`${place} ${part.text}`} part={part} urlAt={urlAt} />
+            ))}
+          </Row>
+          {entry.seconds !== null && action(entry, entry.seconds)}
+        </Row>
       ))}
     </Column>
   );

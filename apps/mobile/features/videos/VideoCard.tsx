@@ -1,31 +1,53 @@
 import { useEditor, useSyncMarks } from "@ysr/client";
-import { moveVideo, parseVideoLink, type Video } from "@ysr/rules";
-import { Avatar, Card, Column, confirm, IconButton, Row, Tappable, Text } from "@ysr/ui";
+import {
+  formatVideoTime,
+  type Match,
+  type MemoEntry,
+  moveVideo,
+  parseVideoLink,
+  pinOf,
+  type Scene,
+  type Video,
+  videoSpotOf,
+} from "@ysr/rules";
+import { Avatar, Button, Card, Column, confirm, IconButton, Row, Tappable, Text } from "@ysr/ui";
 import AppWindow from "lucide-react-native/icons/app-window";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Pencil from "lucide-react-native/icons/pencil";
+import Pin from "lucide-react-native/icons/pin";
 import Play from "lucide-react-native/icons/play";
+import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { IfCanEdit } from "../common/IfCanEdit";
 import { openInApp } from "@/platform/video-player";
 import { toastError } from "../common/errors";
 import { useDelete } from "../common/useDelete";
 import { SyncBadge } from "../record-status/SyncBadge";
+import { ChaptersSheet } from "./ChaptersSheet";
 import { play } from "./play";
 import { TimedMemo } from "./TimedMemo";
-import { linkInWords } from "./words";
+import { kickOffsInWords, linkInWords, videoName } from "./words";
 
 interface VideoCardProps {
+  match: Match;
   video: Video;
   /** All of the match's links, in order. */
   videos: readonly Video[];
+  scenes: readonly Scene[];
   onEdit: () => void;
+  /** Left out for someone who cannot pin. */
+  onPin: ((entry?: MemoEntry) => void) | undefined;
 }
 
-function Actions({ video, videos, onEdit, name }: VideoCardProps & { name: string }): ReactNode {
+interface ActionsProps extends VideoCardProps {
+  name: string;
+  pinCount: number;
+}
+
+function Actions({ video, videos, onEdit, onPin, name, pinCount }: ActionsProps): ReactNode {
   const editor = useEditor();
   const deleteRecord = useDelete();
   const index = videos.indexOf(video);
@@ -38,7 +60,9 @@ function Actions({ video, videos, onEdit, name }: VideoCardProps & { name: strin
   async function remove(): Promise<void> {
     const sure = await confirm({
       title: t("videos.deleteTitle", { name }),
-      message: t("videos.deleteMessage"),
+      message: t(
+        pinCount + video.kickOffs.length > 0 ? "videos.deleteMessageWithMarks" : "videos.deleteMessage",
+      ),
       confirmLabel: t("common.delete"),
       destructive: true,
     });
@@ -63,17 +87,50 @@ function Actions({ video, videos, onEdit, name }: VideoCardProps & { name: strin
           />
         </>
       )}
+      <IconButton
+        icon={Pin}
+        label={t("videos.pin.title", { name })}
+        disabled={!onPin}
+        onPress={() => onPin?.()}
+      />
       <IconButton icon={Pencil} label={t("videos.editNamed", { name })} onPress={onEdit} />
       <IconButton icon={Trash} label={t("videos.deleteNamed", { name })} onPress={remove} />
     </>
   );
 }
 
-export function VideoCard({ video, videos, onEdit }: VideoCardProps): ReactNode {
+export function VideoCard(props: VideoCardProps): ReactNode {
+  const { match, video, videos, scenes, onEdit, onPin } = props;
   const mark = useSyncMarks().get(video.id);
+  const [showsChapters, setShowsChapters] = useState(false);
   const link = parseVideoLink(video.url);
-  const name = video.title ?? t("videos.untitled", { number: videos.indexOf(video) + 1 });
+  const name = videoName(video, videos);
   const inApp = openInApp;
+  const pins = scenes.flatMap(({ taps }) => pinOf(taps, [video])?.seconds ?? []);
+  const marks = [
+    kickOffsInWords(video, match),
+    pins.length > 0 && t("videos.pin.count", { count: pins.length }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  const needsKickOff =
+    marks === "" && scenes.some(({ taps, time }) => time && !videoSpotOf(taps, time, videos));
+
+  function pinButton(entry: MemoEntry, seconds: number): ReactNode {
+    const isPinned = pins.includes(seconds);
+    const label = t(isPinned ? "videos.pin.editAt" : "videos.pin.at", { time: formatVideoTime(seconds) });
+    return (
+      onPin && (
+        <IconButton
+          icon={Pin}
+          variant={isPinned ? "accent" : "plain"}
+          label={label}
+          onPress={() => onPin(entry)}
+        />
+      )
+    );
+  }
+
   return (
     <Card gap="sm" padding="md" paddingBottom="xs">
       <Tappable
@@ -91,22 +148,48 @@ export function VideoCard({ video, videos, onEdit }: VideoCardProps): ReactNode 
           <Text variant="note" color="muted" textAlign="left">
             {link ? linkInWords(link) : t("problems.invalidLink")}
           </Text>
+          {marks !== "" && (
+            <Text variant="note" color="muted" textAlign="left">
+              {marks}
+            </Text>
+          )}
         </Column>
       </Tappable>
-      {video.memo !== "" && <TimedMemo memo={video.memo} urlAt={link?.urlAt ?? null} />}
+      {needsKickOff && (
+        <IfCanEdit>
+          <Button compact variant="secondary" icon={Timer} onPress={onEdit}>
+            {t("videos.kickOff.set")}
+          </Button>
+        </IfCanEdit>
+      )}
+      {video.memo !== "" && <TimedMemo memo={video.memo} urlAt={link?.urlAt ?? null} action={pinButton} />}
       <SyncBadge mark={mark} />
       <Row justifyContent="flex-end" flexWrap="wrap">
-        {link && inApp && (
-          <IconButton
-            icon={AppWindow}
-            label={t("videos.inApp", { name })}
-            onPress={() => play(link.url, inApp)}
-          />
+        {marks !== "" && link?.site === "youtube" && link.urlAt && (
+          <Button
+            compact
+            variant="ghost"
+            paddingHorizontal={0}
+            marginRight="auto"
+            onPress={() => setShowsChapters(true)}
+          >
+            {t("videos.chapters.title")}
+          </Button>
         )}
-        <IfCanEdit>
-          <Actions {...{ video, videos, onEdit, name }} />
-        </IfCanEdit>
+        <Row flexWrap="wrap" flexShrink={1} justifyContent="flex-end">
+          {link && inApp && (
+            <IconButton
+              icon={AppWindow}
+              label={t("videos.inApp", { name })}
+              onPress={() => play(link.url, inApp)}
+            />
+          )}
+          <IfCanEdit>
+            <Actions {...props} name={name} pinCount={pins.length} />
+          </IfCanEdit>
+        </Row>
       </Row>
+      {showsChapters && <ChaptersSheet {...{ match, video }} onClose={() => setShowsChapters(false)} />}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEditor, useRecord, useRecordsUnder, useTable } from "@ysr/client";
+import { liveLogOf, useEditor, useRecord, useRecordsUnder, useTable } from "@ysr/client";
 import {
   type EveryField,
   hasSeveralAddresses,
@@ -23,6 +23,8 @@ import { FormSheet } from "../common/FormSheet";
 import { useDraft } from "../common/useDraft";
 import { useSubmit } from "../common/useSubmit";
 import { DraftNotice } from "../record-status/DraftNotice";
+import { kickOffProblems, kickOffsIn, periodsToAsk, textsOf } from "./kick-offs";
+import { KickOffFields, type LinkValues } from "./KickOffFields";
 import { linkInWords } from "./words";
 
 export type OpenedLink = VideoFields & { id: string };
@@ -40,10 +42,15 @@ const oneLink = z
   .refine((text) => text.length > inputLimits.link || !hasSeveralAddresses(text), "severalLinks");
 const formSchema = videoSchema
   .pick({ title: true, memo: true })
-  .extend({ url: oneLink.pipe(videoSchema.shape.url) });
+  .extend({ url: oneLink.pipe(videoSchema.shape.url), kickOffs: z.array(z.string()) });
 
-function valuesOf(video: VideoFields | undefined): Record<"url" | "title" | "memo", string> {
-  return { url: video?.url ?? "", title: video?.title ?? "", memo: video?.memo ?? "" };
+function valuesOf(video: VideoFields | undefined): LinkValues {
+  return {
+    url: video?.url ?? "",
+    title: video?.title ?? "",
+    memo: video?.memo ?? "",
+    kickOffs: textsOf(video?.kickOffs ?? []),
+  };
 }
 
 export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactNode {
@@ -56,10 +63,15 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
     : video && !current && t("videos.deleted");
   const videos = inVideoOrder(useRecordsUnder("video", matchId));
   const others = videos.filter(({ id }) => id !== video?.id);
+  const match = matches.lastSeen(matchId);
+  const moments = useRecordsUnder("moment", matchId);
+  const log = match && liveLogOf(match, moments);
+  const periods = log ? periodsToAsk(match, log, video?.kickOffs ?? []) : [];
 
   function fieldsFrom(typed: z.output<typeof formSchema>): VideoFields {
     const sortOrder = video?.sortOrder ?? (videos.at(-1)?.sortOrder ?? -1) + 1;
-    return { ...typed, matchId, sortOrder, kickOffs: from?.kickOffs ?? [] } satisfies EveryField<"video">;
+    const kickOffs = kickOffsIn(typed.kickOffs, parseVideoLink(typed.url));
+    return { ...typed, matchId, sortOrder, kickOffs } satisfies EveryField<"video">;
   }
 
   const form = useForm({
@@ -75,7 +87,7 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
   const { control } = form;
   const draft = useDraft(`video/${video?.id ?? matchId}`, form, {
     saved: current && valuesOf(current),
-    about: { match: matches.lastSeen(matchId), video },
+    about: { match, video },
   });
   const link = parseVideoLink(useWatch({ control, name: "url" }));
 
@@ -85,6 +97,9 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
   }
 
   const submission = useSubmit(form, async (typed) => {
+    const problems = kickOffProblems(typed.kickOffs, periods, link);
+    for (const [slot, message] of problems) showWorded(form, `kickOffs.${slot}`, message);
+    if (problems.length > 0) return;
     await editor.save({
       kind: "video",
       from: current && from,
@@ -136,6 +151,7 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
           {t("videos.paste")}
         </Button>
       </Column>
+      {log && <KickOffFields {...{ form, match, log, periods, link }} />}
       <FormText control={control} name="title" label={t("videos.linkTitle")} />
       <FormText
         control={control}
