@@ -10,7 +10,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { scoreText } from "../results/words";
-import { PlayButton } from "../videos/PlayButton";
+import { PlayButton } from "../results/PlayButton";
 import { minuteOfLine, type Names, scorerName, textsOfLine } from "./words";
 
 interface LineRowProps {

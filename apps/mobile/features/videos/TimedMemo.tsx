@@ -3,7 +3,7 @@ import { Chip, Column, Row, Text } from "@ysr/ui";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { play } from "./play";
+import { play } from "../results/play";
 
 interface TimedMemoProps {
   memo: string;

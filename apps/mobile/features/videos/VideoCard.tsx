@@ -27,7 +27,7 @@ import { toastError } from "../common/errors";
 import { useDelete } from "../common/useDelete";
 import { SyncBadge } from "../record-status/SyncBadge";
 import { ChaptersSheet } from "./ChaptersSheet";
-import { play } from "./play";
+import { play } from "../results/play";
 import { TimedMemo } from "./TimedMemo";
 import { kickOffsInWords, linkInWords, videoName } from "./words";
 

@@ -1,7 +1,7 @@
 import { Column, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { PlayButton } from "../../videos/PlayButton";
+import { PlayButton } from "../../results/PlayButton";
 import { useReel } from "./useReel";
 import { matchInWords, timedDeedName } from "./words";
 

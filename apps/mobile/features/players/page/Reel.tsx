@@ -8,7 +8,7 @@ import Video from "lucide-react-native/icons/video";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { SeasonFilter, TypeFilter } from "../../results/filters";
-import { PlayButton } from "../../videos/PlayButton";
+import { PlayButton } from "../../results/PlayButton";
 import { usePaging } from "../usePaging";
 import { type ReelFilter, useReel } from "./useReel";
 import { matchInWords, timedDeedName } from "./words";
