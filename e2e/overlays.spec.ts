@@ -1,23 +1,32 @@
 import { expect, test } from "./support/fixtures";
 
-test("a double tap on a sheet's Save presses nothing on the form under it", async ({ page, open }) => {
+test("a double tap on a sheet's Save presses nothing under it, and a quick tap elsewhere counts", async ({
+  page,
+  open,
+}) => {
   await page.clock.install();
   await open("/match/new");
   await page.getByRole("button", { name: "New venue" }).click();
   await page.getByRole("dialog").getByRole("textbox").first().fill("Hilltop");
   const save = page.getByRole("dialog").getByRole("button", { name: "Save" });
-  await save.hover();
+  // The form's own Save lies under this end of the button.
+  await save.hover({ position: { x: 320, y: 24 } });
 
   // With the clock stopped, the second tap follows at once however slow the machine is.
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.mouse.down();
   await page.mouse.up();
   await expect(page.getByRole("checkbox", { name: "Hilltop" })).toBeChecked();
+  await page.mouse.down();
+  await page.mouse.up();
   await page.getByRole("button", { name: "Increase Our goals" }).click({ force: true });
   await page.clock.resume();
 
-  await page.getByRole("button", { name: "Increase Our goals" }).click();
   await expect(page.getByRole("textbox", { name: "Our goals", exact: true })).toHaveValue("1");
+  const problem = page.getByText("Not saved. Check the marked fields.");
+  await expect(problem).toBeHidden();
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(problem).toBeVisible();
 });
 
 test("the browser's Back withdraws an open question", async ({ page, team, open }) => {

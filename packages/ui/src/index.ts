@@ -33,6 +33,7 @@ export { Column, Divider, Row, type StackProps } from "./layout/stacks";
 export { FullScreen } from "./overlays/FullScreen";
 export { Sheet } from "./overlays/Sheet";
 export { confirm, declineQuestions, toast } from "./overlays/store";
+export { useTapShield } from "./overlays/TapShield";
 export type { TableColumn, TableSort } from "./table/columns";
 export { Table } from "./table/Table";
 export { boldFont, COLUMN_WIDTH, fontFaces, fontFamily, radius, space } from "./theme/config";

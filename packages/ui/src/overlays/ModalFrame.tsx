@@ -36,8 +36,9 @@ export function ModalFrame({ title, onClose, children }: OverlayProps): ReactNod
       aria-label={title}
       onRequestClose={onClose}
     >
-      <SafeAreaInsetsContext value={use(WindowInsetsContext)}>{children}</SafeAreaInsetsContext>
-      <TapShield />
+      <TapShield>
+        <SafeAreaInsetsContext value={use(WindowInsetsContext)}>{children}</SafeAreaInsetsContext>
+      </TapShield>
     </Modal>
   );
 }

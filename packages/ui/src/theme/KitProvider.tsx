@@ -19,9 +19,10 @@ export function KitProvider({ labels, children }: { labels: KitLabels; children:
         <LabelsContext value={labels}>
           <WindowInsetsContext value={insets}>
             <Column flex={1} backgroundColor="background">
-              <Prompts />
-              {children}
-              <TapShield />
+              <TapShield>
+                <Prompts />
+                {children}
+              </TapShield>
             </Column>
           </WindowInsetsContext>
         </LabelsContext>
