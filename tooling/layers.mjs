@@ -20,6 +20,7 @@ const features = [
   "line-up",
   "players",
   "matches",
+  "live",
   "calendar",
   "stats",
   "auth",

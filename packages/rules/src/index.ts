@@ -38,6 +38,7 @@ export * from "./live/log";
 export * from "./live/on-video";
 export * from "./live/pitch";
 export * from "./live/timeline";
+export * from "./live/recording";
 export * from "./records/account";
 export * from "./records/match";
 export * from "./records/moment";

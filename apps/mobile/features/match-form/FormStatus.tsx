@@ -1,21 +1,31 @@
-import { useMatchLog } from "@ysr/client";
-import { isCalledOff, type Match, nameKey, resultOf } from "@ysr/rules";
-import { Badge, Notice, Row, Text } from "@ysr/ui";
+import { useMatchLog, useTeam } from "@ysr/client";
+import { isCalledOff, type Match, nameKey, resultOf, toWallTime } from "@ysr/rules";
+import { Badge, Button, Notice, Row, Text } from "@ysr/ui";
+import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { t } from "@/locales";
+import { useNow } from "../common/useNow";
 import { outcomeTones, resultInWords, resultLetter, statusName } from "../results/words";
 import { typedScores } from "./reading";
 import type { MatchForm, MatchValues } from "./values";
 
+interface LiveResultProps {
+  form: MatchForm;
+  /** Offered while the match is today's and has no result. */
+  onKickOff: (() => void) | undefined;
+}
+
 /** The result in words as it is entered, or why the last save did not go through. */
-export function LiveResult({ form: { control } }: { form: MatchForm }): ReactNode {
+export function LiveResult({ form: { control }, onKickOff }: LiveResultProps): ReactNode {
+  const today = toWallTime(useNow(), useTeam().timeZone).day;
   const { errors } = useFormState({ control });
-  const { result, status } = useWatch({
+  const { result, status, day } = useWatch({
     control,
     compute: (values: MatchValues) => ({
       result: values.recordResult ? resultOf({ ...typedScores(values), status: values.status }) : null,
       status: values.status,
+      day: values.day,
     }),
   });
   const noResult = status ? statusName(status) : t("matches.noResult");
@@ -23,11 +33,16 @@ export function LiveResult({ form: { control } }: { form: MatchForm }): ReactNod
   // A shoot-out that is still level has decided nothing.
   const shown = result?.outcome === "draw" ? { ...result, shootOut: null } : result;
   return (
-    <Row role="status" gap="sm" minHeight={24} justifyContent="center">
+    <Row role="status" gap="sm" minHeight={onKickOff ? 44 : 24} justifyContent="center">
       {shown && !failed && <Badge tone={outcomeTones[shown.outcome]}>{resultLetter(shown)}</Badge>}
       <Text variant="label" flexShrink={1} color={failed ? "danger" : shown ? "color" : "muted"}>
         {failed ? t("matches.form.hasProblems") : shown ? resultInWords(shown) : noResult}
       </Text>
+      {onKickOff && day === today && !result && !status && (
+        <Button variant="ghost" compact icon={Play} onPress={onKickOff}>
+          {t("live.kickOff")}
+        </Button>
+      )}
     </Row>
   );
 }

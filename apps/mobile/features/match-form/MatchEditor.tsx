@@ -47,6 +47,8 @@ interface MatchEditorProps {
   onStartAgain?: () => void;
 }
 
+type AfterSave = "open" | "addAnother" | "kickOff";
+
 // Half of a score, laid over someone else's later edit, would make a result that nobody entered.
 const togetherInEdit = [resultFieldNames, ["day", "time", "hasTime"]];
 
@@ -111,35 +113,35 @@ export function MatchEditor({ from, start, onAnother, onStartAgain }: MatchEdito
   const [saved, setSaved] = useState(false);
   const allowLeaving = useLeaveGuard(form.formState.isDirty && !saved, draft.clear);
   const saveMatch = useSaveMatch(form, from);
-  const addsAnother = useRef(false);
+  const afterSave = useRef<AfterSave>("open");
   useRecheck(form);
 
   const { submit, busy, failure } = useSubmit(form, async (fields) => {
     const id = await saveMatch(fields);
     if (!id) return;
     draft.clear();
-    if (addsAnother.current) {
+    if (afterSave.current === "addAnother") {
       toast(t("matches.form.savedAgainst", { opponent: fields.opponent }));
       return onAnother?.(followingValues(fields, team.timeZone));
     }
     setSaved(true);
     allowLeaving();
     if (from) router.dismissTo(`/match/${id}`);
-    else router.replace(`/match/${id}`);
+    else router.replace(afterSave.current === "kickOff" ? `/match/${id}/live` : `/match/${id}`);
   });
 
-  function save(another: boolean): void {
-    addsAnother.current = another;
+  function save(next: AfterSave): void {
+    afterSave.current = next;
     submit();
   }
   const footer = (
     <SaveButtons
       {...{ failure, busy }}
       isBlank={!form.formState.isDirty}
-      onSave={() => save(false)}
-      onSaveAndAdd={onAnother && (() => save(true))}
+      onSave={() => save("open")}
+      onSaveAndAdd={onAnother && (() => save("addAnother"))}
     >
-      <LiveResult form={form} />
+      <LiveResult form={form} onKickOff={from ? undefined : () => save("kickOff")} />
     </SaveButtons>
   );
   return (

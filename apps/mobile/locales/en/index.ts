@@ -5,6 +5,7 @@ import { bin } from "./bin";
 import { calendar } from "./calendar";
 import { common } from "./common";
 import { lineUp } from "./line-up";
+import { live } from "./live";
 import { invitations } from "./invitations";
 import { matchDay } from "./matchDay";
 import { history } from "./history";
@@ -29,6 +30,7 @@ export const en = {
   calendar,
   common,
   lineUp,
+  live,
   invitations,
   matchDay,
   history,

@@ -16,6 +16,11 @@ export function isUpcoming(entry: LoggedMatch, now: number): boolean {
   return entry.match.goalsFor === null && !entry.match.status && isAhead(entry, now);
 }
 
+/** On its own day, until it has a score or a reason to have none. */
+export function isPlayableToday({ match, day, timeZone }: LoggedMatch, now: number): boolean {
+  return match.goalsFor === null && !match.status && day === toWallTime(now, timeZone).day;
+}
+
 /** From the match's day on, until it has a score or a reason to have none. */
 export function awaitsScore(entry: LoggedMatch, now: number): boolean {
   const { recordResult, goalsFor, status } = entry.match;

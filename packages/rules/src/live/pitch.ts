@@ -43,13 +43,13 @@ function place(moment: Moment, planned: readonly PlannedPeriod[], periods: reado
     minute: Math.min(Math.max(0, Math.round(clock / minuteMs)), period?.length ?? 0),
     order: (period?.index ?? planned.length) * 1e10 + clock,
   });
+  // A change in a break, or at minute 0, sorts before that period's kick-off.
+  const inBreak = -1;
   const typedIn = moment.minute !== null && planned.find((period) => isPeriod(moment, period));
-  if (typedIn) return at(typedIn, (moment.minute ?? 0) * minuteMs);
+  if (typedIn) return at(typedIn, moment.minute ? moment.minute * minuteMs : inBreak);
 
   const tapped = moment.at === null ? Infinity : tappedAt(moment);
   const period = periodOfTap(periods, tapped);
-  // A change in a break sorts before the next kick-off.
-  const inBreak = -1;
   if (!period || tapped < period.startedAt) return at(period ?? planned[0], inBreak);
   if (tapped >= (period.endedAt ?? Infinity)) return at(planned[period.index + 1], inBreak);
   return at(period, clockOf(period, tapped));

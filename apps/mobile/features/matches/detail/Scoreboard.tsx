@@ -20,6 +20,7 @@ import {
   zoneNote,
 } from "../../results/words";
 import { EnterScore, useAsksForScore } from "../EnterScore";
+import { KickOff } from "../KickOff";
 import { MatchCard } from "../MatchCard";
 import { Placing } from "./Placing";
 
@@ -163,6 +164,7 @@ export function Scoreboard({ entry }: PartProps): ReactNode {
         <Scorers entry={entry} />
         {result && <Stages result={result} />}
         {match.placing ? <Placing placing={match.placing} /> : null}
+        <KickOff entry={entry} aria-label={t("live.kickOff")} />
         {asksForScore && <EnterScore entry={entry} aria-label={t("matches.enterScore")} />}
         {!match.recordResult && (
           <Text variant="note" color="on-navy-muted" textAlign="center">

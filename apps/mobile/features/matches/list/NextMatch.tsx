@@ -8,6 +8,7 @@ import { formatDay, formatTime } from "../../common/dates";
 import { SyncBadge } from "../../record-status/SyncBadge";
 import { occasionText, typeName } from "../../results/words";
 import { EnterScore, useAsksForScore } from "../EnterScore";
+import { KickOff } from "../KickOff";
 import { MatchCard } from "../MatchCard";
 
 interface NextMatchProps {
@@ -78,6 +79,7 @@ export const NextMatch = memo(function NextMatch({ entry, today, mark, found }: 
           ) : null}
         </Column>
       </Tappable>
+      <KickOff entry={entry} marginHorizontal="md" marginBottom={asksForScore ? "sm" : "md"} />
       {asksForScore && <EnterScore entry={entry} margin="md" marginTop={0} />}
     </MatchCard>
   );

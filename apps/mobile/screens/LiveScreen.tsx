@@ -1,0 +1,37 @@
+import { useCanEdit, useMatchLog, useTable } from "@ysr/client";
+import type { LoggedMatch } from "@ysr/rules";
+import { Loading } from "@ysr/ui";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useMemo, useState } from "react";
+import { Finished } from "@/features/live/Finished";
+import { FullTimeSheet } from "@/features/live/FullTimeSheet";
+import { Touchline } from "@/features/live/Touchline";
+import { useRecording } from "@/features/live/useRecording";
+import { MatchGone } from "@/features/matches/MatchGone";
+
+function LiveMatch({ entry }: { entry: LoggedMatch }): ReactNode {
+  const live = useRecording(entry);
+  const [isReviewing, setReviewing] = useState(false);
+  const review = (): void => setReviewing(true);
+  return (
+    <>
+      {live.phase === "finished" ? (
+        <Finished entry={entry} log={live.log} onFullTime={review} />
+      ) : (
+        <Touchline live={live} onFullTime={review} />
+      )}
+      {isReviewing && <FullTimeSheet match={entry.match} onClose={() => setReviewing(false)} />}
+    </>
+  );
+}
+
+export function LiveScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const matches = useMatchLog();
+  const entry = useMemo(() => matches.find(({ match }) => match.id === id), [matches, id]);
+  const tables = [useTable("moment"), useTable("stat")];
+  const canEdit = useCanEdit();
+  if (!entry) return <MatchGone id={id} />;
+  if (!canEdit) return <Redirect href={`/match/${id}`} />;
+  return tables.every(({ loaded }) => loaded) ? <LiveMatch key={id} entry={entry} /> : <Loading />;
+}
