@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
-import { expect, expectAccessible, saveScreenshots, test } from "./support/fixtures";
+import { expect, expectAccessible, test } from "./support/fixtures";
 
 const sample = (name: string) => join(test.info().project.testDir, "../apps/server/test/imports", name);
 
@@ -18,7 +18,6 @@ test("a file is previewed, imported and undone", async ({ page, open, team }) =>
   await expect(page.getByText("A total")).toBeVisible();
   await expect(page.getByText(/won 4–3 on penalties/)).toBeVisible();
   await expectAccessible(page);
-  await saveScreenshots(page, "import-preview", 1500);
   await page.getByRole("button", { name: "Import 7 matches, 2 players" }).click();
   await expect(page.getByRole("button", { name: /Dunlin Bay/ })).toBeVisible();
 
@@ -27,7 +26,6 @@ test("a file is previewed, imported and undone", async ({ page, open, team }) =>
   await chooseFile(page, "parent-us.csv");
   await expect(page.getByText("There is nothing new to import.")).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
-  await saveScreenshots(page, "import-start");
   await page.getByRole("button", { name: "Undo parent-us.csv" }).click();
   await page.getByRole("button", { name: "Undo import" }).click();
   await expect(page.getByText("The import was undone.")).toBeVisible();
@@ -51,11 +49,10 @@ test("pasted cells are imported once their question is answered", async ({ page,
     "Date\tOpponent\tScore\tScorers\n04/05/2025\tFoxglove\t3-2 aet\tAoi x2\n\nNo.\tName\n7\tBen Ito",
   );
   await expect(page.getByText("How is “04/05/2025” written?")).toBeVisible();
-  await saveScreenshots(page, "import-question");
   await page.getByRole("button", { name: /May 4, 2025/ }).click();
   await expect(page.getByText(/scorers go into each match's memo/)).toBeVisible();
   await page.getByRole("button", { name: "Change what the columns mean" }).click();
-  await saveScreenshots(page, "import-columns", 1800);
+  await expect(page.getByRole("heading", { name: "Columns" })).toBeVisible();
   await page.getByRole("button", { name: "Import 1 match, 1 player" }).click();
   await expect(page.getByRole("button", { name: /Foxglove/ })).toBeVisible();
   expect(await owner.get(`/teams/${team.id}/matches`)).toMatchObject([

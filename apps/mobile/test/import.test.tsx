@@ -18,7 +18,7 @@ const picks = (asset) =>
 const preview = {
   questions: [],
   settings: [],
-  columns: [],
+  columns: [{ key: "column1.1.3", sheet: null, heading: "Phone", example: "123", meaning: "ignored" }],
   matches: [],
   venues: [],
   skipped: [],
@@ -44,6 +44,7 @@ test("a picked file is sent by its address, and the picker's copy is discarded a
   picks(file);
   await press("Choose a file");
   expect(await screen.findByText("Ben Ito")).toBeOnTheScreen();
+  expect(screen.getByText("Columns that are not imported: Phone")).toBeOnTheScreen();
   expect(append).toHaveBeenCalledWith("file", { uri: file.uri, name: file.name, type: "text/csv" });
   expect(discardPicked).not.toHaveBeenCalled();
   await press("Import 1 player");

@@ -216,6 +216,12 @@ test.each([
   ]);
 });
 
+/** Each sheet is within the limit on cells, with a wide first row and one cell far below it. */
+function sparseSheets() {
+  const rows = [Array.from({ length: 100 }, () => "a"), ...Array.from({ length: 39_000 }, () => []), ["z"]];
+  return writeXlsx({ sheets: Array.from({ length: 24 }, (_, index) => ({ name: `Sheet ${index}`, rows })) });
+}
+
 /** A workbook whose one sheet claims to be small and unpacks to 100 MB. */
 async function bomb() {
   const book = Buffer.from(await writeXlsx({ sheets: [{ name: "A", rows: [["a"]] }] }));
@@ -249,6 +255,7 @@ test.each([
   ["a stray quote", () => 'Date,Opponent\n2025-05-04,"Red\n2025-05-05,Blue', "file_stray_quote"],
   ["too many rows", () => `Date,Opponent\n${"2025-05-04,Red\n".repeat(21_000)}`, "file_too_long"],
   ["too many bytes", () => "a".repeat(10 * 1024 * 1024 + 1), "too_large"],
+  ["a workbook whose sheets together take too much memory", sparseSheets, "file_too_heavy"],
   ["a workbook that unpacks to too much", bomb, "file_too_heavy"],
 ])("%s is refused", async (_, make, code) => {
   expect((await (await importingTeam()).preview(await make())).error?.code).toBe(code);

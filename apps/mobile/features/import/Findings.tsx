@@ -1,7 +1,7 @@
 import { usePlan } from "@ysr/client";
 import { freeLimits } from "@ysr/rules";
 import type { ImportPreview, PreviewedMatch } from "@ysr/rules/import/contract";
-import { Button, Card, Notice, Section, StatStrip, StatTile, Text } from "@ysr/ui";
+import { Button, Notice, Section, StatStrip, StatTile, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { openPaywall } from "../common/paywall";
@@ -42,15 +42,13 @@ export function Totals({ preview: { matches, record, pastLimits } }: { preview: 
       )}
       {record.played > 0 && (
         <Section title={t("import.record")}>
-          <Card>
-            {figures.map((names) => (
-              <StatStrip key={names[0]}>
-                {names.map((name) => (
-                  <StatTile key={name} value={record[name]} label={t(`stats.figures.${name}`)} />
-                ))}
-              </StatStrip>
-            ))}
-          </Card>
+          {figures.map((names) => (
+            <StatStrip key={names[0]}>
+              {names.map((name) => (
+                <StatTile key={name} value={record[name]} label={t(`stats.figures.${name}`)} />
+              ))}
+            </StatStrip>
+          ))}
         </Section>
       )}
     </>

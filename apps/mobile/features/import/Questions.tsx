@@ -1,7 +1,7 @@
 import { useTeam } from "@ysr/client";
 import { matchTypes, seasonLabel } from "@ysr/rules";
 import { type Column, meanings, type Question, type Setting } from "@ysr/rules/import/contract";
-import { Button, ListRow, type Option, Section, Select } from "@ysr/ui";
+import { Button, ListRow, type Option, Section, Select, Text } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { formatDay } from "../common/dates";
@@ -73,27 +73,37 @@ export function Columns({ columns, isNeeded, onChoose }: ColumnsProps): ReactNod
   // It stays open after the answer that makes it no longer needed, since more columns may need one.
   if (isNeeded && !isOpen) setOpen(true);
   if (columns.length === 0) return null;
+  const nameOf = ({ key, heading }: Column): string =>
+    heading || t("import.column", { number: key.split(".").at(-1) });
   if (!isOpen) {
+    const ignored = new Set(
+      columns.filter(({ meaning, example }) => meaning === "ignored" && example).map(nameOf),
+    );
     return (
-      <Button variant="ghost" onPress={() => setOpen(true)}>
-        {t("import.showColumns")}
-      </Button>
+      <>
+        {ignored.size > 0 && (
+          <Text variant="small" color="muted" numberOfLines={4}>
+            {t("import.ignored", { columns: [...ignored].join(t("import.separator")) })}
+          </Text>
+        )}
+        <Button variant="ghost" onPress={() => setOpen(true)}>
+          {t("import.showColumns")}
+        </Button>
+      </>
     );
   }
   const options = meanings.map((value) => ({ value, label: t(`import.meanings.${value}`) }));
   const hasSheets = new Set(columns.map(({ sheet }) => sheet)).size > 1;
   return (
     <Section title={t("import.columns")}>
-      {columns.map(({ key, sheet, heading, example, meaning }) => (
+      {columns.map((column) => (
         <Select
-          key={key}
-          label={[hasSheets && sheet, heading || t("import.column", { number: key.split(".").at(-1) })]
-            .filter(Boolean)
-            .join(" · ")}
-          hint={example}
-          value={meaning}
+          key={column.key}
+          label={hasSheets ? `${column.sheet} · ${nameOf(column)}` : nameOf(column)}
+          hint={column.example}
+          value={column.meaning}
           options={options}
-          onChange={(value) => onChoose(key, value)}
+          onChange={(value) => onChoose(column.key, value)}
         />
       ))}
     </Section>

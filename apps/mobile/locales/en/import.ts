@@ -55,6 +55,7 @@ export const importTexts = {
   venues: "New venues",
   skipped: "Skipped rows",
   columns: "Columns",
+  ignored: "Columns that are not imported: {{columns}}",
   showColumns: "Change what the columns mean",
   column: "Column {{number}}",
   row: "Row {{row}}",

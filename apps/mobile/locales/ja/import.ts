@@ -55,6 +55,7 @@ export const importTexts: Translated<typeof english> = {
   venues: "追加する会場",
   skipped: "取り込まない行",
   columns: "列",
+  ignored: "取り込まない列: {{columns}}",
   showColumns: "列の意味を変える",
   column: "{{number}}列目",
   row: "{{row}}行目",
