@@ -5,6 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { PlanBanner } from "@/features/plan/PlanBanner";
+import { MyChildrenStrip } from "@/features/players/MyChildrenStrip";
 import { LeftDrafts } from "@/features/matches/LeftDrafts";
 import { MatchList } from "@/features/matches/list/MatchList";
 import { NoMatches } from "@/features/matches/list/NoMatches";
@@ -35,6 +36,7 @@ export function MatchesScreen(): ReactNode {
       toolbar={
         <>
           <LeftDrafts />
+          <MyChildrenStrip />
           {log.length > 0 && filters.fields}
         </>
       }

@@ -1,12 +1,13 @@
 import { useCanEdit, usePlan, useTeam } from "@ysr/client";
 import { seasonOf } from "@ysr/rules";
-import { Button, Fab, Screen, Section } from "@ysr/ui";
+import { Button, Fab, Screen, Section, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { useNow } from "@/features/common/useNow";
 import { PlayerList } from "@/features/players/PlayerList";
 import { useSeasonTotals } from "@/features/players/totals/usePlayerTotals";
+import { useMyChildren } from "@/features/players/useMyChildren";
 import { useSeasonName } from "@/features/results/useSeasonName";
 import { NoPlayers } from "@/features/roster/NoPlayers";
 import { useAllPlayers } from "@/features/roster/useRoster";
@@ -16,7 +17,9 @@ export function PlayersScreen(): ReactNode {
   const canEdit = useCanEdit();
   const [showsArchived, setShowsArchived] = useState(false);
   const roster = players.filter((player) => !player.archived);
-  const archived = players.filter((player) => player.archived);
+  const mine = useMyChildren();
+  const others = roster.filter((player) => !mine.includes(player));
+  const archived = players.filter((player) => player.archived && !mine.includes(player));
 
   const year = seasonOf(useNow(), useTeam());
   const season = useSeasonName()(year);
@@ -32,7 +35,25 @@ export function PlayersScreen(): ReactNode {
       subtitle={roster.length > 0 ? subtitle : undefined}
       fab={canEdit && <Fab label={t("players.add")} onPress={() => router.push("/player/new")} />}
     >
-      {roster.length > 0 ? <PlayerList players={roster} totals={totals} /> : <NoPlayers />}
+      {mine.length > 0 && (
+        <Section title={t("players.mine.title", { count: mine.length })}>
+          <PlayerList players={mine} totals={totals} />
+        </Section>
+      )}
+      {roster.length === 0 && <NoPlayers />}
+      {others.length > 0 &&
+        (mine.length > 0 ? (
+          <Section title={t("players.mine.others")}>
+            <PlayerList players={others} totals={totals} />
+          </Section>
+        ) : (
+          <>
+            <PlayerList players={others} totals={totals} />
+            <Text variant="note" color="muted">
+              {t("players.mine.hint")}
+            </Text>
+          </>
+        ))}
       {archived.length > 0 &&
         (showsArchived ? (
           <Section title={t("players.archived")} description={t("players.archivedHint")}>

@@ -59,6 +59,8 @@ const table = {
   "GET /account/recovery-code": [signedIn],
   "POST /account/recovery-code": [signedIn, ({ caller }) => ({ currentPassword: caller.login?.password })],
   "POST /account/recovery-code/decline": [signedIn],
+  [`GET /account${team}/children`]: [readers],
+  [`PATCH /account${team}/children`]: [readers, ({ parents }) => ({ add: [parents.playerId] })],
   "DELETE /account": [signedIn, ({ id }) => ({ teams: { [id]: { delete: true } } })],
   "POST /account/calendars/:teamId": [readers],
   "GET /calendar.ics": [[404, 404, 404, 404, 404]],

@@ -19,6 +19,7 @@ export * from "./hooks/session";
 export {
   useCanEdit,
   useEditor,
+  useMyChildIds,
   useOpenTeam,
   usePlan,
   useRevision,

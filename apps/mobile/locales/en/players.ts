@@ -94,7 +94,7 @@ export const players = {
     others: "Teammates",
     hint: "Open your child's page and choose My child, to have them first here and on Matches.",
     marked: "{{name}} now comes first for you. Nobody else sees this.",
-    open: "Open their page",
+    thisSeason: "{{figure}} this season",
   },
   page: {
     thisSeason: "This season",

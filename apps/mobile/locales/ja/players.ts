@@ -98,7 +98,7 @@ export const players: Translation<"players"> = {
     others: "チームメイト",
     hint: "お子さんのページで「うちの子」を選ぶと、この一覧と試合一覧の先頭に表示されます。",
     marked: "{{name}}を先頭に表示します。ほかの人には見えません。",
-    open: "ページを開く",
+    thisSeason: "今年度 {{figure}}",
   },
   page: {
     thisSeason: "今年度",

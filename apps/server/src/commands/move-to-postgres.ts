@@ -20,6 +20,7 @@ const order: Record<keyof Tables, true> = {
   discardedFiles: true,
   teams: true,
   memberships: true,
+  myChildren: true,
   removedMembers: true,
   revisionsAtStart: true,
   changes: true,

@@ -19,6 +19,7 @@ import * as recoveryCodes from "./migrations/20270110062705-recovery-codes";
 import * as moments from "./migrations/20270110062753-moments";
 import * as imports from "./migrations/20270110064555-imports";
 import * as calendars from "./migrations/20270110064921-calendars";
+import * as myChildren from "./migrations/20270110065255-my-children";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -43,6 +44,7 @@ export const migrations: Record<string, Migration> = {
   "20270110062753-moments": moments,
   "20270110064555-imports": imports,
   "20270110064921-calendars": calendars,
+  "20270110065255-my-children": myChildren,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

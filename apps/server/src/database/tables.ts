@@ -129,6 +129,8 @@ export interface Tables {
     joinedAt: string;
     calendarSecret: string | null;
   };
+  /** The players whom a member calls their children. The rows go with the membership. */
+  myChildren: { teamId: string; userId: string; playerId: string };
   /** Those who left or were removed, until they join again. Rows from version 0.1.0 have no time. */
   removedMembers: { teamId: string; userId: string; removedAt: string | null };
   /** When the server last started with a team at this revision. */

@@ -1,11 +1,17 @@
 import { Hono } from "hono";
 import { readJson } from "../middleware/body";
-import { type AppEnv, callerOf, type Routes } from "../middleware/context";
+import { type AppEnv, type Call, callerOf, idParam, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
 import { deleteAccount, renameAccount } from "../services/accounts/account";
+import { changeMyChildren, readMyChildren } from "../services/accounts/my-children";
 import { changePassword } from "../services/accounts/password";
 import { declineRecoveryCode, makeRecoveryCode, readRecoveryStatus } from "../services/accounts/recovery";
 import { readUser } from "../services/accounts/sessions";
+import type { TeamCaller } from "../services/write-path";
+
+function inTeam(c: Call): TeamCaller {
+  return { ...callerOf(c), teamId: idParam(c, "teamId") };
+}
 
 export function accountRoutes(parts: Parts): Routes {
   return new Hono<AppEnv>()
@@ -23,6 +29,12 @@ export function accountRoutes(parts: Parts): Routes {
       await declineRecoveryCode(parts.db, c.get("session").userId);
       return c.body(null, 204);
     })
+    .get("/teams/:teamId/children", async (c) =>
+      c.json({ playerIds: await readMyChildren(parts.db, inTeam(c)) }),
+    )
+    .patch("/teams/:teamId/children", async (c) =>
+      c.json({ playerIds: await changeMyChildren(parts, inTeam(c), await readJson(c)) }),
+    )
     .delete("/", async (c) => {
       await deleteAccount(parts, c.get("session").userId, await readJson(c));
       return c.body(null, 204);

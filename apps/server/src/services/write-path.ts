@@ -46,7 +46,7 @@ export async function transact<Result>(
 interface MemberWrite<Result> {
   /** Remembered with the key, so that a repeated create finds its record. */
   recordId?: string;
-  /** Only for leaving the team. */
+  /** For what is the caller's own, such as leaving the team. */
   isOpenToViewers?: boolean;
   apply: (write: TeamWrite) => Promise<Result>;
   /** The answer to a repeat, which changes nothing. */

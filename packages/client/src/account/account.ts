@@ -173,7 +173,7 @@ export class Account {
     team.close();
     this.open.delete(teamId);
     this.showBacklogs();
-    const { copy, queue, notices, acknowledged, preferences, recorder, drafts } = teamLayout(
+    const { copy, queue, notices, acknowledged, preferences, myChildren, recorder, drafts } = teamLayout(
       this.session.user.id,
       teamId,
     );
@@ -184,6 +184,7 @@ export class Account {
         notices,
         acknowledged,
         preferences,
+        myChildren,
         recorder,
         drafts,
         ...(wasSelected ? [this.layout.selectedTeam] : []),

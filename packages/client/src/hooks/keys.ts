@@ -10,5 +10,6 @@ export const keys = {
   status: (teamId: string) => ["local", teamId, "status"] as const,
   revision: (teamId: string) => ["local", teamId, "revision"] as const,
   writes: (teamId: string) => ["local", teamId, "writes"] as const,
+  myChildren: (teamId: string) => ["local", teamId, "my-children"] as const,
   notices: (teamId: string) => ["local", teamId, "notices"] as const,
 };

@@ -52,6 +52,11 @@ export function useRevision(): number {
   return useLocal(keys.revision);
 }
 
+/** The players whom the account has marked as its children. Some may be in the bin. */
+export function useMyChildIds(): readonly string[] {
+  return useLocal(keys.myChildren);
+}
+
 export function useEditor(): Editor {
   return useOpenTeam().editor;
 }

@@ -25,6 +25,7 @@ export interface TeamLayout {
   notices: string;
   acknowledged: string;
   preferences: string;
+  myChildren: string;
   recorder: string;
   drafts: string;
 }
@@ -57,6 +58,7 @@ export function teamLayout(userId: string, teamId: string): TeamLayout {
     notices: area("notices"),
     acknowledged: area("acknowledged"),
     recorder: area("recorder"),
+    myChildren: area("my-children"),
     preferences: area("preferences"),
     drafts: area("drafts"),
   };

@@ -15,6 +15,7 @@ import { teamLayout } from "../storage/layout";
 import { Shelf } from "../storage/shelf";
 import { Downloads } from "./downloads";
 import { Follower } from "./follower";
+import { type ChildMark, MyChildren } from "./my-children";
 import { Recorder } from "./recorder";
 import { Sender } from "./sender";
 
@@ -59,6 +60,8 @@ export class OpenTeam {
   readonly drafts: Shelf<unknown>;
   readonly downloads: Downloads;
   readonly recorder: Recorder;
+  readonly myChildren: MyChildren;
+  private readonly childMarks: Shelf<ChildMark>;
   private readonly follower: Follower;
   private readonly sender: Sender;
   private readonly opened: Promise<void>;
@@ -87,6 +90,14 @@ export class OpenTeam {
     this.recorder = new Recorder(new Shelf(store, layout.recorder), platform.newId);
     this.downloads = new Downloads(id, this.copy, platform.photoFiles);
     const { copy, queue, notices } = this;
+    this.childMarks = new Shelf(store, layout.myChildren, onChange);
+    this.myChildren = new MyChildren({
+      api,
+      teamId: id,
+      marks: this.childMarks,
+      isUnsent: (playerId) =>
+        queue.writes.some((write) => write.recordId === playerId && write.action === "create"),
+    });
     const onRemoved = (): void => {
       const { failure } = this.follower;
       context.onRemoved(failure instanceof ApiError && failure.wasDeleted);
@@ -99,7 +110,10 @@ export class OpenTeam {
       copy,
       onChange,
       onServerTime: (time, askedAt) => this.recorder.hear(time, askedAt),
-      onReconnected: send,
+      onReconnected: () => {
+        send();
+        void this.myChildren.sync();
+      },
       onRemoved,
     });
     this.sender = new Sender({
@@ -116,6 +130,7 @@ export class OpenTeam {
     this.stopWatching = store.watch((prefix) => {
       if (prefix === layout.queue) void queue.load().then(send);
       if (prefix === layout.notices) void notices.load();
+      if (prefix === layout.myChildren) void this.childMarks.load();
       if (prefix === layout.drafts) void this.drafts.load();
     });
     this.opened = this.load();
@@ -136,6 +151,7 @@ export class OpenTeam {
   wake(): void {
     this.whenOpen(() => {
       this.follower.wake();
+      void this.myChildren.sync();
       return this.sender.send();
     });
   }
@@ -153,6 +169,7 @@ export class OpenTeam {
       this.queue.change({ add: this.queue.writes }),
       this.drafts.saveAll(),
       this.notices.saveAll(),
+      this.childMarks.saveAll(),
     ]);
   }
 
@@ -161,6 +178,7 @@ export class OpenTeam {
     this.stopWatching();
     this.follower.stop();
     this.sender.stop();
+    this.myChildren.stop();
     this.context.queryClient.removeQueries({ queryKey: keys.localTeam(this.id) });
   }
 
@@ -170,6 +188,7 @@ export class OpenTeam {
       this.notices.load(),
       this.acknowledged.load(),
       this.preferences.load(),
+      this.childMarks.load(),
       this.drafts.load(),
       this.recorder.load(),
     ]);
@@ -193,6 +212,7 @@ export class OpenTeam {
         file && !this.closed && !this.queue.writes.some((write) => write.file?.name === file.name);
       if (isDone) void this.downloads.takeOver(recordId, file.name);
     }
+    if (touched.some(({ kind }) => kind === "player")) this.whenOpen(async () => this.myChildren.sendDue());
     this.publish();
   }
 
@@ -228,6 +248,7 @@ export class OpenTeam {
     set(keys.revision(this.id), this.copy.cursor?.revision ?? 0);
     set(keys.writes(this.id), this.queue.writes);
     set(keys.notices(this.id), this.notices.all(), sameValue);
+    set(keys.myChildren(this.id), this.myChildren.ids(), sameValue);
     set(keys.status(this.id), this.status(), sameValue);
     this.context.onBacklog();
     this.retryAfterUpgrade();

@@ -24,6 +24,7 @@ export async function eraseFromBin(write: TeamWrite, id: string): Promise<void> 
     for (const one of await takeFromBin(write, entry.id))
       if (isOfKind("photo", one)) await discardFiles(write, one.record);
   }
+  await write.trx.deleteFrom("myChildren").where("playerId", "=", id).execute();
   await eraseSoon(write.trx);
 }
 
