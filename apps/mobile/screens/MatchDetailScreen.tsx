@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack } from "@/features/common/navigation";
 import { PhotoSection } from "@/features/photos/PhotoSection";
+import { MatchMilestones } from "@/features/players/MatchMilestones";
 import { MatchPlayers } from "@/features/players/MatchPlayers";
 import { HeadToHead } from "@/features/stats/HeadToHead";
 import { LastEdited } from "@/features/record-status/LastEdited";
@@ -50,6 +51,9 @@ function MatchDetail({ entry }: { entry: LoggedMatch }): ReactNode {
           <TimelineSection match={match} />
         </InTurn>
       )}
+      <InTurn>
+        <MatchMilestones matchId={match.id} />
+      </InTurn>
       <InTurn>
         <MatchPlayers entry={entry} />
       </InTurn>
