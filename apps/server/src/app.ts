@@ -13,6 +13,7 @@ import { notificationRoutes, receiptRoutes } from "./routes/billing";
 import { binRoutes } from "./routes/bin";
 import { calendarRoutes } from "./routes/calendar";
 import { openEvents } from "./routes/events";
+import { exportFileRoutes, exportRoutes, workbookRoutes } from "./routes/exports";
 import { healthRoutes } from "./routes/health";
 import { importRoutes } from "./routes/imports";
 import { matchRoutes } from "./routes/matches";
@@ -33,6 +34,8 @@ function apiRoutes(parts: Parts): Routes {
     .route("/account", accountRoutes(parts))
     .route("/", calendarRoutes(parts))
     .route("/photo-files", photoFileRoutes(parts))
+    .route("/export-file", exportFileRoutes(parts))
+    .route("/workbooks", workbookRoutes())
     .route("/invitations", invitationRoutes(parts))
     .route("/teams", teamListRoutes(parts))
     .get("/teams/:teamId/events", openEvents)
@@ -44,6 +47,7 @@ function apiRoutes(parts: Parts): Routes {
     .route("/teams/:teamId", writeRoutes(parts))
     .route("/teams/:teamId", binRoutes(parts))
     .route("/teams/:teamId", importRoutes(parts))
+    .route("/teams/:teamId", exportRoutes(parts))
     .route("/teams/:teamId", facePhotoRoutes(parts))
 
     .use("/matches/:id/*", requireTeamOfRecord(parts))

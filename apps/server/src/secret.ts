@@ -23,7 +23,7 @@ export function loadSecret(dataDir: string): string {
 }
 
 /** The purpose is signed too, so that a signature made for one is useless for another. */
-type Purpose = "session" | "device" | "photo" | "appleNonce" | "recovery";
+type Purpose = "session" | "device" | "photo" | "export" | "appleNonce" | "recovery";
 
 export function sign(secret: string, purpose: Purpose, text: string): string {
   return createHmac("sha256", secret).update(`${purpose}:${text}`).digest("base64url");

@@ -22,6 +22,7 @@ const publicCalls = [
   /^POST \/api\/invitations\/preview$/,
   // The address carries a signature.
   /^(GET|HEAD) \/api\/photo-files\//,
+  /^GET \/api\/export-file$/,
   // The address carries a member's secret.
   /^(GET|HEAD) \/api\/calendar\.ics$/,
   // The socket's first message carries the token.

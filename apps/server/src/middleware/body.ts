@@ -3,13 +3,6 @@ import { bodyLimit } from "hono/body-limit";
 import { refusal, tooLarge } from "../errors";
 import type { Call } from "./context";
 
-const limitJson = bodyLimit({
-  maxSize: inputLimits.jsonBytes,
-  onError() {
-    throw tooLarge("A request", inputLimits.jsonBytes);
-  },
-});
-
 /** Undefined for text that is not JSON. */
 export function parseJson(text: string): unknown {
   try {
@@ -20,8 +13,17 @@ export function parseJson(text: string): unknown {
 }
 
 /** The request's JSON object. No body is an empty one. */
-export async function readJson(c: Call): Promise<Record<string, unknown>> {
-  await limitJson(c, async () => {});
+export async function readJson(
+  c: Call,
+  maxSize: number = inputLimits.jsonBytes,
+): Promise<Record<string, unknown>> {
+  const limit = bodyLimit({
+    maxSize,
+    onError() {
+      throw tooLarge("A request", maxSize);
+    },
+  });
+  await limit(c, async () => {});
   const body = parseJson((await c.req.text()) || "{}");
   if (typeof body !== "object" || body === null || Array.isArray(body)) {
     throw refusal(400, "invalid_json", "The request's body must be a JSON object");

@@ -1,6 +1,7 @@
 import type { Kind } from "@ysr/rules";
 import { idsInPages, listRecords, type Paging } from "../database/records";
 import type { Db } from "../database/tables";
+import { streamOf } from "./stream";
 import { readTeamRow } from "./teams/read";
 
 const pageSize = 500;
@@ -29,12 +30,5 @@ export async function listAsJson(
   const limit = Math.min(paging.limit ?? Infinity, pageSize + 1);
   const records = await listRecords(db, kind, { teamId }, { ...paging, limit });
   if (records.length <= pageSize) return JSON.stringify(records);
-  const pages = jsonInPages(db, teamId, kind, paging);
-  return new ReadableStream({
-    async pull(stream): Promise<void> {
-      const { done, value } = await pages.next();
-      if (done) stream.close();
-      else stream.enqueue(value);
-    },
-  });
+  return streamOf(jsonInPages(db, teamId, kind, paging));
 }

@@ -2,7 +2,7 @@ import { groupBy } from "../football/match-log";
 import { seasonOf, seasonOfDay } from "../football/time";
 import { isCalledOff } from "../football/result";
 import { freeLimits, type PlanLimit } from "../records/plan";
-import type { MatchInFile } from "./matches";
+import type { MatchOutline } from "./known";
 import type { TeamRecords } from "./team-facts";
 
 /** The room that the team's plan has left. What does not fit is left out, and its limit is noted. */
@@ -24,8 +24,14 @@ export class Allowance {
     return fits;
   }
 
+  /** For what the free plan has none of. */
+  has(limit: "playerStats" | "profile"): boolean {
+    if (this.team.plan === "free") this.passed.add(limit);
+    return this.team.plan !== "free";
+  }
+
   /** A season is imported whole or not at all, since part of one would give a wrong record. */
-  matchesLeftOut(added: readonly MatchInFile[]): Set<MatchInFile> {
+  matchesLeftOut(added: readonly MatchOutline[]): Set<MatchOutline> {
     const { team } = this;
     if (team.plan !== "free") return new Set();
     const held = groupBy(

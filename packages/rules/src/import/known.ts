@@ -5,25 +5,27 @@ import { sameValue } from "../input/same-value";
 import { nameKey } from "../input/text";
 import type { Match } from "../records/match";
 import { resultOf } from "../football/result";
-import type { MatchInFile } from "./matches";
+import type { Fate, PreviewedMatch } from "./contract";
 import type { TeamRecords } from "./team-facts";
 
-export function knownMatches(
-  rows: readonly MatchInFile[],
+export type MatchOutline = Pick<PreviewedMatch, "day" | "time" | "opponent" | "result">;
+
+export function knownMatches<Row extends MatchOutline>(
+  rows: readonly Row[],
   { matches, timeZone }: TeamRecords,
-): Map<MatchInFile, Match> {
+): Map<Row, Match> {
   const timeOf = (match: Match): string | null =>
     match.hasTime ? toWallTime(match.startsAt, timeZone).time : null;
-  const scoreKey = (scores: MatchInFile["result"]): string =>
+  const scoreKey = (scores: MatchOutline["result"]): string =>
     JSON.stringify([resultOf(scores), scores.status]);
   // With two games against one club in a day, each row takes the one that is most like it.
-  const likenesses: ((scores: MatchInFile["result"], time: string | null) => string | null)[] = [
+  const likenesses: ((scores: MatchOutline["result"], time: string | null) => string | null)[] = [
     (scores, time) => `${scoreKey(scores)} ${time}`,
     (_, time) => time,
     scoreKey,
     () => "",
   ];
-  const known = new Map<MatchInFile, Match>();
+  const known = new Map<Row, Match>();
   const taken = new Set<Match>();
   const days = new Set(rows.map(({ day }) => day));
   const candidates = matches
@@ -50,12 +52,22 @@ export function knownMatches(
   return known;
 }
 
-export function canFill(match: Match, row: MatchInFile): boolean {
+function canFill(match: Match, row: MatchOutline): boolean {
   return (
     match.recordResult && match.status === null && match.goalsFor === null && resultOf(row.result) !== null
   );
 }
 
-export function hasOtherScore(match: Match, row: MatchInFile): boolean {
+/** `match` is the one that the team has already, if any. */
+export function fateOf(
+  row: MatchOutline,
+  match: Match | undefined,
+  leftOut: ReadonlySet<MatchOutline>,
+): Fate {
+  if (match) return canFill(match, row) ? "filled" : "known";
+  return leftOut.has(row) ? "leftOut" : "added";
+}
+
+export function hasOtherScore(match: Match, row: MatchOutline): boolean {
   return resultOf(row.result) !== null && !sameValue(resultOf(match), resultOf(row.result));
 }

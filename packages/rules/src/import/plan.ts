@@ -1,6 +1,6 @@
 // Sets what was read beside what the team has, and gives the records to save with their preview.
 import { resultOf } from "../football/result";
-import { teamRecord } from "../football/team-record";
+import { type TeamRecord, teamRecord } from "../football/team-record";
 import { toInstant } from "../football/time";
 import { memo as memoSchema } from "../input/fields";
 import { nameKey } from "../input/text";
@@ -10,7 +10,7 @@ import { Allowance } from "./allowance";
 import type { Asking } from "./asking";
 import { excerpt } from "./cells";
 import type { Fate, ImportPreview, PreviewedMatch, SkippedRow } from "./contract";
-import { canFill, hasOtherScore, knownMatches } from "./known";
+import { fateOf, hasOtherScore, knownMatches } from "./known";
 import type { MatchInFile } from "./matches";
 import type { PlannedRecord } from "./planned";
 import { nothingRead, type Reading, skippedAsInvalid } from "./read";
@@ -34,7 +34,7 @@ function linesFor(row: MatchInFile, what: readonly ("scorers" | "assists" | "ven
 }
 
 /** A memo that would grow too long stays as it is. */
-function withLines(memo: string, lines: readonly string[]): string {
+export function withLines(memo: string, lines: readonly string[]): string {
   return lines.length === 0 ? memo : (memoSchema.safeParse([memo, ...lines].join("\n").trim()).data ?? memo);
 }
 
@@ -136,6 +136,16 @@ function inFileOrder(skipped: readonly SkippedRow[], { columns }: Reading): Skip
   return [...skipped].sort((a, b) => sheets.indexOf(a.sheet) - sheets.indexOf(b.sheet) || a.row - b.row);
 }
 
+/** Matches that start and are saved at one moment are listed by id, so rising ids keep the file's order. */
+export function risingIds(count: number): string[] {
+  return Array.from({ length: count }, () => crypto.randomUUID()).sort();
+}
+
+export function recordOfSaved(matches: readonly PreviewedMatch[]): TeamRecord {
+  const saved = matches.filter(({ fate }) => fate === "added" || fate === "filled");
+  return teamRecord(saved.map(({ result }) => ({ result: resultOf(result) })));
+}
+
 /** On the free plan, the records are those that fit it. */
 export function planImport(read: Reading, team: TeamRecords, asking: Asking): ImportPlan {
   const { questions, settings } = asking;
@@ -146,18 +156,16 @@ export function planImport(read: Reading, team: TeamRecords, asking: Asking): Im
   const known = knownMatches(rows, team);
   const planner = new Planner(team, reading);
   const leftOut = planner.allowance.matchesLeftOut(rows.filter((row) => !known.has(row)));
-  // Matches that start and are saved at one moment are listed by id, so rising ids keep the file's order.
-  const ids = rows.map(() => crypto.randomUUID()).sort();
+  const ids = risingIds(rows.length);
 
   const matches = [...valid].map(([row, fields], index) => {
     const match = known.get(row);
-    const fate = match ? (canFill(match, row) ? "filled" : "known") : leftOut.has(row) ? "leftOut" : "added";
+    const fate = fateOf(row, match, leftOut);
     if (fate === "added") planner.add(row, ids[index] ?? "", fields);
     else if (match && fate === "filled") planner.fill(row, match);
     else if (match && hasOtherScore(match, row)) row.notes.push("scoreKept");
     return previewOf(row, fields, fate);
   });
-  const saved = matches.filter(({ fate }) => fate === "added" || fate === "filled");
 
   return {
     records: [...planner.venues, ...planner.squad.planned, ...planner.matches],
@@ -170,7 +178,7 @@ export function planImport(read: Reading, team: TeamRecords, asking: Asking): Im
       venues: planner.venues.map(({ fields }) => fields.name ?? ""),
       skipped: inFileOrder(skipped, reading),
       otherTeams: reading.otherTeams,
-      record: teamRecord(saved.map(({ result }) => ({ result: resultOf(result) }))),
+      record: recordOfSaved(matches),
       pastLimits: [...planner.allowance.passed],
     },
   };

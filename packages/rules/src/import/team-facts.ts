@@ -20,4 +20,6 @@ export interface TeamRecords extends TeamFacts {
   venues: Venue[];
   /** The rows of the matches that have no score yet. */
   lineUps: Stat[];
+  /** The ids of those with a club history or a training centre. */
+  playersWithHistory: string[];
 }

@@ -29,3 +29,17 @@ export function toCellText(text: string): string {
 export function fromCellText(cell: string): string {
   return cell.startsWith("'") && needsApostrophe(cell) ? cell.slice(1) : cell;
 }
+
+/** A string stays text in a spreadsheet. Pass figures as numbers, and a day or a time as `when`. */
+export type TableCell = string | number | null | { when: string };
+
+/** Without it at the start of a CSV file, Excel reads UTF-8 in the system's own encoding. */
+export const byteOrderMark = "\uFEFF";
+
+export function toCsvCell(cell: TableCell): string | number | null {
+  if (typeof cell === "string") return toCellText(cell);
+  return cell !== null && typeof cell === "object" ? cell.when : cell;
+}
+
+/** A guarded cell is quoted, so that a spreadsheet that splits at semicolons finds no formula inside it. */
+export const csvQuoting = { quotes: (value: unknown): boolean => String(value).startsWith("'") };

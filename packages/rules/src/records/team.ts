@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { canonicalTimeZone } from "../football/time";
-import { name, optionalInteger, say } from "../input/fields";
+import { name, optionalId, optionalInteger, say } from "../input/fields";
 import { plainText } from "../input/text";
 import type { Entitlement } from "./plan";
 
@@ -17,6 +17,9 @@ export const teamSchema = z.object({
     .transform((zone) => canonicalTimeZone(zone?.trim() ?? "UTC"))
     .pipe(z.string(say("timeZoneUnknown"))),
 });
+
+/** `rosterFrom` is another team, whose current players the new one starts with. */
+export const newTeamSchema = teamSchema.extend({ rosterFrom: optionalId });
 
 /** A code has no 0 or 1, so whoever typed one was reading an O or an I. */
 function readShareCode(typed: string): string {

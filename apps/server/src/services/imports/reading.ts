@@ -56,6 +56,10 @@ async function readTeam(parts: Parts, teamId: string): Promise<TeamRecords> {
     lineUps,
     players: await listAll(db, "player", teamId),
     venues: await listAll(db, "venue", teamId),
+    playersWithHistory: [
+      ...(await listAll(db, "clubHistory", teamId)),
+      ...(await listAll(db, "trainingCentre", teamId)),
+    ].map(({ playerId }) => playerId),
   };
 }
 

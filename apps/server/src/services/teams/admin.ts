@@ -1,4 +1,4 @@
-import { roleSchema, type Team, teamSchema } from "@ysr/rules";
+import { newTeamSchema, roleSchema, type Team, teamSchema } from "@ysr/rules";
 import { idTaken, parse, refusal, stale } from "../../errors";
 import type { Parts } from "../../parts";
 import { type Caller, claimKey } from "../idempotency";
@@ -10,6 +10,7 @@ import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
 import { newInvitation, newInvitations } from "./invitations";
 import { findOwnTeam, noPlan } from "./read";
+import { copyRoster } from "./roster";
 import { requireRoomForTeam } from "./team-limit";
 
 type Input = Record<string, unknown>;
@@ -40,7 +41,7 @@ export async function createTeam(parts: Parts, caller: Caller, input: Input): Pr
     const earlier = await claimKey(trx, caller, id);
     if (earlier !== undefined) return ownTeam(earlier);
     const holder = await newId.findHolder(trx, id);
-    const fields = parse(teamSchema, input);
+    const { rosterFrom, ...fields } = parse(newTeamSchema, input);
     newId.requireReadable();
     if (holder) {
       const current = await ownTeam(id);
@@ -68,7 +69,9 @@ export async function createTeam(parts: Parts, caller: Caller, input: Input): Pr
       .insertInto("memberships")
       .values({ teamId: id, userId, role: "member", joinedAt: at })
       .execute();
-    return (await lockTeam(id, userId))?.updateTeam();
+    const write = await lockTeam(id, userId);
+    if (write && rosterFrom) await copyRoster(write, rosterFrom, userId);
+    return write?.updateTeam();
   });
 }
 

@@ -46,7 +46,7 @@ function delimiterOf(text: string): string {
 
 const startLength = 64 * 1024;
 
-export function splitText(text: string): Sheet {
+export function splitText(text: string, mostRows: number = importLimits.rows): Sheet & { rows: string[][] } {
   const lines = text.replace(/\r\n?/g, "\n");
   const rows: string[][] = [];
   let filled = 0;
@@ -59,7 +59,7 @@ export function splitText(text: string): Sheet {
       const isEmpty = data.every((cell) => cell === "");
       rows.push(isEmpty ? [] : data);
       // Past the limit, with room for a title and headings, the rest need not be read.
-      if (!isEmpty && ++filled > 2 * importLimits.rows) throw new BadFile("file_too_long");
+      if (!isEmpty && ++filled > 2 * mostRows) throw new BadFile("file_too_long");
     },
   });
   return { name: null, rows };
