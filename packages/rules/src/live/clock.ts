@@ -5,7 +5,7 @@ import type { Moment } from "../records/moment";
 export type LiveMatch = Pick<MatchFields, "format" | "periodMinutes" | "etMinutes">;
 
 export const minuteMs = 60_000;
-const usualExtraTimeMinutes = 5;
+export const usualExtraTimeMinutes = 5;
 
 export interface PeriodName {
   period: number;

@@ -5,6 +5,7 @@ import { sameValue } from "../input/same-value";
 import { type Match, matchSchema, type ResultFields } from "../records/match";
 import type { Stat, StatFields } from "../records/stat";
 import { clockOf, minuteMs } from "./clock";
+import { assistsBy, goalsBy, goalSlots } from "./goal-slots";
 import { type LiveLog, scoreOfGoals } from "./log";
 
 const earlyByMs = 2 * minuteMs;
@@ -38,31 +39,43 @@ export function resultOfLog(log: LiveLog, match: Match): ResultFields {
   };
 }
 
-function rowChanges(
+/** Applies `change` to the stored rows and to blank ones for the other `playerIds`, and keeps those that differ. */
+export function rowChanges(
+  match: Match,
+  stored: readonly Stat[],
+  playerIds: readonly string[],
+  change: (row: StatFields) => Partial<StatFields>,
+): RowChange[] {
+  return [...new Set([...stored.map(({ playerId }) => playerId), ...playerIds])].flatMap((playerId) => {
+    const blank = blankStat(match, playerId);
+    const from = stored.find((row) => row.playerId === playerId);
+    const { goals, assists, blocks, periods } = from ?? blank;
+    const row = { ...blank, goals, assists, blocks, periods: fitPeriods(periods, match) };
+    const to = { ...row, ...change(row) };
+    return sameValue(row, to) ? [] : [{ from, to }];
+  });
+}
+
+function rowChangesByLogs(
   match: Match,
   stored: readonly Stat[],
   logs: readonly LiveLog[],
   change: (row: StatFields, logged: (log: LiveLog) => StatFields) => Partial<StatFields>,
 ): RowChange[] {
-  const playerIds = new Set([...stored, ...logs.flatMap(({ rows }) => rows)].map(({ playerId }) => playerId));
-  return [...playerIds].flatMap((playerId) => {
-    const blank = blankStat(match, playerId);
-    const from = stored.find((row) => row.playerId === playerId);
-    const { goals, assists, blocks, periods } = from ?? blank;
-    const row = { ...blank, goals, assists, blocks, periods: fitPeriods(periods, match) };
-    const to = {
-      ...row,
-      ...change(row, ({ rows }) => rows.find((one) => one.playerId === playerId) ?? blank),
-    };
-    return sameValue(row, to) ? [] : [{ from, to }];
-  });
+  const playerIds = logs.flatMap(({ rows }) => rows.map(({ playerId }) => playerId));
+  return rowChanges(match, stored, playerIds, (row) =>
+    change(
+      row,
+      ({ rows }) => rows.find((one) => one.playerId === row.playerId) ?? blankStat(match, row.playerId),
+    ),
+  );
 }
 
 /** The rows that Full time changes. A figure that the log has for nobody, such as minutes, stays as it was typed. */
 export function rowsOfLog(log: LiveLog, match: Match, stored: readonly Stat[]): RowChange[] {
   const kept = counts.filter((figure) => log.rows.some((row) => row[figure] > 0));
   const hasLineUp = log.periods.length > 0 && log.changes.length > 0;
-  return rowChanges(match, stored, [log], (_, logged) => ({
+  return rowChangesByLogs(match, stored, [log], (_, logged) => ({
     ...Object.fromEntries(kept.map((figure) => [figure, logged(log)[figure]])),
     ...(hasLineUp && { periods: logged(log).periods }),
   }));
@@ -110,13 +123,26 @@ export interface Disagreement {
   rows: RowChange[];
 }
 
+/** Two people who named different players for one goal, unseen by each other, have each added it to a row. */
+function rowsPastScore({ goals }: LiveLog, match: Match, rows: readonly Stat[]): RowChange[] {
+  if (goals.length === 0 || match.goalsFor === null) return [];
+  const slots = goalSlots({ score: match, goals, rows }, match);
+  const hasTooManyAssists = rows.reduce((sum, { assists }) => sum + assists, 0) > slots.length;
+  return rowChanges(match, rows, [], (row) => ({
+    goals: Math.min(row.goals, goalsBy(row.playerId, slots)),
+    ...(hasTooManyAssists && { assists: Math.min(row.assists, assistsBy(row.playerId, slots)) }),
+  }));
+}
+
 /** Where a finished match and its log differ in a way that nobody has settled, as after a goal that arrived late. */
 export function disagreementOf(log: LiveLog, match: Match, stored: readonly Stat[]): Disagreement | null {
-  if (log.phase !== "finished" || log.periods.length === 0 || match.status !== null) return null;
+  if (log.phase !== "finished" || match.status !== null) return null;
   const key = settlementKey(log, match);
   if (log.confirmations.some(({ settled }) => settled === key)) return null;
-  const result = match.recordResult && !scoreAgrees(log, match) ? resultOfLog(log, match) : null;
-  const rows = rowsOfLog(log, match, stored);
+  // A log that never kicked off holds only the goals that someone named afterwards.
+  const isWhole = log.periods.length > 0;
+  const result = isWhole && match.recordResult && !scoreAgrees(log, match) ? resultOfLog(log, match) : null;
+  const rows = isWhole ? rowsOfLog(log, match, stored) : rowsPastScore(log, match, stored);
   return result || rows.length > 0 ? { result, rows } : null;
 }
 
@@ -134,7 +160,7 @@ export function carriedEdit(
   const agreed = before.periods.length > 0 && scoreAgrees(before, match);
   const keepsShootOut = logged.hasPk || !match.hasPk;
   const follows = agreed && keepsShootOut && matchSchema.safeParse({ ...match, ...logged }).success;
-  const rows = rowChanges(match, stored, [before, after], (row, rowIn) => {
+  const rows = rowChangesByLogs(match, stored, [before, after], (row, rowIn) => {
     const [was, is] = [rowIn(before), rowIn(after)];
     const changed = counts.filter((figure) => was[figure] !== is[figure]);
     return {
