@@ -35,6 +35,9 @@ export class LocalCopy {
   private queued = new Map<string, Write[]>();
   /** What a queued Undo will bring back, shown until the feed has it again. */
   private returning = new Map<string, RecordOf<Kind>>();
+  private lateRead: Promise<void> = Promise.resolve();
+  /** The records that the feed has changed while the late kinds are read. A page of the store may be older. */
+  private followedMeanwhile: Set<string> | undefined;
 
   constructor(
     private readonly store: DeviceStore,
@@ -51,18 +54,24 @@ export class LocalCopy {
     return this.tables.get(kind) as Table<K>;
   }
 
-  /** Calls back before the late kinds too, so that the list of matches need not wait for years of them. */
+  /** Resolves before the late kinds are read, so that neither the first screen nor a save waits for years of them. */
   async load(onProgress: () => void): Promise<void> {
     // The cursor is read first: the feed replays harmlessly whatever another tab stores meanwhile.
     this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
     this.team = await readJson<Team>(this.store, this.layout.team);
     this.isLost = (await this.store.get(this.layout.lost)) !== undefined;
     await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind, entriesPerPage)));
+    this.lateRead = this.loadLateKinds(onProgress);
     onProgress();
-    for (const kind of lateKinds) {
-      await this.loadKind(kind, kinds[kind].row ? rowEntriesPerPage : lateEntriesPerPage);
-      onProgress();
-    }
+  }
+
+  hasRead(needed: readonly Kind[]): boolean {
+    return needed.every((kind) => this.table(kind).view().loaded);
+  }
+
+  /** Resolves once the late kinds have been read too. Call it after `load`. */
+  whenRead(): Promise<void> {
+    return this.lateRead;
   }
 
   /** Only the feed confirms records, so an answer that arrives late can never undo or revive one. */
@@ -72,6 +81,7 @@ export class LocalCopy {
     for (const change of page.changes) {
       const { kind, id } = subjectOf(change);
       const record = "record" in change ? change.record : undefined;
+      this.followedMeanwhile?.add(id);
       if (kind === "team") this.team = record as Team;
       else if (isKind(kind)) this.confirm(kind, id, record as RecordOf<Kind> | undefined);
     }
@@ -111,6 +121,15 @@ export class LocalCopy {
     return confirmed && layOver(write.kind, confirmed, earlier, this.author);
   }
 
+  private async loadLateKinds(onProgress: () => void): Promise<void> {
+    this.followedMeanwhile = new Set();
+    for (const kind of lateKinds) {
+      await this.loadKind(kind, kinds[kind].row ? rowEntriesPerPage : lateEntriesPerPage);
+      onProgress();
+    }
+    this.followedMeanwhile = undefined;
+  }
+
   private async loadKind(kind: Kind, limit: number): Promise<void> {
     const pageAfter = (after: string | undefined): Promise<Entry[]> =>
       this.store.list(this.layout.records(kind), { after, limit });
@@ -119,7 +138,8 @@ export class LocalCopy {
       // The store reads the next page while this one is parsed.
       next = entries.length < limit ? undefined : pageAfter(entries.at(-1)?.[0]);
       for (const [, entry] of entries) {
-        for (const record of recordsIn<RecordOf<Kind>>(entry)) this.confirm(kind, record.id, record);
+        for (const record of recordsIn<RecordOf<Kind>>(entry))
+          if (!this.followedMeanwhile?.has(record.id)) this.confirm(kind, record.id, record);
       }
     }
     this.table(kind).markLoaded();

@@ -6,6 +6,7 @@ import {
   type Kind,
   type KindedRecord,
   kinds,
+  kindsUnder,
   type Match,
   parentFields,
   parentOfRecord,
@@ -74,6 +75,8 @@ export class Editor {
    * refused edits cannot go to the bin, so they stay on the device for that long.
    */
   async remove<K extends Kind>(kind: K, record: RecordOf<K>, undoMs?: number): Promise<Write> {
+    // Without the rows and moments under it, the deletion would later take them for a teammate's unseen work.
+    if (!this.copy.hasRead(kindsUnder(kind).map(({ child }) => child))) await this.copy.whenRead();
     const discardsSome = this.writesWithin(record.id).some(
       (write) => write.file ?? (write.refusal && isSave(write)),
     );

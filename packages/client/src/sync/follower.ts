@@ -123,6 +123,9 @@ export class Follower {
       );
       if (this.stopped) return;
       await this.parts.onServerTime(page.now, askedAt);
+      // A new epoch empties the copy, and a read of the store that is under way would bring old records back.
+      if (page.epoch !== copy.cursor?.epoch) await copy.whenRead();
+      if (this.stopped) return;
       if (since > 0 && page.epoch !== copy.cursor?.epoch) {
         since = 0;
         continue;

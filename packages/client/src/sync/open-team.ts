@@ -134,6 +134,7 @@ export class OpenTeam {
       if (prefix === layout.drafts) void this.drafts.load();
     });
     this.opened = this.load();
+    this.opened.then(() => copy.whenRead()).catch((error: unknown) => this.showFailure(error));
     this.publish();
     this.wake();
   }
@@ -159,6 +160,7 @@ export class OpenTeam {
   /** Resolves when the queue has had its turn and the copy is level. Rejects when the server is out of reach. */
   async sync(): Promise<void> {
     await this.opened;
+    await this.copy.whenRead();
     await this.sender.send();
     await this.follower.catchUp();
   }
@@ -198,11 +200,13 @@ export class OpenTeam {
   private whenOpen(action: () => Promise<void>): void {
     this.opened.then(
       () => (this.closed ? undefined : action()),
-      (error: unknown) => {
-        this.follower.failure = error;
-        this.publish();
-      },
+      (error: unknown) => this.showFailure(error),
     );
+  }
+
+  private showFailure(error: unknown): void {
+    this.follower.failure = error;
+    this.publish();
   }
 
   private showQueue(touched: readonly Write[]): void {
@@ -219,7 +223,7 @@ export class OpenTeam {
   private status(): SyncStatus {
     const { cursor } = this.copy;
     const { failure, latest } = this.follower;
-    const isRead = firstScreenKinds.every((kind) => this.copy.table(kind).view().loaded);
+    const isRead = this.copy.hasRead(firstScreenKinds);
     const syncStage = cursor?.complete ? "ready" : "firstSync";
     return {
       stage: isRead ? syncStage : "opening",

@@ -1,4 +1,4 @@
-import { type Receipt, sameValue } from "@ysr/rules";
+import { type Kind, kindNames, type Receipt, sameValue } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
 import { ApiError, unanswered } from "../http/api-error";
 import { joinNotices, planAttempt } from "../queue/attempt";
@@ -7,7 +7,7 @@ import { isAboutDeleted, missingFor } from "../queue/missing";
 import { type Lane, nextBatch, nextUpload } from "../queue/order";
 import type { Queue } from "../queue/queue";
 import { nextTidying } from "../queue/tidying";
-import { type Notice, type Refusal, untried, type Write } from "../queue/write";
+import { isSave, type Notice, type Refusal, untried, type Write } from "../queue/write";
 import type { Shelf } from "../storage/shelf";
 import { backoffMs, sharedRuns } from "./turns";
 
@@ -109,6 +109,7 @@ export class Sender {
 
       if (tidying) await queue.change(tidying);
       else if (batch.length === 0) return;
+      else if (!copy.hasRead(batch.flatMap(kindsReadFor))) await copy.whenRead();
       else if (unprepared.length > 0) await this.prepare(unprepared);
       else await this.deliver(batch);
     }
@@ -218,6 +219,11 @@ export class Sender {
     await queue.change({ remove: batch });
     for (const { id } of batch) this.faults.delete(id);
   }
+}
+
+/** A write is aimed at the copy's version of its record, and a deletion at those under it too. */
+function kindsReadFor(write: Write): Kind[] {
+  return isSave(write) ? [write.kind] : kindNames;
 }
 
 function refusalFor(error: unknown): Refusal {
