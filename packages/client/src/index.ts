@@ -32,6 +32,7 @@ export type { PhotoFiles, Platform, SecretStore } from "./platform";
 export type { Editor, Save } from "./queue/editor";
 export { missingFor } from "./queue/missing";
 export { PlanLimitError } from "./queue/plan-guard";
+export { planScoreSave } from "./queue/score-save";
 export {
   fieldsAfter,
   isTo,

@@ -51,7 +51,7 @@ function changesOf(state, score, entered) {
 }
 
 /** As the server would: only the figures that the device changed replace a row's. */
-function apply(state, score, { added, changed, removed, rows }, phone = "coach") {
+function apply(state, score, { add: added, change: changed, remove: removed, rows }, phone = "coach") {
   const byPlayer = new Map(state.rows.map((one) => [one.playerId, one]));
   for (const { from = row(), to } of rows) {
     const sent = ["goals", "assists"]
@@ -102,7 +102,7 @@ test("a scorer corrected in the stats editor replaces the one in the log", () =>
 
 test("a lower score drops unnamed goals first, and says whose goal goes", () => {
   const state = save(stored({}), scoreOf(3), [by(aoi), null, { ...by(ben), assistId: aoi }]);
-  expect(changesOf(state, scoreOf(2), null)).toMatchObject({ removed: [], rows: [], lost: [] });
+  expect(changesOf(state, scoreOf(2), null)).toMatchObject({ remove: [], rows: [], lost: [] });
   expect(changesOf(state, scoreOf(1), null).lost).toMatchObject([by(ben)]);
   const lowered = save(state, scoreOf(1));
   expect([lowered.moments.length, tally(lowered), tally(lowered, "assists")]).toEqual([1, { [aoi]: 1 }, {}]);
@@ -122,7 +122,7 @@ test("goals tapped live are named in place, and an added goal never joins one in
   expect(saved.moments).toHaveLength(moments.length + 1);
   expect(namesIn(shown(saved))).toEqual([aoi, chi, ben]);
   expect(disagreementOf(readLiveLog(saved.match, saved.moments), saved.match, saved.rows)).toBeNull();
-  expect(changesOf(state, scoreOf(0, 1), null).removed).toEqual([]);
+  expect(changesOf(state, scoreOf(0, 1), null).remove).toEqual([]);
 });
 
 test("a teammate's save while the form is open is neither doubled nor lost", () => {
@@ -130,7 +130,7 @@ test("a teammate's save while the form is open is neither doubled nor lost", () 
   const entered = enter(state, scoreOf(3), [by(aoi)]);
   const meanwhile = save(state, scoreOf(3), [by(ben), by(aoi)]);
   expect(namesIn(shown(meanwhile, entered))).toEqual([aoi, ben, null]);
-  expect(changesOf(meanwhile, scoreOf(3), entered)).toMatchObject({ added: [], rows: [], lost: [] });
+  expect(changesOf(meanwhile, scoreOf(3), entered)).toMatchObject({ add: [], rows: [], lost: [] });
 });
 
 test.each([
@@ -142,7 +142,7 @@ test.each([
   expect(readGoalMinute(game(), text, extraTime)).toMatchObject(fields);
 });
 
-test.each(["0", "41", "12+1", "20+21", "1.5", "soon"])("%j is no minute of regulation time", (text) => {
+test.each(["0", "41", "12+1", "60+99", "1.5", "soon"])("%j is no minute of regulation time", (text) => {
   expect(readGoalMinute(game(), text, false)).toBeNull();
 });
 
@@ -209,7 +209,7 @@ test("if their names differ and add up to more than the score, the match shows i
     fc.property(anyScore, anyInputs, anyInputs, (score, hers, his) => {
       const state = offline(stored(score), score, hers, his);
       const found = disagreementOf(readLiveLog(state.match, state.moments), state.match, state.rows);
-      const settled = apply(state, score, { added: [], changed: [], removed: [], rows: found?.rows ?? [] });
+      const settled = apply(state, score, { add: [], change: [], remove: [], rows: found?.rows ?? [] });
       const ownGoals = shown(settled).filter((one) => one.ownGoal).length;
       expect(total(settled) + ownGoals).toBeLessThanOrEqual(score.goalsFor + score.etFor);
       expect(named(shown(settled))).toEqual(named(shown(state)));

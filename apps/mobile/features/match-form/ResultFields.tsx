@@ -1,12 +1,13 @@
-import { isWalkover, type Match, type Result, totalsAreLevel } from "@ysr/rules";
+import { inputLimits, isWalkover, type Match, type Result, totalsAreLevel } from "@ysr/rules";
 import { Button, Column, Heading, Notice, Row, Text } from "@ysr/ui";
 import { type ReactNode, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { t } from "@/locales";
-import { FormSwitch } from "../common/fields";
+import { FormStepper, FormSwitch } from "../common/fields";
 import { scoreText } from "../results/words";
 import { movesKickOff, typedResult, typedScores } from "./reading";
 import { ScorePair } from "./ScorePair";
+import { ScorerFields } from "./ScorerFields";
 import { ShootOutFields } from "./ShootOutFields";
 import { NotPlayedButton, statusChoices, StatusFields } from "./StatusFields";
 import { type MatchForm, type MatchValues, noScore, setValues } from "./values";
@@ -18,6 +19,13 @@ function ExtraTimeScore({ form, result }: { form: MatchForm; result: Result | nu
       {result?.extraTime && (
         <Text variant="label">{t("matches.form.total", { score: scoreText(result.goals) })}</Text>
       )}
+      <FormStepper
+        control={form.control}
+        name="etMinutes"
+        label={t("matches.form.etMinutes")}
+        min={1}
+        max={inputLimits.extraTimeMinutes}
+      />
       {result && result.regulation.for !== result.regulation.against && (
         <Notice>{t("matches.form.extraTimeUnlevel")}</Notice>
       )}
@@ -100,6 +108,7 @@ export function ResultFields({ form, from, timeZone }: FieldsProps): ReactNode {
       )}
       {status && <StatusFields {...{ form, choices, status }} />}
       {!status && (recordResult ? <Stages {...{ form, values, notPlayed }} /> : <Row>{notPlayed}</Row>)}
+      {!status && recordResult && <ScorerFields form={form} matchId={from?.id} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {
   changedFields,
+  type Credit,
   groupBy,
   pickFields,
   losesEntries,
@@ -65,6 +66,17 @@ export function minutesLost(
     ...cut.map((row) => t("matches.losses.minutes", { name: nameOf(row), ...figures(row) })),
     ...[...alike].map(([fall, same]) => `${same.map(nameOf).join(", ")}: ${fall}`),
   ];
+}
+
+/** A line for each player who would lose goals, and for own goals and unnamed ones. */
+export function goalsLost(lost: readonly Credit[], nameOf: (playerId: string) => string): string[] {
+  return Array.from(
+    groupBy(lost, ({ playerId, ownGoal }) => playerId ?? (ownGoal ? "ownGoals" : "unnamedGoals")),
+    ([whose, { length: count }]) =>
+      whose === "ownGoals" || whose === "unnamedGoals"
+        ? t(`matches.losses.${whose}`, { count })
+        : t("matches.losses.goals", { count, name: nameOf(whose) }),
+  );
 }
 
 export function confirmLosses(losses: readonly string[]): Promise<boolean> {

@@ -5,14 +5,19 @@ import {
   type MatchFields,
   matchFieldsSchema,
   matchSchema,
+  type OurScore,
   type Problem,
   problemsByField,
+  readGoalMinute,
   type Result,
   resultOf,
   type Score,
   type Scores,
+  shownGoals,
+  type ShownGoal,
   toInstant,
   toWallTime,
+  usualExtraTimeMinutes,
   type WallTime,
 } from "@ysr/rules";
 import type { Resolver } from "react-hook-form";
@@ -58,6 +63,29 @@ export function typedResult(values: ResultValues): Result | null {
   return resultOf(typedScores(values));
 }
 
+export function ourTypedScore({ goalsFor, hasExtraTime, etFor }: ResultValues): OurScore {
+  return { goalsFor: count(goalsFor), etFor: hasExtraTime ? count(etFor) : null };
+}
+
+/** The first of our goals whose typed minute the match does not have. */
+export function badMinuteIn(values: MatchValues): ShownGoal | undefined {
+  const score = ourTypedScore(values);
+  const { format, periodMinutes, etMinutes } = values;
+  const length = { format, periodMinutes: count(periodMinutes) ?? 0, etMinutes: count(etMinutes) };
+  return shownGoals({ score, goals: [], rows: [] }, score, values.scorers).find(
+    ({ entry, extraTime }) => !readGoalMinute(length, entry?.minute ?? "", extraTime),
+  );
+}
+
+/** A match that has no length for extra time shows the usual one, which is not an edit. */
+function etMinutesOf(
+  { hasExtraTime, etMinutes }: MatchValues,
+  from: Match | undefined,
+): string | number | null {
+  const stored = from?.etMinutes ?? null;
+  return hasExtraTime && count(etMinutes) !== (stored ?? usualExtraTimeMinutes) ? etMinutes : stored;
+}
+
 /** Empties the stages that a save leaves out. `lossesOf` names them first. */
 function keptResult(values: MatchValues): ResultValues {
   const { status, recordResult } = values;
@@ -98,7 +126,7 @@ export function matchResolver(timeZone: string, from?: Match): Resolver<MatchVal
       ...keptResult(values),
       startsAt: startsAtOf(values, timeZone, from),
       memo: from?.memo,
-      etMinutes: from?.etMinutes,
+      etMinutes: etMinutesOf(values, from),
     } satisfies EveryField<"match">);
     if (!error) return { values: data, errors: {} };
     const { startsAt, ...others } = problemsByField(error);

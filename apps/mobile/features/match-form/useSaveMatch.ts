@@ -1,16 +1,26 @@
-import { useEditor, usePlan, useRecord, useRecordsUnder, useTable } from "@ysr/client";
-import { changedFields, type Match, type MatchFields } from "@ysr/rules";
+import { planScoreSave, useOpenTeam, usePlan, useRecord, useRecordsUnder, useTable } from "@ysr/client";
+import { changedFields, type EnteredScorers, type Match, type MatchFields, plannedPeriods } from "@ysr/rules";
 import { t } from "@/locales";
+import { newId } from "@/platform/ids";
 import { showWorded } from "../common/errors";
-import { afterSave, confirmLosses, lossesOf, minutesLost, rowsCutBy } from "./losses";
+import { afterSave, confirmLosses, goalsLost, lossesOf, minutesLost, rowsCutBy } from "./losses";
+import { badMinuteIn } from "./reading";
 import type { MatchForm } from "./values";
+
+function minuteProblem(match: MatchFields, extraTime: boolean): string {
+  const periods = plannedPeriods(match).filter((period) => period.extraTime === extraTime);
+  const first = Math.min(...periods.map(({ offset }) => offset + 1));
+  const last = Math.max(...periods.map(({ offset, length }) => offset + length));
+  return t("matches.scorers.minuteInvalid", { first, last });
+}
 
 /** Saves after asking about anything that would be lost. Resolves to the match's id, or null if not saved. */
 export function useSaveMatch(
   form: MatchForm,
   from: Match | undefined,
 ): (to: MatchFields) => Promise<string | null> {
-  const editor = useEditor();
+  const team = useOpenTeam();
+  const { editor } = team;
   const plan = usePlan();
   const players = useTable("player");
   const venues = useTable("venue");
@@ -26,6 +36,18 @@ export function useSaveMatch(
     };
   }
 
+  /** A player who was deleted while the form was open has no row to take a goal. */
+  function enteredScorers(): EnteredScorers | null {
+    const entered = form.getValues("scorers");
+    if (!entered) return null;
+    const living = (id: string | null): string | null => (players.get(id ?? "") ? id : null);
+    const goals = Object.entries(entered.goals).map(
+      ([key, goal]) =>
+        [key, { ...goal, playerId: living(goal.playerId), assistId: living(goal.assistId) }] as const,
+    );
+    return { ...entered, goals: Object.fromEntries(goals) };
+  }
+
   return async (typed) => {
     const refused = from && editor.refusedSaves("match", from.id)[0];
     const to = from && !refused ? typed : asShown(typed);
@@ -37,15 +59,36 @@ export function useSaveMatch(
       showWorded(form, "periodMinutes", t("matches.losses.readOnly"));
       return null;
     }
-    // A result that the user left alone is not sent, so it can drop nothing that was saved meanwhile.
-    const sendsResult = from && changedFields("match", from, to).includes("goalsFor");
-    const losses = [
-      ...(sendsResult ? lossesOf(form.getValues(), current, after) : lossesOf(form.getValues(), from, to)),
-      ...minutesLost(rows, (row) => players.get(row.playerId)?.name ?? "", before, after),
-    ];
-    if (losses.length > 0 && !(await confirmLosses(losses))) return null;
+    const isPaid = plan === "family";
+    const badMinute = isPaid && after.goalsFor !== null && badMinuteIn(form.getValues());
+    if (badMinute) {
+      showWorded(form, "scorers", minuteProblem(after, badMinute.extraTime));
+      return null;
+    }
     const confirmedCuts =
       cut.length > 0 ? cut.map(({ playerId, periods }) => ({ playerId, periods })) : undefined;
-    return editor.save({ kind: "match", from, to, confirmedCuts, isReviewed: true });
+    const save = {
+      kind: "match",
+      id: from?.id ?? newId(),
+      from,
+      to,
+      confirmedCuts,
+      isReviewed: true,
+    } as const;
+    const entered = enteredScorers();
+    const withScorers = isPaid ? await planScoreSave(team, save, after, entered) : null;
+
+    // A result that the user left alone is not sent, so it can drop nothing that was saved meanwhile.
+    const sendsResult = from && changedFields("match", from, to).includes("goalsFor");
+    const nameOf = (playerId: string): string => players.get(playerId)?.name ?? "";
+    const losses = [
+      ...(sendsResult ? lossesOf(form.getValues(), current, after) : lossesOf(form.getValues(), from, to)),
+      ...minutesLost(rows, (row) => nameOf(row.playerId), before, after),
+      ...goalsLost(withScorers?.lost ?? [], nameOf),
+      ...(entered && !isPaid ? [t("matches.losses.scorers")] : []),
+    ];
+    if (losses.length > 0 && !(await confirmLosses(losses))) return null;
+    await (withScorers ? withScorers.run() : editor.save(save));
+    return save.id;
   };
 }

@@ -1,4 +1,5 @@
 import {
+  type EnteredScorers,
   type HomeOrAway,
   isAhead,
   type Kick,
@@ -10,6 +11,7 @@ import {
   type MatchStatus,
   type MatchType,
   toWallTime,
+  usualExtraTimeMinutes,
   type WallTime,
 } from "@ysr/rules";
 import type { UseFormReturn } from "react-hook-form";
@@ -45,6 +47,9 @@ export interface MatchValues extends ResultValues, WallTime {
   venueId: string | null;
   format: MatchFormat;
   periodMinutes: string;
+  etMinutes: string;
+  /** Null until the user touches one of our goals. */
+  scorers: EnteredScorers | null;
   /** The day that the calendar opened the form on. */
   calendarDay: string | null;
   /** Null once the user has chosen a time. */
@@ -86,6 +91,8 @@ function blankValues({ type, venueId, format, periodMinutes }: Setting, when: Wa
     venueId,
     format,
     periodMinutes: String(periodMinutes),
+    etMinutes: String(usualExtraTimeMinutes),
+    scorers: null,
     calendarDay: null,
     suggestion: null,
   };
@@ -154,6 +161,7 @@ export function valuesOf(match: Match, timeZone: string): MatchValues {
     pkFor: text(match.pkFor),
     pkAgainst: text(match.pkAgainst),
     kicks: match.kicks,
+    etMinutes: String(match.etMinutes ?? usualExtraTimeMinutes),
   };
 }
 

@@ -2,6 +2,7 @@ import {
   carriedEdit,
   type Disagreement,
   disagreementOf,
+  type KindedRecord,
   type LiveLog,
   type LogEdit,
   type Match,
@@ -41,7 +42,7 @@ function savesOf({ match, writesRows }: Recorded, { result, rows }: Disagreement
 }
 
 /** Each phone renews its own confirmation, so that two people's corrections never meet in one record. */
-function confirmation({ recorder }: OpenTeam, log: LiveLog, match: Match): Save {
+export function confirmation({ recorder }: OpenTeam, log: LiveLog, match: Match): Save {
   const { phone } = recorder;
   const from = log.confirmations.find((moment) => moment.phone === phone);
   const fields = from ?? { matchId: match.id, type: "fullTime", phone };
@@ -62,10 +63,19 @@ function consequences(team: OpenTeam, was: Recorded, after: LiveLog): Save[] {
   return [...savesOf(was, carried), ...(isSettled ? [confirmation(team, after, edited)] : [])];
 }
 
-/** Saves a correction of the log. After Full time the result and the rows follow in the same save. */
-export async function editLog(team: OpenTeam, matchId: string, edit: LogEdit): Promise<void> {
-  const was = recorded(team, matchId);
-  if (!was) return;
+interface MomentWrites {
+  saves: Save[];
+  removals: KindedRecord[];
+  /** The match's moments once these are saved. */
+  moments: Moment[];
+}
+
+export function momentWrites(
+  team: OpenTeam,
+  was: Pick<Recorded, "match" | "moments">,
+  edit: LogEdit,
+): MomentWrites {
+  const matchId = was.match.id;
   const now = new Date(team.recorder.now()).toISOString();
   const stored = { teamId: team.id, createdAt: now, updatedAt: now, updatedBy: null };
   const added = (edit.add ?? []).map((fields, index) => ({
@@ -78,14 +88,24 @@ export async function editLog(team: OpenTeam, matchId: string, edit: LogEdit): P
   const kept = was.moments
     .filter((moment) => !removed.includes(moment))
     .map((from) => ({ from, to: { ...from, ...changes.get(from.id) } }));
-  const after = readLiveLog(was.match, [...kept.map(({ to }) => to), ...added]);
-  await team.editor.saveAll(
-    [
+  return {
+    saves: [
       ...added.map((to): Save => ({ kind: "moment", to })),
       ...kept.filter(({ from }) => changes.has(from.id)).map((one): Save => ({ kind: "moment", ...one })),
-      ...consequences(team, was, after),
     ],
-    removed.map((record) => ({ kind: "moment", record })),
+    removals: removed.map((record) => ({ kind: "moment", record })),
+    moments: [...kept.map(({ to }) => to), ...added],
+  };
+}
+
+/** Saves a correction of the log. After Full time the result and the rows follow in the same save. */
+export async function editLog(team: OpenTeam, matchId: string, edit: LogEdit): Promise<void> {
+  const was = recorded(team, matchId);
+  if (!was) return;
+  const { saves, removals, moments } = momentWrites(team, was, edit);
+  await team.editor.saveAll(
+    [...saves, ...consequences(team, was, readLiveLog(was.match, moments))],
+    removals,
   );
 }
 

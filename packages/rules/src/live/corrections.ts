@@ -1,7 +1,14 @@
 import { plainText } from "../input/text";
 import type { Match } from "../records/match";
 import type { Moment, MomentFields } from "../records/moment";
-import { type LivePeriod, type PeriodName, plannedPeriods, tappedAt, typedMinute } from "./clock";
+import {
+  type LiveMatch,
+  type LivePeriod,
+  type PeriodName,
+  plannedPeriods,
+  tappedAt,
+  typedMinute,
+} from "./clock";
 import type { LiveGoal, LiveKick, Side } from "./goals";
 import type { LiveLog } from "./log";
 import type { ChangeLine, TimelineLine } from "./timeline";
@@ -131,11 +138,16 @@ function wasPlayed(log: LiveLog, match: Match, name: PeriodName): boolean {
   return log.periods.some(({ period, extraTime }) => period === name.period && extraTime === name.extraTime);
 }
 
-/** Reads "12", "20+2" or "１２分". Null unless it is a minute of a period that was played. */
-export function readMinute(text: string, log: LiveLog, match: Match): TypedMinute | null {
+/** Reads "12", "20+2" or "１２分". Null if the match can have no such minute. */
+export function parseMinute(text: string, match: LiveMatch): TypedMinute | null {
   const [, minute, added] =
     /^(\d{1,3})[′'’分]?(?:\+(\d{1,2})[′'’分]?)?$/.exec(plainText(text).replaceAll(" ", "")) ?? [];
-  const typed = typedMinute(match, Number(minute), Number(added ?? 0));
+  return typedMinute(match, Number(minute), Number(added ?? 0));
+}
+
+/** Null unless it is a minute of a period that was played. */
+export function readMinute(text: string, log: LiveLog, match: Match): TypedMinute | null {
+  const typed = parseMinute(text, match);
   return typed && wasPlayed(log, match, typed) ? typed : null;
 }
 

@@ -1,8 +1,10 @@
+import { inputLimits } from "../input/limits";
 import { sameValue } from "../input/same-value";
 import type { Match } from "../records/match";
-import type { Moment, MomentFields } from "../records/moment";
+import type { MomentFields } from "../records/moment";
 import type { Stat } from "../records/stat";
-import { type LiveMatch, typedMinute } from "./clock";
+import type { LiveMatch } from "./clock";
+import { type LogEdit, type MomentChange, type NewMoment, parseMinute } from "./corrections";
 import { type RowChange, rowChanges } from "./full-time";
 import {
   assistsBy,
@@ -71,11 +73,13 @@ export function shownGoals(known: KnownGoals, typed: OurScore, entered: EnteredS
   });
 }
 
+export type GoalInput = Partial<Omit<GoalEntry, "was">>;
+
 export function withEntry(
   entered: EnteredScorers | null,
   known: KnownGoals,
   goal: ShownGoal,
-  change: Partial<Omit<GoalEntry, "was">>,
+  change: GoalInput,
 ): EnteredScorers {
   const entry = { was: scorerOf(goal), ...scorerOf(goal), assistId: goal.assistId, ...goal.entry, ...change };
   return {
@@ -86,19 +90,14 @@ export function withEntry(
 
 type GoalMinute = Pick<MomentFields, "period" | "extraTime" | "minute">;
 
-/** Reads "12" or "20+2′", or no text as no minute. Null unless it lies in the goal's own stage of the match. */
+/** No text is no minute. Null unless it lies in the goal's own stage of the match. */
 export function readGoalMinute(match: LiveMatch, text: string, extraTime: boolean): GoalMinute | null {
-  const bare = text.normalize("NFKC").replaceAll(/[\s'’′分]/g, "");
-  if (bare === "") return { period: null, extraTime, minute: null };
-  const [, minute, added = 0] = /^(\d{1,3})(?:\+(\d{1,2}))?$/.exec(bare) ?? [];
-  const typed = typedMinute(match, Number(minute), Number(added));
-  return typed?.extraTime === extraTime && Number(added) <= typed.minute / 2 ? typed : null;
+  if (text.trim() === "") return { period: null, extraTime, minute: null };
+  const typed = parseMinute(text, match);
+  return typed?.extraTime === extraTime && typed.minute <= 2 * inputLimits.periodMinutes ? typed : null;
 }
 
-export interface ScorerChanges {
-  added: Partial<MomentFields>[];
-  changed: { from: Moment; to: Moment }[];
-  removed: Moment[];
+export interface ScorerChanges extends Required<LogEdit> {
   rows: RowChange[];
   /** The goals that go without the person having replaced their scorer. */
   lost: Credit[];
@@ -108,7 +107,7 @@ function minuteEntered(match: LiveMatch, { entry, extraTime }: ShownGoal): GoalM
   return entry?.minute === undefined ? null : readGoalMinute(match, entry.minute, extraTime);
 }
 
-function changedTaps(match: LiveMatch, shown: ShownGoal): ScorerChanges["changed"] {
+function changedTaps(match: LiveMatch, shown: ShownGoal): MomentChange[] {
   const { goal, entry, place, playerId, ownGoal, assistId } = shown;
   if (!goal) return [];
   // The rows do not say which goal was whose, so their names are not written on a goal that nobody chose them for.
@@ -126,7 +125,7 @@ function changedTaps(match: LiveMatch, shown: ShownGoal): ScorerChanges["changed
   });
 }
 
-function addedEntry(match: LiveMatch, shown: ShownGoal): Partial<MomentFields>[] {
+function addedEntry(match: LiveMatch, shown: ShownGoal): NewMoment[] {
   const { goal, entry, place, extraTime, playerId, ownGoal, assistId } = shown;
   const when = minuteEntered(match, shown);
   const saysSomething = isNamed(shown) || assistId !== null || Boolean(when?.minute);
@@ -157,7 +156,7 @@ export function scorerChanges(
   const entries = shown.flatMap(({ entry }) => entry ?? []);
   const rises = (["goalsFor", "etFor"] as const).map((stage) => (saved[stage] ?? 0) - (match[stage] ?? 0));
   if (saved.goalsFor === null || (entries.length === 0 && rises.every((rise) => rise === 0)))
-    return { added: [], changed: [], removed: [], rows: [], lost: [] };
+    return { add: [], change: [], remove: [], rows: [], lost: [] };
 
   const dropped = goals.filter(
     (goal) => goal.side === "for" && !isTapped(goal) && !shown.some((one) => one.goal === goal),
@@ -171,9 +170,9 @@ export function scorerChanges(
   for (const scorer of shown) takeFrom(unplaced, scorer);
   for (const entry of entries) if (!isSameScorer(entry, entry.was)) takeFrom(unplaced, entry.was);
   return {
-    added: shown.flatMap((one) => addedEntry(saved, one)),
-    changed: shown.flatMap((one) => changedTaps(saved, one)),
-    removed: dropped.flatMap(({ taps }) => taps),
+    add: shown.flatMap((one) => addedEntry(saved, one)),
+    change: shown.flatMap((one) => changedTaps(saved, one)),
+    remove: dropped.flatMap(({ taps }) => taps),
     rows: rowChanges(match, rows, named, ({ playerId, goals: before }) => ({
       goals: Math.max(goalsBy(playerId, shown), cuts ? 0 : before),
       assists: assistsBy(playerId, shown) + loose.filter((id) => id === playerId).length,
