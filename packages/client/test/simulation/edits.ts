@@ -1,8 +1,20 @@
-import { blankStat, didNotPlay, fitPeriods, losesEntries, withImpliedChanges } from "@ysr/rules";
+import {
+  blankStat,
+  didNotPlay,
+  fitPeriods,
+  isWalkover,
+  losesEntries,
+  matchFormats,
+  matchStatuses,
+  withImpliedChanges,
+} from "@ysr/rules";
 import { fixture } from "../support/device";
+import { fullTime, taps } from "./live";
 
 const noShootOut = { hasPk: false, pkFor: null, pkAgainst: null, kicks: [] };
+const noScore = { goalsFor: null, goalsAgainst: null, ...noShootOut };
 const shootOut = (pkFor) => ({
+  status: null,
   recordResult: true,
   goalsFor: 1,
   goalsAgainst: 1,
@@ -39,7 +51,7 @@ function changeLength({ any, view }, change) {
 }
 
 /**
- * What a user might do, by subject. Each gives a save, a deletion or a list of them, or nothing when what it needs
+ * What a user might do, by subject. Each gives a save, a deletion, a list of them, saves that go `together`, or nothing when what it needs
  * is not there. `any` picks a record that the device shows, and `n` is a number that no other edit has.
  */
 export const subjects = {
@@ -104,7 +116,13 @@ export const subjects = {
   // Shoot-outs end 2–1 or 0–1, so that a typed score often meets the same one entered kick by kick.
   results: [
     ({ any, n }) =>
-      edit("match", any("match"), { recordResult: true, goalsFor: n, goalsAgainst: 0, ...noShootOut }),
+      edit("match", any("match"), {
+        status: null,
+        recordResult: true,
+        goalsFor: n,
+        goalsAgainst: 0,
+        ...noShootOut,
+      }),
     ({ any, random }) => {
       const [match, pkFor] = [any("match"), random.pick([0, 2])];
       return match?.pkFor !== pkFor && edit("match", match, { ...shootOut(pkFor), kicks: [] });
@@ -129,20 +147,41 @@ export const subjects = {
       edit("match", any("match"), withImpliedChanges({ type: random.pick(["official", "practice"]) })),
     ({ any }) => {
       const match = any("match");
-      const change = {
-        recordResult: !match?.recordResult,
-        goalsFor: null,
-        goalsAgainst: null,
-        ...noShootOut,
-      };
-      return match?.type === "practice" && edit("match", match, change);
+      const offersSwitch = match?.type === "practice" && !isWalkover(match);
+      return offersSwitch && edit("match", match, { recordResult: !match.recordResult, ...noScore });
     },
     ({ any, n }) => edit("match", any("match"), { memo: `memo ${n}` }),
   ],
 
+  statuses: [
+    ({ any, random }) =>
+      edit("match", any("match"), { status: random.pick(matchStatuses), recordResult: true, ...noScore }),
+    ({ any }) => edit("match", any("match"), { status: null }),
+    ({ any, random, n }) => {
+      const match = any("match");
+      const startsAt = new Date(Date.parse(fixture.startsAt) + n * 86_400_000).toISOString();
+      return edit("match", match, withImpliedChanges({ startsAt, hasTime: random.chance(0.5) }, match));
+    },
+    ({ any }) => {
+      const match = any("match");
+      return edit("match", match, { hasTime: !match?.hasTime });
+    },
+  ],
+
+  live: [
+    ...taps,
+    ({ any }) => {
+      const moment = any("moment");
+      const isOurGoal = moment?.type === "goal" && moment.side === "for";
+      return isOurGoal ? edit("moment", moment, { playerId: any("player")?.id }) : remove("moment", moment);
+    },
+    fullTime,
+    fullTime,
+  ],
+
   stats: [
     (user) => editStat(user, () => ({ goals: user.n })),
-    ...[0, 1].map(
+    ...[0, 1, 3].map(
       (index) => (user) =>
         editStat(user, (row, match) => {
           const played = {
@@ -158,7 +197,7 @@ export const subjects = {
   ],
 
   lengths: [
-    (user) => changeLength(user, { format: user.random.pick(["halves", "single"]) }),
+    (user) => changeLength(user, { format: user.random.pick(matchFormats) }),
     (user) => changeLength(user, { periodMinutes: user.random.pick([10, 15, 20, 25]) }),
   ],
 };

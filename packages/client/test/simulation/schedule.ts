@@ -98,11 +98,13 @@ class Schedule {
       view,
       any,
       lastDeletion: device.lastDeletion,
+      phone: `phone ${this.devices.indexOf(device)}`,
       plan: setting.plan,
       n: ++this.editsTried,
     });
 
     if (chosen?.inBin) return this.visitBin(chosen.inBin);
+    if (chosen?.together) return this.saveTogether(device, chosen.together);
     for (const action of [chosen].flat().filter(Boolean)) {
       const wasNeverSent =
         action.deletes &&
@@ -111,13 +113,23 @@ class Schedule {
         !this.network.carriesFileFrom(device);
       const queued = new Set(device.writes.map((write) => write.id));
       const under = (kind) => view(kind).under(action.from.id);
-      const shown = action.deletes && [action.from, ...["video", "photo", "stat"].flatMap(under)];
+      const shown = action.deletes && [action.from, ...["video", "photo", "stat", "moment"].flatMap(under)];
       const id = await device.perform(action);
       const wasHeld = action.deletes && device.lastDeletion.write.heldMs !== undefined;
       const writeIds = device.writes.map((write) => write.id).filter((writeId) => !queued.has(writeId));
       if (id) ledger.userDid({ ...action, device, id, writeIds, wasNeverSent, shown, wasHeld });
       await quiet();
     }
+  }
+
+  async saveTogether(device, saves) {
+    const queued = new Set(device.writes.map((write) => write.id));
+    const ids = await device.performTogether(saves);
+    for (const [index, id] of ids.entries()) {
+      const writes = device.writes.filter((write) => write.recordId === id && !queued.has(write.id));
+      this.ledger.userDid({ ...saves[index], device, id, writeIds: writes.map((write) => write.id) });
+    }
+    await quiet();
   }
 
   /** "Recently deleted" needs a connection, so the owner uses it past the simulated network. */

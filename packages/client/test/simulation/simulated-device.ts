@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { kinds } from "@ysr/rules";
 import { Client, PlanLimitError } from "../../src";
 import { addPhoto, Device } from "../support/device";
 import { quiet } from "./network";
@@ -29,6 +30,15 @@ export class SimulatedDevice extends Device {
       if (error instanceof PlanLimitError) return null;
       throw new Error(`saving a ${kind} threw ${error.name}`, { cause: error });
     }
+  }
+
+  /** One `saveAll`. Resolves to each record's id. */
+  async performTogether(saves) {
+    const ids = saves.map(
+      ({ kind, from, to }) => from?.id ?? kinds[kind].row?.idOf(to) ?? crypto.randomUUID(),
+    );
+    await this.team.editor.saveAll(saves.map((save, index) => ({ ...save, id: ids[index] })));
+    return ids;
   }
 
   /** Exactly: a field or a record more or less is a fault. Screens differ only by what is still queued. */
