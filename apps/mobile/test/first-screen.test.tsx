@@ -19,7 +19,7 @@ const log = matchLogger({ timeZone: "UTC", seasonStartMonth: 4 })([
 
 function outline(now, extent = {}) {
   const at = { now: Date.parse(`2026-05-${now}:00Z`), today: `2026-05-${now.slice(0, 2)}` };
-  return listItems(log, () => true, { allFixtures: false, rows: 60, ...at, ...extent })
+  return listItems(log, () => true, { allFixtures: false, liveIds: [], rows: 60, ...at, ...extent })
     .items.map(({ kind, entry }) =>
       kind === "next" ? `[${entry.match.opponent}]` : (entry?.match.opponent ?? kind),
     )
@@ -29,6 +29,11 @@ function outline(now, extent = {}) {
 test("a match keeps the top while it is played, and today's other games stay in the day's card", () => {
   expect(outline("09T10:30")).toBe("upcoming, [Second], month, day, Third, First, Unscored");
   expect(outline("09T11:30")).toBe("upcoming, [Third], month, day, Second, First, Unscored");
+});
+
+test("a live match comes before the next, and is listed once", () => {
+  const liveIds = log.flatMap(({ match }) => (match.opponent === "Second" ? [match.id] : []));
+  expect(outline("09T10:30", { liveIds })).toBe("Second, upcoming, [Third], month, day, First, Unscored");
 });
 
 test("a match that was called off is never the next, and shows without unfolding when it lies before it", () => {

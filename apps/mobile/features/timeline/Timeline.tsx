@@ -23,7 +23,8 @@ export function Timeline({ match }: { match: Match }): ReactNode {
     const inOrder = timelineOf(log, moments);
     return log.phase === "finished" ? inOrder : inOrder.reverse();
   }, [log, moments]);
-  const opened = lines.find(({ key }) => key === openKey);
+  // An earlier tap from another phone changes a line's key, and must not close its sheet.
+  const opened = lines.find(({ key, taps }) => key === openKey || taps.some(({ id }) => id === openKey));
   const form = { match, log, onClose: () => setOpenKey(undefined) };
 
   return (

@@ -62,7 +62,7 @@ export const timeline = {
   },
   dispute: {
     title: "The timeline and the record differ",
-    message: "A tap may have arrived after full time. Statistics count the record.",
+    message: "Someone's entry may have arrived late. Statistics count the record.",
     record: "Record",
     score: "Score",
     otherSpells: "{{minutes}}, at other times",

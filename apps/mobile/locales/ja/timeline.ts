@@ -63,7 +63,7 @@ export const timeline: Translation<"timeline"> = {
   },
   dispute: {
     title: "タイムラインと記録が違います",
-    message: "試合終了後に届いた入力があるようです。成績には「記録」が使われます。",
+    message: "あとから届いた入力があるようです。成績には「記録」が使われます。",
     record: "記録",
     score: "スコア",
     otherSpells: "{{minutes}}（時間帯が違います）",

@@ -28,7 +28,7 @@ export interface GoalsBy {
 export function scorersOf(match: Match, log: LiveLog, rows: readonly StatFields[]): GoalsBy[] {
   const total = totalGoals(match);
   const isInPlay = log.periods.length > 0 && log.phase !== "finished";
-  if (!total && !isInPlay) return [];
+  if (match.status !== null || (!total && !isInPlay)) return [];
   const named = new Map<string | null, number>(isInPlay ? [] : rows.map((row) => [row.playerId, row.goals]));
   let room = (total?.for ?? Infinity) - [...named.values()].reduce((sum, goals) => sum + goals, 0);
   const ownGoals = log.goals.filter(({ side, ownGoal }) => side === "for" && ownGoal).length;

@@ -1,10 +1,11 @@
-import { useTeam } from "@ysr/client";
-import type { LoggedMatch, Result } from "@ysr/rules";
+import { useLiveLog, useTeam } from "@ysr/client";
+import { type LoggedMatch, type Result, scoreOfGoals } from "@ysr/rules";
 import { Avatar, Badge, Column, Heading, Icon, readAsOne, Row, StatTile, Text } from "@ysr/ui";
 import Football from "lucide-react-native/icons/football";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { useNow } from "../../common/useNow";
+import { LiveBadge, useLiveState } from "../../results/live";
 import { useScorers } from "../../results/useScorers";
 import {
   competitionText,
@@ -22,6 +23,7 @@ import {
 import { EnterScore, useAsksForScore } from "../EnterScore";
 import { KickOff } from "../KickOff";
 import { MatchCard } from "../MatchCard";
+import { BreakScores, InPlay } from "./InPlay";
 import { Placing } from "./Placing";
 
 interface PartProps {
@@ -74,13 +76,25 @@ function Crest({ name, isOurs = false }: { name: string; isOurs?: boolean }): Re
   );
 }
 
-function Score({ entry }: PartProps): ReactNode {
-  const { result } = entry;
+function Verdict({ entry }: PartProps): ReactNode {
+  const { match, result } = entry;
   const now = useNow();
+  const state = useLiveState(match);
+  if (result) return <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>;
+  if (state === "live") return <LiveBadge match={match} />;
+  if (state) return <Badge tone="warning">{t("timeline.live.unfinished")}</Badge>;
+  return <Badge tone={match.status ? "accent" : "navy"}>{noScoreLabel(entry, now)}</Badge>;
+}
+
+function Score({ entry }: PartProps): ReactNode {
+  const { match, result } = entry;
+  const { goals } = useLiveLog(match);
+  const soFar = useLiveState(match) && scoreText(scoreOfGoals(goals));
+  const score = result ? goalsText(result) : soFar;
   return (
     <Column flex={1} gap="xs" alignItems="center">
-      {result ? (
-        <Column role="img" aria-label={resultInWords(result)} {...readAsOne}>
+      {score ? (
+        <Column role="img" aria-label={result ? resultInWords(result) : score} {...readAsOne}>
           <Text
             variant="display"
             fontSize={40}
@@ -89,7 +103,7 @@ function Score({ entry }: PartProps): ReactNode {
             unbroken
             maxFontSizeMultiplier={1.2}
           >
-            {goalsText(result)}
+            {score}
           </Text>
         </Column>
       ) : (
@@ -97,11 +111,8 @@ function Score({ entry }: PartProps): ReactNode {
           {t("matchDay.versus")}
         </Text>
       )}
-      {result ? (
-        <Badge tone={outcomeTones[result.outcome]}>{resultName(result)}</Badge>
-      ) : (
-        <Badge tone={entry.match.status ? "accent" : "navy"}>{noScoreLabel(entry, now)}</Badge>
-      )}
+      <Verdict entry={entry} />
+      {score ? <BreakScores match={match} /> : null}
     </Column>
   );
 }
@@ -162,6 +173,7 @@ export function Scoreboard({ entry }: PartProps): ReactNode {
           </Row>
         </Column>
         <Scorers entry={entry} />
+        <InPlay match={match} />
         {result && <Stages result={result} />}
         {match.placing ? <Placing placing={match.placing} /> : null}
         <KickOff entry={entry} aria-label={t("live.kickOff")} />
