@@ -1,6 +1,7 @@
 import type { Condition, Kind, RecordOf } from "@ysr/rules";
 import { type Kysely, type SelectQueryBuilder, sql } from "kysely";
 import { giveWay } from "./give-way";
+import { type Statement, statement } from "./statement";
 import type { Db, Tables } from "./tables";
 
 interface Storage {
@@ -83,13 +84,32 @@ function select(db: Db, kind: Kind, where: Where): Query {
   return matching(db, kind, where).selectAll();
 }
 
+type Statements = Record<"find" | "insert" | "update", Statement<AnyRow, unknown>>;
+
+const statementsByKind = new Map<Kind, Statements>();
+
+/** Those of a save of one record. */
+function statementsOf(kind: Kind): Statements {
+  const { table } = storage[kind];
+  const statements = statementsByKind.get(kind) ?? {
+    find: statement((db, where: Where) => select(db, kind, where)),
+    insert: statement((db, row: AnyRow) => anyTable(db).insertInto<string>(table).values(row)),
+    update: statement((db, { id, ...changed }: AnyRow) =>
+      anyTable(db).updateTable<string>(table).set(changed).where("id", "=", id),
+    ),
+  };
+  statementsByKind.set(kind, statements);
+  return statements;
+}
+
 export async function findRecord<K extends Kind>(
   db: Db,
   kind: K,
   teamId: string,
   id: string,
 ): Promise<RecordOf<K> | undefined> {
-  return toRecords(kind, await select(db, kind, { id, teamId }).execute())[0];
+  const { rows } = await statementsOf(kind).find(db, { id, teamId });
+  return toRecords(kind, rows as AnyRow[])[0];
 }
 
 export interface Paging {
@@ -156,6 +176,22 @@ export async function someRecord<K extends Kind>(
   const sample = toRecords(kind, await all.limit(sampleSize).execute());
   if (sample.some(test)) return true;
   return sample.length === sampleSize && toRecords(kind, await all.execute()).some(test);
+}
+
+/** For each record of a list, a text that changes whenever the record does: by a write, or when an account is deleted. */
+export async function listVersions(
+  db: Db,
+  kind: Kind,
+  where: Where,
+  paging: Paging,
+): Promise<{ id: string; version: string }[]> {
+  const parts = ["updatedAt", "updatedBy", ...(kind === "match" ? ["createdBy"] : [])];
+  const version = sql.join(
+    parts.map((column) => sql`coalesce(${sql.ref(column)}, '-')`),
+    sql` || `,
+  );
+  const query = matching(db, kind, where).select(["id", version.as("version")]);
+  return (await inListOrder(query, kind, paging).execute()) as { id: string; version: string }[];
 }
 
 export async function listIds(db: Db, kind: Kind, where: Where, paging: Paging = {}): Promise<string[]> {
@@ -226,8 +262,12 @@ export async function insertRecords<K extends Kind>(
   kind: K,
   records: readonly RecordOf<K>[],
 ): Promise<void> {
-  for (const rows of inGroups(records.map((record) => toRow(kind, record))))
-    await anyTable(db).insertInto<string>(storage[kind].table).values(rows).execute();
+  const rows = records.map((record) => toRow(kind, record));
+  const [only] = rows;
+  if (only && rows.length === 1) await statementsOf(kind).insert(db, only);
+  else
+    for (const group of inGroups(rows))
+      await anyTable(db).insertInto<string>(storage[kind].table).values(group).execute();
 }
 
 /** Sets only the columns that differ, which spares the indexes of the others. */
@@ -239,11 +279,7 @@ export async function updateRecord<K extends Kind>(
 ): Promise<void> {
   const stored = toRow(kind, before);
   const changed = Object.entries(toRow(kind, after)).filter(([column, value]) => value !== stored[column]);
-  await anyTable(db)
-    .updateTable<string>(storage[kind].table)
-    .set(Object.fromEntries(changed))
-    .where("id", "=", before.id)
-    .execute();
+  await statementsOf(kind).update(db, { ...Object.fromEntries(changed), id: before.id });
 }
 
 /** Divides records by their values in some fields, without reading them. Each group comes as a query to select from. */

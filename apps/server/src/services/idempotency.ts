@@ -1,4 +1,5 @@
-import type { Db } from "../database/tables";
+import { statement } from "../database/statement";
+import type { Db, Tables } from "../database/tables";
 
 /** The account behind a request, and the request's Idempotency-Key. */
 export interface Caller {
@@ -19,6 +20,13 @@ export async function findRepeat(db: Db, { userId, key }: Caller): Promise<strin
   return earlier?.recordId;
 }
 
+const insertKey = statement((db, row: Tables["idempotencyKeys"]) =>
+  db
+    .insertInto("idempotencyKeys")
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
 /**
  * Answers as `findRepeat` does, and remembers a new key. Called inside the write's transaction, so a refused
  * write forgets its key, and a repeat that arrives meanwhile waits for the outcome.
@@ -27,10 +35,12 @@ export async function claimKey(trx: Db, caller: Caller, recordId = ""): Promise<
   if (caller.key === undefined) return undefined;
   // Outside a team, the only record that a write can name is the team that it made or joined.
   const teamId = caller.teamId ?? (recordId || null);
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto("idempotencyKeys")
-    .values({ userId: caller.userId, key: caller.key, recordId, teamId, createdAt: new Date().toISOString() })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows ? undefined : findRepeat(trx, caller);
+  const { numAffectedRows } = await insertKey(trx, {
+    userId: caller.userId,
+    key: caller.key,
+    recordId,
+    teamId,
+    createdAt: new Date().toISOString(),
+  });
+  return numAffectedRows ? undefined : findRepeat(trx, caller);
 }

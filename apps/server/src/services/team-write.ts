@@ -1,7 +1,9 @@
 import type { Change, Fields, Kind, RecordOf, Stored, Team } from "@ysr/rules";
+import type { InsertQueryBuilder, InsertResult } from "kysely";
 import {
   deleteRecord,
   deleteRecords,
+  inGroups,
   insertRecords,
   lastUpdate,
   listIds,
@@ -9,13 +11,29 @@ import {
   updateRecords,
   type Where,
 } from "../database/records";
-import type { ChangeRow, Db, TeamRow } from "../database/tables";
+import { statement } from "../database/statement";
+import type { ChangeRow, Db, Tables, TeamRow } from "../database/tables";
 import type { Parts } from "../parts";
 import { HistoryRecorder } from "./history/recorder";
 import { teamSeenBy } from "./teams/invitations";
 import { describeWholeTeam } from "./teams/read";
 
-const changesPerStatement = 1000;
+function storingChanges(
+  db: Db,
+  rows: ChangeRow | ChangeRow[],
+): InsertQueryBuilder<Tables, "changes", InsertResult> {
+  return db
+    .insertInto("changes")
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet((row) => ({
+        revision: row.ref("excluded.revision"),
+        deleted: row.ref("excluded.deleted"),
+      })),
+    );
+}
+
+const storeOneChange = statement<ChangeRow, InsertResult>(storingChanges);
 
 function toChangeRow(teamId: string, change: Change): ChangeRow {
   const kind = change.type.split(".")[0] as ChangeRow["kind"];
@@ -174,18 +192,9 @@ export class TeamWrite {
     }
     this.storedChanges = this.changes.length;
     const rows = [...byId.values()];
-    for (let start = 0; start < rows.length; start += changesPerStatement) {
-      await this.trx
-        .insertInto("changes")
-        .values(rows.slice(start, start + changesPerStatement))
-        .onConflict((conflict) =>
-          conflict.column("id").doUpdateSet((row) => ({
-            revision: row.ref("excluded.revision"),
-            deleted: row.ref("excluded.deleted"),
-          })),
-        )
-        .execute();
-    }
+    const [only] = rows;
+    if (only && rows.length === 1) await storeOneChange(this.trx, only);
+    else for (const group of inGroups(rows)) await storingChanges(this.trx, group).execute();
   }
 
   async finish(): Promise<void> {

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { statement } from "../database/statement";
 import type { Db } from "../database/tables";
 import { readOnly, teamNotFound } from "../errors";
 import type { Parts } from "../parts";
@@ -13,6 +14,15 @@ export interface TeamCaller extends Caller {
 /** Undefined if there is no such team. Lock several in the order of their ids. */
 export type LockTeam = (teamId: string, userId: string | null) => Promise<TeamWrite | undefined>;
 
+const raiseRevision = statement((db, { teamId }: { teamId: string }) =>
+  db
+    .updateTable("teams")
+    .set({ revision: sql`revision + 1` })
+    .where("id", "=", teamId)
+    .where("deletedAt", "is", null)
+    .returningAll(),
+);
+
 /**
  * The one way to write to teams. Raising a team's revision comes first, which puts its writes in single file
  * on either database, so that plan limits cannot race and the feed is in commit order.
@@ -24,13 +34,7 @@ export async function transact<Result>(
   const writes: TeamWrite[] = [];
   const result = await parts.commit(async (trx) => {
     const outcome = await work(trx, async (teamId, userId) => {
-      const team = await trx
-        .updateTable("teams")
-        .set({ revision: sql`revision + 1` })
-        .where("id", "=", teamId)
-        .where("deletedAt", "is", null)
-        .returningAll()
-        .executeTakeFirst();
+      const [team] = (await raiseRevision(trx, { teamId })).rows;
       const write = team && new TeamWrite(parts, trx, team, userId);
       if (write) writes.push(write);
       return write;

@@ -1,4 +1,5 @@
 import type { Session, User } from "@ysr/rules";
+import { statement } from "../../database/statement";
 import type { Db } from "../../database/tables";
 import { signedOut } from "../../errors";
 import type { Parts } from "../../parts";
@@ -37,6 +38,10 @@ export async function issueSession(parts: Parts, userId: string, storedToken: st
   };
 }
 
+const sessionByToken = statement((db, { token }: { token: string }) =>
+  db.selectFrom("sessions").select(["id", "userId", "expiresAt"]).where("token", "=", token),
+);
+
 /** One indexed lookup. A session in use is extended, at most once a day. */
 export async function findSession(
   { db, secret, clock, log }: Parts,
@@ -44,11 +49,7 @@ export async function findSession(
 ): Promise<ActiveSession | undefined> {
   const [storedToken = "", signature = ""] = token.split(".");
   if (!isSigned(secret, "session", storedToken, signature)) return undefined;
-  const session = await db
-    .selectFrom("sessions")
-    .select(["id", "userId", "expiresAt"])
-    .where("token", "=", storedToken)
-    .executeTakeFirst();
+  const [session] = (await sessionByToken(db, { token: storedToken })).rows;
   const leftMs = session ? Date.parse(session.expiresAt) - clock() : 0;
   if (!session || leftMs <= 0) return undefined;
   if (leftMs < sessionMs - dayMs) {

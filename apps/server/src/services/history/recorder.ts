@@ -11,8 +11,9 @@ import {
   type RecordOf,
   sameValue,
 } from "@ysr/rules";
-import { CompiledQuery, sql } from "kysely";
+import { sql } from "kysely";
 import { groupsByValues, type Where } from "../../database/records";
+import { statement } from "../../database/statement";
 import type { Db, HistoryRow } from "../../database/tables";
 import { type HistoryTable, historyTableOf, historyTables } from "./tables";
 
@@ -34,8 +35,10 @@ const columns = [
 ] as const satisfies (keyof HistoryRow)[];
 const allColumns = [...columns, "matchId", "recordId"] as const;
 
-/** Written out once, because building this statement for each edit took longer than running it. */
-const insertedRow = `("${allColumns.join('", "')}") values (${allColumns.map((_, index) => `$${index + 1}`).join()})`;
+const insertInto = {
+  history: statement((db, row: HistoryRow) => db.insertInto("history").values(row)),
+  statHistory: statement((db, row: HistoryRow) => db.insertInto("statHistory").values(row)),
+};
 
 type Values = Pick<HistoryEntry, "action"> & Partial<Pick<HistoryEntry, "before" | "after">>;
 
@@ -111,10 +114,7 @@ export class HistoryRecorder {
 
   async store(): Promise<void> {
     const noted = this.noted.splice(0);
-    for (const [table, row] of noted) {
-      const values = allColumns.map((name) => row[name]);
-      await this.trx.executeQuery(CompiledQuery.raw(`insert into "${table}" ${insertedRow}`, values));
-    }
+    for (const [table, row] of noted) await insertInto[table](this.trx, row);
     for (const [table, row] of noted) {
       if (row.action !== "create" && row.revision % trimEvery === 0) await this.trim(table, row);
     }

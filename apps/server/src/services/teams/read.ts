@@ -1,4 +1,5 @@
 import type { Entitlement, InvitedRole, Team } from "@ysr/rules";
+import { statement } from "../../database/statement";
 import { type Db, inSnapshot, type TeamRow } from "../../database/tables";
 import { teamNotFound } from "../../errors";
 import type { Parts } from "../../parts";
@@ -28,15 +29,13 @@ export function entitlementOf({ settings }: Parts, team: TeamRow): Entitlement {
   };
 }
 
+const roleOf = statement((db, { teamId, userId }: { teamId: string; userId: string }) =>
+  db.selectFrom("memberships").select("role").where("teamId", "=", teamId).where("userId", "=", userId),
+);
+
 /** Undefined for an account that is not in the team. The owner counts as a member. */
 export async function findRole(db: Db, teamId: string, userId: string): Promise<InvitedRole | undefined> {
-  const membership = await db
-    .selectFrom("memberships")
-    .select("role")
-    .where("teamId", "=", teamId)
-    .where("userId", "=", userId)
-    .executeTakeFirst();
-  return membership?.role;
+  return (await roleOf(db, { teamId, userId })).rows[0]?.role;
 }
 
 /** In any role. */
