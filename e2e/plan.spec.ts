@@ -127,6 +127,6 @@ test("after a downgrade, twenty photos and the stats are still there, and read-o
   await team.expirePlan();
   await expect(button(page, "Edit stats")).toBeHidden();
   await expect(button(page, "Photo 1 of 20")).toBeVisible();
-  await expect(page.getByText("Aoi")).toBeVisible();
+  await expect(page.getByRole("table").getByText("Aoi")).toBeVisible();
   expect(await photos()).toHaveLength(20);
 });
