@@ -1,17 +1,23 @@
 import { createInstance } from "i18next";
 import { languageTags } from "@/platform/languages";
 import { en } from "./en";
+import type { exportTexts } from "./en/export";
 import type { importTexts } from "./en/import";
+
+interface ScreenTexts {
+  import: typeof importTexts;
+  export: typeof exportTexts;
+}
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en & { import: typeof importTexts } };
+    resources: { translation: typeof en & ScreenTexts };
   }
 }
 
 const preferred = languageTags.find((tag) => /^(en|ja)\b/.test(tag));
 
-const language = preferred?.startsWith("ja") ? "ja" : "en";
+export const language = preferred?.startsWith("ja") ? "ja" : "en";
 
 /** For dates and numbers, with the region: "en-GB" puts the day first. */
 export const locale = preferred ?? "en";
@@ -41,9 +47,9 @@ export const t = new Proxy(i18n.t, {
   },
 });
 
-/** The import screen brings its own text, which keeps that out of the first download. */
-export function addImportTexts(texts: Record<typeof language, object>): void {
-  i18n.addResourceBundle(language, "translation", { import: texts[language] });
+/** A screen that is seldom opened brings its own text, which keeps that out of the first download. */
+export function addScreenTexts(section: keyof ScreenTexts, texts: Record<typeof language, object>): void {
+  i18n.addResourceBundle(language, "translation", { [section]: texts[language] });
 }
 
 export async function loadLanguage(): Promise<void> {

@@ -1,6 +1,6 @@
 import { Screen } from "@ysr/ui";
 import { type ReactNode, useEffect, useState } from "react";
-import { addImportTexts, t } from "@/locales";
+import { addScreenTexts, t } from "@/locales";
 import { importTexts as en } from "@/locales/en/import";
 import { importTexts as ja } from "@/locales/ja/import";
 import { discardPicked } from "@/platform/photo-files";
@@ -9,7 +9,7 @@ import { Preview } from "@/features/import/Preview";
 import { RecentImports } from "@/features/import/RecentImports";
 import { type PickedSource, SourcePicker } from "@/features/import/SourcePicker";
 
-addImportTexts({ en, ja });
+addScreenTexts("import", { en, ja });
 
 export function ImportScreen(): ReactNode {
   const [pasted, setPasted] = useState("");

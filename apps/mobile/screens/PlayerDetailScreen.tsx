@@ -2,6 +2,7 @@ import { useCanEdit, useEditor } from "@ysr/client";
 import type { Player } from "@ysr/rules";
 import { Button, IconButton, InTurn, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
+import Download from "lucide-react-native/icons/download";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -45,6 +46,15 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
       {player.archived && <ArchivedNotice player={player} />}
       <Career player={player} />
       <ProfileSection playerId={player.id} />
+      {canEdit && (
+        <Button
+          variant="outline"
+          icon={Download}
+          onPress={() => router.push(`/export?playerId=${player.id}`)}
+        >
+          {t("common.exportChild")}
+        </Button>
+      )}
       <LastEdited record={player} />
       {canEdit && !player.archived && (
         <InTurn>

@@ -2,6 +2,7 @@ import { useCanEdit, useTeam, useUser } from "@ysr/client";
 import { IconButton, List, ListRow, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Download from "lucide-react-native/icons/download";
 import LogOut from "lucide-react-native/icons/log-out";
 import Settings from "lucide-react-native/icons/settings";
 import Trash from "lucide-react-native/icons/trash";
@@ -47,6 +48,9 @@ export function TeamScreen(): ReactNode {
       <PlanSection />
       <List>
         {canEdit && <ImportRow />}
+        {canEdit && (
+          <ListRow icon={Download} title={t("common.exportTeam")} onPress={() => router.push("/export")} />
+        )}
         <ListRow icon={Trash} title={t("bin.title")} onPress={() => router.push("/bin")} />
         <ListRow icon={ArrowLeftRight} title={t("team.switch")} onPress={() => router.push("/teams")} />
         <ListRow

@@ -8,7 +8,7 @@ import { openPaywall } from "../common/paywall";
 import { PagedList } from "./PagedList";
 import { MatchEntry, PlayerEntry, SkippedEntry } from "./rows";
 
-const limits = ["matches", "players", "venues"] as const;
+const limits = ["matches", "players", "venues", "playerStats", "profile"] as const;
 const figures = [
   ["played", "wins", "draws", "losses"],
   ["goalsFor", "goalsAgainst"],

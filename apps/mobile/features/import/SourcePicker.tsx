@@ -32,7 +32,7 @@ export function SourcePicker({ pasted, onPaste, onPick }: SourcePickerProps): Re
     if ((file.size ?? 0) <= importLimits.bytes)
       return onPick({ name: file.name, content: formPartOf(file), uri: file.uri });
     discardPicked(file.uri);
-    setFailure(faultMessage("too_large"));
+    setFailure(/\.zip$/i.test(file.name) ? t("import.zipTooLarge") : faultMessage("too_large"));
   }
 
   return (

@@ -8,7 +8,7 @@ import { EditorsOnly } from "./EditorsOnly";
 import { FirstSync } from "./FirstSync";
 
 /** The routes that are only for changing records. */
-const formRoute = /\/(new|edit)$|^match\/\[id\]\/stats$|^import$/;
+const formRoute = /\/(new|edit)$|^match\/\[id\]\/stats$|^(import|export)$/;
 
 function LeaveFor({ href }: { href: Href }): ReactNode {
   useFocusEffect(useCallback(() => startAt(href), [href]));

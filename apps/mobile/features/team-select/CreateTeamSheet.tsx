@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useAccount } from "@ysr/client";
-import { teamSchema } from "@ysr/rules";
+import { useAccount, useTeams, useUser } from "@ysr/client";
+import { freeLimits, newTeamSchema } from "@ysr/rules";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
@@ -19,10 +19,14 @@ const APRIL = 4;
 
 export function CreateTeamSheet({ onClose, onEntered }: TeamSheetProps): ReactNode {
   const account = useAccount();
+  const user = useUser();
+  const sources = (useTeams().data ?? []).filter(({ members }) =>
+    members.some(({ userId, role }) => userId === user.id && role !== "viewer"),
+  );
   const repeatable = useRepeatable();
   const form = useForm({
-    resolver: zodResolver(teamSchema),
-    defaultValues: { name: "", seasonStartMonth: APRIL, timeZone: deviceTimeZone() },
+    resolver: zodResolver(newTeamSchema),
+    defaultValues: { name: "", seasonStartMonth: APRIL, timeZone: deviceTimeZone(), rosterFrom: null },
   });
   const submission = useSubmit(form, (fields) =>
     repeatable(fields, (key) => account.createTeam(fields, key)).then(onEntered),
@@ -49,6 +53,18 @@ export function CreateTeamSheet({ onClose, onEntered }: TeamSheetProps): ReactNo
         hint={t("teams.seasonStartHint")}
         options={monthOptions()}
       />
+      {sources.length > 0 && (
+        <FormSelect
+          control={form.control}
+          name="rosterFrom"
+          label={t("teams.roster")}
+          hint={t("teams.rosterHint", { limit: freeLimits.players })}
+          options={[
+            { value: null, label: t("teams.noRoster") },
+            ...sources.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      )}
     </FormSheet>
   );
 }

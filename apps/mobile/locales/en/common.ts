@@ -19,6 +19,8 @@ export const common = {
   update: "Update",
   import: "Import",
   importHint: "From a spreadsheet or a calendar",
+  exportTeam: "Download everything",
+  exportChild: "Download their record",
   retry: "Retry",
   save: "Save",
   saveAndAdd: "Save and add another",

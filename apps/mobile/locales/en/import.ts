@@ -1,7 +1,9 @@
 export const importTexts = {
   intro:
     "Bring in matches, fixtures or a roster from the spreadsheet that you already keep. It needs no template, and you see everything before it is saved.",
-  formats: "Excel, OpenDocument, CSV or a calendar (.ics)",
+  formats: "Excel, OpenDocument, CSV, a calendar (.ics) or this app's ZIP",
+  zipTooLarge:
+    "Its photos make this ZIP too large. Unzip it, compress the “tables” folder alone, and choose that.",
   choose: "Choose a file",
   paste: "Or paste cells",
   pasteHint: "Copy them with their headings.",
@@ -67,6 +69,8 @@ export const importTexts = {
     matches: "The free plan holds {{limit}} matches a season. Seasons with more are left out.",
     players: "The free plan holds {{limit}} players. The rest are left out.",
     venues: "The free plan holds {{limit}} venues. The rest are named in the memo.",
+    playerStats: "Players' figures need the family plan, and are left out.",
+    profile: "Players' histories need the family plan, and are left out.",
   },
   seePlan: "See the family plan",
   scorersNeedPlan:

@@ -21,6 +21,8 @@ export const common: Translation<"common"> = {
   update: "アップデート",
   import: "取り込む",
   importHint: "表計算ファイルやカレンダーから",
+  exportTeam: "すべてダウンロード",
+  exportChild: "この選手の記録をダウンロード",
   retry: "再試行",
   save: "保存",
   saveAndAdd: "保存して次を追加",

@@ -4,7 +4,9 @@ import type { Translated } from "../translation";
 export const importTexts: Translated<typeof english> = {
   intro:
     "今お使いの表から、試合結果・予定・選手名簿を取り込めます。ひな形は不要で、保存する前に内容を確認できます。",
-  formats: "Excel、OpenDocument、CSV、カレンダー（.ics）",
+  formats: "Excel、OpenDocument、CSV、カレンダー（.ics）、このアプリのZIP",
+  zipTooLarge:
+    "写真が入っているため、このZIPは大きすぎます。展開して「tables」フォルダだけを圧縮し、それを選んでください。",
   choose: "ファイルを選ぶ",
   paste: "またはセルを貼り付け",
   pasteHint: "見出しの行も一緒にコピーしてください。",
@@ -66,6 +68,8 @@ export const importTexts: Translated<typeof english> = {
     matches: "無料プランは1年度{{limit}}試合までです。超える年度は取り込みません。",
     players: "無料プランは選手{{limit}}人までです。残りは取り込みません。",
     venues: "無料プランは会場{{limit}}件までです。残りはメモに書き添えます。",
+    playerStats: "選手の成績にはファミリープランが必要なため、取り込みません。",
+    profile: "選手の経歴にはファミリープランが必要なため、取り込みません。",
   },
   seePlan: "ファミリープランを見る",
   scorersNeedPlan:

@@ -9,6 +9,10 @@ export const teams: Translation<"teams"> = {
   join: "コードで参加",
   joinSubmit: "参加",
   name: "チーム名",
+  roster: "選手を引き継ぐチーム",
+  noRoster: "引き継がない",
+  rosterHint:
+    "名前、背番号、ポジションをコピーします。無料プランの{{limit}}人を超える選手はアーカイブされます。",
   seasonStartMonth: "年度の開始月",
   seasonStartHint: "年度ごとの成績はこの月から集計します。",
   code: "共有コード",
