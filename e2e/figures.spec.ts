@@ -90,9 +90,10 @@ test("a merge keeps the other opponent's spelling, and the CSV has one spelling 
   await button(page, "Merge").click();
   await expect(sheet).toBeHidden();
 
+  await button(page, "Export").click();
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    button(page, "Export as CSV").click(),
+    page.getByRole("button", { name: /^CSV file/ }).click(),
   ]);
   const [, ...rows] = (await readFile(await download.path(), "utf8")).split("\r\n");
   expect(rows.map((row) => row.split(",")[4]).sort()).toEqual([

@@ -43,9 +43,10 @@ test("a cup day: the competition is typed once, and reaches the statistics and t
     .toMatchObject({ played: 3, wins: 2, goalsFor: 1, cleanSheets: 1 });
 
   await page.goto("/stats");
+  await button(page, "Export").click();
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    button(page, "Export as CSV").click(),
+    page.getByRole("button", { name: /^CSV file/ }).click(),
   ]);
   const [headings, ...rows] = (await readFile(await download.path(), "utf8")).split("\r\n");
   expect(headings).toMatch(/,Memo,Competition,Round,Placing,Home or away,Status,Periods,Minutes per period$/);

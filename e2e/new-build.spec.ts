@@ -82,9 +82,11 @@ test("without one, a part that has gone brings the new build, and so does a chan
   await page.waitForLoadState("networkidle");
   deployment.replaceBuild(2);
   await page.getByRole("button", { name: /Export/ }).click();
+  await page.getByRole("button", { name: /^CSV file/ }).click();
   await expectBuild(page, 2);
   const download = page.waitForEvent("download");
   await page.getByRole("button", { name: /Export/ }).click();
+  await page.getByRole("button", { name: /^CSV file/ }).click();
   await download;
 
   await page.waitForLoadState("networkidle");

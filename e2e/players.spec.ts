@@ -180,6 +180,7 @@ test("totals by season and type outlast archiving and a downgrade", async ({ pag
   await expect(cells(page, "Player totals", "Aoi")).toHaveText(["7 Aoi", "3", "3", "6", "0", "0", "90"]);
   const download = page.waitForEvent("download");
   await button(page, "Export player totals").click();
+  await page.getByRole("button", { name: /^CSV file/ }).click();
   expect(await readFile(await (await download).path(), "utf8")).toContain("7,Aoi,FW,3,3,6,0,0,90");
   await radio(page, "Playing time").click();
   const shares = page.getByRole("list", { name: "Playing time" }).getByRole("listitem");

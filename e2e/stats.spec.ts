@@ -87,9 +87,10 @@ test("a row lists its matches, and a match shows the head-to-head record", async
 
 test("the filtered matches export as CSV that a spreadsheet reads as typed", async ({ page }) => {
   await choose(page, "Opponent", "青葉SC");
+  await button(page, "Export").click();
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    button(page, "Export as CSV").click(),
+    page.getByRole("button", { name: /^CSV file/ }).click(),
   ]);
   expect(download.suggestedFilename()).toBe("Blue-U10-matches.csv");
   const [headings, ...rows] = (await readFile(await download.path(), "utf8")).split("\r\n");

@@ -7,7 +7,7 @@ const tab = (page: Page, name: string) => page.getByRole("tab", { name }).click(
 
 /** How the names of the controls that write begin. */
 const writing =
-  /^(Add(?! to my calendar)|Edit|Enter|Delete|Remove|Archive|Restore|Rename|Move|Next game|Take|Import|Start|Put back|Regenerate|Team settings)\b/;
+  /^(Add(?! to my calendar)|Edit|Enter|Delete|Remove|Archive|Restore|Rename|Move|Next game|Take|Import|Download (everything|their record)|Start|Put back|Regenerate|Team settings)\b/;
 
 test("a viewer sees every screen and is offered nothing that writes", async ({
   page: ownersPage,

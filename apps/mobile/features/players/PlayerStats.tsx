@@ -5,8 +5,8 @@ import Download from "lucide-react-native/icons/download";
 import Shirt from "lucide-react-native/icons/shirt";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
-import { shareCsv } from "../common/csv";
-import { toastError } from "../common/errors";
+import type { CsvRow } from "../common/csv";
+import { ExportSheet } from "../common/ExportSheet";
 import { UpsellCard } from "../plan/UpsellCard";
 import { useAllPlayers } from "../roster/useRoster";
 import { Leaders } from "./totals/Leaders";
@@ -16,7 +16,7 @@ import { usePlayerTotals } from "./totals/usePlayerTotals";
 
 const views = ["table", "playingTime"] as const;
 
-function shareTotals(teamName: string, lines: readonly PlayerLine[]): Promise<void> {
+function tableOf(lines: readonly PlayerLine[]): CsvRow[] {
   const headings = [
     t("players.form.number"),
     t("players.form.name"),
@@ -29,7 +29,7 @@ function shareTotals(teamName: string, lines: readonly PlayerLine[]): Promise<vo
     player.position,
     ...playerFigures.map((figure) => totals[figure]),
   ]);
-  return shareCsv(`${teamName} ${t("players.totals.title")}`, [headings, ...rows]);
+  return [headings, ...rows];
 }
 
 /** Each player's figures in `matches`, which the Stats tab has filtered. */
@@ -39,6 +39,7 @@ export function PlayerStats({ matches }: { matches: readonly LoggedMatch[] }): R
   const canEdit = useCanEdit();
   const players = useAllPlayers();
   const [view, setView] = useState<(typeof views)[number]>("table");
+  const [isExporting, setExporting] = useState(false);
   const totals = usePlayerTotals(matches);
   const lines = linesOf(players, totals ?? []);
 
@@ -68,14 +69,16 @@ export function PlayerStats({ matches }: { matches: readonly LoggedMatch[] }): R
       ) : (
         <PlayingShares players={players} lines={lines} matches={matches} />
       )}
-      <Button
-        variant="outline"
-        compact
-        icon={Download}
-        onPress={() => shareTotals(team.name, lines).catch(toastError)}
-      >
+      <Button variant="outline" compact icon={Download} onPress={() => setExporting(true)}>
         {t("players.totals.export")}
       </Button>
+      {isExporting && (
+        <ExportSheet
+          fileName={`${team.name} ${t("players.totals.title")}`}
+          makeRows={() => tableOf(lines)}
+          onClose={() => setExporting(false)}
+        />
+      )}
       {!isPaid && <UpsellCard limit="playerStats" />}
     </Column>
   );

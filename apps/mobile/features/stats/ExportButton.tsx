@@ -2,11 +2,11 @@ import { useMatchLog, useTable, useTeam } from "@ysr/client";
 import { competitionNames, type LoggedMatch, periodCount, type Score } from "@ysr/rules";
 import { IconButton } from "@ysr/ui";
 import Download from "lucide-react-native/icons/download";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
-import { toastError } from "../common/errors";
+import type { CsvRow } from "../common/csv";
+import { ExportSheet } from "../common/ExportSheet";
 import { homeOrAwayName, resultName, statusName, typeName } from "../results/words";
-import { type CsvRow, shareCsv } from "../common/csv";
 
 function headings(): CsvRow {
   return [
@@ -74,7 +74,8 @@ export function ExportButton({ matches, names }: ExportButtonProps): ReactNode {
   const team = useTeam();
   const venues = useTable("venue");
   const log = useMatchLog();
-  function share(): void {
+  const [isOpen, setOpen] = useState(false);
+  function makeRows(): CsvRow[] {
     const competitions = competitionNames(log);
     const rows = matches.map((entry) =>
       rowOf(entry, {
@@ -83,14 +84,23 @@ export function ExportButton({ matches, names }: ExportButtonProps): ReactNode {
         venue: venues.get(entry.match.venueId ?? "")?.name,
       }),
     );
-    shareCsv(t("stats.csv.fileName", { team: team.name }), [headings(), ...rows]).catch(toastError);
+    return [headings(), ...rows];
   }
   return (
-    <IconButton
-      icon={Download}
-      label={t("stats.csv.export")}
-      disabled={matches.length === 0}
-      onPress={share}
-    />
+    <>
+      <IconButton
+        icon={Download}
+        label={t("stats.csv.export")}
+        disabled={matches.length === 0}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <ExportSheet
+          fileName={t("stats.csv.fileName", { team: team.name })}
+          makeRows={makeRows}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
   );
 }

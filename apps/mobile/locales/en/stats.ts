@@ -73,7 +73,9 @@ export const stats = {
     done_other: "Renamed in {{count}} matches",
   },
   csv: {
-    export: "Export as CSV",
+    export: "Export",
+    formats: { xlsx: "Excel workbook (.xlsx)", csv: "CSV file" },
+    hints: { xlsx: "Needs a connection", csv: "Works offline" },
     fileName: "{{team}} matches",
     date: "Date",
     time: "Kick-off",

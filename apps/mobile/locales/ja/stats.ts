@@ -71,7 +71,9 @@ export const stats: Translation<"stats"> = {
     done_other: "{{count}}試合の名前を変更しました",
   },
   csv: {
-    export: "CSVで書き出す",
+    export: "書き出す",
+    formats: { xlsx: "Excelブック（.xlsx）", csv: "CSVファイル" },
+    hints: { xlsx: "通信が必要です", csv: "オフラインでも使えます" },
     fileName: "{{team}} 試合",
     date: "日付",
     time: "開始時刻",
