@@ -138,6 +138,10 @@ test("a new date rearranges a postponed match only for someone who saw it postpo
   expect(statusAfter(postponed, postponed)).toBeNull();
   expect(statusAfter(planned, postponed)).toBe("postponed");
   expect(statusAfter(postponed, match({ status: "cancelled" }))).toBe("cancelled");
+
+  const moved = { ...postponed, startsAt: "2030-01-01T10:00:00.000Z" };
+  const timeUnknown = mergeEdit("match", editOf(postponed, { ...postponed, hasTime: false }), moved);
+  expect({ ...moved, ...timeUnknown }.status).toBe("postponed");
 });
 
 test("a result queued by 0.1.0, which has no status, ends the status that the match has got since", () => {

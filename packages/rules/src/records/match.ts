@@ -148,9 +148,10 @@ export function mergeMatchEdit(
   current: MatchFields,
 ): Partial<MatchFields> {
   const merged = { ...withImpliedChanges(changes, current) };
-  // Whoever moves a kick-off without having seen that the match is postponed has not rearranged it.
-  const movesUnaware = changes.startsAt && current.status === "postponed" && seen.status !== "postponed";
-  if (movesUnaware && !("status" in changes) && !("goalsFor" in changes)) merged.status = current.status;
+  // Only someone who saw that the match is postponed, and then chose another kick-off, has rearranged it.
+  const rearranges = seen.status === "postponed" && changes.startsAt !== seen.startsAt;
+  const staysPostponed = changes.startsAt && current.status === "postponed" && !rearranges;
+  if (staysPostponed && !("status" in changes) && !("goalsFor" in changes)) merged.status = current.status;
   const hasScoreOf = (match: MatchFields): boolean =>
     changes.pkFor === match.pkFor && changes.pkAgainst === match.pkAgainst;
   const clearsKicks = seen.kicks.length > 0 && hasScoreOf(seen);
