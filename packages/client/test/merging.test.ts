@@ -100,3 +100,31 @@ test("a result switched off while the match was made official leaves a valid mat
   });
   expect(parent.team.notices.all()).toMatchObject([{ theirs: { type: "official" }, replaced: ["type"] }]);
 });
+
+test("correcting a refused half tells its saver of the teammate's entry that it had covered", async () => {
+  const { coach, parent, id, blank, syncAll } = await teamWithMatch();
+  const rowId = await coach.create("stat", { ...blank, goals: 1 });
+  parent.isOnline = true;
+  await syncAll();
+  parent.isOnline = false;
+  const offAt = (offMin) => ({ periods: [{ start: "starter", end: "off", offMin }, didNotPlay] });
+  await parent.edit("stat", rowId, offAt(15));
+  await coach.edit("match", id, { periodMinutes: 10 });
+  await coach.edit("stat", rowId, { periods: [starter, didNotPlay] });
+  await coach.sync();
+  await parent.reconnect();
+  await parent.edit("stat", rowId, offAt(8));
+  await parent.sync();
+  expect([parent.writes, parent.team.notices.all()]).toMatchObject([[], [{ replaced: ["periods"] }]]);
+});
+
+test("a change of format that waits in the queue does not cut minutes to a length that the match has lost", async () => {
+  const { coach, parent, id, blank, stored } = await teamWithMatch({ periodMinutes: 15 });
+  await parent.edit("match", id, { format: "thirds" });
+  await parent.create("stat", { ...blank, periods: [starter, didNotPlay, didNotPlay] });
+  await coach.edit("match", id, { periodMinutes: 20 });
+  await coach.create("stat", { ...blank, periods: [didNotPlay, { start: "sub", onMin: 16 }] });
+  await coach.sync();
+  await parent.reconnect();
+  expect((await stored("stats"))[0].periods).toMatchObject([starter, { onMin: 16 }, didNotPlay]);
+});

@@ -27,7 +27,7 @@ function unsentRecord<K extends Kind>(write: Write<K>, { teamId, userId }: Autho
 function refitted<K extends Kind>(kind: K, row: RecordOf<K>, write: Write): RecordOf<K> {
   const changesLength = !write.refusal && ("format" in write.changes || "periodMinutes" in write.changes);
   if (!changesLength || !isTo("match", write)) return row;
-  return { ...row, ...kinds[kind].row?.fittedTo(row, fieldsAfter(write)) };
+  return { ...row, ...kinds[kind].row?.fittedTo(row, write.changes) };
 }
 
 /** What the record will be once these writes, to it and to its match, are through. */

@@ -16,6 +16,8 @@ function merge(refused: Write, later: Write): Write {
   return {
     ...untried(later),
     seen: { ...later.seen, ...Object.fromEntries(firstSeen) },
+    // The refused values covered whatever a teammate has saved in those fields since, so the user has not seen it.
+    seenVersion: refused.seenVersion,
     changes,
     confirmedCuts: later.confirmedCuts ?? refused.confirmedCuts,
   };

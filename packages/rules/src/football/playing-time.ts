@@ -59,6 +59,16 @@ export function fitPeriods(periods: readonly Period[], match: MatchLength): Peri
   );
 }
 
+/** Like `fitPeriods`, for an edit of the format or the minutes alone. A teammate may have changed the other. */
+export function refitPeriods(
+  periods: readonly Period[],
+  { format, periodMinutes }: Partial<MatchLength>,
+): Period[] {
+  return Array.from({ length: format ? periodsOfFormat[format] : periods.length }, (_, index) =>
+    fitPeriod(periods[index] ?? didNotPlay, periodMinutes ?? Infinity),
+  );
+}
+
 export function losesEntries(periods: readonly Period[], match: MatchLength): boolean {
   return periods.some((period, index) =>
     index < periodCount(match) ? !fitsPeriod(period, match.periodMinutes) : period.start !== "none",

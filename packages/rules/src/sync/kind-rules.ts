@@ -119,6 +119,6 @@ export interface KindRules<K extends Kind> {
     matchIdOf: (id: string) => string;
     blank: (fields: Fields[K], match: Match) => Fields[K];
     /** What changes in the row when its match's length does. */
-    fittedTo: (fields: Fields[K], match: MatchFields) => Partial<Fields[K]>;
+    fittedTo: (fields: Fields[K], changes: Partial<MatchFields>) => Partial<Fields[K]>;
   };
 }

@@ -1,6 +1,6 @@
 import type * as z from "zod";
 import { isAppearance } from "../football/player-totals";
-import { blankStat, fitPeriods } from "../football/playing-time";
+import { blankStat, refitPeriods } from "../football/playing-time";
 import { seasonBounds, seasonOf } from "../football/time";
 import { inputLimits } from "../input/limits";
 import { matchSchema, mergeMatchEdit, resultFieldNames, walkovers } from "../records/match";
@@ -115,7 +115,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
       idOf: statId,
       matchIdOf: matchIdOfStat,
       blank: ({ playerId }, match) => blankStat(match, playerId),
-      fittedTo: ({ periods }, match) => ({ periods: fitPeriods(periods, match) }),
+      fittedTo: ({ periods }, changes) => ({ periods: refitPeriods(periods, changes) }),
     },
   },
 };
