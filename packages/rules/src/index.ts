@@ -12,6 +12,7 @@ export * from "./football/playing-time";
 export * from "./football/reel";
 export * from "./football/result";
 export * from "./football/schedule";
+export * from "./football/season-review";
 export * from "./football/statistics";
 export * from "./football/substitutions";
 export * from "./football/team-record";
