@@ -23,6 +23,8 @@ const features = [
   "live",
   "calendar",
   "stats",
+  "review",
+  "share",
   "auth",
   "account",
   "team-select",

@@ -16,6 +16,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    // Save Image in the share sheet needs it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: "Save a photo or a result to your library." },
     appStoreUrl: process.env.APP_STORE_URL,
   },
   android: {
@@ -28,6 +30,7 @@ const config: ExpoConfig = {
     ja: {
       ios: {
         NSPhotoLibraryUsageDescription: "試合や選手に追加する写真を選びます。",
+        NSPhotoLibraryAddUsageDescription: "写真や試合結果の画像を保存します。",
         NSCameraUsageDescription: "試合や選手に追加する写真を撮ります。",
       },
     },

@@ -1,9 +1,5 @@
-const DOWNLOAD_START_MS = 60_000;
+import { download } from "./share-in-browser";
 
 export async function shareTextFile(name: string, text: string, mimeType: string): Promise<void> {
-  const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  link.download = name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+  download(new File([text], name, { type: mimeType }));
 }

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack, startAt } from "@/features/common/navigation";
+import { ShareButton } from "@/features/common/ShareButton";
 import { DayGames } from "@/features/matches/day/DayGames";
 import { DayMinutesSection } from "@/features/matches/day/DayMinutesSection";
 import { DaySummary } from "@/features/matches/day/DaySummary";
@@ -26,7 +27,12 @@ export function DayScreen(): ReactNode {
     );
   }
   return (
-    <Screen title={t("matchDay.title")} onBack={() => goBack()} footer={canEdit && <NextGame day={day} />}>
+    <Screen
+      title={t("matchDay.title")}
+      onBack={() => goBack()}
+      actions={<ShareButton subject={{ day }} />}
+      footer={canEdit && <NextGame day={day} />}
+    >
       <DaySummary day={day} games={games} />
       <DayGames games={games} />
       <DayMinutesSection games={games} />

@@ -6,6 +6,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { goBack } from "@/features/common/navigation";
+import { ShareButton } from "@/features/common/ShareButton";
 import { PhotoSection } from "@/features/photos/PhotoSection";
 import { MatchMilestones } from "@/features/players/MatchMilestones";
 import { MatchPlayers } from "@/features/players/MatchPlayers";
@@ -29,13 +30,18 @@ function MatchDetail({ entry }: { entry: LoggedMatch }): ReactNode {
   const canEdit = useCanEdit();
   const { kicks } = useLiveLog(match);
   const isInPlay = useLiveState(match) !== null;
-  const actions = canEdit && (
-    <IconButton
-      variant="accent"
-      icon={Pencil}
-      label={t("matches.detail.edit")}
-      onPress={() => router.push(`/match/${id}/edit`)}
-    />
+  const actions = (
+    <>
+      <ShareButton subject={{ match: id }} />
+      {canEdit && (
+        <IconButton
+          variant="accent"
+          icon={Pencil}
+          label={t("matches.detail.edit")}
+          onPress={() => router.push(`/match/${id}/edit`)}
+        />
+      )}
+    </>
   );
   return (
     <Screen title={t("matches.detail.title")} onBack={() => goBack()} actions={actions}>

@@ -13,6 +13,7 @@ import { LastEdited } from "@/features/record-status/LastEdited";
 import { PlayerCard } from "@/features/players/PlayerCard";
 import { RemovePlayer } from "@/features/players/RemovePlayer";
 import { Career } from "@/features/players/page/Career";
+import { ChildReviewLink } from "@/features/review/ChildReviewLink";
 
 function ArchivedNotice({ player }: { player: Player }): ReactNode {
   const editor = useEditor();
@@ -45,6 +46,9 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
       <PlayerCard player={player} />
       {player.archived && <ArchivedNotice player={player} />}
       <Career player={player} />
+      <InTurn>
+        <ChildReviewLink playerId={player.id} />
+      </InTurn>
       <ProfileSection playerId={player.id} />
       {canEdit && (
         <Button

@@ -1,5 +1,6 @@
 import { toCellText } from "@ysr/rules";
 import { shareTextFile } from "@/platform/share-file";
+import { fileNameOf } from "./file-name";
 
 /** A string stays text in a spreadsheet. Pass figures as numbers, and a day or a time as `when`. */
 type CsvCell = string | number | null | { when: string };
@@ -20,6 +21,6 @@ export async function shareCsv(fileName: string, rows: readonly CsvRow[]): Promi
     rows.map((row) => row.map(written)),
     { quotes: (value: unknown) => String(value).startsWith("'") },
   );
-  const safeName = fileName.replace(/\.csv$/, "").replace(/[^\p{L}\p{N}]+/gu, "-");
+  const safeName = fileNameOf(fileName.replace(/\.csv$/, ""));
   await shareTextFile(`${safeName}.csv`, BYTE_ORDER_MARK + text, "text/csv");
 }

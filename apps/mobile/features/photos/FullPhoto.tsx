@@ -1,32 +1,30 @@
 import type { Photo } from "@ysr/rules";
 import { Column, Spinner, Text } from "@ysr/ui";
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { fitContainer } from "react-native-zoom-toolkit";
 import { t } from "@/locales";
 import { usePicture } from "./usePhotos";
 
-interface FullPhotoProps {
-  photo: Photo;
-  label: string;
-  onSize: (size: { width: number; height: number }) => void;
-}
-
 /** The thumbnail stands in until the whole picture is here. */
-export function FullPhoto({ photo, label, onSize }: FullPhotoProps): ReactNode {
+export function FullPhoto({ photo, label }: { photo: Photo; label: string }): ReactNode {
   const whole = usePicture(photo, "url");
   const thumbnail = usePicture(photo, "thumbnailUrl");
+  const window = useWindowDimensions();
+  // A photo that is not uploaded yet has no size in its record.
+  const [shape, setShape] = useState(photo.width / photo.height || 1);
   const uri = whole.uri ?? thumbnail.uri;
   if (!uri) {
     return (
-      <Column flex={1} alignItems="center" justifyContent="center" padding="xl">
+      <Column alignItems="center" padding="xl">
         {whole.failed ? <Text color="on-navy">{t("photos.notLoaded")}</Text> : <Spinner color="on-navy" />}
       </Column>
     );
   }
   // The frame has the name, since a browser holds both pictures while it swaps them.
   return (
-    <Column role="img" aria-label={label} accessible position="absolute" inset={0}>
+    <View role="img" aria-label={label} accessible style={fitContainer(shape, window)}>
       <Image
         source={{ uri }}
         aria-hidden
@@ -36,8 +34,8 @@ export function FullPhoto({ photo, label, onSize }: FullPhotoProps): ReactNode {
         allowDownscaling={false}
         draggable={false}
         style={StyleSheet.absoluteFill}
-        onLoad={() => onSize({ width: photo.width, height: photo.height })}
+        onLoad={({ source }) => setShape(source.width / source.height)}
       />
-    </Column>
+    </View>
   );
 }

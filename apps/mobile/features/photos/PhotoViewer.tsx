@@ -6,13 +6,18 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useRef } from "react";
-import Gallery, { type GalleryRef } from "react-native-awesome-gallery";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 import { t } from "@/locales";
 import { IfCanEdit } from "../common/IfCanEdit";
 import { toastError } from "../common/errors";
 import { useDelete } from "../common/useDelete";
 import { FullPhoto } from "./FullPhoto";
+import { SendPhoto } from "./SendPhoto";
+import { usePullToClose } from "./usePullToClose";
+
+const stage = { flex: 1, overflow: "hidden", backgroundColor: "black" } as const;
 
 export interface PhotoViewerProps {
   photos: readonly Photo[];
@@ -41,7 +46,9 @@ function Bar({ edge, children }: { edge: "top" | "bottom"; children: ReactNode }
 
 export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoViewerProps): ReactNode {
   const deleteRecord = useDelete();
-  const gallery = useRef<GalleryRef>(null);
+  const gallery = useRef<GalleryRefType>(null);
+  const pullToClose = usePullToClose(gallery, onClose);
+  const shown = photos[index];
 
   function show(next: number): void {
     const photo = photos[next];
@@ -49,19 +56,18 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
   }
 
   function step(by: number): void {
-    gallery.current?.setIndex(index + by, true);
+    gallery.current?.setIndex(index + by);
     show(index + by);
   }
 
   async function remove(): Promise<void> {
-    const photo = photos[index];
     const agreed = await confirm({
       title: t("photos.deleteTitle"),
       message: t("photos.deleteMessage"),
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (agreed && photo) deleteRecord("photo", photo, t("bin.deleted.photo")).catch(toastError);
+    if (agreed && shown) deleteRecord("photo", shown, t("bin.deleted.photo")).catch(toastError);
   }
 
   return (
@@ -69,7 +75,7 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
       <StatusBar style="light" />
       <Column flex={1} position="relative">
         {/* The buttons stay outside, since a browser scrolls even a clipped box to show one. */}
-        <Column flex={1} overflow="hidden">
+        <GestureHandlerRootView style={stage}>
           <Gallery
             // It keeps its place by index, so it starts afresh when someone adds or deletes a photo.
             key={photos.map(({ id }) => id).join()}
@@ -77,14 +83,15 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
             data={[...photos]}
             keyExtractor={({ id }) => id}
             initialIndex={index}
-            numToRender={3}
+            windowSize={3}
+            gap={24}
+            maxScale={4}
+            tapOnEdgeToItem={false}
             onIndexChange={show}
-            onSwipeToClose={onClose}
-            renderItem={(page) => (
-              <FullPhoto photo={page.item} label={labelAt(page.index)} onSize={page.setImageDimensions} />
-            )}
+            renderItem={(photo, place) => <FullPhoto photo={photo} label={labelAt(place)} />}
+            {...pullToClose}
           />
-        </Column>
+        </GestureHandlerRootView>
         <Bar edge="top">
           <IconButton icon={X} label={t("common.close")} variant="filled" onPress={onClose} />
           <Column paddingHorizontal="md" paddingVertical="xs" borderRadius="full" backgroundColor="track">
@@ -94,8 +101,8 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
             <IconButton icon={Trash} label={t("photos.delete")} variant="filled" onPress={remove} />
           </IfCanEdit>
         </Bar>
-        {photos.length > 1 ? (
-          <Bar edge="bottom">
+        <Bar edge="bottom">
+          {photos.length > 1 && (
             <IconButton
               icon={ChevronLeft}
               label={t("photos.previous")}
@@ -103,6 +110,11 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
               disabled={index === 0}
               onPress={() => step(-1)}
             />
+          )}
+          <Column flex={1} alignItems="center" pointerEvents="box-none">
+            {shown && <SendPhoto key={shown.id} photo={shown} place={index + 1} />}
+          </Column>
+          {photos.length > 1 && (
             <IconButton
               icon={ChevronRight}
               label={t("photos.next")}
@@ -110,8 +122,8 @@ export function PhotoViewer({ photos, index, labelAt, onShow, onClose }: PhotoVi
               disabled={index === photos.length - 1}
               onPress={() => step(1)}
             />
-          </Bar>
-        ) : null}
+          )}
+        </Bar>
       </Column>
     </FullScreen>
   );

@@ -4,6 +4,7 @@ import { Badge, Button, List, Row, Section, Tappable, Text } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { ShareBar } from "../charts/ShareBar";
+import { ShareButton } from "../common/ShareButton";
 import type { ShowMatches, StatsPartProps } from "../results/useMatchesSheet";
 import { useSeasonName } from "../results/useSeasonName";
 import { outcomeShares } from "./figures";
@@ -15,33 +16,37 @@ function CompetitionRow({ record, show }: { record: CompetitionRecord; show: Sho
   const { competition, season: year, placing, wins, draws, losses } = record;
   const season = useSeasonName()(year);
   return (
-    <Tappable
-      gap={6}
-      padding="md"
-      borderRadius="md"
-      backgroundColor="transparent press:track"
-      onPress={() =>
-        show(`${competition} · ${season}`, (all) =>
-          filterLog(all, { competition, year }).filter(countsInCompetition),
-        )
-      }
-    >
-      <Row columnGap="sm" rowGap="xs" flexWrap="wrap" justifyContent="space-between">
-        <Text variant="strong" flexShrink={1}>
-          {competition}
-        </Text>
-        {placing && <Badge tone="accent">{placing}</Badge>}
-      </Row>
-      <Row columnGap="sm" flexWrap="wrap" justifyContent="space-between">
-        <Text variant="note" color="muted">
-          {season}
-        </Text>
-        <Text variant="note" color="muted" tabular>
-          {t("stats.competitions.record", { wins, draws, losses })}
-        </Text>
-      </Row>
-      <ShareBar shares={outcomeShares(record)} />
-    </Tappable>
+    <Row paddingRight={6}>
+      <Tappable
+        flex={1}
+        gap={6}
+        padding="md"
+        borderRadius="md"
+        backgroundColor="transparent press:track"
+        onPress={() =>
+          show(`${competition} · ${season}`, (all) =>
+            filterLog(all, { competition, year }).filter(countsInCompetition),
+          )
+        }
+      >
+        <Row columnGap="sm" rowGap="xs" flexWrap="wrap" justifyContent="space-between">
+          <Text variant="strong" flexShrink={1}>
+            {competition}
+          </Text>
+          {placing && <Badge tone="accent">{placing}</Badge>}
+        </Row>
+        <Row columnGap="sm" flexWrap="wrap" justifyContent="space-between">
+          <Text variant="note" color="muted">
+            {season}
+          </Text>
+          <Text variant="note" color="muted" tabular>
+            {t("stats.competitions.record", { wins, draws, losses })}
+          </Text>
+        </Row>
+        <ShareBar shares={outcomeShares(record)} />
+      </Tappable>
+      <ShareButton subject={{ competition, season: year }} name={`${competition} ${season}`} />
+    </Row>
   );
 }
 

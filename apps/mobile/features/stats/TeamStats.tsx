@@ -1,6 +1,7 @@
 import { isPlayed, type LoggedMatch } from "@ysr/rules";
 import { Column, InTurn } from "@ysr/ui";
 import { memo, type ReactNode } from "react";
+import { ReviewLink } from "../results/ReviewLink";
 import { type StatsPartProps, useMatchesSheet } from "../results/useMatchesSheet";
 import { ByOpponent } from "./ByOpponent";
 import { Competitions } from "./Competitions";
@@ -18,13 +19,15 @@ interface TeamStatsProps {
 
 // Memoised so that opening a sheet does not count everything again.
 const Figures = memo(function Figures({ names, ...part }: TeamStatsProps & StatsPartProps): ReactNode {
-  const hasResults = part.matches.some(isPlayed);
+  const latest = part.matches.find(isPlayed);
+  const hasResults = latest !== undefined;
   return (
     <>
       <Summary {...part} />
       {hasResults && <RecentForm matches={part.matches} />}
       <InTurn>
         <Column gap="lg">
+          {latest && <ReviewLink season={latest.season} />}
           {hasResults && <ResultsChart {...part} />}
           <Competitions {...part} />
         </Column>

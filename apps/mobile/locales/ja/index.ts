@@ -15,6 +15,7 @@ import { players } from "./players";
 import { problems } from "./problems";
 import { profile } from "./profile";
 import { records } from "./records";
+import { share } from "./share";
 import { stats } from "./stats";
 import { sync } from "./sync";
 import { team } from "./team";
@@ -41,6 +42,7 @@ export const ja = {
   problems,
   profile,
   records,
+  share,
   stats,
   sync,
   team,

@@ -1,0 +1,67 @@
+import type { LoggedMatch } from "@ysr/rules";
+import { Card, Column, Heading, List, ListRow, Row, Section, StatTile, Text } from "@ysr/ui";
+import type { ReactNode } from "react";
+import { outcomeTones } from "../results/words";
+import type { ShowMatches } from "../results/useMatchesSheet";
+import type { Chapter, Line, Tile } from "./chapters";
+
+interface ReviewHeadProps {
+  name: string;
+  about: string;
+  tiles: readonly Tile[];
+}
+
+export function ReviewHead({ name, about, tiles }: ReviewHeadProps): ReactNode {
+  return (
+    <Card variant="navy" paddingHorizontal="sm">
+      <Column gap={2} paddingHorizontal="sm">
+        <Heading variant="title" color="on-navy" textAlign="center">
+          {name}
+        </Heading>
+        <Text variant="small" color="on-navy-muted" textAlign="center">
+          {about}
+        </Text>
+      </Column>
+      <Row flexWrap="wrap" justifyContent="center" alignItems="flex-start">
+        {tiles.map((tile) => (
+          <Row key={tile.label} minWidth="33%">
+            <StatTile onNavy {...tile} />
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function LineRow({ line, show }: { line: Line; show: ShowMatches }): ReactNode {
+  const { label, value, note, outcome, matches } = line;
+  function pick(all: readonly LoggedMatch[]): LoggedMatch[] {
+    const ids = new Set(matches?.map(({ match }) => match.id));
+    return all.filter(({ match }) => ids.has(match.id));
+  }
+  const trailing = value && (
+    <Text variant="strong" color={outcome ? outcomeTones[outcome] : "color"} maxWidth="45%" textAlign="right">
+      {value}
+    </Text>
+  );
+  return (
+    <ListRow
+      title={label}
+      subtitle={note}
+      trailing={trailing}
+      onPress={matches && (() => show(label, pick))}
+    />
+  );
+}
+
+export function Chapters({ chapters, show }: { chapters: readonly Chapter[]; show: ShowMatches }): ReactNode {
+  return chapters.map(({ title, lines }) => (
+    <Section key={title} title={title}>
+      <List>
+        {lines.map((line, place) => (
+          <LineRow key={place} line={line} show={show} />
+        ))}
+      </List>
+    </Section>
+  ));
+}
