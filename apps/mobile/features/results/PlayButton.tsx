@@ -22,6 +22,7 @@ export function PlayButton({ taps, time, name }: PlayButtonProps): ReactNode {
     return (
       <IconButton
         variant="accent"
+        marginVertical="xs"
         icon={Play}
         label={t("videos.watch", { name })}
         onPress={() => play(spot.url)}
@@ -33,6 +34,7 @@ export function PlayButton({ taps, time, name }: PlayButtonProps): ReactNode {
   return (
     <Chip
       icon={Play}
+      marginVertical="xs"
       aria-label={t("videos.watchAt", { name, time: at })}
       onPress={() => {
         toast(t("videos.goTo", { time: at }));
