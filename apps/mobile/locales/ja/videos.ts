@@ -39,7 +39,7 @@ export const videos: Translation<"videos"> = {
   kickOff: {
     title: "動画内のキックオフ（任意）",
     hint: "映っているピリオドの開始位置を1:30のように入力すると、ゴールとハイライトに再生ボタンが付きます。",
-    set: "キックオフ位置を入れてゴールを再生",
+    set: "キックオフ位置を入力",
     use: "{{time}}にする",
     useFor: "{{period}}を{{time}}にする",
     uncut: "撮影を止めていない場合の位置です。",
