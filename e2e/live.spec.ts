@@ -99,7 +99,7 @@ test.describe("with no signal", () => {
     await after(page, 11.5);
     await expect(page.getByText(/^Added time \+/)).toBeVisible();
     await after(page, 0, "End half");
-    await after(page, 5, "Start Second half");
+    await after(page, 5, "Start second half");
     await expect(page.getByRole("timer")).toHaveText(/^0:0/);
     await expect(group(page, "On the pitch")).toHaveCount(7);
 
@@ -130,7 +130,7 @@ test.describe("with no signal", () => {
     await after(page, 4, "Our goal", child(page, "Aoi"), child(page, "Finn"));
     await after(page, 6, child(page, "Gia"), child(page, "Hugo"));
     await after(page, 10, "End half");
-    await after(page, 5, "Start Second half");
+    await after(page, 5, "Start second half");
     await after(page, 3, "Their goal");
     await expect(page.getByText("Offline · 15 waiting to be sent")).toBeVisible();
 
@@ -139,10 +139,11 @@ test.describe("with no signal", () => {
     await expect(page.getByRole("timer")).toHaveText(/^13:/);
     await expect(score(page)).toContainText("1–1");
     await after(page, 7, "End half");
-    await after(page, 2, "Extra time");
+    await after(page, 2, button(page, /^Extra time: /), page.getByRole("radio", { name: "ET 2 × 7′" }));
+    await after(page, 0, "Extra time");
     await after(page, 2, "Our goal", child(page, "Hugo"), "No assist");
     await after(page, 3, "End half");
-    await after(page, 1, "Start Extra time 2");
+    await after(page, 1, "Start extra time 2");
     await after(page, 4, "Their goal");
     await after(page, 1, "End half");
     await after(page, 1, "Penalties", "They kick first");
@@ -172,6 +173,7 @@ test.describe("with no signal", () => {
         goalsAgainst: 1,
         etFor: 1,
         etAgainst: 1,
+        etMinutes: 7,
         pkFor: 2,
         pkAgainst: 1,
         kicks: [{ scored: true }, { playerId: ids.Aoi }, { scored: false }, { playerId: ids.Hugo }],

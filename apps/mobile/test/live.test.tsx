@@ -90,7 +90,7 @@ test("Full time names what it replaces, offers shorter periods, and is one save"
   expect(child("Aoi")).toBeChecked();
   await taps("Kick off", "Our goal", "Aoi", "No assist");
   await passes(15 * 60);
-  await taps("End half", "Aoi", "Cara", "Start Second half");
+  await taps("End half", "Aoi", "Cara", "Start second half");
   await passes(15 * 60);
   await taps("End half", "Full time");
   await press("Count periods as 15 min", "switch");

@@ -8,7 +8,7 @@ import { useTick } from "./useTick";
 
 const looks = {
   on: { fill: "success-tint", edge: "success", text: "color" },
-  off: { fill: "surface", edge: "border", text: "color" },
+  off: { fill: "surface", edge: "outline", text: "color" },
   chosen: { fill: "accent", edge: "accent", text: "on-accent" },
 } satisfies Record<string, Record<string, ColorName>>;
 
@@ -41,6 +41,7 @@ export function ChildTile({
   onPress,
 }: ChildTileProps): ReactNode {
   const { fill, edge, text } = looks[look];
+  const edgeWidth = look === "off" ? 1 : 2;
   return (
     <Tappable
       role="checkbox"
@@ -48,9 +49,9 @@ export function ChildTile({
       onPress={() => press(spot, onPress)}
       flex={1}
       gap={isRoomy ? "xs" : 0}
-      paddingHorizontal={isRoomy ? 6 : "xs"}
+      paddingHorizontal={(isRoomy ? 8 : 6) - edgeWidth}
       borderRadius="md"
-      borderWidth={2}
+      borderWidth={edgeWidth}
       borderColor={edge}
       backgroundColor={fill}
     >

@@ -9,6 +9,7 @@ import { NextGame } from "../matches/day/NextGame";
 import { useDayGames } from "../matches/day/useDayGames";
 import { statusName } from "../results/words";
 import { FinalScore } from "./FinalScore";
+import { LogSummary } from "./LogSummary";
 
 interface FinishedProps {
   entry: LoggedMatch;
@@ -53,7 +54,10 @@ export function Finished({ entry: { match, day }, log, onFullTime }: FinishedPro
     >
       <FinalScore match={match} />
       {isConfirmed ? (
-        <Notice tone="success">{t("live.saved")}</Notice>
+        <>
+          <Notice tone="success">{t("live.saved")}</Notice>
+          <LogSummary log={log} match={match} />
+        </>
       ) : (
         <Notice actions={review}>{match.status ? statusName(match.status) : t("live.typed")}</Notice>
       )}

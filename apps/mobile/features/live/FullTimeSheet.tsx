@@ -1,47 +1,15 @@
 import { useTable } from "@ysr/client";
-import {
-  formatMinute,
-  type LiveGoal,
-  type Match,
-  minutesPlayed,
-  resultOf,
-  type RowChange,
-  sameValue,
-} from "@ysr/rules";
-import { Button, Column, ErrorCard, Notice, Row, Section, Sheet, SwitchRow, Text } from "@ysr/ui";
+import { type Match, minutesPlayed, resultOf, type RowChange, sameValue } from "@ysr/rules";
+import { Button, ErrorCard, Notice, Sheet, SwitchRow } from "@ysr/ui";
 import { type ReactNode, useRef, useState } from "react";
 import { t } from "@/locales";
 import { errorMessage } from "../common/errors";
 import { resultInWords, statusName } from "../results/words";
-import { playerLabel, useAllPlayers } from "../roster/useRoster";
 import { FinalScore } from "./FinalScore";
+import { LogSummary } from "./LogSummary";
 import { type FullTime, useFullTime } from "./useFullTime";
 
 const counts = ["goals", "assists", "blocks"] as const;
-
-function Line({ label, figure }: { label: string; figure: string }): ReactNode {
-  return (
-    <Row role="listitem" gap="md" alignItems="flex-start">
-      <Text variant="small" flex={1}>
-        {label}
-      </Text>
-      <Text variant="label" tabular>
-        {figure}
-      </Text>
-    </Row>
-  );
-}
-
-function Lines({ title, children }: { title: string; children: ReactNode[] }): ReactNode {
-  if (children.length === 0) return null;
-  return (
-    <Section title={title}>
-      <Column role="list" gap={6}>
-        {children}
-      </Column>
-    </Section>
-  );
-}
 
 /** The figures in a stored row that the log would overwrite. */
 function replacedIn({ from, to }: RowChange, match: Match, played: Match): string[] {
@@ -69,33 +37,6 @@ function Replaced({ match, fullTime: { played, rows } }: { match: Match; fullTim
     <Notice tone="warning" title={t("live.review.replaces")}>
       {lines.join("\n")}
     </Notice>
-  );
-}
-
-function Players({ fullTime: { log, played } }: { fullTime: FullTime }): ReactNode {
-  const players = useAllPlayers();
-  const nameOf = (id: string | null): string | undefined => players.find((one) => one.id === id)?.name;
-  function creditOf({ ownGoal, playerId, assistId }: LiveGoal): string {
-    const scorer = ownGoal ? t("live.ownGoal") : (nameOf(playerId) ?? t("matches.kicks.noTaker"));
-    return assistId ? t("live.review.assisted", { scorer, assist: nameOf(assistId) }) : scorer;
-  }
-  const minutesOf = new Map(log.rows.map((row) => [row.playerId, minutesPlayed(row.periods, played)]));
-  const squad = log.changes.length > 0 ? players.filter((one) => !one.archived || minutesOf.has(one.id)) : [];
-  return (
-    <>
-      <Lines title={t("live.review.ourGoals")}>
-        {log.goals
-          .filter(({ side }) => side === "for")
-          .map((goal) => (
-            <Line key={goal.place} label={creditOf(goal)} figure={goal.time ? formatMinute(goal.time) : ""} />
-          ))}
-      </Lines>
-      <Lines title={t("live.review.minutesPlayed")}>
-        {squad.map((player) => (
-          <Line key={player.id} label={playerLabel(player)} figure={`${minutesOf.get(player.id) ?? 0}′`} />
-        ))}
-      </Lines>
-    </>
   );
 }
 
@@ -148,7 +89,7 @@ export function FullTimeSheet({ match, onClose }: { match: Match; onClose: () =>
           onChange={setRecordsResult}
         />
       )}
-      <Players fullTime={fullTime} />
+      <LogSummary log={log} match={played} />
     </Sheet>
   );
 }

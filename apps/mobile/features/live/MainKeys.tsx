@@ -26,7 +26,10 @@ export function stepKey(
   if (step === "shootOut")
     return { label: t("matches.stages.shootOut"), onPress: () => live.openShootOut("for") };
   const name = step === "nextPeriod" && log.next && livePeriodName(match, log.next);
-  return { label: name ? t("live.start", { name }) : t("matches.stages.extraTime"), onPress: live.start };
+  return {
+    label: name ? t("live.start", { name: name.toLowerCase() }) : t("matches.stages.extraTime"),
+    onPress: live.start,
+  };
 }
 
 /** The keys under the thumb: the goals while the ball is in play, and otherwise what comes next. */

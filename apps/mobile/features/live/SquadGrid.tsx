@@ -15,12 +15,13 @@ interface GridProps {
 interface GroupProps extends GridProps {
   row: "pitch" | "bench";
   title: string;
-  hint: string;
+  hint: "pick" | "taker" | "on" | "off" | "minutes" | "fewest";
   members: readonly Child[];
 }
 
 function Group({ live, isRoomy, row, title, hint, members }: GroupProps): ReactNode {
   const { log, phase, onPitch, chosen, prompt } = live;
+  const asks = hint !== "minutes" && hint !== "fewest";
   const gap = isRoomy ? 6 : 3;
   const lines = Math.ceil(members.length / COLUMNS);
 
@@ -57,12 +58,12 @@ function Group({ live, isRoomy, row, title, hint, members }: GroupProps): ReactN
         </Text>
         <Text
           variant="tag"
-          color={chosen.length > 0 ? "accent-text" : "muted"}
+          color={asks ? "accent-text" : "muted"}
           flexShrink={1}
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
         >
-          {hint}
+          {t(`live.hints.${hint}`)}
         </Text>
       </Row>
       {Array.from({ length: lines }, (_, line) => (
@@ -80,27 +81,13 @@ export function SquadGrid(props: GridProps): ReactNode {
   const playing = onPitch.flatMap((id) => squad.children.find(({ player }) => player.id === id) ?? []);
 
   if (phase === "before") {
-    return (
-      <Group
-        {...props}
-        row="pitch"
-        title={t("live.starters")}
-        hint={t("live.hints.pick")}
-        members={everyone}
-      />
-    );
+    return <Group {...props} row="pitch" title={t("live.starters")} hint="pick" members={everyone} />;
   }
   if (phase === "shootOut") {
     const takers = playing.length > 0 ? playing : everyone;
     return (
       kicker === "for" && (
-        <Group
-          {...props}
-          row="pitch"
-          title={t("live.takers")}
-          hint={t("live.hints.taker")}
-          members={takers}
-        />
+        <Group {...props} row="pitch" title={t("live.takers")} hint="taker" members={takers} />
       )
     );
   }
@@ -113,7 +100,7 @@ export function SquadGrid(props: GridProps): ReactNode {
           {...props}
           row="pitch"
           title={t("live.onPitch")}
-          hint={t(from === "bench" ? "live.hints.off" : "live.hints.minutes")}
+          hint={from === "bench" ? "off" : "minutes"}
           members={playing}
         />
       )}
@@ -122,7 +109,7 @@ export function SquadGrid(props: GridProps): ReactNode {
           {...props}
           row="bench"
           title={t("live.bench")}
-          hint={t(from === "pitch" ? "live.hints.on" : "live.hints.fewest")}
+          hint={from === "pitch" ? "on" : "fewest"}
           members={bench}
         />
       )}

@@ -6,6 +6,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { ExtraTimeLength } from "./ExtraTimeLength";
 import { Key } from "./Key";
 import { type KeysProps, stepKey } from "./MainKeys";
 import { press } from "./press";
@@ -118,7 +119,7 @@ function RestingKeys(props: KeysProps): ReactNode {
       </>
     );
   }
-  const { rare } = stepsAfter(log);
+  const { usual, rare } = stepsAfter(log);
   return (
     <>
       {(phase !== "shootOut" || log.kicks.length > 0) && <UndoKey live={live} />}
@@ -131,6 +132,9 @@ function RestingKeys(props: KeysProps): ReactNode {
           label={t(live.match.format === "halves" ? "live.endHalf" : "live.endPeriod")}
           onPress={live.end}
         />
+      )}
+      {phase === "break" && usual.includes("extraTime") && log.next && (
+        <ExtraTimeLength match={live.match} minutes={log.next.length} />
       )}
       {phase === "break" && rare && <Key {...stepKey(rare, props)} />}
       {phase === "shootOut" && <ShootOutKeys {...props} />}

@@ -3,6 +3,7 @@ export const live = {
   kickOffAgainst: "Kick off: {{opponent}}",
   leave: "Back",
   extraPeriod: "Extra time {{period}}",
+  extraLength: "ET 2 × {{minutes}}′",
   periodOver: "{{name}} over",
   paused: "Paused",
   addedTime: "Added time",

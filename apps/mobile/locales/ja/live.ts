@@ -5,6 +5,7 @@ export const live: Translation<"live"> = {
   kickOffAgainst: "キックオフ: {{opponent}}",
   leave: "戻る",
   extraPeriod: "延長{{period}}本目",
+  extraLength: "延長{{minutes}}分×2",
   periodOver: "{{name}}終了",
   paused: "一時停止中",
   addedTime: "追加時間",
