@@ -3,9 +3,9 @@ import { Badge, Column, Row, Text } from "@ysr/ui";
 import { type ReactNode, useEffect, useRef } from "react";
 import { t } from "@/locales";
 import { buzzForTimeUp } from "@/platform/haptics";
+import { useTick } from "../common/useTick";
 import { lengthText, scoreText } from "../results/words";
 import type { Recording } from "./useRecording";
-import { useTick } from "./useTick";
 import { livePeriodName } from "./words";
 
 const figure = {
@@ -95,7 +95,7 @@ export function Board({ live, size }: { live: Recording; size: number }): ReactN
           {scoreText(score)}
         </Text>
         <Caption>
-          {phase === "shootOut" ? t("matchDay.goals") : `${t("matches.us")} – ${t("matches.them")}`}
+          {phase === "shootOut" ? t("matches.form.score") : `${t("matches.us")} – ${t("matches.them")}`}
         </Caption>
       </Column>
     </Row>

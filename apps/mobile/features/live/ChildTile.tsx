@@ -1,10 +1,10 @@
 import type { LiveLog } from "@ysr/rules";
 import { type ColorName, Row, Tappable, Text } from "@ysr/ui";
-import type { ReactNode } from "react";
+import { createContext, memo, type ReactNode, use } from "react";
+import { useTick } from "../common/useTick";
 import { press, type Spot } from "./press";
 import { minutesToday } from "./useBench";
 import type { Child } from "./useSquad";
-import { useTick } from "./useTick";
 
 const looks = {
   on: { fill: "success-tint", edge: "success", text: "color" },
@@ -14,31 +14,33 @@ const looks = {
 
 const line = { lineHeight: 1.2, maxFontSizeMultiplier: 1.2 } as const;
 
-function Minutes({ child, log }: { child: Child; log: LiveLog }): ReactNode {
-  return `${useTick((now) => minutesToday(child, log, now))}′`;
+/** Only the minutes read the log, so a tap draws no tile but those that it changes. */
+export const LogContext = createContext<LiveLog | null>(null);
+
+function Minutes({ child }: { child: Child }): ReactNode {
+  const log = use(LogContext);
+  return `${useTick((now) => (log ? minutesToday(child, log, now) : 0))}′`;
 }
 
-interface ChildTileProps {
+interface ChildTileProps extends Required<Spot> {
   child: Child;
-  log: LiveLog;
   look: keyof typeof looks;
   isChecked: boolean;
   isRoomy: boolean;
   /** Shown in place of the minutes. */
   mark?: string | undefined;
-  spot: Spot;
-  onPress: () => void;
+  onTap: (playerId: string) => void;
 }
 
-export function ChildTile({
+export const ChildTile = memo(function ChildTile({
   child,
-  log,
   look,
   isChecked,
   isRoomy,
   mark,
-  spot,
-  onPress,
+  row,
+  place,
+  onTap,
 }: ChildTileProps): ReactNode {
   const { fill, edge, text } = looks[look];
   const edgeWidth = look === "off" ? 1 : 2;
@@ -46,7 +48,7 @@ export function ChildTile({
     <Tappable
       role="checkbox"
       aria-checked={isChecked}
-      onPress={() => press(spot, onPress)}
+      onPress={() => press({ row, place }, () => onTap(child.player.id))}
       flex={1}
       gap={isRoomy ? "xs" : 0}
       paddingHorizontal={(isRoomy ? 8 : 6) - edgeWidth}
@@ -60,7 +62,7 @@ export function ChildTile({
           {child.player.number}
         </Text>
         <Text {...line} fontSize={isRoomy ? 14 : 13} fontWeight="600" color={text} tabular>
-          {mark ?? <Minutes child={child} log={log} />}
+          {mark ?? <Minutes child={child} />}
         </Text>
       </Row>
       <Text
@@ -75,4 +77,4 @@ export function ChildTile({
       </Text>
     </Tappable>
   );
-}
+});

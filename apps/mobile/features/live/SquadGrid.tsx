@@ -1,5 +1,5 @@
 import { Column, Row, Text } from "@ysr/ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
 import { t } from "@/locales";
 import { ChildTile } from "./ChildTile";
 import type { Recording } from "./useRecording";
@@ -22,6 +22,12 @@ interface GroupProps extends GridProps {
 function Group({ live, isRoomy, row, title, hint, members }: GroupProps): ReactNode {
   const { log, phase, onPitch, chosen, prompt } = live;
   const asks = hint !== "minutes" && hint !== "fewest";
+  // The tiles keep one function, or each tap would draw them all again.
+  const tapChild = useRef(live.tapChild);
+  useLayoutEffect(() => {
+    tapChild.current = live.tapChild;
+  });
+  const onTap = useCallback((id: string) => tapChild.current(id), []);
   const gap = isRoomy ? 6 : 3;
   const lines = Math.ceil(members.length / COLUMNS);
 
@@ -35,12 +41,10 @@ function Group({ live, isRoomy, row, title, hint, members }: GroupProps): ReactN
     return (
       <ChildTile
         key={place}
-        {...{ child, log, isRoomy }}
+        {...{ child, isRoomy, row, place, onTap }}
         look={isChosen ? "chosen" : isOn ? "on" : "off"}
         isChecked={phase === "before" ? isOn : isChosen}
         mark={phase === "shootOut" ? kicks.map(({ scored }) => (scored ? "✓" : "✕")).join("") : undefined}
-        spot={{ row, place }}
-        onPress={() => live.tapChild(id)}
       />
     );
   }

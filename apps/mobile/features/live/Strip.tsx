@@ -6,12 +6,12 @@ import Undo from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { useTick } from "../common/useTick";
 import { ExtraTimeLength } from "./ExtraTimeLength";
 import { Key } from "./Key";
 import { type KeysProps, stepKey } from "./MainKeys";
 import { press } from "./press";
 import type { Recording } from "./useRecording";
-import { useTick } from "./useTick";
 import { tapInWords } from "./words";
 
 function Question({ children }: { children: string }): ReactNode {

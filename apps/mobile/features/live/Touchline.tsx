@@ -12,6 +12,7 @@ import { KickMarks } from "../results/KickMarks";
 import { Timeline } from "../timeline/Timeline";
 import { TimelineSheet } from "../timeline/TimelineSheet";
 import { Board } from "./Board";
+import { LogContext } from "./ChildTile";
 import { type KeysProps, MainKeys } from "./MainKeys";
 import { press } from "./press";
 import { SquadGrid } from "./SquadGrid";
@@ -62,7 +63,13 @@ export function Touchline(props: KeysProps): ReactNode {
         <Board live={live} size={isRoomy ? 60 : 42} />
         <ScrollView contentContainerStyle={{ flexGrow: 1, gap }}>
           {phase === "shootOut" && <KickMarks kicks={log.kicks} />}
-          {hasSquad ? <SquadGrid live={live} isRoomy={isRoomy} /> : <OwnTimeline match={match} />}
+          {hasSquad ? (
+            <LogContext value={log}>
+              <SquadGrid live={live} isRoomy={isRoomy} />
+            </LogContext>
+          ) : (
+            <OwnTimeline match={match} />
+          )}
         </ScrollView>
         <Row gap={gap} alignItems="stretch" minHeight={isRoomy ? 52 : 44}>
           <Strip {...props} />

@@ -5,7 +5,8 @@ import type { Recording } from "./useRecording";
 
 /** "Second half", "Extra time 1". */
 export function livePeriodName({ format }: Match, { period, extraTime }: PeriodName): string {
-  return extraTime ? t("live.extraPeriod", { period }) : periodName(format, period - 1);
+  if (extraTime) return t("live.extraPeriod", { period });
+  return format === "single" ? t("matches.stages.regulation") : periodName(format, period - 1);
 }
 
 /** What Undo would remove: "Our goal · Aoi · 12′". */
