@@ -37,9 +37,11 @@ export function MatchMilestones({ matchId }: { matchId: string }): ReactNode {
               <Text variant="label" flexGrow={1} flexShrink={1}>
                 {playerLabel(player)}
               </Text>
-              {milestones.map((milestone) => (
-                <MilestoneBadge key={milestone.kind} milestone={milestone} />
-              ))}
+              <Row gap={6} flexWrap="wrap" flexShrink={1}>
+                {milestones.map((milestone) => (
+                  <MilestoneBadge key={milestone.kind} milestone={milestone} />
+                ))}
+              </Row>
             </Row>
           </Tappable>
         ))}

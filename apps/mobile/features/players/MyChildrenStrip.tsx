@@ -14,13 +14,13 @@ import { useMyChildren } from "./useMyChildren";
 const line: ViewStyle = { flexGrow: 1, gap: space.sm };
 
 /** "5 goals this season", or the matches played for a child without a goal. */
-function seasonInWords(totals: PlayerTotals | undefined): string {
+function seasonInWords(totals: PlayerTotals | undefined, hasRoom: boolean): string {
   if (!totals) return t("players.mine.mark");
   const figure =
     totals.goals > 0
       ? t("players.counted.goals", { count: totals.goals })
       : t("players.page.appearances", { count: totals.appearances });
-  return t("players.mine.thisSeason", { figure });
+  return hasRoom ? t("players.mine.thisSeason", { figure }) : figure;
 }
 
 function Children({ players }: { players: readonly Player[] }): ReactNode {
@@ -33,10 +33,9 @@ function Children({ players }: { players: readonly Player[] }): ReactNode {
           key={player.id}
           flexDirection="row"
           flexGrow={1}
-          flexBasis={0}
+          width={138}
           alignItems="center"
           gap={10}
-          minWidth={160}
           paddingLeft={6}
           paddingRight={10}
           borderRadius="md"
@@ -51,7 +50,10 @@ function Children({ players }: { players: readonly Player[] }): ReactNode {
               {player.name}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {seasonInWords(totals?.find(({ playerId }) => playerId === player.id))}
+              {seasonInWords(
+                totals?.find(({ playerId }) => playerId === player.id),
+                isAlone,
+              )}
             </Text>
           </Column>
           {isAlone && <Icon icon={ChevronRight} size={18} />}

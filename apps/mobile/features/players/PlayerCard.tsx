@@ -9,6 +9,8 @@ import { PlayerAvatar } from "../roster/PlayerAvatar";
 import { MyChildToggle } from "./MyChildToggle";
 import { LatestOnVideo } from "./page/LatestOnVideo";
 
+const LONG_NAME = 20;
+
 export function PlayerCard({ player }: { player: Player }): ReactNode {
   const faces = usePhotos(player.id).slice(-1);
   const [face] = faces;
@@ -25,20 +27,26 @@ export function PlayerCard({ player }: { player: Player }): ReactNode {
         ) : (
           avatar
         )}
-        <Column flex={1} alignItems="flex-start" gap="xs">
-          <Text role="heading" aria-level={2} variant="title" color="on-navy" maxWidth="100%">
-            {player.name}
-          </Text>
-          <Row alignSelf="stretch" justifyContent="space-between" gap="sm" flexWrap="wrap">
+        <Row flex={1} justifyContent="space-between" gap="sm" flexWrap="wrap">
+          <Column alignItems="flex-start" maxWidth="100%">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant={player.name.length > LONG_NAME ? "heading" : "title"}
+              color="on-navy"
+              maxWidth="100%"
+            >
+              {player.name}
+            </Text>
             {player.position && (
-              <Text variant="small" color="on-navy-muted" flexShrink={1}>
+              <Text variant="small" color="on-navy-muted">
                 {t(`players.positions.${player.position}`)}
               </Text>
             )}
-            <MyChildToggle player={player} />
-          </Row>
-          {face && <UploadBadge photo={face} label={label} />}
-        </Column>
+            {face && <UploadBadge photo={face} label={label} />}
+          </Column>
+          <MyChildToggle player={player} />
+        </Row>
       </Row>
       <LatestOnVideo playerId={player.id} />
       {viewer}

@@ -24,7 +24,7 @@ export interface ReelSources {
   now: number;
 }
 
-const orderOf = ({ time }: ReelItem): number => time?.order ?? Number.MAX_SAFE_INTEGER;
+const orderOf = ({ time }: ReelItem): number => time?.order ?? Number.MIN_SAFE_INTEGER;
 
 function reelOfMatch(playerId: string, entry: LoggedMatch, sources: ReelSources): ReelItem[] {
   const { match } = entry;
@@ -42,11 +42,11 @@ function reelOfMatch(playerId: string, entry: LoggedMatch, sources: ReelSources)
   ];
   if (counted > goals.length)
     items.push({ entry, goals: counted - goals.length, taps: [], time: null, isUncounted: false });
-  return items.sort((a, b) => orderOf(a) - orderOf(b));
+  return items.sort((a, b) => orderOf(b) - orderOf(a));
 }
 
 /**
- * Each of a player's goals and highlights once: the newest match first, and each match in the order of play.
+ * Each of a player's goals and highlights once, newest first. In a match, those without a time come last.
  * A match's live log is read only when the caller gets that far.
  */
 export function* reelOf(

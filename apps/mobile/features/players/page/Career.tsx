@@ -1,4 +1,4 @@
-import { useMatchLog, usePlan, useTable } from "@ysr/client";
+import { useCanEdit, useMatchLog, usePlan, useTable } from "@ysr/client";
 import { appearancesOf, careerOf, leadFigure, type Player } from "@ysr/rules";
 import { EmptyState, InTurn, Loading } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
@@ -17,6 +17,7 @@ import { SeasonAndCareer } from "./SeasonAndCareer";
 /** A player's record. Each figure opens the matches behind it. */
 export function Career({ player }: { player: Player }): ReactNode {
   const isPaid = usePlan() === "family";
+  const canEdit = useCanEdit();
   const log = useMatchLog();
   const { loaded, under } = useTable("stat");
   const now = useNow();
@@ -45,7 +46,10 @@ export function Career({ player }: { player: Player }): ReactNode {
         </>
       )}
       {all.length === 0 && isPaid && (
-        <EmptyState title={t("players.totals.none")} message={t("players.totals.noneHint")} />
+        <EmptyState
+          title={t("players.totals.none")}
+          message={canEdit ? t("players.totals.noneHint") : undefined}
+        />
       )}
       <InTurn>
         <Reel playerId={player.id} />

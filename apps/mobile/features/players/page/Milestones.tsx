@@ -1,7 +1,7 @@
 import type { Milestone } from "@ysr/rules";
 import { Avatar, List, ListRow, Section } from "@ysr/ui";
 import { router } from "expo-router";
-import Star from "lucide-react-native/icons/star";
+import Medal from "lucide-react-native/icons/medal";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { milestoneName } from "../milestones";
@@ -18,7 +18,7 @@ export function Milestones({ milestones }: { milestones: readonly Milestone[] })
         {milestones.slice(0, rows).map((milestone) => (
           <ListRow
             key={`${milestone.kind} ${milestone.entry.match.id}`}
-            leading={<Avatar size={32} icon={Star} tone="warning" />}
+            leading={<Avatar size={32} icon={Medal} tone="warning" />}
             title={milestoneName(milestone)}
             subtitle={matchInWords(milestone.entry)}
             onPress={() => router.push(`/match/${milestone.entry.match.id}`)}

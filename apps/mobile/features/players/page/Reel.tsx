@@ -3,7 +3,7 @@ import type { ReelItem } from "@ysr/rules";
 import { Avatar, Chip, Column, List, ListRow, Row, Section, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import Football from "lucide-react-native/icons/football";
-import Sparkles from "lucide-react-native/icons/sparkles";
+import Star from "lucide-react-native/icons/star";
 import Video from "lucide-react-native/icons/video";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
@@ -21,7 +21,7 @@ function ReelRow({ item }: { item: ReelItem }): ReactNode {
   return (
     <ListRow
       leading={
-        <Avatar size={32} icon={goals > 0 ? Football : Sparkles} tone={goals > 0 ? "success" : "warning"} />
+        <Avatar size={32} icon={goals > 0 ? Football : Star} tone={goals > 0 ? "success" : "warning"} />
       }
       title={name}
       subtitle={[matchInWords(entry), isUncounted && t("players.reel.notCounted")]

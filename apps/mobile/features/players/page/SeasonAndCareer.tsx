@@ -60,7 +60,9 @@ interface SeasonAndCareerProps {
 export function SeasonAndCareer({ appearances, lead, onShow }: SeasonAndCareerProps): ReactNode {
   const season = seasonOf(useNow(), useTeam());
   const seasonName = useSeasonName();
-  const figures = [...new Set([lead, ...order])].filter((figure) => sumOf(appearances, figure) > 0);
+  const had = [...new Set([lead, ...order])].filter((figure) => sumOf(appearances, figure) > 0);
+  // Starts are not worth a line of their own.
+  const figures = had.length % 2 === 1 ? had.filter((figure) => figure !== "starts") : had;
   return (
     <Row gap="sm" alignItems="stretch">
       <Span

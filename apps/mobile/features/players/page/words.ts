@@ -2,9 +2,9 @@ import { formatMinute, type LoggedMatch, type ReelItem } from "@ysr/rules";
 import { t } from "@/locales";
 import { formatDay } from "../../common/dates";
 
-/** "vs Red FC · May 10, 2026" */
+/** "May 10, 2026 · vs Red FC" */
 export function matchInWords({ match, day }: LoggedMatch): string {
-  return `${t("players.reel.against", { opponent: match.opponent })} · ${formatDay(day, "medium")}`;
+  return `${formatDay(day, "medium")} · ${t("players.reel.against", { opponent: match.opponent })}`;
 }
 
 /** "Goal", "2 goals", or a highlight's note. */

@@ -78,13 +78,15 @@ export function Seasons({ seasons, total, lead, onShow }: SeasonsProps): ReactNo
         onChange={setFigure}
       />
       <Table label={t("players.totals.bySeason")} columns={columns} rows={seasons} total={total} />
-      <InTurn>
-        <BarChart
-          label={t("players.totals.chart", { figure: figureName })}
-          series={matchTypes.map((type) => ({ label: typeName(type), color: typeColors[type] }))}
-          bars={bars}
-        />
-      </InTurn>
+      {seasons.length > 1 && (
+        <InTurn>
+          <BarChart
+            label={t("players.totals.chart", { figure: figureName })}
+            series={matchTypes.map((type) => ({ label: typeName(type), color: typeColors[type] }))}
+            bars={bars}
+          />
+        </InTurn>
+      )}
     </Section>
   );
 }
