@@ -37,7 +37,7 @@ function Sides({ label, record, log, isHead }: Difference & { isHead?: boolean }
         ? { "aria-hidden": true }
         : { role: "img", "aria-label": t("timeline.dispute.line", { label, record, log }), ...readAsOne })}
     >
-      <Text variant="small" color="muted" flex={1.2}>
+      <Text variant="small" color="muted" flex={1.5}>
         {label}
       </Text>
       <Text {...look} textAlign="center">

@@ -42,6 +42,11 @@ export function Timeline({ match }: { match: Match }): ReactNode {
           ))}
         </Card>
       )}
+      {canCorrect && lines.length > 0 && (
+        <Text variant="caption" color="muted">
+          {t("timeline.pressToCorrect")}
+        </Text>
+      )}
       {canCorrect && log.periods.length > 0 && (
         <Button variant="ghost" compact icon={Plus} onPress={() => setOpenKey(newGoal)}>
           {t("timeline.form.addGoal")}

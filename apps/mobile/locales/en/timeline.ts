@@ -1,6 +1,7 @@
 export const timeline = {
   title: "Timeline",
   empty: "Goals and changes appear here as they happen.",
+  pressToCorrect: "Press a line to correct it.",
   goal: "Goal",
   theirGoal: "Goal for {{opponent}}",
   ownGoal: "Own goal",
@@ -21,7 +22,7 @@ export const timeline = {
   halfTime: "Half-time",
   halfTimeScore: "Half-time {{score}}",
   breakScores: "At the breaks {{scores}}",
-  periodEnd: "End of {{period}}",
+  periodEnd: "{{period}} ended",
   extraHalf: "Extra time {{half}}",
   otherScore: "The timeline's goals differ from the saved score, which is the one that counts.",
   form: {

@@ -3,6 +3,7 @@ import type { Translation } from "../translation";
 export const timeline: Translation<"timeline"> = {
   title: "タイムライン",
   empty: "得点や交代がここに順に表示されます。",
+  pressToCorrect: "行をタップすると修正できます。",
   goal: "ゴール",
   theirGoal: "{{opponent}}のゴール",
   ownGoal: "オウンゴール",
