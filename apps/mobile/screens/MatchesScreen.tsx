@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { HomeScreenOffer } from "@/features/common/HomeScreenOffer";
 import { PlanBanner } from "@/features/plan/PlanBanner";
 import { MyChildrenStrip } from "@/features/players/MyChildrenStrip";
 import { LeftDrafts } from "@/features/matches/LeftDrafts";
@@ -35,6 +36,7 @@ export function MatchesScreen(): ReactNode {
       scroll={log.length === 0}
       toolbar={
         <>
+          <HomeScreenOffer />
           <LeftDrafts />
           <MyChildrenStrip />
           {log.length > 0 && filters.fields}

@@ -6,7 +6,7 @@ export const players = Array.from(
   { length: 12 },
   (_, index) => `00000000-0000-4000-8000-${String(index).padStart(12, "0")}`,
 );
-export const kickOff = Date.UTC(2026, 4, 9, 1);
+const kickOff = Date.UTC(2026, 4, 9, 1);
 export const after = (minutes, seconds = 0) => kickOff + 1000 * (60 * minutes + seconds);
 
 let made = 0;

@@ -7,6 +7,7 @@ import Shirt from "lucide-react-native/icons/shirt";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReturnToPicking } from "@/features/photos/interrupted";
 import { useReportPurchases } from "@/features/plan/useReportPurchases";
 import { Coverable } from "@/features/shell/Coverable";
 import { t } from "@/locales";
@@ -25,6 +26,7 @@ function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
 
 export default function TabsLayout(): ReactNode {
   useReportPurchases();
+  useReturnToPicking();
   const tabs = [
     { key: "index", label: t("common.tabs.matches"), icon: Trophy },
     { key: "calendar", label: t("common.tabs.calendar"), icon: CalendarDays },

@@ -2,11 +2,12 @@ import type { PhotoFile } from "@ysr/client";
 import { confirm } from "@ysr/ui";
 import { ImageManipulator } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   type ImagePickerOptions,
+  type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
 } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { t } from "@/locales";
@@ -17,26 +18,39 @@ export type PhotoSource = "library" | "camera";
 
 const longestSide = 2048;
 
-async function isAllowed(source: PhotoSource): Promise<boolean> {
-  const ask = source === "camera" ? requestCameraPermissionsAsync : requestMediaLibraryPermissionsAsync;
-  if ((await ask()).granted) return true;
+async function offerSettings(source: PhotoSource): Promise<never[]> {
   const wantsSettings = await confirm({
     title: t(`photos.denied.${source}`),
     message: t("photos.denied.message"),
     confirmLabel: t("photos.denied.openSettings"),
   });
   if (wantsSettings) await openSettings();
-  return false;
+  return [];
 }
+
+const urisOf = ({ assets }: ImagePickerResult): string[] => (assets ?? []).map(({ uri }) => uri);
 
 /** None when the user cancels or has denied access. A browser may return more than `most`. */
 export async function pickPhotos(source: PhotoSource, most: number): Promise<string[]> {
-  if (!(await isAllowed(source))) return [];
+  // The system's picker hands over only what is chosen, so the library is never asked for.
+  if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return offerSettings(source);
   const options: ImagePickerOptions = { mediaTypes: ["images"] };
-  const { assets } = await (source === "camera"
-    ? launchCameraAsync(options)
-    : launchImageLibraryAsync({ ...options, allowsMultipleSelection: most > 1, selectionLimit: most }));
-  return (assets ?? []).map(({ uri }) => uri);
+  try {
+    return urisOf(
+      await (source === "camera"
+        ? launchCameraAsync(options)
+        : launchImageLibraryAsync({ ...options, allowsMultipleSelection: most > 1, selectionLimit: most })),
+    );
+  } catch (error) {
+    if (Reflect.get(Object(error), "code") === "ERR_USER_REJECTED_PERMISSIONS") return offerSettings(source);
+    throw error;
+  }
+}
+
+/** What was picked before Android ended the app. */
+export async function pendingPhotos(): Promise<string[]> {
+  const result = await getPendingResultAsync();
+  return result && "assets" in result ? urisOf(result) : [];
 }
 
 /** Always re-encodes, since the picker may hand over HEIC or GPS tags. Null for what is not a picture. */

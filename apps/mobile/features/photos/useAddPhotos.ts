@@ -1,11 +1,13 @@
-import { PlanLimitError, useEditor, usePlan } from "@ysr/client";
+import { PlanLimitError, useEditor, useOpenTeam, usePlan } from "@ysr/client";
 import { freeLimits, inputLimits } from "@ysr/rules";
 import { toast } from "@ysr/ui";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Platform } from "react-native";
 import { t } from "@/locales";
 import { discardPicked, photoFiles } from "@/platform/photo-files";
 import { toastError } from "../common/errors";
-import { type PhotoSource, pickPhotos, prepareUpload } from "./picker";
+import { pickingFor } from "./interrupted";
+import { pendingPhotos, type PhotoSource, pickPhotos, prepareUpload } from "./picker";
 
 interface PhotoAdder {
   onAdd: (source: PhotoSource) => Promise<void>;
@@ -17,6 +19,7 @@ interface PhotoAdder {
 /** `taken` counts the photos that the match has. */
 export function useAddPhotos(matchId: string, taken: number): PhotoAdder {
   const editor = useEditor();
+  const { preferences } = useOpenTeam();
   const isFree = usePlan() === "free";
   const [busy, setBusy] = useState(false);
   const room = inputLimits.photosPerMatch - taken;
@@ -48,10 +51,9 @@ export function useAddPhotos(matchId: string, taken: number): PhotoAdder {
     if (unreadable > 0) toast(t("photos.unreadable", { count: unreadable }), { tone: "danger" });
   }
 
-  async function add(source: PhotoSource): Promise<void> {
+  async function addFrom(picking: Promise<string[]>): Promise<void> {
     try {
-      if (roomInPlan <= 0) throw new PlanLimitError("photos");
-      const uris = await pickPhotos(source, roomInPlan);
+      const uris = await picking;
       setBusy(true);
       await queue(uris).finally(() => uris.forEach(discardPicked));
     } catch (error) {
@@ -61,5 +63,18 @@ export function useAddPhotos(matchId: string, taken: number): PhotoAdder {
     }
   }
 
-  return { onAdd: add, busy, isFull: room <= 0 };
+  async function pickNew(source: PhotoSource): Promise<string[]> {
+    if (roomInPlan <= 0) throw new PlanLimitError("photos");
+    if (Platform.OS !== "android") return pickPhotos(source, roomInPlan);
+    await preferences.set(pickingFor, matchId);
+    return pickPhotos(source, roomInPlan).finally(() => preferences.remove(pickingFor));
+  }
+
+  const addPending = useEffectEvent(() => addFrom(pendingPhotos()));
+  useEffect(() => {
+    if (preferences.get(pickingFor) === matchId)
+      preferences.remove(pickingFor).then(() => addPending(), toastError);
+  }, [preferences, matchId]);
+
+  return { onAdd: (source) => addFrom(pickNew(source)), busy, isFull: room <= 0 };
 }

@@ -17,6 +17,7 @@ import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 import { t } from "@/locales";
+import { canPaste } from "@/platform/clipboard";
 import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
 import { FormSheet } from "../common/FormSheet";
@@ -147,9 +148,11 @@ export function VideoSheet({ matchId, video, onClose }: VideoSheetProps): ReactN
             {t("videos.sites")}
           </Text>
         )}
-        <Button compact variant="secondary" icon={ClipboardPaste} alignSelf="flex-start" onPress={paste}>
-          {t("videos.paste")}
-        </Button>
+        {canPaste && (
+          <Button compact variant="secondary" icon={ClipboardPaste} alignSelf="flex-start" onPress={paste}>
+            {t("videos.paste")}
+          </Button>
+        )}
       </Column>
       {log && <KickOffFields {...{ form, match, log, periods, link }} />}
       <FormText control={control} name="title" label={t("videos.linkTitle")} />

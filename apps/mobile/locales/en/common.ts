@@ -42,6 +42,13 @@ export const common = {
     message: "The link may be old, or mistyped.",
     home: "Go to matches",
   },
+  homeScreen: {
+    title: "Add to home screen",
+    safari:
+      "In Safari, tap Share, then Add to Home Screen. Open it from there while you have a signal, and sign in once more.",
+    android: "Open the browser's menu and choose Add to Home screen.",
+    done: "Got it",
+  },
   errors: {
     offline: "Cannot reach the server. Check your connection and try again.",
     timeout: "The server took too long to answer. Try again.",

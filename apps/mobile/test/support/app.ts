@@ -46,7 +46,7 @@ export const press = (name, role = "button") =>
  */
 export async function openApp(
   url = "/",
-  { team = aTeam(), records = [], answers = {}, drafts = {}, signedIn = true } = {},
+  { team = aTeam(), records = [], answers = {}, drafts = {}, preferences = {}, signedIn = true } = {},
 ) {
   let secret = null;
   const table = {
@@ -75,6 +75,7 @@ export async function openApp(
     const { selected } = earlier.account.state.getState();
     await selected.sync();
     for (const [name, draft] of Object.entries(drafts)) await selected.drafts.set(name, draft);
+    for (const [name, value] of Object.entries(preferences)) await selected.preferences.set(name, value);
     earlier.stop();
   }
 

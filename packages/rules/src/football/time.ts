@@ -20,12 +20,24 @@ interface Zone {
 
 const zones = new Map<string, Zone>();
 
+/** Zones that an old phone's table lacks, each with an older one that keeps the same time today. */
+const olderZones: Partial<Record<string, string>> = {
+  "Europe/Kyiv": "Europe/Kiev",
+  "America/Nuuk": "America/Godthab",
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "America/Punta_Arenas",
+  "Asia/Qostanay": "Asia/Almaty",
+  "Asia/Yangon": "Asia/Rangoon",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
 function zoneNamed(timeZone: string): Zone {
   let zone = zones.get(timeZone);
   if (!zone) {
     const digits = "2-digit";
     const format = new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      // For a zone that it knows by no name, the device's own is the likeliest to agree.
+      timeZone: [timeZone, olderZones[timeZone]].find((name) => name && knownAs(name)),
       hourCycle: "h23",
       year: "numeric",
       month: digits,
@@ -40,15 +52,19 @@ function zoneNamed(timeZone: string): Zone {
   return zone;
 }
 
+function knownAs(timeZone: string): string | null {
+  try {
+    return new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
 /** The zone's name as the time-zone database spells it, or null when there is no such zone. */
 export function canonicalTimeZone(typed: string): string | null {
   // Some engines take a bare offset as a zone, but a phone's does not.
   if (!/^[A-Za-z]/.test(typed)) return null;
-  try {
-    return new Intl.DateTimeFormat("en-US", { timeZone: typed }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
+  return knownAs(typed) ?? (Object.hasOwn(olderZones, typed) ? typed : null);
 }
 
 function measureOffset(zone: Zone, at: number): number {

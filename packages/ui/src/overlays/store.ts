@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 import { create } from "zustand";
 import type { NoticeTone } from "../display/states";
 
@@ -29,6 +29,8 @@ export const usePrompts = create<PromptState>(() => ({ questions: [], toast: nul
 
 /** Asks in a dialog. Dismissing it counts as no. */
 export function confirm(question: Question): Promise<boolean> {
+  // A phone's keyboard would stay open over the answers. A browser closes it when the dialog takes the focus.
+  if (Platform.OS !== "web") Keyboard.dismiss();
   return new Promise((resolve) => {
     const asked = {
       ...question,

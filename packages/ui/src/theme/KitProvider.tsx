@@ -1,7 +1,7 @@
-import { TamaguiProvider } from "@tamagui/core";
+import { isWeb, TamaguiProvider } from "@tamagui/core";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "../layout/stacks";
 import { Prompts } from "../overlays/Prompts";
 import { TapShield } from "../overlays/TapShield";
@@ -10,7 +10,12 @@ import { type KitLabels, LabelsContext, PaletteContext, WindowInsetsContext } fr
 import { palettes } from "./palette";
 import "./web.css";
 
-export function KitProvider({ labels, children }: { labels: KitLabels; children: ReactNode }): ReactNode {
+interface KitProps {
+  labels: KitLabels;
+  children: ReactNode;
+}
+
+function Themed({ labels, children }: KitProps): ReactNode {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const insets = useSafeAreaInsets();
   return (
@@ -29,4 +34,10 @@ export function KitProvider({ labels, children }: { labels: KitLabels; children:
       </PaletteContext>
     </TamaguiProvider>
   );
+}
+
+/** The router gives the web no insets, so there the library's own provider reads them from CSS. */
+export function KitProvider(props: KitProps): ReactNode {
+  const themed = <Themed {...props} />;
+  return isWeb ? <SafeAreaProvider>{themed}</SafeAreaProvider> : themed;
 }
