@@ -9,6 +9,7 @@ import { t } from "@/locales";
 import { shareWorkbook } from "@/platform/share-workbook";
 import { type CsvRow, shareCsv } from "./csv";
 import { errorMessage } from "./errors";
+import { fileNameOf } from "./file-name";
 
 const icons = { xlsx: FileSpreadsheet, csv: FileText };
 
@@ -25,8 +26,7 @@ export function ExportSheet({ fileName, makeRows, onClose }: ExportSheetProps): 
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(format: keyof typeof icons) {
       if (format === "csv") return shareCsv(fileName, makeRows());
-      const safeName = fileName.replace(/[^\p{L}\p{N}]+/gu, "-");
-      return shareWorkbook(`${safeName}.xlsx`, await makeWorkbook(api, makeRows()));
+      return shareWorkbook(`${fileNameOf(fileName)}.xlsx`, await makeWorkbook(api, makeRows()));
     },
   });
   return (
