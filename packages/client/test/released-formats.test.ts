@@ -9,16 +9,23 @@ import { openSqliteStore } from "./support/sqlite";
 const club = clubForFile();
 const fixtures = join(import.meta.dir, "fixtures");
 
-test.each(readdirSync(fixtures))(
-  "what version %s stored opens whole, and its unsent edits arrive",
-  async (version) => {
+// A `device-of-VERSION` store was filled by that older app from the newer server.
+const stores = readdirSync(fixtures).flatMap((version) =>
+  readdirSync(join(fixtures, version))
+    .filter((name) => name.startsWith("device"))
+    .map((name) => [version, name]),
+);
+
+test.each(stores)(
+  "what version %s stored opens whole with %s, and its unsent edits arrive",
+  async (version, storeName) => {
     const { login, teamId, records } = await Bun.file(join(fixtures, version, "expected.json")).json();
     let deviceFile;
     await club.server.restart((dataDir) => {
       rmSync(dataDir, { recursive: true });
       cpSync(join(fixtures, version, "server"), dataDir, { recursive: true });
       deviceFile = join(dataDir, "device.sqlite");
-      cpSync(join(fixtures, version, "device.sqlite"), deviceFile);
+      cpSync(join(fixtures, version, storeName), deviceFile);
     });
 
     const fresh = await club.device();
