@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: "single", favicon: icon },
+  experiments: { chunking: { mode: "granular" } },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],

@@ -5,11 +5,6 @@ const FIRST_SCREEN_MS = 1000;
 
 let preloading: ReturnType<typeof setTimeout> | undefined;
 
-/** A screen that fails to arrive now is asked for again when it is opened. */
-async function preload(files: string[]): Promise<void> {
-  await Promise.allSettled(files.map((file) => routes(file)));
-}
-
 /** Browsers offer service workers only over https and on localhost. */
 async function keepForOffline(): Promise<void> {
   if (__DEV__ || !("serviceWorker" in navigator)) return;
@@ -17,15 +12,11 @@ async function keepForOffline(): Promise<void> {
   await Promise.allSettled([navigator.serviceWorker.register("/sw.js"), navigator.storage.persist()]);
 }
 
-/** Fetches the Matches tab while the device's store is being read, and not after. */
-export function preloadFirstScreen(): void {
-  void preload(["./_layout.tsx", "./(tabs)/_layout.tsx", "./(tabs)/index.tsx"]);
-}
-
 /** Fetches the rest and the chart, so that they open at once and still open when the signal goes. */
 export function preloadOtherScreens(): void {
   preloading ??= setTimeout(async () => {
-    await preload(routes.keys());
+    // A screen that fails to arrive now is asked for again when it is opened.
+    await Promise.allSettled(routes.keys().map((file) => routes(file)));
     await Promise.allSettled([import("@/features/charts/Bars"), keepForOffline()]);
   }, FIRST_SCREEN_MS);
 }

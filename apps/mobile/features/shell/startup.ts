@@ -2,7 +2,6 @@ import { Client } from "@ysr/client";
 import { loadLanguage } from "@/locales";
 import { devicePlatform } from "@/platform/device";
 import { loadFonts } from "@/platform/fonts";
-import { preloadFirstScreen } from "@/platform/preload-screens";
 
 export interface Startup {
   client: Client;
@@ -14,7 +13,6 @@ let early: Startup | undefined;
 
 function start(): Startup {
   const client = new Client(devicePlatform());
-  preloadFirstScreen();
   return { client, ready: Promise.all([client.start(), loadFonts(), loadLanguage()]) };
 }
 
