@@ -1,6 +1,6 @@
 import type { Change, ChangePage, SocketMessage } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
-import type { Cursor } from "../copy/stored-copy";
+import { type Cursor, cursorAfter } from "../copy/stored-copy";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
@@ -8,6 +8,7 @@ import { TeamSocket } from "./socket";
 import { sharedRuns } from "./turns";
 
 const pollMs = 3000;
+const gatherMs = 50;
 
 export interface FollowerParts {
   platform: Platform;
@@ -34,6 +35,11 @@ export class Follower {
   private stopped = false;
   private poll: ReturnType<typeof setTimeout> | undefined;
   private readonly run = sharedRuns(() => this.follow());
+  /** The first change is stored at once. The rest of a burst, as from an import, share a few writes to the disk. */
+  private readonly runGathered = sharedRuns(async () => {
+    await this.run().catch(keptAsFailure);
+    await new Promise((resolve) => setTimeout(resolve, gatherMs));
+  });
 
   constructor(private readonly parts: FollowerParts) {
     this.socket = new TeamSocket(parts.platform, parts.teamId, parts.token, {
@@ -67,7 +73,7 @@ export class Follower {
   private receive(message: SocketMessage): void {
     if (!("epoch" in message)) {
       this.pushed.push(message);
-      this.run().catch(keptAsFailure);
+      void this.runGathered();
       return;
     }
     const { cursor } = this.parts.copy;
@@ -114,32 +120,46 @@ export class Follower {
   }
 
   private async followFeed(): Promise<void> {
-    const { api, copy, teamId } = this.parts;
-    for (let since = copy.cursor?.revision ?? 0; ;) {
-      const askedAt = Date.now();
-      const page = await api<ChangePage>(
-        "GET",
-        `/teams/${teamId}/changes?clock=1&${positionQuery(copy.cursor, since)}`,
-      );
+    const { copy } = this.parts;
+    let since = copy.cursor?.revision ?? 0;
+    for (let asked = this.askFeed(copy.cursor, since); ;) {
+      const page = await asked;
       if (this.stopped) return;
-      await this.parts.onServerTime(page.now, askedAt);
       // A new epoch empties the copy, and a read of the store that is under way would bring old records back.
       if (page.epoch !== copy.cursor?.epoch) await copy.whenRead();
       if (this.stopped) return;
       if (since > 0 && page.epoch !== copy.cursor?.epoch) {
         since = 0;
+        asked = this.askFeed(copy.cursor, since);
         continue;
+      }
+      const isLast = page.revision >= page.latest;
+      if (!isLast) {
+        // The next page travels while this one is stored. Its failure is met when it is awaited.
+        asked = this.askFeed(cursorAfter(page, copy.cursor), page.revision);
+        asked.catch(() => {});
       }
       await copy.follow(since, page);
       await copy.markLost(false);
       this.latest = page.latest;
-      if (page.revision >= page.latest) break;
+      if (isLast) break;
       since = page.revision;
       this.parts.onChange();
     }
     const wasFailing = this.failure !== null;
     this.failure = null;
     if (wasFailing) this.parts.onReconnected();
+  }
+
+  private async askFeed(cursor: Cursor | undefined, since: number): Promise<ChangePage> {
+    const { api, teamId } = this.parts;
+    const askedAt = Date.now();
+    const page = await api<ChangePage>(
+      "GET",
+      `/teams/${teamId}/changes?clock=1&${positionQuery(cursor, since)}`,
+    );
+    if (!this.stopped) await this.parts.onServerTime(page.now, askedAt);
+    return page;
   }
 
   private schedulePoll(): void {
