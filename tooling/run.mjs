@@ -44,6 +44,7 @@ export function pnpm(...args) {
 }
 
 export function install() {
+  console.log("Installing the dependencies.");
   return pnpm("install", "--frozen-lockfile");
 }
 

@@ -35,10 +35,12 @@ export async function buildWeb({ quick = false } = {}) {
     console.log("The web app is up to date.");
     return;
   }
+  console.log("Building the web app. This takes a few minutes the first time.");
   await run("expo", ["export", "--platform", "web"], {
     cwd: appFolder,
     env: quick ? {} : { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" },
   });
+  console.log("Preparing its files for offline use.");
   await writeServiceWorker(dist);
   if (!quick) await precompress(dist);
   writeFileSync(stampFile, stamp);
