@@ -26,15 +26,48 @@
         display: flex;
         flex-direction: column;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        padding: env(safe-area-inset-top) max(18px, 50% - 322px) 0;
+        background: inherit;
+        color: #211f18;
+        font:
+          700 22px/64px system-ui,
+          sans-serif;
+      }
+      #splash div {
+        height: 84px;
+        margin-bottom: 13px;
+        border-radius: 16px;
+        background: #938c7620;
+      }
+      #splash::after {
+        content: "";
+        position: absolute;
+        inset: auto 0 0;
+        height: calc(60px + env(safe-area-inset-bottom));
+        border-top: 1px solid #938c7640;
+        background: inherit;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f0e0b;
+        }
+        #splash {
+          color: #f0efea;
         }
       }
     </style>
   </head>
   <body>
-    <noscript>Youth Soccer Record needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="splash">
+      Youth Soccer Record
+      <noscript>needs JavaScript.</noscript>
+      <div></div>
+      <div></div>
+      <div></div>
+    </div>
   </body>
 </html>

@@ -1,8 +1,9 @@
 import { type KitLabels, KitProvider, useColors } from "@ysr/ui";
-import { DefaultTheme, SplashScreen, ThemeProvider } from "expo-router";
+import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { t } from "@/locales";
+import { hideSplash } from "@/platform/splash";
 
 function kitLabels(): KitLabels {
   return {
@@ -23,7 +24,7 @@ function NavigationTheme({ children }: { children: ReactNode }): ReactNode {
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const labels = useMemo(() => kitLabels(), []);
-  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => hideSplash(), []);
   return (
     <KitProvider labels={labels}>
       <StatusBar style="auto" />
