@@ -53,13 +53,21 @@ function requireKnown(sent: Sent): Kind {
   throw refusal(400, "server_outdated", "This server does not know a kind, action or field of this write");
 }
 
-async function requireCurrent({ trx, team }: TeamWrite, kind: Kind, sent: Sent): Promise<void> {
+/** `deletedFirst` are the ids that earlier writes of the request delete, which the sender no longer sees. */
+async function requireCurrent(
+  { trx, team }: TeamWrite,
+  kind: Kind,
+  sent: Sent,
+  deletedFirst: ReadonlySet<string>,
+): Promise<void> {
   const { id, action, updatedAt, versionsUnder } = sent;
   if (action === "restore" || (action === "delete" && !versionsUnder)) return;
   const current = await findRecord(trx, kind, team.id, id);
   if (!current) return;
   const under = versionsUnder ? await listUnder(trx, kind, id) : [];
-  const isUnseen = under.some(({ record }) => record.updatedAt !== versionsUnder?.[record.id]);
+  const isUnseen = under.some(
+    ({ record }) => !deletedFirst.has(record.id) && record.updatedAt !== versionsUnder?.[record.id],
+  );
   if (isUnseen || current.updatedAt !== updatedAt) throw stale(current);
 }
 
@@ -107,6 +115,7 @@ export function saveSeveral(parts: Parts, caller: TeamCaller, input: unknown): P
   async function saveAll(write: TeamWrite): Promise<Receipt> {
     const saved: string[] = [];
     const fresh: [Sent, Kind][] = [];
+    const deleted = new Set<string>();
     // Versions are checked before anything changes, so that a write is never stale for an earlier one of the request.
     for (const sent of writes) {
       await naming(sent, async () => {
@@ -118,8 +127,10 @@ export function saveSeveral(parts: Parts, caller: TeamCaller, input: unknown): P
         }
         saved.push(sent.key);
         if ((await claimKey(write.trx, keyed, sent.id)) !== undefined) return;
-        await requireCurrent(write, kind, sent);
+        await requireCurrent(write, kind, sent, deleted);
         fresh.push([sent, kind]);
+        if (sent.action === "delete") deleted.add(sent.id);
+        if (sent.action === "restore") deleted.delete(sent.id);
       });
     }
     for (const [sent, kind] of fresh) {
