@@ -2,6 +2,9 @@ import * as z from "zod";
 import * as field from "../input/fields";
 import { say } from "../input/fields";
 import { inputLimits } from "../input/limits";
+import { sameValue } from "../input/same-value";
+import { isPeriod } from "../live/clock";
+import type { Edit } from "../sync/kind-rules";
 import { parseVideoLink } from "../video/link";
 import type { Stored } from "./stored";
 
@@ -29,5 +32,25 @@ export const videoSchema = z.object({
     .transform((kickOffs) => kickOffs ?? []),
 });
 
+type KickOff = z.output<typeof kickOffSchema>;
 export type VideoFields = z.output<typeof videoSchema>;
 export interface Video extends VideoFields, Stored {}
+
+/** Each period's kick-off merges on its own. */
+export function mergeVideoEdit(
+  { seen, changes }: Edit<VideoFields>,
+  current: VideoFields,
+): Partial<VideoFields> {
+  const ours = changes.kickOffs;
+  if (!ours || sameValue(seen.kickOffs, current.kickOffs)) return changes;
+  const isEdited = (kickOff: KickOff): boolean =>
+    secondsOf(kickOff, ours) !== secondsOf(kickOff, seen.kickOffs);
+  const kickOffs = [...ours.filter(isEdited), ...current.kickOffs.filter((one) => !isEdited(one))].sort(
+    (a, b) => Number(a.extraTime) - Number(b.extraTime) || a.period - b.period,
+  );
+  return { ...changes, kickOffs };
+}
+
+function secondsOf(period: KickOff, kickOffs: readonly KickOff[]): number | undefined {
+  return kickOffs.find((one) => isPeriod(one, period))?.seconds;
+}

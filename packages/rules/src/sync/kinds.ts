@@ -9,7 +9,7 @@ import { photoSchema } from "../records/photo";
 import { clubHistorySchema, playerSchema, trainingCentreSchema } from "../records/player";
 import { matchIdOfStat, mergeStatEdit, statId, statSchema } from "../records/stat";
 import { venueSchema } from "../records/venue";
-import { videoSchema } from "../records/video";
+import { mergeVideoEdit, videoSchema } from "../records/video";
 import type { FieldName, Fields, Kind, KindRules, ParentKind } from "./kind-rules";
 
 /** The registry. A kind comes after those that it points to. */
@@ -53,6 +53,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     schema: videoSchema,
     nameOf: ({ title, url }) => title ?? url,
     parents: ["match"],
+    merge: mergeVideoEdit,
     checkAmong({ url }, others) {
       if (others.some((other) => other.url === url)) return { url: "linkAlreadyAdded" };
       return others.length >= inputLimits.videosPerMatch ? { url: "tooManyLinks" } : null;
