@@ -289,3 +289,54 @@ test("a team has one import at a time, and one that a dead server left is taken 
   expect(again.added).toEqual(saved.added);
   expect(await team.counts()).toEqual([4, 4, 3, 4]);
 });
+
+test("a calendar's time is read in its zone, or skipped when that is not known", async () => {
+  const india = ["BEGIN:STANDARD", "DTSTART:16010101T000000", "TZOFFSETFROM:+0530", "TZOFFSETTO:+0530"];
+  const zone = (name) => ["BEGIN:VTIMEZONE", `TZID:${name}`, ...india, "END:STANDARD", "END:VTIMEZONE"];
+  const readAs = {
+    "Europe/London": "17:30",
+    "China Standard Time": "10:30",
+    "GMT-4": "22:30",
+    '"(UTC+05:30) Somewhere"': "13:00",
+    "Club time": "13:00",
+    "Customized Time Zone 1": "13:00",
+    '"tzone://Microsoft/Custom"': "13:00",
+    "tzone://Microsoft/Utc": "18:30",
+  };
+  const unknown = ["Mars/Base", "BST", "Customized Time Zone", "GMT +0100 (Standard) / GMT +0200 (Daylight)"];
+  const events = [...Object.keys(readAs), ...unknown].flatMap((name, index) => [
+    "BEGIN:VEVENT",
+    `UID:event${index}`,
+    `DTSTART;TZID=${name}:20260412T093000`,
+    `SUMMARY:vs Team ${"ABCDEFGHIJKL"[index]}`,
+    "END:VEVENT",
+  ]);
+  const zones = ["Club time", "Customized Time Zone 1", "tzone://Microsoft/Custom"].flatMap(zone);
+  const team = await importingTeam();
+  const preview = async (lines) =>
+    (await team.preview(["BEGIN:VCALENDAR", ...lines, "END:VCALENDAR"].join("\r\n"))).body;
+
+  const { matches, skipped } = await preview([...zones, ...events]);
+  expect(matches.map(({ time }) => time)).toEqual(Object.values(readAs));
+  expect(skipped.map(({ reason }) => reason)).toEqual(unknown.map(() => "zoneUnknown"));
+  expect(await preview(events.slice(-5))).toMatchObject({
+    matches: [],
+    skipped: [{ reason: "zoneUnknown" }],
+  });
+});
+
+test("Undo leaves a match in the bin its imported scorer and venue", async () => {
+  const team = await importingTeam();
+  const { body: saved } = await team.run(season);
+  const [[player], [venue]] = [await team.list("players"), await team.list("venues")];
+  const match = await team.add("matches", { goalsFor: 1, goalsAgainst: 0, venueId: venue.id });
+  await team.putStats(match, [{ playerId: player.id, goals: 1 }]);
+  await team.remove("matches", match);
+
+  await team.undo(saved);
+  expect(await team.counts()).toEqual([0, 0, 0, 0]);
+  const restored = await team.api.ok("POST", `${team.at}/bin/${match.id}/restore`);
+  expect(restored.venueId).toBe(venue.id);
+  expect(await team.list("stats")).toMatchObject([{ playerId: player.id, goals: 1 }]);
+  expect(await team.list("bin")).toEqual([]);
+});

@@ -99,6 +99,7 @@ export const importTexts = {
     noDate: "No date",
     dateUnreadable: "The date cannot be read",
     dateImpossible: "There is no such date",
+    zoneUnknown: "Its time zone is not known",
     weekdayDiffers: "The weekday does not fit the date",
     scoreUnreadable: "The score cannot be read",
     resultDiffers: "The result does not fit the score",

@@ -98,6 +98,7 @@ export const importTexts: Translated<typeof english> = {
     noDate: "日付がありません",
     dateUnreadable: "日付を読み取れません",
     dateImpossible: "存在しない日付です",
+    zoneUnknown: "タイムゾーンを判別できません",
     weekdayDiffers: "曜日が日付と合いません",
     scoreUnreadable: "スコアを読み取れません",
     resultDiffers: "勝敗がスコアと合いません",

@@ -5,6 +5,8 @@ import { collapseSpaces, plainText } from "../input/text";
 export interface DateCell {
   day: string | null;
   time: string | null;
+  /** A calendar gave them in a time zone that is not known, so both may be wrong. */
+  isZoneUnknown?: boolean;
 }
 
 export type Cell = string | DateCell;

@@ -97,6 +97,7 @@ export type SkipReason =
   | "noDate"
   | "dateUnreadable"
   | "dateImpossible"
+  | "zoneUnknown"
   | "weekdayDiffers"
   | "scoreUnreadable"
   | "resultDiffers"

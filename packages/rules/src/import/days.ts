@@ -78,7 +78,8 @@ export function readDays(tables: readonly Table[], team: TeamFacts, asking: Aski
   for (const [row, cell] of tables.flatMap(({ rows }) => dateCells(rows))) {
     const text = textOf(cell);
     const written = text ? readDate(cell, team.timeZone) : null;
-    if (written) found.set(row, { text, written, isDateCell: typeof row.cell("date") === "object" });
+    if (typeof cell === "object" && cell.isZoneUnknown) byRow.set(row, { fault: "zoneUnknown" });
+    else if (written) found.set(row, { text, written, isDateCell: typeof row.cell("date") === "object" });
     else if (text) byRow.set(row, { fault: "dateUnreadable" });
   }
 

@@ -97,6 +97,16 @@ export async function fillInBin(db: Db, ids: string[], field: string, value: str
   }
 }
 
+/** Whether a record in the bin points to this one, and would bring it back if it were restored. */
+export async function isNeededInBin({ trx, team }: TeamWrite, id: string): Promise<boolean> {
+  const naming = trx
+    .selectFrom("binRecords")
+    .select("id")
+    .where("teamId", "=", team.id)
+    .where("record", "like", `%${id}%`);
+  return (await naming.limit(1).executeTakeFirst()) !== undefined;
+}
+
 export async function isFileInBin(db: Db, storagePath: string): Promise<boolean> {
   const found = db.selectFrom("binRecords").select("id").where("storagePath", "=", storagePath);
   return (await found.executeTakeFirst()) !== undefined;

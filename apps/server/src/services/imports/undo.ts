@@ -16,8 +16,10 @@ import { findRecord, inGroups, listRecords } from "../../database/records";
 import type { Db } from "../../database/tables";
 import { notFound } from "../../errors";
 import type { Parts } from "../../parts";
+import { isNeededInBin } from "../bin/entries";
 import { eraseFromBin } from "../bin/erase";
 import { behaviours } from "../records/by-kind";
+import { applyRemoval } from "../records/write";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, transact, writeAsMember } from "../write-path";
 import { advance, type Entry, findImport, oldestUndoable, requireNoneRunning, summaryOf } from "./ledger";
@@ -94,23 +96,30 @@ async function undoRecords<K extends Kind>(
       if (parent && (!parent.before || record.updatedAt >= parent.version)) kept.add(parent.id);
     }
   }
+  const binned = new Set<string>();
+  const { isInUse, release } = behaviours[kind] ?? {};
   for (const record of records) {
-    if (kept.has(record.id) || entries.get(record.id)?.before) continue;
-    if (await behaviours[kind]?.isInUse?.(write, record.id)) kept.add(record.id);
-    else await behaviours[kind]?.release?.(write, record);
+    if (!isInUse || kept.has(record.id) || entries.get(record.id)?.before) continue;
+    if (await isInUse(write, record.id)) kept.add(record.id);
+    else if (await isNeededInBin(write, record.id)) {
+      // A match that is restored must find its players and its venue.
+      await applyRemoval(write, kind, record);
+      binned.add(record.id);
+    } else await release?.(write, record);
   }
+  const isLeft = (recordId: string): boolean => kept.has(recordId) || binned.has(recordId);
 
   for (const [child, children] of under)
     await revert(
       write,
       child,
-      children.filter((record) => !kept.has(parentIdOf(child, record))),
+      children.filter((record) => !isLeft(parentIdOf(child, record))),
       entries,
     );
   const deleted = await revert(
     write,
     kind,
-    records.filter((record) => !kept.has(record.id)),
+    records.filter((record) => !isLeft(record.id)),
     entries,
   );
   for (const gone of deleted) await eraseFromBin(write, gone);
