@@ -108,6 +108,21 @@ test("a lower score drops unnamed goals first, and says whose goal goes", () => 
   expect([lowered.moments.length, tally(lowered), tally(lowered, "assists")]).toEqual([1, { [aoi]: 1 }, {}]);
 });
 
+test.each([
+  ["for", "goalsFor"],
+  ["against", "goalsAgainst"],
+])("a lower score keeps a pinned goal %s us while it can, and then asks", (side, figure) => {
+  const score = (count) => ({ ...scoreOf(0), [figure]: count });
+  const pinned = goal(null, { side, place: 2, videoId: players[11], videoSeconds: 7 });
+  const state = stored(score(2), { moments: [pinned] });
+  expect(changesOf(state, score(1), null)).toMatchObject({
+    change: [{ to: { place: 1 } }],
+    remove: [],
+    lost: [],
+  });
+  expect(changesOf(state, score(0), null)).toMatchObject({ remove: [pinned], lost: [{ playerId: null }] });
+});
+
 test("a cleared score, and a save that leaves our goals alone, change no row", () => {
   const state = stored(scoreOf(1), { rows: [row(aoi, { goals: 3 })] });
   for (const score of [{}, { ...scoreOf(1), goalsAgainst: 4 }, scoreOf(2)])

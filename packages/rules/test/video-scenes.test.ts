@@ -122,6 +122,11 @@ test("the result's goals that the log lacks take the free places, and never outn
   expect(summary([goal(null, { place: 4 })], { goalsFor: 1, goalsAgainst: 0 })).toEqual([
     ["for 4", 1, false],
   ]);
+  expect(summary([goal(null, { place: 2, extraTime: true })], result).slice(0, 3)).toEqual([
+    ["for 1", 0, false],
+    ["for 2", 1, true],
+    ["for 3", 0, false],
+  ]);
   expect(summary([], { status: "walkoverWin" })).toEqual([]);
 });
 

@@ -145,7 +145,7 @@ export const matches: Translation<"matches"> = {
     minutes: "{{name}}の試合時間に収まらない記録: 出場{{before}}分が{{after}}分になります",
     goals_other: "{{name}}の{{count}}得点",
     ownGoals_other: "オウンゴール{{count}}点",
-    unnamedGoals_other: "{{count}}得点分の時間やアシスト",
+    unnamedGoals_other: "{{count}}得点分の時間、アシスト、動画のピン",
     scorers: "入力した得点者（記録にはファミリープランが必要です）",
     fall: "出場時間 {{before}}分 → {{after}}分",
     readOnly: "選手の出場時間が削られます。出場時間はファミリープランでないと変更できません。",

@@ -36,8 +36,10 @@ export async function planScoreSave(
   const { copy } = team;
   const match = copy.table("match").view().get(save.id) ?? save.from ?? unplayed(team.id, save);
   const after = { ...match, ...merged };
-  const keepsOurGoals = match.goalsFor === after.goalsFor && match.etFor === after.etFor;
-  if (save.from && (entered || !keepsOurGoals)) await copy.whenRead();
+  const keepsGoals = (["goalsFor", "etFor", "goalsAgainst", "etAgainst"] as const).every(
+    (name) => match[name] === after[name],
+  );
+  if (save.from && (entered || !keepsGoals)) await copy.whenRead();
   const moments = copy.table("moment").view().under(match.id);
   const rows = copy.table("stat").view().under(match.id);
   const log = readLiveLog(match, moments);
@@ -51,7 +53,7 @@ export async function planScoreSave(
     log.confirmations.length > 0 &&
     log.periods.length > 0 &&
     !disagreementOf(log, match, rows) &&
-    (keepsOurGoals || scoreAgrees(edited, after));
+    (keepsGoals || scoreAgrees(edited, after));
   const saves = [
     save,
     ...writes.saves,

@@ -1,6 +1,6 @@
 import type { ResultFields } from "../records/match";
 import type { StatFields } from "../records/stat";
-import type { LiveGoal, Scorer } from "./goals";
+import type { LiveGoal, Scorer, Side } from "./goals";
 
 export interface Credit extends Scorer {
   assistId: string | null;
@@ -10,6 +10,8 @@ export const noCredit: Credit = { playerId: null, ownGoal: false, assistId: null
 
 export type OurScore = Pick<ResultFields, "goalsFor" | "etFor">;
 
+export type BothScores = OurScore & Pick<ResultFields, "goalsAgainst" | "etAgainst">;
+
 /** All that is stored about who scored for us in a match. */
 export interface KnownGoals {
   score: OurScore;
@@ -18,7 +20,7 @@ export interface KnownGoals {
   rows: readonly StatFields[];
 }
 
-/** One of our goals in a score. */
+/** One goal in a score. */
 export interface GoalSlot extends Credit {
   /** Its stage and its turn in it, which stay the same when the other stage's score changes. */
   key: string;
@@ -61,15 +63,14 @@ export function creditedTo<Slot extends Credit>(slot: Slot, { playerId, ownGoal 
 }
 
 /** Tapped goals hold the first places, and entries follow in the order of the score: regulation, then extra time. */
-function loggedSlots({ score, goals }: KnownGoals, typed: OurScore): GoalSlot[] {
-  const ours = goals.filter(({ side }) => side === "for");
-  const tappedInExtraTime = ours.filter((goal) => isTapped(goal) && goal.extraTime).length;
-  const tappedBefore = ours.filter(isTapped).length - tappedInExtraTime;
+function loggedSlots(ofSide: readonly LiveGoal[], score: OurScore, typed: OurScore): GoalSlot[] {
+  const tappedInExtraTime = ofSide.filter((goal) => isTapped(goal) && goal.extraTime).length;
+  const tappedBefore = ofSide.filter(isTapped).length - tappedInExtraTime;
 
   return [false, true].flatMap((extraTime) => {
     const firstPlace = ({ goalsFor }: OurScore): number =>
       1 + (extraTime ? Math.max(goalsFor ?? 0, tappedBefore) : tappedInExtraTime);
-    const inStage = ours.filter((goal) => goal.extraTime === extraTime);
+    const inStage = ofSide.filter((goal) => goal.extraTime === extraTime);
     const entered = inStage.filter((goal) => !isTapped(goal)).sort((a, b) => a.place - b.place);
     const waiting = [...inStage.filter(isTapped), ...entered];
     const count = (extraTime ? typed.etFor : typed.goalsFor) ?? 0;
@@ -89,12 +90,43 @@ function loggedSlots({ score, goals }: KnownGoals, typed: OurScore): GoalSlot[] 
   });
 }
 
+function goalsOf(side: Side, goals: readonly LiveGoal[]): LiveGoal[] {
+  return goals.filter((goal) => goal.side === side);
+}
+
+function seenFrom(side: Side, score: BothScores): OurScore {
+  return side === "for" ? score : { goalsFor: score.goalsAgainst, etFor: score.etAgainst };
+}
+
+/** One side's goals in the `typed` score, as the log alone has them. */
+export function slotsOfSide(
+  side: Side,
+  goals: readonly LiveGoal[],
+  stored: BothScores,
+  typed: BothScores,
+): GoalSlot[] {
+  return loggedSlots(goalsOf(side, goals), seenFrom(side, stored), seenFrom(side, typed));
+}
+
+/** The goals of the stored score that the log lacks. */
+export function unloggedSlots(side: Side, goals: readonly LiveGoal[], score: BothScores): GoalSlot[] {
+  const slots = slotsOfSide(side, goals, score, score);
+  const taken = new Set(goalsOf(side, goals).map(({ place }) => place));
+  const lacking = slots.filter(({ goal }) => !goal).slice(0, Math.max(0, slots.length - taken.size));
+  // A score that was changed without the form leaves entries at their old places.
+  for (const slot of lacking) {
+    while (taken.has(slot.place)) slot.place += 1;
+    taken.add(slot.place);
+  }
+  return lacking;
+}
+
 /**
  * Our goals in the `typed` score, each once. The log names them first. Goals that only the rows have then go to the
  * unnamed ones, and after that replace names that the rows do not bear out.
  */
 export function goalSlots(known: KnownGoals, typed: OurScore): GoalSlot[] {
-  const slots = loggedSlots(known, typed);
+  const slots = loggedSlots(goalsOf("for", known.goals), known.score, typed);
   const onlyInRows = scorersInRows(known.rows);
   const onlyInLog = slots.filter((slot) => slot.playerId !== null && !takeFrom(onlyInRows, slot));
   const open = [...slots.filter((slot) => !isNamed(slot)), ...onlyInLog];

@@ -8,6 +8,7 @@ import { type LogEdit, type MomentChange, type NewMoment, parseMinute } from "./
 import { type RowChange, rowChanges } from "./full-time";
 import {
   assistsBy,
+  type BothScores,
   type Credit,
   creditedTo,
   type GoalSlot,
@@ -20,9 +21,10 @@ import {
   noCredit,
   type OurScore,
   scorersInRows,
+  slotsOfSide,
   takeFrom,
 } from "./goal-slots";
-import type { LiveGoal, Scorer } from "./goals";
+import type { LiveGoal, Scorer, Side } from "./goals";
 
 interface GoalEntry extends Credit {
   /** Whom the goal showed before. */
@@ -141,12 +143,26 @@ export function looseAssists({ goals, rows }: KnownGoals, shown: readonly Credit
   });
 }
 
-/**
- * What saving the score form changes besides the match. Rows get whole values, so two people who name the same
- * scorers write the same thing. A goal that was tapped live is never removed here: only the timeline knows which.
- */
-export function scorerChanges(
-  stored: { match: Match; goals: readonly LiveGoal[]; rows: readonly Stat[] },
+interface StoredGoals {
+  match: Match;
+  goals: readonly LiveGoal[];
+  rows: readonly Stat[];
+}
+
+/** A goal that was tapped live is never removed here: only the timeline knows which. */
+function droppedGoals(side: Side, goals: readonly LiveGoal[], slots: readonly GoalSlot[]): LiveGoal[] {
+  return goals.filter(
+    (goal) => goal.side === side && !isTapped(goal) && !slots.some((one) => one.goal === goal),
+  );
+}
+
+function hasDetails({ ownGoal, assistId, time, taps }: LiveGoal): boolean {
+  return Boolean(ownGoal || assistId || time) || taps.some(({ videoId }) => videoId !== null);
+}
+
+/** Rows get whole values, so two people who name the same scorers write the same thing. */
+function ourChanges(
+  stored: StoredGoals,
   saved: LiveMatch & OurScore,
   entered: EnteredScorers | null,
 ): ScorerChanges {
@@ -158,9 +174,7 @@ export function scorerChanges(
   if (saved.goalsFor === null || (entries.length === 0 && rises.every((rise) => rise === 0)))
     return { add: [], change: [], remove: [], rows: [], lost: [] };
 
-  const dropped = goals.filter(
-    (goal) => goal.side === "for" && !isTapped(goal) && !shown.some((one) => one.goal === goal),
-  );
+  const dropped = droppedGoals("for", goals, shown);
   // Rows may hold more goals than the score. Entering or raising it is no reason to cut them.
   const cuts = entries.length > 0 || dropped.length > 0 || rises.some((rise) => rise < 0);
   const loose = looseAssists(known, shown);
@@ -179,7 +193,27 @@ export function scorerChanges(
     })),
     lost: [
       ...unplaced.map((scorer) => ({ ...scorer, assistId: null })),
-      ...dropped.filter((goal) => !goal.playerId && (goal.ownGoal || goal.assistId || goal.time)),
+      ...dropped.filter((goal) => !goal.playerId && hasDetails(goal)),
     ],
+  };
+}
+
+/** What saving the score form changes besides the match. */
+export function scorerChanges(
+  stored: StoredGoals,
+  saved: LiveMatch & BothScores,
+  entered: EnteredScorers | null,
+): ScorerChanges {
+  const { match, goals } = stored;
+  const ours = ourChanges(stored, saved, entered);
+  const keepsTheirs = saved.goalsAgainst === match.goalsAgainst && saved.etAgainst === match.etAgainst;
+  if (saved.goalsAgainst === null || keepsTheirs) return ours;
+  const theirs = slotsOfSide("against", goals, match, saved);
+  const dropped = droppedGoals("against", goals, theirs);
+  return {
+    ...ours,
+    change: [...ours.change, ...theirs.flatMap((slot) => changedTaps(saved, { ...slot, entry: undefined }))],
+    remove: [...ours.remove, ...dropped.flatMap(({ taps }) => taps)],
+    lost: [...ours.lost, ...dropped.filter(hasDetails).map(() => noCredit)],
   };
 }

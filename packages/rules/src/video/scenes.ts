@@ -1,7 +1,7 @@
-import { resultOf } from "../football/result";
 import { searchText } from "../input/text";
 import type { LiveTime } from "../live/clock";
 import { type LogEdit, tapsCorrected } from "../live/corrections";
+import { unloggedSlots } from "../live/goal-slots";
 import type { Scorer, Side } from "../live/goals";
 import type { LiveLog } from "../live/log";
 import { pinOf, videoSpotOf } from "../live/on-video";
@@ -31,24 +31,14 @@ export type Scene =
 
 type Goal = Omit<GoalScene, "type" | "key">;
 
-/** The result's goals that the log lacks. They take the free places, those of extra time last. */
 function unloggedGoals(side: Side, match: Match, log: LiveLog): Goal[] {
-  const result = resultOf(match);
-  const total = result?.goals[side] ?? 0;
-  const logged = log.goals.filter((goal) => goal.side === side);
-  const inExtraTime = (result?.extraTime?.[side] ?? 0) - (log.extraTime?.[side] ?? 0);
-  return Array.from({ length: total }, (_, index) => index + 1)
-    .filter((place) => logged.every((goal) => goal.place !== place))
-    .slice(0, Math.max(0, total - logged.length))
-    .map((place, index, { length }) => ({
-      side,
-      place,
-      taps: [],
-      time: null,
-      playerId: null,
-      ownGoal: false,
-      extraTime: index >= length - inExtraTime,
-    }));
+  const unknown = { taps: [], time: null, playerId: null, ownGoal: false };
+  return unloggedSlots(side, log.goals, match).map(({ place, extraTime }) => ({
+    ...unknown,
+    side,
+    place,
+    extraTime,
+  }));
 }
 
 /** Our goals, their goals, then the highlights. */
