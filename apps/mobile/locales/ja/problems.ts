@@ -52,6 +52,7 @@ export const problems: Translation<"problems"> = {
   tooManyWrites: `一度に送信できる変更は${limits.writesPerRequest}件までです`,
   tooManyRows: `一度に保存できる記録は${limits.statRows}人分までです`,
   tooManyMoments: `1試合に記録できるできごとは${limits.momentsPerMatch}件までです`,
+  tooManyVenues: `1チームに登録できる会場は${limits.venues}件までです`,
   venueUnknown: "この会場は削除されています",
   playerUnknown: "この選手は削除されています",
 };

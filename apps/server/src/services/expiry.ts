@@ -3,7 +3,7 @@ import { giveWay } from "../database/give-way";
 import type { Db, Tables } from "../database/tables";
 import type { Parts } from "../parts";
 import { dayMs } from "./accounts/auth";
-import { eraseExpiredEntries } from "./bin/erase";
+import { eraseExpiredEntries, eraseSurplusEntries } from "./bin/erase";
 import { removeExpiredImports } from "./imports/undo";
 
 const everyMs = 3_600_000;
@@ -74,6 +74,7 @@ async function removeExpired(parts: Parts): Promise<void> {
     for (const table of ["sessions", "verifications"] as const)
       await parts.db.deleteFrom(table).where("expiresAt", "<", now).execute();
     await eraseExpiredEntries(parts);
+    await eraseSurplusEntries(parts);
     await removeExpiredImports(parts);
     await forgetKeysOfDeletedTeams(parts);
     await forgetSurplusKeys(parts);

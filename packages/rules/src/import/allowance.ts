@@ -1,6 +1,7 @@
 import { groupBy } from "../football/match-log";
 import { seasonOf, seasonOfDay } from "../football/time";
 import { isCalledOff } from "../football/result";
+import { inputLimits } from "../input/limits";
 import { freeLimits, type PlanLimit } from "../records/plan";
 import type { MatchOutline } from "./known";
 import type { TeamRecords } from "./team-facts";
@@ -21,7 +22,7 @@ export class Allowance {
     this.used[limit] += 1;
     const fits = this.team.plan !== "free" || this.used[limit] <= freeLimits[limit];
     if (!fits) this.passed.add(limit);
-    return fits;
+    return fits && (limit !== "venues" || this.used.venues <= inputLimits.venues);
   }
 
   /** For what the free plan has none of. */

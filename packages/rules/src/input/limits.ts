@@ -21,6 +21,7 @@ export const inputLimits = {
   momentsPerMatch: 500,
   photosPerMatch: 20,
   members: 200,
+  venues: 2000,
   statRows: 200,
   teamsOwned: 50,
   teamsInDeletion: 1000,

@@ -53,6 +53,7 @@ export const problems = {
   tooManyWrites: `Send at most ${limits.writesPerRequest} writes at once`,
   tooManyRows: `Save at most ${limits.statRows} players' stats at once`,
   tooManyMoments: `A match can have at most ${limits.momentsPerMatch} moments`,
+  tooManyVenues: `A team can have at most ${limits.venues} venues`,
   venueUnknown: "This venue no longer exists",
   playerUnknown: "This player no longer exists",
 } as const;

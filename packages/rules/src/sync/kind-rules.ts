@@ -104,6 +104,8 @@ export interface KindRules<K extends Kind> {
 
   /** The server asks before it refuses invalid fields, so those may be missing. */
   place?: (fields: Partial<Fields[K]>, team: TeamCalendar) => Place<FieldName<K>> | null;
+  /** How many a team can have on any plan, and the field that shows the problem. */
+  mostInTeam?: { count: number; field: FieldName<K>; problem: Problem };
   /** How many one parent can have, for a kind with too many for `checkAmong` to be given them all. */
   mostUnderParent?: { count: number; problem: Problem };
   /** What is wrong with it beside the other records of its kind under its parent, by field. */

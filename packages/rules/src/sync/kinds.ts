@@ -20,6 +20,7 @@ export const kinds: { [K in Kind]: KindRules<K> } = {
     nameOf: ({ name }) => name,
     groups: [["lat", "lng"]],
     place: () => ({ limit: "venues", among: [] }),
+    mostInTeam: { count: inputLimits.venues, field: "name", problem: "tooManyVenues" },
   },
   player: {
     path: "players",

@@ -6,7 +6,7 @@ import type { Parts } from "../../parts";
 import { enforcePlan } from "../plan-limits";
 import type { Behaviour } from "../records/behaviour";
 import { behaviours } from "../records/by-kind";
-import { requireFitAmongOthers } from "../records/siblings";
+import { requireFitAmongOthers, requireRoomInTeam } from "../records/siblings";
 import { applyEdit, applyRemoval } from "../records/write";
 import type { TeamWrite } from "../team-write";
 import { type TeamCaller, writeAsMember } from "../write-path";
@@ -70,6 +70,7 @@ async function withLivingAuthor({ trx }: TeamWrite, one: KindedRecord): Promise<
 async function makeRoom(write: TeamWrite, one: KindedRecord): Promise<void> {
   const { kind, record } = one;
   await enforcePlan(write, kind, record.id, record);
+  await requireRoomInTeam(write.trx, kind, write.team.id, record.id);
   await requireFitAmongOthers(write.trx, kind, record.id, record);
   // A player has one face photo.
   if (isOfKind("photo", one) && one.record.playerId) {

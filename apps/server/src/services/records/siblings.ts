@@ -3,6 +3,13 @@ import { countOthers, listRecords } from "../../database/records";
 import type { Db } from "../../database/tables";
 import { invalid } from "../../errors";
 
+/** For a record that is added to its team. */
+export async function requireRoomInTeam(db: Db, kind: Kind, teamId: string, id: string): Promise<void> {
+  const { mostInTeam } = kinds[kind];
+  if (mostInTeam && (await countOthers(db, kind, { teamId }, id)) >= mostInTeam.count)
+    throw invalid({ [mostInTeam.field]: mostInTeam.problem });
+}
+
 /** Throws 400 for a repeated link, or for one record too many under a parent. */
 export async function requireFitAmongOthers<K extends Kind>(
   db: Db,

@@ -19,7 +19,7 @@ import type { Saving } from "./behaviour";
 import { behaviours } from "./by-kind";
 import { type Input, readCandidate } from "./candidate";
 import { NewId } from "./new-id";
-import { requireFitAmongOthers } from "./siblings";
+import { requireFitAmongOthers, requireRoomInTeam } from "./siblings";
 
 /** Undefined when the record is gone: after a delete, or in the answer to a repeat. */
 type Written<K extends Kind> = Promise<RecordOf<K> | undefined>;
@@ -81,6 +81,7 @@ export async function applyCreate<K extends Kind>(
   await enforcePlan(write, kind, id, candidate.readable);
   const fields = candidate.requireValid();
   newId.requireReadable();
+  await requireRoomInTeam(trx, kind, team.id, id);
   const stored = await settled(write, kind, { id, fields, before: undefined, input });
   if (holder) throw await takenBy(write, kind, holder);
   return write.insert(kind, id, stored);
