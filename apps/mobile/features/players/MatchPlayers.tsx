@@ -63,7 +63,7 @@ export function MatchPlayers({ entry }: { entry: LoggedMatch }): ReactNode {
       {isPaid && !stats.loaded && <Loading />}
       {isPaid && stats.loaded && lines.length === 0 && (
         <Text variant="small" color="muted">
-          {t("players.noMatchStats")}
+          {t(canEdit ? "players.noMatchStats" : "players.noMatchStatsYet")}
         </Text>
       )}
       {stats.loaded && lines.length > 0 && (

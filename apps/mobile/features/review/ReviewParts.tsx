@@ -1,6 +1,7 @@
 import type { LoggedMatch } from "@ysr/rules";
 import { Card, Column, Heading, List, ListRow, Row, Section, StatTile, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { outcomeTones } from "../results/words";
 import type { ShowMatches } from "../results/useMatchesSheet";
 import type { Chapter, Line, Tile } from "./chapters";
@@ -12,6 +13,7 @@ interface ReviewHeadProps {
 }
 
 export function ReviewHead({ name, about, tiles }: ReviewHeadProps): ReactNode {
+  const tileWidth = useWindowDimensions().fontScale > 1 ? "50%" : "33%";
   return (
     <Card variant="navy" paddingHorizontal="sm">
       <Column gap={2} paddingHorizontal="sm">
@@ -24,7 +26,7 @@ export function ReviewHead({ name, about, tiles }: ReviewHeadProps): ReactNode {
       </Column>
       <Row flexWrap="wrap" justifyContent="center" alignItems="flex-start">
         {tiles.map((tile) => (
-          <Row key={tile.label} minWidth="33%">
+          <Row key={tile.label} width={tileWidth}>
             <StatTile onNavy {...tile} />
           </Row>
         ))}

@@ -59,7 +59,8 @@ export function Summary({ matches, show }: StatsPartProps): ReactNode {
       </Card>
       {leftOut > 0 && (
         <Tappable
-          paddingTop="xs"
+          paddingTop="sm"
+          paddingBottom="md"
           marginBottom={-13}
           onPress={() => show(t("stats.withoutResult"), withoutResult)}
         >

@@ -13,6 +13,7 @@ export const players = {
   stats: "Player stats",
   editStats: "Edit stats",
   noMatchStats: "Record who played, for how long, and who scored.",
+  noMatchStatsYet: "Nobody has entered who played yet.",
   minutes: "{{minutes}} min",
   goalTally: "Goals entered: {{entered}} of {{scored}}",
   tooManyGoals: "Goals entered: {{entered}}, but the team scored {{scored}}.",

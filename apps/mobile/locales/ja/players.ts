@@ -15,6 +15,7 @@ export const players: Translation<"players"> = {
   stats: "個人成績",
   editStats: "成績を編集",
   noMatchStats: "出場した選手、出場時間、得点者を記録できます。",
+  noMatchStatsYet: "出場した選手はまだ入力されていません。",
   minutes: "{{minutes}}分",
   goalTally: "入力済みの得点：{{entered}} / {{scored}}",
   tooManyGoals: "入力済みの得点は{{entered}}点ですが、チームの得点は{{scored}}点です。",

@@ -36,7 +36,7 @@ const teamName = {
   color: "on-navy",
   flexGrow: 1,
   flexShrink: 1,
-  minWidth: "36%",
+  minWidth: "44%",
 } as const;
 
 function Occasion({ entry: { match, timeZone } }: PartProps): ReactNode {
