@@ -1,6 +1,6 @@
 import { useTeam } from "@ysr/client";
 import { isPlayed, monthOf, monthsOfSeason, recordsBy, seasonsIn } from "@ysr/rules";
-import { Button, Section } from "@ysr/ui";
+import { Button, InTurn, Section } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { BarChart, MOST_BARS } from "../charts/BarChart";
@@ -41,6 +41,21 @@ function bySeason(newestFirst: readonly number[], nameOf: (season: number) => st
   };
 }
 
+function Chart({ matches, show, split }: StatsPartProps & { split: Timeline }): ReactNode {
+  return (
+    <BarChart
+      label={split.title}
+      series={outcomeFigures.map(({ figure, color }) => ({ label: t(`stats.figures.${figure}`), color }))}
+      bars={recordsBy(matches, split.keys.slice(-MOST_BARS), split.keyOf).map((record) => ({
+        name: split.nameOf(record.key),
+        shortName: split.shortNameOf(record.key),
+        values: outcomeFigures.map(({ figure }) => record[figure]),
+        onPress: () => showPart(show, split, record.key),
+      }))}
+    />
+  );
+}
+
 /** By season when the results span several, and otherwise by month. */
 export function ResultsChart({ matches, show }: StatsPartProps): ReactNode {
   const { seasonStartMonth } = useTeam();
@@ -58,16 +73,9 @@ export function ResultsChart({ matches, show }: StatsPartProps): ReactNode {
       {asTable ? (
         <SplitTable matches={matches} show={show} split={split} />
       ) : (
-        <BarChart
-          label={split.title}
-          series={outcomeFigures.map(({ figure, color }) => ({ label: t(`stats.figures.${figure}`), color }))}
-          bars={recordsBy(matches, split.keys.slice(-MOST_BARS), split.keyOf).map((record) => ({
-            name: split.nameOf(record.key),
-            shortName: split.shortNameOf(record.key),
-            values: outcomeFigures.map(({ figure }) => record[figure]),
-            onPress: () => showPart(show, split, record.key),
-          }))}
-        />
+        <InTurn>
+          <Chart matches={matches} show={show} split={split} />
+        </InTurn>
       )}
     </Section>
   );

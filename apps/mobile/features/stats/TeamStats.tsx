@@ -25,12 +25,10 @@ const Figures = memo(function Figures({ names, ...part }: TeamStatsProps & Stats
     <>
       <Summary {...part} />
       {hasResults && <RecentForm matches={part.matches} />}
+      {latest && <ReviewLink season={latest.season} />}
+      {hasResults && <ResultsChart {...part} />}
       <InTurn>
-        <Column gap="lg">
-          {latest && <ReviewLink season={latest.season} />}
-          {hasResults && <ResultsChart {...part} />}
-          <Competitions {...part} />
-        </Column>
+        <Competitions {...part} />
       </InTurn>
       <InTurn>
         <Column gap="lg">

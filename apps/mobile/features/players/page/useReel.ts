@@ -1,5 +1,5 @@
 import { liveLogOf, useMatchLog, useTable } from "@ysr/client";
-import { filterLog, type MatchFilter, type ReelItem, reelOf, videoSpotOf } from "@ysr/rules";
+import { type MatchFilter, matchTest, type ReelItem, reelOf, videoSpotOf } from "@ysr/rules";
 import { useMemo } from "react";
 import { useNow } from "../../common/useNow";
 
@@ -21,13 +21,14 @@ export function useReel(
   return useMemo(() => {
     const items: ReelItem[] = [];
     if (!stats.loaded || !moments.loaded) return items;
-    const matches = filterLog(log, { type, year }).filter(
-      ({ match }) => !onVideo || videos.under(match.id).length > 0,
-    );
+    const passes = matchTest({ type, year });
     const sources = { rowsOf: stats.under, momentsOf: moments.under, readLog: liveLogOf, now };
-    for (const item of reelOf(playerId, matches, sources)) {
-      if (onVideo && !videoSpotOf(item.taps, item.time, videos.under(item.entry.match.id))) continue;
-      if (items.push(item) === most) break;
+    for (const entry of log) {
+      if (!passes(entry) || (onVideo && videos.under(entry.match.id).length === 0)) continue;
+      for (const item of reelOf(playerId, [entry], sources)) {
+        if (onVideo && !videoSpotOf(item.taps, item.time, videos.under(entry.match.id))) continue;
+        if (items.push(item) === most) return items;
+      }
     }
     return items;
   }, [playerId, most, type, year, onVideo, log, stats, moments, videos, now]);
