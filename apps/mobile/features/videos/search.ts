@@ -1,14 +1,6 @@
-import { useMatchLog, useTable } from "@ysr/client";
-import {
-  type LoggedMatch,
-  matchHasWords,
-  matchingLine,
-  matchSearchKey,
-  searchWords,
-  videoSearchKey,
-} from "@ysr/rules";
+import { useTable } from "@ysr/client";
+import { type LoggedMatch, matchHasWords, matchingLine, searchWords } from "@ysr/rules";
 import { useMemo } from "react";
-import { useWarmUp } from "../common/useWarmUp";
 
 export interface MatchSearch {
   isFound: (entry: LoggedMatch) => boolean;
@@ -18,13 +10,6 @@ export interface MatchSearch {
 
 export function useMatchSearch(query: string, onlyWithVideos: boolean): MatchSearch {
   const videos = useTable("video");
-  // Folds the text beforehand, so that the first letter typed is answered as fast as the next.
-  useWarmUp(useMatchLog(), (turn) => {
-    for (const { match } of turn) {
-      matchSearchKey(match);
-      videos.under(match.id).forEach(videoSearchKey);
-    }
-  });
   return useMemo(() => {
     const words = searchWords(query);
     return {

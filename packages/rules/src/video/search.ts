@@ -23,12 +23,8 @@ function searchKeyOf<Item extends Match | Video>(
   };
 }
 
-export const matchSearchKey = searchKeyOf<Match>((match) => [
-  match.opponent,
-  competitionLine(match),
-  match.memo,
-]);
-export const videoSearchKey = searchKeyOf<Video>(({ title, memo }) => [title, memo]);
+const matchSearchKey = searchKeyOf<Match>((match) => [match.opponent, competitionLine(match), match.memo]);
+const videoSearchKey = searchKeyOf<Video>(({ title, memo }) => [title, memo]);
 
 /**
  * Ignores spaces in the text. Latin words join only from the start of one,
