@@ -1,5 +1,12 @@
 import { expect, test } from "bun:test";
-import { didNotPlay, matchLogger, milestonesIn } from "../src";
+import {
+  appearancesOf,
+  didNotPlay,
+  matchLogger,
+  milestonesIn,
+  milestonesOfCareer,
+  milestonesOfMatch,
+} from "../src";
 import { ids, row, starter } from "./rows";
 import { later, match } from "./support";
 
@@ -64,4 +71,34 @@ test("a fixture, a called-off match, an empty row and a shoot-out kick make no m
       { fields: { goalsFor: 0, hasPk: true, pkFor: 1, pkAgainst: 0, kicks }, rows: [played()] },
     ]),
   ).toEqual([[4, aoi, "firstAppearance", 1]]);
+});
+
+test("one match's and one player's milestones are those of the whole team's", () => {
+  const matches = Array.from({ length: 260 }, (_, day) =>
+    match({
+      ...(day % 11 === 5 ? { status: "cancelled" } : { goalsFor: 5, goalsAgainst: 0 }),
+      startsAt: new Date(Date.UTC(2025, 0, 1 + day)).toISOString(),
+    }),
+  );
+  // Aoi first scores long after her 100th appearance, and Ren joins late and misses matches.
+  const rows = new Map(
+    matches.map(({ id }, day) => [
+      id,
+      [
+        day % 9 === 0 ? row([didNotPlay, didNotPlay]) : played({ goals: day > 200 ? day % 4 : 0 }),
+        ...(day > 40 && day % 3 ? [played({ playerId: ren, goals: day % 5 })] : []),
+      ],
+    ]),
+  );
+  const rowsOf = (id) => rows.get(id) ?? [];
+  const log = matchLogger({ timeZone: "UTC", seasonStartMonth: 4 })(matches);
+  const all = milestonesIn(log, rowsOf, later);
+
+  expect(all.filter(({ kind }) => kind !== "hatTrick")).toHaveLength(10);
+  expect(log.flatMap((entry) => milestonesOfMatch(entry.match.id, log, rowsOf, later))).toEqual(all);
+  expect(milestonesOfMatch("deleted", log, rowsOf, later)).toEqual([]);
+  for (const id of [aoi, ren]) {
+    const own = all.filter(({ playerId }) => playerId === id);
+    expect(milestonesOfCareer(appearancesOf(id, log, rowsOf, later))).toEqual(own);
+  }
 });

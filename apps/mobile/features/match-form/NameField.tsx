@@ -1,5 +1,5 @@
-import { useMatchLog } from "@ysr/client";
-import { isAhead, type LoggedMatch, searchKey } from "@ysr/rules";
+import { useMatchLog, useTeam } from "@ysr/client";
+import { isAhead, type LoggedMatch, searchKey, toWallTime } from "@ysr/rules";
 import { Chip, Column, Row } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { useWatch } from "react-hook-form";
@@ -16,10 +16,13 @@ const looseKey = (name: string): string => searchKey(name).replaceAll(" ", "");
 export function useKnownNames(namesIn: (log: readonly LoggedMatch[]) => Map<string, string>): string[] {
   const log = useMatchLog();
   const now = useNow();
+  const { timeZone } = useTeam();
   return useMemo(() => {
-    const played = log.filter((entry) => !isAhead(entry, now));
-    return [...namesIn([...played, ...log.filter((entry) => isAhead(entry, now)).reverse()]).values()];
-  }, [log, now, namesIn]);
+    const today = toWallTime(now, timeZone).day;
+    const ahead = new Set(log.filter((entry) => entry.day >= today && isAhead(entry, now)));
+    const played = log.filter((entry) => !ahead.has(entry));
+    return [...namesIn(played.concat([...ahead].reverse())).values()];
+  }, [log, now, timeZone, namesIn]);
 }
 
 interface NameFieldProps {

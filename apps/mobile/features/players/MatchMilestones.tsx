@@ -1,11 +1,12 @@
-import { groupBy } from "@ysr/rules";
+import { useMatchLog, useTable } from "@ysr/client";
+import { groupBy, milestonesOfMatch } from "@ysr/rules";
 import { List, Row, Section, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
+import { useNow } from "../common/useNow";
 import { playerLabel, useAllPlayers } from "../roster/useRoster";
 import { MilestoneBadge } from "./MilestoneBadge";
-import { useMilestones } from "./milestones";
 import { usePaging } from "./usePaging";
 
 // In a team's first match everyone has a first appearance.
@@ -14,7 +15,13 @@ const SHOWN_AT_FIRST = 4;
 /** The milestones that fell in a match, by player. Those with the most come first. */
 export function MatchMilestones({ matchId }: { matchId: string }): ReactNode {
   const { rows, more } = usePaging(SHOWN_AT_FIRST);
-  const fallen = useMilestones().filter(({ entry }) => entry.match.id === matchId);
+  const log = useMatchLog();
+  const { loaded, under } = useTable("stat");
+  const now = useNow();
+  const fallen = useMemo(
+    () => (loaded ? milestonesOfMatch(matchId, log, under, now) : []),
+    [loaded, matchId, log, under, now],
+  );
   const byPlayer = groupBy(fallen, ({ playerId }) => playerId);
   const lines = useAllPlayers()
     .map((player) => ({ player, milestones: byPlayer.get(player.id) ?? [] }))

@@ -72,8 +72,8 @@ export function playerTotaller(): PlayerTotaller {
         entry.match,
       );
       if (appearances === 0) continue;
-      const place = places.get(playerId) ?? places.size;
-      places.set(playerId, place);
+      let place = places.get(playerId);
+      if (place === undefined) places.set(playerId, (place = places.size));
       numbers.push(place, starts, goals, assists, blocks, minutes);
     }
     packs.set(entry, { rows, numbers });

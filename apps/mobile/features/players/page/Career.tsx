@@ -1,12 +1,11 @@
 import { useCanEdit, useMatchLog, usePlan, useTable } from "@ysr/client";
-import { appearancesOf, careerOf, leadFigure, type Player } from "@ysr/rules";
+import { appearancesOf, careerOf, leadFigure, milestonesOfCareer, type Player } from "@ysr/rules";
 import { EmptyState, InTurn, Loading } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
 import { useNow } from "../../common/useNow";
 import { UpsellCard } from "../../plan/UpsellCard";
 import { useMatchesSheet } from "../../results/useMatchesSheet";
-import { useMilestones } from "../milestones";
 import { Seasons } from "../totals/Seasons";
 import { ShootOutRecord, type ShowMatches } from "../totals/ShootOutRecord";
 import { Milestones } from "./Milestones";
@@ -30,8 +29,8 @@ export function Career({ player }: { player: Player }): ReactNode {
     const ids = new Set(matches.map(({ match }) => match.id));
     showPicked(title, (current) => current.filter(({ match }) => ids.has(match.id)));
   };
-  const milestones = useMilestones(player.id);
   const { all } = career.total;
+  const milestones = useMemo(() => milestonesOfCareer(all), [all]);
   const lead = leadFigure(player, all);
 
   if (!loaded) return <Loading />;
