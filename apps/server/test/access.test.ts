@@ -91,7 +91,7 @@ const table = {
   [`GET ${team}/imports`]: [readers],
   [`POST ${team}/imports`]: [members, rosterForm],
   [`POST ${team}/imports/preview`]: [members, rosterForm],
-  [`DELETE ${team}/imports/:id`]: [members],
+  [`DELETE ${team}/imports/:id`]: [ownerOnly],
   [`POST ${team}/exports`]: [members, () => ({})],
   "GET /export-file": [[404, 404, 404, 404, 404]],
   "POST /workbooks": [signedIn, () => ({ rows: [["Date"]] })],

@@ -325,6 +325,17 @@ test("a calendar's time is read in its zone, or skipped when that is not known",
   });
 });
 
+test("a member undoes their own import and nobody else's", async () => {
+  const team = await importingTeam();
+  const [parent, other] = [await team.invite(), await team.invite()];
+  const form = new FormData();
+  form.set("file", new Blob(["Date,Opponent,Score\n2026-05-10,Red FC,1-0"]), "results");
+  const path = `${team.at}/imports/${(await parent.ok("POST", `${team.at}/imports`, form)).id}`;
+  expect((await other.send("DELETE", path)).status).toBe(403);
+  expect(await team.list("matches")).toHaveLength(1);
+  expect(await parent.ok("DELETE", path)).toMatchObject({ state: "undone", createdBy: parent.id });
+});
+
 test("Undo leaves a match in the bin its imported scorer and venue", async () => {
   const team = await importingTeam();
   const { body: saved } = await team.run(season);

@@ -1,4 +1,4 @@
-import { useAccount, useOpenTeam, useTeam } from "@ysr/client";
+import { useAccount, useOpenTeam, useTeam, useUser } from "@ysr/client";
 import { undoImport } from "@ysr/client/imports";
 import { toWallTime } from "@ysr/rules";
 import { importLimits, type ImportSummary, type KeptRecord } from "@ysr/rules/import/contract";
@@ -12,8 +12,9 @@ import { importError, progressText, whatWasSaved } from "./words";
 
 export function RecentImports(): ReactNode {
   const { api } = useAccount();
+  const user = useUser();
   const team = useOpenTeam();
-  const { timeZone } = useTeam();
+  const { timeZone, ownerId } = useTeam();
   const [undoing, setUndoing] = useState<string>();
   const [kept, setKept] = useState<KeptRecord[]>([]);
   const { data: imports = [], error, refetch } = useImports(undoing !== undefined);
@@ -57,7 +58,7 @@ export function RecentImports(): ReactNode {
         key={summary.id}
         title={name}
         subtitle={`${state} · ${formatInstant(summary.createdAt, timeZone)}`}
-        actions={button}
+        actions={[ownerId, summary.createdBy].includes(user.id) && button}
       />
     );
   }

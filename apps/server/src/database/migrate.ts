@@ -20,6 +20,7 @@ import * as moments from "./migrations/20270110062753-moments";
 import * as imports from "./migrations/20270110064555-imports";
 import * as calendars from "./migrations/20270110064921-calendars";
 import * as myChildren from "./migrations/20270110065255-my-children";
+import * as importers from "./migrations/20270110073800-importers";
 import { isSqlite, withoutForeignKeys } from "./rebuild";
 import type { Db } from "./tables";
 
@@ -45,6 +46,7 @@ export const migrations: Record<string, Migration> = {
   "20270110064555-imports": imports,
   "20270110064921-calendars": calendars,
   "20270110065255-my-children": myChildren,
+  "20270110073800-importers": importers,
 };
 
 async function isNewerThanServer(db: Db): Promise<boolean> {

@@ -166,6 +166,8 @@ export interface ImportSummary {
   id: string;
   fileName: string;
   createdAt: string;
+  /** Null once that account is deleted. */
+  createdBy: string | null;
   state: "saving" | "saved" | "undoing" | "undone";
   added: Partial<Record<Kind, number>>;
   /** How many fixtures got their score. */

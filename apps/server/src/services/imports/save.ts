@@ -140,7 +140,7 @@ export async function saveImport(
     const empty = { added: "{}", filled: 0, percent: 0, kept: "[]" };
     await write.trx
       .insertInto("imports")
-      .values({ id, teamId, fileName, state: "saving", ...start, ...empty })
+      .values({ id, teamId, fileName, createdBy: userId, state: "saving", ...start, ...empty })
       .execute();
   });
 

@@ -14,7 +14,7 @@ import type { ImportSummary, KeptRecord } from "@ysr/rules/import/contract";
 import { giveWay } from "../../database/give-way";
 import { findRecord, inGroups, listRecords } from "../../database/records";
 import type { Db } from "../../database/tables";
-import { notFound } from "../../errors";
+import { notFound, refusal } from "../../errors";
 import type { Parts } from "../../parts";
 import { isNeededInBin } from "../bin/entries";
 import { eraseFromBin } from "../bin/erase";
@@ -187,6 +187,8 @@ export async function undoImport(
   async function begin(write: TeamWrite): Promise<ImportSummary> {
     const row = await findImport(write.trx, teamId, id);
     if (!row || row.createdAt <= oldestUndoable(write.now)) throw notFound();
+    if (![write.team.ownerId, row.createdBy].includes(userId))
+      throw refusal(403, "owner_only", "Only the owner or whoever made this import can undo it");
     if (row.state === "undone") return summaryOf(row);
     await requireNoneRunning(write);
     return summaryOf(await advance(write, id, row.state, { state: "undoing", percent: 0 }));
