@@ -9,7 +9,8 @@ test("a draft that does not name its deleted match shows its text, and can be di
   expect(await screen.findByText("Windy")).toBeOnTheScreen();
   await press("Discard");
   await screen.findByText("Discard your changes?");
-  await userEvent.press(screen.getAllByRole("button", { name: "Discard" }).at(-1));
+  // A question is drawn before the screen that it covers.
+  await userEvent.press(screen.getAllByRole("button", { name: "Discard" })[0]);
   await waitFor(() => expect(screen.queryByText("Windy")).toBeNull());
   expect(await client.account.hasDrafts()).toBe(false);
 });

@@ -55,6 +55,6 @@ test("the editor says so when it opens with an unsaved draft, and only then", as
 
 test("after a downgrade a match's player stats show, and cannot be edited", async () => {
   await openApp(`/match/${match.id}`, { records });
-  expect(await screen.findByText("7 Aoi")).toBeOnTheScreen();
+  expect(within(await screen.findByLabelText("Player stats")).getByText("7 Aoi")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Edit stats" })).toBeNull();
 });
