@@ -34,12 +34,15 @@ async function downloadNewBuild(): Promise<void> {
   }
 }
 
+const openDialog = "[aria-modal]";
+const dialogWithChoices = `${openDialog} :is(input, textarea, [aria-checked], [aria-valuenow])`;
+
 /** A dialog is open or a field has text, perhaps on a screen that lies under this one. */
-function holdsInput(): boolean {
+function holdsInput(dialog: string = openDialog): boolean {
   const fields = document.querySelectorAll<HTMLInputElement>(
     "textarea, input:not([type=checkbox], [type=radio])",
   );
-  return document.querySelector("[aria-modal]") !== null || [...fields].some(({ value }) => value !== "");
+  return document.querySelector(dialog) !== null || [...fields].some(({ value }) => value !== "");
 }
 
 function reloadIfUnseen(): void {
@@ -57,7 +60,8 @@ async function look(): Promise<void> {
 async function recoverFrom({ target }: Event): Promise<void> {
   if (!(target instanceof HTMLScriptElement)) return;
   await look();
-  if (isOutdated && !holdsInput()) location.reload();
+  // The tap that needed the part may have been in a menu, which holds nothing.
+  if (isOutdated && !holdsInput(dialogWithChoices)) location.reload();
 }
 
 export function watchForNewBuilds(): void {
