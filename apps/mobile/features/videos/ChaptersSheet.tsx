@@ -13,8 +13,8 @@ import Copy from "lucide-react-native/icons/copy";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
 import { copy } from "../common/copy";
-import { nameOfPeriod, useNames } from "../timeline/words";
-import { detailsOf } from "./words";
+import { useNames } from "../timeline/words";
+import { detailsOf, nameOfKickOff } from "./words";
 
 interface ChaptersSheetProps {
   match: Match;
@@ -39,7 +39,7 @@ export function ChaptersSheet({ match, video, onClose }: ChaptersSheetProps): Re
   }
 
   const chapters = chaptersIn(video, match, scenes, {
-    period: (period) => nameOfPeriod(period, match),
+    period: (period) => nameOfKickOff(period, match),
     scene: titleOf,
   });
   const text = chaptersText(chapters, t("videos.chapters.opening"));

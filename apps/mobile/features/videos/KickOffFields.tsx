@@ -11,7 +11,7 @@ import type { ReactNode } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { t } from "@/locales";
 import { FormText } from "../common/fields";
-import { nameOfPeriod } from "../timeline/words";
+import { nameOfKickOff } from "./words";
 import { kickOffsIn, slotOf } from "./kick-offs";
 import { timeAsRead, timeInput } from "./time-input";
 
@@ -50,7 +50,7 @@ export function KickOffFields<Output>({
 
   function fieldOf(period: PlannedPeriod): ReactNode {
     const name = `kickOffs.${slotOf(period)}` as const;
-    const label = nameOfPeriod(period, match);
+    const label = nameOfKickOff(period, match);
     const offer = offerFor(period);
     const time = offer === null ? null : formatVideoTime(offer);
     const use = time && (

@@ -4,6 +4,7 @@ import {
   inVideoOrder,
   isPeriod,
   type Match,
+  type PlannedPeriod,
   plannedPeriods,
   type Scene,
   type Video,
@@ -27,12 +28,17 @@ export function videoName({ id, title }: Video, videos: readonly Video[]): strin
   return title ?? t("videos.untitled", { number: place < 0 ? videos.length + 1 : place + 1 });
 }
 
+/** A match of one period has no name for it that suits a time in a video. */
+export function nameOfKickOff(period: PlannedPeriod, match: Match): string {
+  return match.format === "single" && !period.extraTime ? t("timeline.kickOff") : nameOfPeriod(period, match);
+}
+
 /** "First half 1:30 · Second half 24:10" */
 export function kickOffsInWords({ kickOffs }: Video, match: Match): string {
   return plannedPeriods(match)
     .flatMap((period) => {
       const kickOff = kickOffs.find((one) => isPeriod(one, period));
-      return kickOff ? `${nameOfPeriod(period, match)} ${formatVideoTime(kickOff.seconds)}` : [];
+      return kickOff ? `${nameOfKickOff(period, match)} ${formatVideoTime(kickOff.seconds)}` : [];
     })
     .join(" · ");
 }

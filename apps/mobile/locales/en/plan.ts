@@ -16,7 +16,7 @@ export const plan = {
     stats: "Goals, assists, blocks and minutes for every player",
     photos: "Up to {{photos}} photos a match",
     profiles: "Face photos, club and training-centre history",
-    unlimited: "Unlimited matches, players and venues",
+    unlimited: "Unlimited matches and players, and more venues",
     everyone: "No ads, and one plan covers the whole team",
   },
   products: {

@@ -1,6 +1,6 @@
 export const timeline = {
   title: "Timeline",
-  empty: "Goals and changes appear here as they happen.",
+  empty: "The match appears here as it happens.",
   pressToCorrect: "Press a line to correct it.",
   goal: "Goal",
   theirGoal: "Goal for {{opponent}}",

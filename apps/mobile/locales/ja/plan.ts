@@ -18,7 +18,7 @@ export const plan: Translation<"plan"> = {
     stats: "選手ごとの得点・アシスト・ブロック・出場時間",
     photos: "写真は1試合に{{photos}}枚まで",
     profiles: "顔写真・所属歴・トレセン歴",
-    unlimited: "試合・選手・会場の登録が無制限",
+    unlimited: "試合・選手の登録が無制限、会場も追加可能",
     everyone: "広告なし。1つの契約でチーム全員が使えます",
   },
   products: {

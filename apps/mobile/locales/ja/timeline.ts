@@ -2,7 +2,7 @@ import type { Translation } from "../translation";
 
 export const timeline: Translation<"timeline"> = {
   title: "タイムライン",
-  empty: "得点や交代がここに順に表示されます。",
+  empty: "試合の経過がここに順に表示されます。",
   pressToCorrect: "行をタップすると修正できます。",
   goal: "ゴール",
   theirGoal: "{{opponent}}のゴール",
