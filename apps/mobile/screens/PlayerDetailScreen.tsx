@@ -1,6 +1,6 @@
 import { useCanEdit, useEditor } from "@ysr/client";
 import type { Player } from "@ysr/rules";
-import { Button, IconButton, InTurn, Notice, Screen } from "@ysr/ui";
+import { Button, Column, IconButton, InTurn, Notice, Screen } from "@ysr/ui";
 import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -49,17 +49,21 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
       <InTurn>
         <ChildReviewLink playerId={player.id} />
       </InTurn>
-      <ProfileSection playerId={player.id} />
-      {canEdit && (
-        <Button
-          variant="outline"
-          icon={Download}
-          onPress={() => router.push(`/export?playerId=${player.id}`)}
-        >
-          {t("common.exportChild")}
-        </Button>
-      )}
-      <LastEdited record={player} />
+      <InTurn>
+        <Column gap="lg">
+          <ProfileSection playerId={player.id} />
+          {canEdit && (
+            <Button
+              variant="outline"
+              icon={Download}
+              onPress={() => router.push(`/export?playerId=${player.id}`)}
+            >
+              {t("common.exportChild")}
+            </Button>
+          )}
+          <LastEdited record={player} />
+        </Column>
+      </InTurn>
       {canEdit && !player.archived && (
         <InTurn>
           <RemovePlayer player={player} />

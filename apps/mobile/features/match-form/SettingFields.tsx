@@ -1,5 +1,5 @@
 import { homeOrAwayValues, inputLimits, matchFormats } from "@ysr/rules";
-import { Chip, Field, FieldRow, Row, Section, SwitchRow } from "@ysr/ui";
+import { Chip, Column, Field, FieldRow, InTurn, Row, Section, SwitchRow } from "@ysr/ui";
 import Bus from "lucide-react-native/icons/bus";
 import House from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
@@ -59,22 +59,27 @@ export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: s
         value={!hasTime}
         onChange={(isUnknown) => setValues(form, { hasTime: !isUnknown })}
       />
-      <VenueField form={form} />
-      <HomeOrAwayChips form={form} />
-      <FormSegments
-        control={control}
-        name="format"
-        label={t("matches.form.format")}
-        options={formats}
-        columns={2}
-      />
-      <FormStepper
-        control={control}
-        name="periodMinutes"
-        label={t("matches.form.periodMinutes")}
-        min={1}
-        max={inputLimits.periodMinutes}
-      />
+      <InTurn>
+        <Column gap="md">
+          {" "}
+          <VenueField form={form} />
+          <HomeOrAwayChips form={form} />
+          <FormSegments
+            control={control}
+            name="format"
+            label={t("matches.form.format")}
+            options={formats}
+            columns={2}
+          />
+          <FormStepper
+            control={control}
+            name="periodMinutes"
+            label={t("matches.form.periodMinutes")}
+            min={1}
+            max={inputLimits.periodMinutes}
+          />
+        </Column>
+      </InTurn>
     </Section>
   );
 }

@@ -39,7 +39,7 @@ export function Career({ player }: { player: Player }): ReactNode {
       {all.length > 0 && (
         <>
           <SeasonAndCareer appearances={all} lead={lead} onShow={show} />
-          <InTurn>
+          <InTurn first>
             <RecentMatches appearances={all} milestones={milestones} onShow={show} />
           </InTurn>
         </>
