@@ -61,7 +61,6 @@ export function SettingFields({ form, timeZone }: { form: MatchForm; timeZone: s
       />
       <InTurn>
         <Column gap="md">
-          {" "}
           <VenueField form={form} />
           <HomeOrAwayChips form={form} />
           <FormSegments
