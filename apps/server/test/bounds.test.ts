@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { inputLimits, venueSchema } from "@ysr/rules";
-import { inGroups } from "../src/database/records";
+import { inGroups } from "../src/database/record-writes";
 import { eraseSurplusEntries } from "../src/services/bin/erase";
 import { transact } from "../src/services/write-path";
 import { newTeam, uuid } from "./support/client";

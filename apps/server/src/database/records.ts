@@ -1,106 +1,18 @@
 import type { Condition, Kind, RecordOf } from "@ysr/rules";
-import { type Kysely, type SelectQueryBuilder, sql } from "kysely";
+import { sql } from "kysely";
 import { giveWay } from "./give-way";
-import { type Statement, statement } from "./statement";
-import type { Db, Tables } from "./tables";
-
-interface Storage {
-  table: keyof Tables;
-  /** Lists are sorted by these, then by creation. */
-  orderBy?: string[];
-  direction?: "desc";
-  booleans?: string[];
-  lists?: string[];
-}
-
-const storage: Record<Kind, Storage> = {
-  match: {
-    table: "matches",
-    orderBy: ["startsAt"],
-    direction: "desc",
-    booleans: ["hasTime", "recordResult", "hasExtraTime", "hasPk"],
-    lists: ["kicks"],
-  },
-  venue: { table: "venues" },
-  player: { table: "players", booleans: ["archived"] },
-  video: { table: "videos", orderBy: ["sortOrder"], lists: ["kickOffs"] },
-  photo: { table: "photos", orderBy: ["sortOrder"] },
-  clubHistory: { table: "clubHistory", orderBy: ["fromDate"] },
-  trainingCentre: { table: "trainingCentres", orderBy: ["year"] },
-  moment: {
-    table: "moments",
-    booleans: ["extraTime", "ownGoal", "separate", "scored"],
-    lists: ["onIds", "offIds"],
-  },
-  stat: { table: "stats", lists: ["periods"] },
-};
-
-export function tableOf(kind: Kind): keyof Tables {
-  return storage[kind].table;
-}
-
-type AnyRow = Record<string, unknown>;
-type AnyTables = Record<string, AnyRow>;
-
-/** One piece of code serves every kind's table, so in this file alone columns are plain names. */
-function anyTable(db: Db): Kysely<AnyTables> {
-  return db as unknown as Kysely<AnyTables>;
-}
-
-function toRow(kind: Kind, record: object): AnyRow {
-  const row: AnyRow = { ...record };
-  for (const column of storage[kind].booleans ?? []) row[column] = Number(row[column]);
-  for (const column of storage[kind].lists ?? []) row[column] = JSON.stringify(row[column]);
-  return row;
-}
-
-function toRecords<K extends Kind>(kind: K, rows: AnyRow[]): RecordOf<K>[] {
-  const { booleans = [], lists = [] } = storage[kind];
-  for (const row of rows) {
-    for (const column of booleans) row[column] = row[column] === 1;
-    for (const column of lists) row[column] = JSON.parse(String(row[column]));
-  }
-  return rows as unknown as RecordOf<K>[];
-}
-
-/** A record's own id or the id of one that it points to. A list, which must not be empty, means any of them. */
-export type Where = Partial<
-  Record<"id" | "teamId" | "matchId" | "playerId" | "venueId", string | string[] | null>
->;
-
-type Query = SelectQueryBuilder<AnyTables, string, AnyRow>;
-
-function matching(db: Db, kind: Kind, where: Where): Query {
-  let query: Query = anyTable(db).selectFrom<string>(storage[kind].table);
-  for (const [column, id] of Object.entries(where)) {
-    query = Array.isArray(id)
-      ? query.where(column, "in", id)
-      : query.where(column, id === null ? "is" : "=", id);
-  }
-  return query;
-}
-
-function select(db: Db, kind: Kind, where: Where): Query {
-  return matching(db, kind, where).selectAll();
-}
-
-type Statements = Record<"find" | "insert" | "update", Statement<AnyRow, unknown>>;
-
-const statementsByKind = new Map<Kind, Statements>();
-
-/** Those of a save of one record. */
-function statementsOf(kind: Kind): Statements {
-  const { table } = storage[kind];
-  const statements = statementsByKind.get(kind) ?? {
-    find: statement((db, where: Where) => select(db, kind, where)),
-    insert: statement((db, row: AnyRow) => anyTable(db).insertInto<string>(table).values(row)),
-    update: statement((db, { id, ...changed }: AnyRow) =>
-      anyTable(db).updateTable<string>(table).set(changed).where("id", "=", id),
-    ),
-  };
-  statementsByKind.set(kind, statements);
-  return statements;
-}
+import {
+  type AnyRow,
+  anyTable,
+  matching,
+  type Query,
+  select,
+  statementsOf,
+  storage,
+  toRecords,
+  type Where,
+} from "./record-rows";
+import type { Db } from "./tables";
 
 export async function findRecord<K extends Kind>(
   db: Db,
@@ -249,39 +161,6 @@ export async function listChanged<K extends Kind>(
   return toRecords(kind, await select(db, kind, {}).where("id", "in", changed).execute());
 }
 
-const rowsPerStatement = 500;
-
-/** Splits a list, since both databases limit the values of one statement. */
-export function* inGroups<Item>(items: readonly Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += rowsPerStatement)
-    yield items.slice(start, start + rowsPerStatement);
-}
-
-export async function insertRecords<K extends Kind>(
-  db: Db,
-  kind: K,
-  records: readonly RecordOf<K>[],
-): Promise<void> {
-  const rows = records.map((record) => toRow(kind, record));
-  const [only] = rows;
-  if (only && rows.length === 1) await statementsOf(kind).insert(db, only);
-  else
-    for (const group of inGroups(rows))
-      await anyTable(db).insertInto<string>(storage[kind].table).values(group).execute();
-}
-
-/** Sets only the columns that differ, which spares the indexes of the others. */
-export async function updateRecord<K extends Kind>(
-  db: Db,
-  kind: K,
-  before: RecordOf<K>,
-  after: RecordOf<K>,
-): Promise<void> {
-  const stored = toRow(kind, before);
-  const changed = Object.entries(toRow(kind, after)).filter(([column, value]) => value !== stored[column]);
-  await statementsOf(kind).update(db, { ...Object.fromEntries(changed), id: before.id });
-}
-
 /** Divides records by their values in some fields, without reading them. Each group comes as a query to select from. */
 export async function groupsByValues(
   db: Db,
@@ -310,41 +189,4 @@ export async function lastUpdate(db: Db, kind: Kind, where: Where): Promise<stri
     .select(sql<string | null>`max("updatedAt")`.as("last"))
     .executeTakeFirstOrThrow();
   return last;
-}
-
-/**
- * Sets the same fields on any number of records without reading them, and gives each a revision in the feed,
- * counting on from `afterRevision`. Returns how many there were.
- */
-export async function updateRecords(
-  db: Db,
-  kind: Kind,
-  where: Where,
-  fields: object,
-  afterRevision: number,
-): Promise<number> {
-  const ids = matching(db, kind, where).select("id");
-  // The feed comes first, since the new fields may stop the records from matching.
-  const { numUpdatedRows } = await anyTable(db)
-    .updateTable("changes")
-    .from(ids.select(sql`row_number() over ()`.as("place")).as("changed"))
-    .set({ revision: sql`${afterRevision} + place` })
-    .whereRef("changes.id", "=", "changed.id")
-    .executeTakeFirstOrThrow();
-  const columns = Object.entries(toRow(kind, fields)).filter(([column]) => column in fields);
-  await anyTable(db)
-    .updateTable<string>(storage[kind].table)
-    .set(Object.fromEntries(columns))
-    .where("id", "in", ids)
-    .execute();
-  return Number(numUpdatedRows);
-}
-
-export async function deleteRecord(db: Db, kind: Kind, id: string): Promise<void> {
-  await anyTable(db).deleteFrom<string>(storage[kind].table).where("id", "=", id).execute();
-}
-
-export async function deleteRecords(db: Db, kind: Kind, where: Where): Promise<void> {
-  const ids = matching(db, kind, where).select("id");
-  await anyTable(db).deleteFrom<string>(storage[kind].table).where("id", "in", ids).execute();
 }

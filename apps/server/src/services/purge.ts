@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { kindNames } from "@ysr/rules";
 import { type RawBuilder, sql } from "kysely";
 import { giveWay } from "../database/give-way";
-import { tableOf } from "../database/records";
+import { tableOf } from "../database/record-rows";
 import type { Tables } from "../database/tables";
 import type { Parts } from "../parts";
 import { historyTables } from "./history/tables";

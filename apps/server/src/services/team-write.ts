@@ -1,16 +1,15 @@
 import type { Change, Fields, Kind, RecordOf, Stored, Team } from "@ysr/rules";
 import type { InsertQueryBuilder, InsertResult } from "kysely";
+import type { Where } from "../database/record-rows";
 import {
   deleteRecord,
   deleteRecords,
   inGroups,
   insertRecords,
-  lastUpdate,
-  listIds,
   updateRecord,
   updateRecords,
-  type Where,
-} from "../database/records";
+} from "../database/record-writes";
+import { lastUpdate, listIds } from "../database/records";
 import { statement } from "../database/statement";
 import type { ChangeRow, Db, Tables, TeamRow } from "../database/tables";
 import type { Parts } from "../parts";

@@ -10,7 +10,8 @@ import {
   parentOfRecord,
   type RecordOf,
 } from "@ysr/rules";
-import { findRecord, inGroups, type Paging } from "../../database/records";
+import { inGroups } from "../../database/record-writes";
+import { findRecord, type Paging } from "../../database/records";
 import type { BinEntryRow, Db } from "../../database/tables";
 import type { Parts } from "../../parts";
 import { dayMs } from "../accounts/auth";

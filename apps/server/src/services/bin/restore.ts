@@ -1,5 +1,6 @@
 import { groupBy, isOfKind, type Kind, type KindedRecord, kindNames, kinds, type RecordOf } from "@ysr/rules";
-import { findRecord, inGroups, listRecords } from "../../database/records";
+import { inGroups } from "../../database/record-writes";
+import { findRecord, listRecords } from "../../database/records";
 import type { BinEntryRow } from "../../database/tables";
 import { notFound } from "../../errors";
 import type { Parts } from "../../parts";

@@ -15,7 +15,8 @@ import {
   venueRow,
 } from "@ysr/rules/archive";
 import { giveWay } from "../../database/give-way";
-import { idsInPages, listIds, listRecords, type Where } from "../../database/records";
+import type { Where } from "../../database/record-rows";
+import { idsInPages, listIds, listRecords } from "../../database/records";
 import { inSnapshot } from "../../database/tables";
 import type { Parts } from "../../parts";
 import { readTeamRow } from "../teams/read";

@@ -12,7 +12,8 @@ import {
   sameValue,
 } from "@ysr/rules";
 import { sql } from "kysely";
-import { groupsByValues, type Where } from "../../database/records";
+import type { Where } from "../../database/record-rows";
+import { groupsByValues } from "../../database/records";
 import { statement } from "../../database/statement";
 import type { Db, HistoryRow } from "../../database/tables";
 import { type HistoryTable, historyTableOf, historyTables } from "./tables";

@@ -12,7 +12,8 @@ import {
 } from "@ysr/rules";
 import type { ImportSummary, KeptRecord } from "@ysr/rules/import/contract";
 import { giveWay } from "../../database/give-way";
-import { findRecord, inGroups, listRecords } from "../../database/records";
+import { inGroups } from "../../database/record-writes";
+import { findRecord, listRecords } from "../../database/records";
 import type { Db } from "../../database/tables";
 import { notFound, refusal } from "../../errors";
 import type { Parts } from "../../parts";
