@@ -15,6 +15,7 @@ function project(platform) {
   // Jest takes these only at the top level.
   delete preset.watchPlugins;
   delete preset.passWithNoTests;
+  delete preset.maxWorkers;
   const babel = Object.values(transform).find(
     (entry) => Array.isArray(entry) && entry[0].includes("babel-jest"),
   );
