@@ -1,13 +1,13 @@
+import { dayMs } from "@ysr/rules";
 import { expect, test } from "./support/fixtures";
 
-const DAY_MS = 86_400_000;
 const MATCHES = 150;
 
 test.beforeEach(async ({ team }) => {
   await team.buyPlan();
   const matches = Array.from({ length: MATCHES }, (_, index) => ({
     opponent: `Club ${index}`,
-    startsAt: new Date(Date.UTC(2024, 0, 1, 10) + index * DAY_MS).toISOString(),
+    startsAt: new Date(Date.UTC(2024, 0, 1, 10) + index * dayMs).toISOString(),
     goalsFor: 1,
     goalsAgainst: 0,
   }));

@@ -1,5 +1,5 @@
 import { deleteForGood, useCanEdit, useTeam, useUser } from "@ysr/client";
-import { type BinEntry, toWallTime } from "@ysr/rules";
+import { type BinEntry, isOwnerOrAuthor, toWallTime } from "@ysr/rules";
 import { Button, Card, Column, Row, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -41,7 +41,7 @@ export function BinCard({ entry, onChanged }: { entry: BinEntry; onChanged: () =
       </Column>
       {canEdit && (
         <Row gap="sm" flexWrap="wrap" justifyContent="flex-end">
-          {[team.ownerId, deletedBy].includes(user.id) && (
+          {isOwnerOrAuthor(team, deletedBy, user.id) && (
             <Button
               variant="ghost"
               compact

@@ -1,6 +1,6 @@
 import { useAccount, useOpenTeam, useTeam, useUser } from "@ysr/client";
 import { undoImport } from "@ysr/client/imports";
-import { toWallTime } from "@ysr/rules";
+import { isOwnerOrAuthor, toWallTime } from "@ysr/rules";
 import { importLimits, type ImportSummary, type KeptRecord } from "@ysr/rules/import/contract";
 import { Button, confirm, ErrorCard, ListRow, Section, toast } from "@ysr/ui";
 import { type ReactNode, useState } from "react";
@@ -58,7 +58,7 @@ export function RecentImports(): ReactNode {
         key={summary.id}
         title={name}
         subtitle={`${state} · ${formatInstant(summary.createdAt, timeZone)}`}
-        actions={[ownerId, summary.createdBy].includes(user.id) && button}
+        actions={isOwnerOrAuthor({ ownerId }, summary.createdBy, user.id) && button}
       />
     );
   }

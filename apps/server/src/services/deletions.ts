@@ -1,5 +1,5 @@
+import { dayMs } from "@ysr/rules";
 import type { Db } from "../database/tables";
-import { dayMs } from "./accounts/auth";
 
 // A device wipes an account only on the word that it was deleted. That it is missing proves nothing, since a
 // restore can lose an account whose only records are on that device.

@@ -1,8 +1,8 @@
+import { dayMs } from "@ysr/rules";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { giveWay } from "../database/give-way";
 import type { Db, Tables } from "../database/tables";
 import type { Parts } from "../parts";
-import { dayMs } from "./accounts/auth";
 import { eraseExpiredEntries, eraseSurplusEntries } from "./bin/erase";
 import { removeExpiredImports } from "./imports/undo";
 

@@ -10,7 +10,7 @@ export interface WallTime {
   time: string;
 }
 
-const dayMs = 86_400_000;
+export const dayMs = 86_400_000;
 const weekMs = 7 * dayMs;
 
 interface Zone {

@@ -21,9 +21,9 @@ import {
   matchInput,
   statInput,
 } from "./archive-rows";
-import type { PreviewedMatch, PreviewedPlayer } from "./contract";
-import { fateOf, hasOtherScore, knownMatches, type MatchOutline } from "./known";
-import { type ImportPlan, recordOfSaved, risingIds, withLines } from "./plan";
+import type { PreviewedPlayer } from "./contract";
+import { fateOf, knownMatches, type MatchOutline } from "./known";
+import { type ImportPlan, previewOf, recordOfSaved, risingIds, withLines } from "./plan";
 import type { PlannedRecord } from "./planned";
 import type { TeamRecords } from "./team-facts";
 
@@ -203,26 +203,12 @@ export function planArchive(cells: ArchiveCells, team: TeamRecords): ImportPlan 
   const leftOut = planner.allowance.matchesLeftOut(read.filter((one) => !known.has(one)));
   const ids = risingIds(read.length);
 
-  const matches = read.map((one, index): PreviewedMatch => {
+  const matches = read.map((one, index) => {
     const match = known.get(one);
     const fate = fateOf(one, match, leftOut);
     if (fate === "added") planner.add(one, ids[index] ?? "");
     else if (match && fate === "filled") planner.fill(one, match);
-    const { row, day, time, result } = one;
-    const { opponent, type, competition } = one.fields;
-    const notes = match && fate === "known" && hasOtherScore(match, one) ? (["scoreKept"] as const) : [];
-    return {
-      ...row.place,
-      day,
-      time,
-      opponent,
-      type,
-      competition,
-      result,
-      scorers: "",
-      fate,
-      notes: [...notes],
-    };
+    return previewOf(one, one.fields, fate, match);
   });
 
   return {

@@ -10,7 +10,7 @@ import { Allowance } from "./allowance";
 import type { Asking } from "./asking";
 import { excerpt } from "./cells";
 import type { Fate, ImportPreview, PreviewedMatch, SkippedRow } from "./contract";
-import { fateOf, hasOtherScore, knownMatches } from "./known";
+import { fateOf, hasOtherScore, knownMatches, type MatchOutline } from "./known";
 import type { MatchInFile } from "./matches";
 import type { PlannedRecord } from "./planned";
 import { nothingRead, type Reading, skippedAsInvalid } from "./read";
@@ -111,23 +111,32 @@ class Planner {
   }
 }
 
-function previewOf(
-  row: MatchInFile,
+interface MatchRead extends MatchOutline {
+  row: { place: Pick<PreviewedMatch, "sheet" | "row"> };
+  scorers?: string;
+  notes?: PreviewedMatch["notes"];
+}
+
+/** `known` is the match that the team has already, if any. */
+export function previewOf(
+  read: MatchRead,
   { opponent, type, competition }: MatchFields,
   fate: Fate,
+  known: Match | undefined,
 ): PreviewedMatch {
-  const { day, time, result, notes } = row;
+  const { day, time, result, scorers = "", notes = [] } = read;
+  const keepsScore = known && fate === "known" && hasOtherScore(known, read);
   return {
-    ...row.row.place,
+    ...read.row.place,
     day,
     time,
     opponent,
     type,
     competition,
     result,
-    scorers: excerpt(row.scorers),
+    scorers: excerpt(scorers),
     fate,
-    notes,
+    notes: keepsScore ? [...notes, "scoreKept"] : notes,
   };
 }
 
@@ -163,8 +172,7 @@ export function planImport(read: Reading, team: TeamRecords, asking: Asking): Im
     const fate = fateOf(row, match, leftOut);
     if (fate === "added") planner.add(row, ids[index] ?? "", fields);
     else if (match && fate === "filled") planner.fill(row, match);
-    else if (match && hasOtherScore(match, row)) row.notes.push("scoreKept");
-    return previewOf(row, fields, fate);
+    return previewOf(row, fields, fate, match);
   });
 
   return {

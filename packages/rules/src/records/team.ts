@@ -109,3 +109,12 @@ export interface Team extends TeamFields {
 export function isViewer({ members }: Pick<Team, "members">, userId: string): boolean {
   return members.some((member) => member.userId === userId && member.role === "viewer");
 }
+
+/** Who may delete something for good, or undo an import. */
+export function isOwnerOrAuthor(
+  { ownerId }: Pick<Team, "ownerId">,
+  authorId: string | null,
+  userId: string,
+): boolean {
+  return userId === ownerId || userId === authorId;
+}

@@ -1,5 +1,5 @@
 import type { SyncMark } from "@ysr/client";
-import type { LoggedMatch } from "@ysr/rules";
+import { dayMs, type LoggedMatch } from "@ysr/rules";
 import { Badge, Column, Row, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
@@ -19,10 +19,8 @@ interface NextMatchProps {
   found: string | null;
 }
 
-const DAY_MS = 86_400_000;
-
 function countdown(day: string, today: string): string {
-  const days = (Date.parse(day) - Date.parse(today)) / DAY_MS;
+  const days = (Date.parse(day) - Date.parse(today)) / dayMs;
   if (days > 1) return t("matchDay.inDays", { days });
   return t(days === 1 ? "matchDay.tomorrow" : "matchDay.today");
 }

@@ -1,11 +1,10 @@
-import { inputLimits } from "@ysr/rules";
+import { dayMs, inputLimits } from "@ysr/rules";
 import { type Auth as BetterAuth, betterAuth, type BetterAuthOptions } from "better-auth";
 import type { Logger } from "pino";
 import type { Db } from "../../database/tables";
 
 export type Auth = BetterAuth;
 
-export const dayMs = 86_400_000;
 export const sessionMs = 90 * dayMs;
 
 interface AuthParts {

@@ -1,11 +1,10 @@
 import { randomBytes } from "node:crypto";
-import { passwordChangeSchema, passwordResetSchema, signInSchema } from "@ysr/rules";
+import { dayMs, passwordChangeSchema, passwordResetSchema, signInSchema } from "@ysr/rules";
 import { isAPIError } from "better-auth/api";
 import { parse, Refusal, refusal } from "../../errors";
 import type { Parts } from "../../parts";
 import { type Caller, claimKey, findRepeat } from "../idempotency";
 import { limitGuesses } from "../rate-limits";
-import { dayMs } from "./auth";
 import { findUserId } from "./sign-in";
 
 /** How better-auth names a reset token among its verifications. */

@@ -1,10 +1,10 @@
-import type { Session, User } from "@ysr/rules";
+import { dayMs, type Session, type User } from "@ysr/rules";
 import { statement } from "../../database/statement";
 import type { Db } from "../../database/tables";
 import { signedOut } from "../../errors";
 import type { Parts } from "../../parts";
 import { isSigned, sign } from "../../secret";
-import { dayMs, sessionMs } from "./auth";
+import { sessionMs } from "./auth";
 import { endSurplusSessions } from "./surplus-sessions";
 
 export interface ActiveSession {

@@ -1,7 +1,6 @@
-import type { Entitlement } from "@ysr/rules";
+import { dayMs, type Entitlement } from "@ysr/rules";
 import type { PurchaseRow } from "../../database/tables";
 import type { Parts } from "../../parts";
-import { dayMs } from "../accounts/auth";
 import type { TeamCaller } from "../write-path";
 import { fetchSubscription } from "./google-play";
 import {

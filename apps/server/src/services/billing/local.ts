@@ -1,8 +1,7 @@
-import { type Entitlement, type ProductId, productIds, trialDays } from "@ysr/rules";
+import { dayMs, type Entitlement, type ProductId, productIds, trialDays } from "@ysr/rules";
 import * as z from "zod";
 import { notFound, parse } from "../../errors";
 import type { Parts } from "../../parts";
-import { dayMs } from "../accounts/auth";
 import type { TeamWrite } from "../team-write";
 import { requireOwner } from "../teams/admin";
 import { entitlementOf } from "../teams/read";

@@ -1,10 +1,9 @@
-import { type Entitlement, type ProductId, productIds, storeProductIds } from "@ysr/rules";
+import { dayMs, type Entitlement, type ProductId, productIds, storeProductIds } from "@ysr/rules";
 import * as z from "zod";
 import type { Db, PurchaseRow } from "../../database/tables";
 import { notFound, parse, type Refusal, refusal } from "../../errors";
 import type { Parts } from "../../parts";
 import type { Settings } from "../../settings";
-import { dayMs } from "../accounts/auth";
 import type { TeamWrite } from "../team-write";
 import { requireOwner } from "../teams/admin";
 import { entitlementOf, noPlan, readTeamRow } from "../teams/read";

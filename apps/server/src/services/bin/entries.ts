@@ -1,5 +1,6 @@
 import {
   type BinEntry,
+  dayMs,
   daysInBin,
   fillDefaults,
   isOfKind,
@@ -14,7 +15,6 @@ import { inGroups } from "../../database/record-writes";
 import { findRecord, type Paging } from "../../database/records";
 import type { BinEntryRow, Db } from "../../database/tables";
 import type { Parts } from "../../parts";
-import { dayMs } from "../accounts/auth";
 import type { TeamWrite } from "../team-write";
 
 // A deleted record is moved out of its own table, so no list, count or limit has to leave it out.

@@ -1,4 +1,4 @@
-import { isOfKind } from "@ysr/rules";
+import { isOfKind, isOwnerOrAuthor } from "@ysr/rules";
 import { eraseSoon } from "../../database/erasure";
 import { giveWay } from "../../database/give-way";
 import type { BinEntryRow } from "../../database/tables";
@@ -36,7 +36,7 @@ export function deleteForGood(parts: Parts, caller: TeamCaller, id: string): Pro
     async apply(write) {
       const entry = await findEntry(write, id);
       if (!entry) throw notFound();
-      if (![write.team.ownerId, entry.deletedBy].includes(caller.userId))
+      if (!isOwnerOrAuthor(write.team, entry.deletedBy, caller.userId))
         throw refusal(403, "owner_only", "Only the owner or whoever deleted this can delete it for good");
       await eraseFromBin(write, id);
     },

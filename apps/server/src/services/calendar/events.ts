@@ -1,4 +1,5 @@
 import {
+  dayMs,
   isCalledOff,
   type LoggedMatch,
   matchLogger,
@@ -12,7 +13,6 @@ import { inSnapshot } from "../../database/tables";
 import type { Parts } from "../../parts";
 import { readTeamRow } from "../teams/read";
 
-const dayMs = 86_400_000;
 const daysBack = 400;
 const mostEvents = 500;
 const breakMinutes = 5;

@@ -1,9 +1,8 @@
 // What each import did, kept so that it can be undone.
-import type { Kind } from "@ysr/rules";
+import { dayMs, type Kind } from "@ysr/rules";
 import { importLimits, type ImportSummary } from "@ysr/rules/import/contract";
 import type { Db, ImportRow } from "../../database/tables";
 import { refusal } from "../../errors";
-import { dayMs } from "../accounts/auth";
 import type { TeamWrite } from "../team-write";
 
 /** One record that an import saved. */

@@ -2,6 +2,7 @@ import {
   type Fields,
   groupBy,
   isOfKind,
+  isOwnerOrAuthor,
   type Kind,
   type KindedRecord,
   kindNames,
@@ -188,7 +189,7 @@ export async function undoImport(
   async function begin(write: TeamWrite): Promise<ImportSummary> {
     const row = await findImport(write.trx, teamId, id);
     if (!row || row.createdAt <= oldestUndoable(write.now)) throw notFound();
-    if (![write.team.ownerId, row.createdBy].includes(userId))
+    if (!isOwnerOrAuthor(write.team, row.createdBy, userId))
       throw refusal(403, "owner_only", "Only the owner or whoever made this import can undo it");
     if (row.state === "undone") return summaryOf(row);
     await requireNoneRunning(write);
