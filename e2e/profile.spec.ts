@@ -33,6 +33,8 @@ test("the profile is entered with the player, hidden on the free plan, and read-
   await button(page, "2025 · District").click();
   await enter(page, { Level: "Regional" });
   await expectAccessible(page);
+  await page.reload();
+  await expect(page.locator("img")).toHaveJSProperty("naturalWidth", 320);
   await button(page, "Save").click();
 
   await expect.poll(() => owner.get(`/teams/${team.id}/face-photos`)).toHaveLength(1);

@@ -35,11 +35,12 @@ test("an owner is offered a recovery code, which sets a forgotten password once 
   await button(page, "Back").click();
   await button(page, "Sign out").click();
 
+  await page.getByRole("textbox", { name: "Email" }).fill(owner.email);
   await button(page, "Forgot your password?").click();
   await button(page, "Use a recovery code").click();
   // Sign-in has an Email field too, and stays until the next screen has been downloaded.
   await expect(button(page, "Set password")).toBeVisible();
-  await page.getByRole("textbox", { name: "Email" }).fill(owner.email);
+  await expect(page.getByRole("textbox", { name: "Email" })).toHaveValue(owner.email);
   await page.getByRole("textbox", { name: "Recovery code" }).fill("AAAA-AAAA");
   await page.getByLabel("New password").fill("another long password");
   await button(page, "Set password").click();

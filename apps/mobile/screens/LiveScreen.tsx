@@ -8,20 +8,24 @@ import { FullTimeSheet } from "@/features/live/FullTimeSheet";
 import { Touchline } from "@/features/live/Touchline";
 import { useRecording } from "@/features/live/useRecording";
 import { MatchGone } from "@/features/matches/MatchGone";
+import { Corrections } from "@/features/timeline/Corrections";
+import { TimelineSheet } from "@/features/timeline/TimelineSheet";
 
 function LiveMatch({ entry }: { entry: LoggedMatch }): ReactNode {
   const live = useRecording(entry);
-  const [isReviewing, setReviewing] = useState(false);
-  const review = (): void => setReviewing(true);
+  const [sheet, setSheet] = useState<"review" | "timeline">();
+  const review = (): void => setSheet("review");
+  const close = (): void => setSheet(undefined);
   return (
-    <>
+    <Corrections match={entry.match}>
       {live.phase === "finished" ? (
         <Finished entry={entry} log={live.log} onFullTime={review} />
       ) : (
-        <Touchline live={live} onFullTime={review} />
+        <Touchline live={live} onFullTime={review} onTimeline={() => setSheet("timeline")} />
       )}
-      {isReviewing && <FullTimeSheet match={entry.match} onClose={() => setReviewing(false)} />}
-    </>
+      {sheet === "review" && <FullTimeSheet match={entry.match} onClose={close} />}
+      {sheet === "timeline" && <TimelineSheet match={entry.match} onClose={close} />}
+    </Corrections>
   );
 }
 

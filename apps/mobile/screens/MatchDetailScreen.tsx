@@ -20,6 +20,7 @@ import { MatchFacts } from "@/features/matches/detail/MatchFacts";
 import { Scoreboard } from "@/features/matches/detail/Scoreboard";
 import { ShootOut } from "@/features/matches/detail/ShootOut";
 import { useLiveState } from "@/features/results/live";
+import { Corrections } from "@/features/timeline/Corrections";
 import { Dispute } from "@/features/timeline/Dispute";
 import { TimelineSection } from "@/features/timeline/TimelineSection";
 import { MatchGone } from "@/features/matches/MatchGone";
@@ -89,7 +90,13 @@ export function MatchDetailScreen(): ReactNode {
   const entry = useMatchLog().find(({ match }) => match.id === id);
   return (
     <VideoSheetHost key={id} matchId={id}>
-      {entry ? <MatchDetail entry={entry} /> : <MatchGone id={id} />}
+      {entry ? (
+        <Corrections match={entry.match}>
+          <MatchDetail entry={entry} />
+        </Corrections>
+      ) : (
+        <MatchGone id={id} />
+      )}
     </VideoSheetHost>
   );
 }

@@ -14,7 +14,7 @@ import { useDraft } from "@/features/common/useDraft";
 import { useLeaveGuard } from "@/features/common/useLeaveGuard";
 import { useSubmit } from "@/features/common/useSubmit";
 import { ProfileFields } from "@/features/profile/ProfileFields";
-import { playerFormSchema, useProfileEdits } from "@/features/profile/useProfileEdits";
+import { playerFormSchema, untouchedProfile, useProfileEdits } from "@/features/profile/useProfileEdits";
 import { DraftNotice } from "@/features/record-status/DraftNotice";
 import { useRoster } from "@/features/roster/useRoster";
 
@@ -41,10 +41,10 @@ function PlayerForm({ id, from, onAnother, onStartAgain }: PlayerFormProps): Rea
   const isDeleted = !current && from !== undefined;
   const form = useForm({
     resolver: zodResolver(playerFormSchema),
-    defaultValues: { ...valuesOf(from), clubs: {}, selections: {} },
+    defaultValues: { ...valuesOf(from), ...untouchedProfile },
   });
   const { control } = form;
-  const profile = useProfileEdits(id, control);
+  const profile = useProfileEdits(id, control, from ? `/player/${id}/edit` : "/player/new");
   const draft = useDraft(`player/${from?.id ?? "new"}`, form, {
     saved: valuesOf(current ?? from),
     about: { player: from },
@@ -54,19 +54,19 @@ function PlayerForm({ id, from, onAnother, onStartAgain }: PlayerFormProps): Rea
 
   const save = useSubmit(form, async (to) => {
     const target = isDeleted ? { id: newId() } : { id, from, isReviewed: true };
-    if (!(await profile.saveWith({ kind: "player", to, ...target }))) return;
+    await profile.saveWith({ kind: "player", to, ...target });
     draft.clear();
     allowLeaving();
     if (isDeleted) router.dismissTo("/players");
     else leave();
   });
   const saveAndAdd = useSubmit(form, async (to) => {
-    if (!(await profile.saveWith({ kind: "player", id, to }))) return;
+    await profile.saveWith({ kind: "player", id, to });
     draft.clear();
     toast(t("players.form.added", { name: to.name }), { tone: "success" });
     onAnother();
   });
-  const busy = save.busy || saveAndAdd.busy;
+  const busy = save.busy || saveAndAdd.busy || profile.face.busy;
 
   const number = readNumber(useWatch({ control, name: "number" }));
   const wearer = useRoster().find((other) => number !== null && other.number === number && other.id !== id);

@@ -10,7 +10,7 @@ import { FormText } from "@/features/common/fields";
 import { goBack } from "@/features/common/navigation";
 import { useRepeatable } from "@/features/common/useRepeatable";
 import { useSubmit } from "@/features/common/useSubmit";
-import { emailInput } from "@/features/auth/credentials";
+import { emailInput, typedEmail } from "@/features/auth/credentials";
 import { newPasswordInput } from "@/features/account/new-password";
 
 export function RecoverScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function RecoverScreen(): ReactNode {
   const repeatable = useRepeatable();
   const form = useForm({
     resolver: zodResolver(recoverySchema),
-    defaultValues: { email: "", code: "", newPassword: "" },
+    defaultValues: { email: typedEmail.current, code: "", newPassword: "" },
   });
   const { control } = form;
   const { submit, busy, failure } = useSubmit(

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { didNotPlay, statId } from "@ysr/rules";
 import { useBench } from "@/features/live/useBench";
 import { buzzForTap, buzzForTimeUp } from "@/platform/haptics";
@@ -141,4 +141,28 @@ test("a viewer gets the match and no way to record it", async () => {
   await screen.findByRole("heading", { name: "Red FC" });
   expect(app.pathname()).toBe(`/match/${match.id}`);
   expect(screen.queryByRole("button", { name: /Kick off/ })).toBeNull();
+});
+
+test.each([
+  ["Match detail", "", "family"],
+  ["the live screen", "/live", "free"],
+  ["the live screen's timeline sheet", "/live", "family"],
+])("a correction on %s keeps its input when the match is finished", async (_, path, plan) => {
+  const match = today();
+  const moment = (fields) =>
+    aRecord("moment", { matchId: match.id, phone: "other", at: match.startsAt, ...fields });
+  const moments = [moment({ type: "start", period: 1 }), moment({ type: "goal", side: "against" })];
+  const records = [...players, match, ...moments];
+  const { client } = await openApp(`/match/${match.id}${path}`, { team: aTeam(plan), records });
+  await passes(1);
+  if (path && plan === "family") await taps("Timeline");
+  await taps("Add a goal");
+  await fireEvent.changeText(screen.getByLabelText(/^Minute/), "7");
+  const { editor } = client.account.state.getState().selected;
+  await act(() =>
+    editor.save({ kind: "match", from: match, to: { ...match, goalsFor: 0, goalsAgainst: 1 } }),
+  );
+  await passes(1);
+  expect(screen.queryByText(/^LIVE|^Our goal$/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.getByLabelText(/^Minute/)).toHaveDisplayValue("7");
 });

@@ -68,17 +68,34 @@ test("only Android remembers the match while the camera is open", async () => {
   await press("Take a picture");
   await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
   const { preferences } = client.account.state.getState().selected;
-  expect(preferences.all()).toEqual(Platform.OS === "android" ? [match.id] : []);
+  expect(preferences.all()).toEqual(Platform.OS === "android" ? [`/match/${match.id}`] : []);
 });
 
 test("a picture taken before Android ended the app is added to its match at the next start", async () => {
   picker.getPendingResultAsync.mockResolvedValue(chosen("a.jpg"));
   const { queued, pathname } = await openApp("/", {
     records: [match],
-    preferences: { "picking-for": match.id },
+    preferences: { "picking-for": `/match/${match.id}` },
   });
   await waitFor(() => expect(queued()).toMatchObject([{ kind: "photo", changes: { matchId: match.id } }]));
   expect(pathname()).toBe(`/match/${match.id}`);
+});
+
+test("a face taken before Android ended the app joins the player's draft, and is deleted with it", async () => {
+  picker.getPendingResultAsync.mockResolvedValue(chosen("a.jpg"));
+  const { client } = await openApp("/", {
+    team: aTeam("family"),
+    drafts: { "player/new": { name: "Aoi" } },
+    preferences: { "picking-for": "/player/new" },
+  });
+  await screen.findByRole("button", { name: "Delete photo" });
+  const { drafts, preferences } = client.account.state.getState().selected;
+  const { name, file } = drafts.get("player/new");
+  expect([name, preferences.all()]).toEqual(["Aoi", []]);
+  await expect(waitingUri(file.name)).resolves.toContain(Paths.document.uri);
+
+  await press(/^Discard/);
+  await expect(waitingUri(file.name)).rejects.toThrow("no longer on this device");
 });
 
 test("chosen photos are resized, kept outside the cache and queued; a bad file stops none", async () => {

@@ -111,6 +111,8 @@ test.each(["signed in", "whose session had ended"])("a deleted account leaves a 
   const tablet = await secondDevice(parent, team);
   tablet.isOnline = false;
   await addPhoto(tablet, await tablet.create("match", fixture));
+  tablet.hardware.files.set("face.jpg", new Blob());
+  await tablet.team.drafts.set("player/new", { file: { name: "face.jpg" } });
   if (state !== "signed in") {
     const passwords = { currentPassword: parent.login.password, newPassword: "another password" };
     await parent.account.api("POST", "/account/password", passwords);

@@ -62,12 +62,15 @@ test("removal from a team wipes its copy at once", async () => {
   const { coach, parent, team } = await club.team({ sockets: true });
   await coach.create("player", { name: "Aoi", position: "FW" });
   await until(() => parent.view("player").all().length === 1);
+  parent.hardware.files.set("face.jpg", new Blob());
+  await parent.team.drafts.set("player/new", { file: { name: "face.jpg" } });
   await coach.account.api("DELETE", `/teams/${team.id}/members/${parent.userId}`);
   await until(() => !parent.team);
   expect(parent.account.news.departures.all()).toEqual([
     { teamId: team.id, name: "Blue U10", unsent: 0, wasDeleted: false },
   ]);
   expect(JSON.stringify(await parent.hardware.store.list(""))).not.toContain("Aoi");
+  await until(() => parent.hardware.files.size === 0);
 });
 
 test("edits to a team that is no longer selected are still sent after a restart", async () => {

@@ -9,13 +9,13 @@ import { showWorded } from "../common/errors";
 import { FormText } from "../common/fields";
 import { useRepeatable } from "../common/useRepeatable";
 import { useSubmit } from "../common/useSubmit";
-import { type CredentialsFormProps, emailInput } from "./credentials";
+import { type CredentialsFormProps, emailInput, typedEmail } from "./credentials";
 
 export function RegisterForm({ submitLabel, autoFocus, onSignedIn }: CredentialsFormProps): ReactNode {
   const client = useClient();
   const form = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: { displayName: "", email: "", password: "" },
+    defaultValues: { displayName: "", email: typedEmail.current, password: "" },
   });
   const { control } = form;
   const repeatable = useRepeatable();

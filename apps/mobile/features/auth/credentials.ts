@@ -12,3 +12,6 @@ export interface CredentialsFormProps {
   autoFocus?: boolean;
   onSignedIn?: () => void;
 }
+
+/** What the sign-in form holds, for the forms that open from it. In the address it would stay in the browser's history. */
+export const typedEmail = { current: "" };

@@ -1,5 +1,6 @@
-import type { OpenTeam } from "@ysr/client";
+import type { OpenTeam, PhotoFile } from "@ysr/client";
 import type { Match, Player, VideoFields } from "@ysr/rules";
+import { photoFiles } from "@/platform/photo-files";
 import { toastError } from "./errors";
 
 /** The records that a draft was typed for, from which it can be opened again if someone deletes them. */
@@ -22,7 +23,13 @@ export function readDraft<Typed extends object>(
   return { typed: typed as Typed, about };
 }
 
-/** Forgets the draft when nothing is typed. */
-export function keepDraft(drafts: Drafts, name: string, typed?: object, about?: About): void {
+const fileOf = (holder: unknown): string | undefined =>
+  (holder as { file?: PhotoFile | null } | undefined)?.file?.name;
+
+/** Forgets the draft when nothing is typed. A photo in its `file` goes with it, unless a save has taken it over. */
+export function keepDraft({ drafts, queue }: OpenTeam, name: string, typed?: object, about?: About): void {
+  const file = fileOf(drafts.get(name));
   (typed ? drafts.set(name, { ...typed, about }) : drafts.remove(name)).catch(toastError);
+  if (file && ![typed, ...queue.writes].some((holder) => fileOf(holder) === file))
+    photoFiles.remove(file).catch(toastError);
 }

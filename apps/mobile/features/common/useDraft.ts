@@ -56,8 +56,8 @@ export function useDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   { groups = [], saved, about, onRestore = (typed) => typed }: DraftOptions<Values> = {},
 ): Draft {
-  const { drafts } = useOpenTeam();
-  const read = (): Kept | undefined => readDraft<Kept>(drafts, name)?.typed;
+  const team = useOpenTeam();
+  const read = (): Kept | undefined => readDraft<Kept>(team.drafts, name)?.typed;
   const [restored, setRestored] = useState(read);
   const { reset, getValues, subscribe } = form;
 
@@ -72,7 +72,7 @@ export function useDraft<Values extends FieldValues, Output>(
       Object.fromEntries(changed.map((field) => [field, from[field]]));
     // Typing on in a restored draft must not hide that something was saved since it began.
     const kept: Kept = { ...pick(values), typedOver: pick({ ...defaults, ...read()?.typedOver }) };
-    keepDraft(drafts, name, changed.length > 0 ? kept : undefined, about);
+    keepDraft(team, name, changed.length > 0 ? kept : undefined, about);
   });
   useEffect(() => {
     restore();
@@ -82,7 +82,7 @@ export function useDraft<Values extends FieldValues, Output>(
     });
   }, [subscribe]);
 
-  const clear = (): void => keepDraft(drafts, name);
+  const clear = (): void => keepDraft(team, name);
   return {
     restored: restored !== undefined,
     overtaken: () => overtakenIn(read() ?? {}, { ...form.formState.defaultValues, ...saved }, groups),

@@ -84,7 +84,7 @@ function lineUpOf(
   match: Match,
   saved: readonly Stat[],
   { edits, opened }: Pick<LineUp, "edits" | "opened">,
-  drafts: OpenTeam["drafts"],
+  team: OpenTeam,
 ): LineUp {
   const schema = statSchemaFor(match);
   const records = new Map(saved.map((stat) => [stat.playerId, stat]));
@@ -127,13 +127,13 @@ function lineUpOf(
   }
 
   function lastWorkedOn(players: readonly Player[]): number {
-    const kept = readDraft<WorkedOn>(drafts, WORKED_ON)?.typed;
+    const kept = readDraft<WorkedOn>(team.drafts, WORKED_ON)?.typed;
     return kept?.matchId === match.id ? kept.index : lastEnteredPeriod(rowsOf(players));
   }
 
   function notePeriod({ playerId, periods }: StatFields): void {
     const index = rowOf(playerId).periods.findIndex((period, at) => !sameValue(period, periods[at]));
-    if (index >= 0) keepDraft(drafts, WORKED_ON, { matchId: match.id, index } satisfies WorkedOn);
+    if (index >= 0) keepDraft(team, WORKED_ON, { matchId: match.id, index } satisfies WorkedOn);
   }
 
   function update(rows: readonly StatFields[]): void {
@@ -186,22 +186,21 @@ function lineUpOf(
 
 /** A match's rows with the user's unsaved entries over them. The entries survive a restart. */
 export function useLineUp(match: Match): LineUp {
-  const { drafts } = useOpenTeam();
+  const team = useOpenTeam();
   const saved = useRecordsUnder("stat", match.id);
   const draftName = `stats/${match.id}`;
-  const [edits] = useState(() => createStore<Edits>(() => readDraft<Edits>(drafts, draftName)?.typed ?? {}));
+  const [edits] = useState(() =>
+    createStore<Edits>(() => readDraft<Edits>(team.drafts, draftName)?.typed ?? {}),
+  );
   const [opened] = useState<LineUp["opened"]>(() => createStore(() => ({})));
 
   useEffect(
     () =>
       edits.subscribe((all) =>
-        keepDraft(drafts, draftName, Object.keys(all).length > 0 ? all : undefined, { match }),
+        keepDraft(team, draftName, Object.keys(all).length > 0 ? all : undefined, { match }),
       ),
-    [drafts, draftName, edits, match],
+    [team, draftName, edits, match],
   );
 
-  return useMemo(
-    () => lineUpOf(match, saved, { edits, opened }, drafts),
-    [match, saved, edits, opened, drafts],
-  );
+  return useMemo(() => lineUpOf(match, saved, { edits, opened }, team), [match, saved, edits, opened, team]);
 }

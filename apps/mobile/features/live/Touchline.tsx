@@ -3,14 +3,13 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import List from "lucide-react-native/icons/list";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { t } from "@/locales";
 import { useKeepAwake } from "@/platform/keep-awake";
 import { goBack } from "../common/navigation";
 import { KickMarks } from "../results/KickMarks";
 import { Timeline } from "../timeline/Timeline";
-import { TimelineSheet } from "../timeline/TimelineSheet";
 import { Board } from "./Board";
 import { LogContext } from "./ChildTile";
 import { type KeysProps, MainKeys } from "./MainKeys";
@@ -22,14 +21,13 @@ import { Strip } from "./Strip";
 const OwnTimeline = memo(Timeline);
 
 /** The screen while a match is recorded. Only a squad of more than 16 has to scroll. */
-export function Touchline(props: KeysProps): ReactNode {
+export function Touchline({ onTimeline, ...props }: KeysProps & { onTimeline: () => void }): ReactNode {
   const { live } = props;
   const { match, phase, log, squad } = live;
   const { width, height } = useWindowDimensions();
   const isRoomy = height >= 740 && width >= 360;
   const gap = isRoomy ? 10 : 5;
   const hasSquad = squad.children.length > 0;
-  const [showsTimeline, setShowsTimeline] = useState(false);
   useKeepAwake();
   // A double tap on the way in must not start the clock.
   useTapShield();
@@ -55,9 +53,7 @@ export function Touchline(props: KeysProps): ReactNode {
             onPress={() => press({ row: "top" }, live.togglePause)}
           />
         )}
-        {hasSquad && (
-          <IconButton icon={List} label={t("timeline.title")} onPress={() => setShowsTimeline(true)} />
-        )}
+        {hasSquad && <IconButton icon={List} label={t("timeline.title")} onPress={onTimeline} />}
       </Row>
       <Column flex={1} gap={gap} paddingHorizontal={gap + 2} paddingBottom={gap + 2}>
         <Board live={live} size={isRoomy ? 60 : 42} />
@@ -78,7 +74,6 @@ export function Touchline(props: KeysProps): ReactNode {
           <MainKeys {...props} />
         </Row>
       </Column>
-      {showsTimeline && <TimelineSheet match={match} onClose={() => setShowsTimeline(false)} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useMatchLog, useTeam } from "@ysr/client";
 import { isAhead, type LoggedMatch, searchKey, toWallTime } from "@ysr/rules";
-import { Chip, Column, Row } from "@ysr/ui";
+import { Chip, Column, Row, space } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { Keyboard } from "react-native";
+import { Dimensions, Keyboard, PixelRatio, ScrollView } from "react-native";
 import { FormText } from "../common/fields";
 import { useNow } from "../common/useNow";
 import { type MatchForm, setValues } from "./values";
@@ -23,6 +23,25 @@ export function useKnownNames(namesIn: (log: readonly LoggedMatch[]) => Map<stri
     const played = log.filter((entry) => !ahead.has(entry));
     return [...namesIn(played.concat([...ahead].reverse())).values()];
   }, [log, now, timeZone, namesIn]);
+}
+
+/** On a small phone they keep to one line, so that the score stays in sight. The window's height would change with the keyboard. */
+function Chips({ children }: { children: ReactNode }): ReactNode {
+  const isRoomy = Dimensions.get("screen").height / PixelRatio.getFontScale() >= 740;
+  return isRoomy ? (
+    <Row gap="sm" flexWrap="wrap">
+      {children}
+    </Row>
+  ) : (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ gap: space.sm }}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 interface NameFieldProps {
@@ -58,13 +77,13 @@ export function NameField({ form, name, known, ...words }: NameFieldProps): Reac
         autoComplete="off"
       />
       {!isSaved && suggestions.length > 0 && (
-        <Row gap="sm" flexWrap="wrap">
+        <Chips>
           {suggestions.map((suggestion) => (
             <Chip key={suggestion} selected={suggestion === typed} onPress={() => choose(suggestion)}>
               {suggestion}
             </Chip>
           ))}
-        </Row>
+        </Chips>
       )}
     </Column>
   );

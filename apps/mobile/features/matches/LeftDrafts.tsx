@@ -19,7 +19,8 @@ function formOf(name: string, { match, player }: About): Href | undefined {
 
 /** Offers the first draft whose record someone has deleted, since no screen leads to its form any more. */
 export function LeftDrafts(): ReactNode {
-  const { drafts, copy } = useOpenTeam();
+  const team = useOpenTeam();
+  const { drafts, copy } = team;
   const canEdit = useCanEdit();
   const tables = [useTable("match"), useTable("player"), useTable("video"), useTable("venue")];
   // Drafts change on other screens, and announce nothing.
@@ -43,7 +44,7 @@ export function LeftDrafts(): ReactNode {
   }
   async function discard(draftName: string): Promise<void> {
     if (!(await confirmDiscard())) return;
-    keepDraft(drafts, draftName);
+    keepDraft(team, draftName);
     redraw();
   }
   const actions = (

@@ -3,6 +3,7 @@ import { Card, Column, Icon, Tappable, Text } from "@ysr/ui";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { t } from "@/locales";
 import { openInMap } from "../venues/OpenInMap";
 
@@ -15,11 +16,14 @@ interface MatchCardProps {
 /** The navy card of the one match or day that matters now. Its foot names the ground and opens the map. */
 export function MatchCard({ venueId, showsAddress, children }: MatchCardProps): ReactNode {
   const venue = useRecord("venue", venueId);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= 360;
   return (
     <Card variant="navy" padding={0} gap={0}>
       {children}
       {venue && (
         <Tappable
+          aria-label={hasRoom ? undefined : t("venues.openNamed", { name: venue.name })}
           flexDirection="row"
           alignItems="center"
           gap="sm"
@@ -41,9 +45,11 @@ export function MatchCard({ venueId, showsAddress, children }: MatchCardProps): 
               </Text>
             ) : null}
           </Column>
-          <Text variant="tag" color="on-navy-muted" maxWidth="40%" marginRight={-4}>
-            {t("venues.openInMap")}
-          </Text>
+          {hasRoom && (
+            <Text variant="tag" color="on-navy-muted" marginRight={-4}>
+              {t("venues.openInMap")}
+            </Text>
+          )}
           <Icon icon={ArrowUpRight} size={15} color="on-navy-muted" />
         </Tappable>
       )}

@@ -1,12 +1,12 @@
+import { useQuery } from "@tanstack/react-query";
 import { usePlan } from "@ysr/client";
 import { Avatar, IconButton, Row, Section } from "@ysr/ui";
 import Trash from "lucide-react-native/icons/trash";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { toastError } from "../common/errors";
+import { waitingUri } from "@/platform/photo-files";
 import { AddPhotoButtons } from "../photos/AddPhotoButtons";
-import { type PhotoSource, pickPhotos } from "../photos/picker";
 import { ClubSheet } from "./ClubSheet";
 import { Face, RoundPicture } from "../roster/Face";
 import { HistoryList } from "./HistoryList";
@@ -15,24 +15,26 @@ import type { FaceEdits, ProfileEdits } from "./useProfileEdits";
 
 const SIZE = 64;
 
-function FaceField({ photo, picked, choose }: FaceEdits): ReactNode {
+function PickedFace({ name }: { name: string }): ReactNode {
+  const { data } = useQuery({ queryKey: ["pickedPicture", name], queryFn: () => waitingUri(name) });
+  return <RoundPicture uri={data} size={SIZE} />;
+}
+
+function FaceField({ photo, picked, busy, pick, drop }: FaceEdits): ReactNode {
   const hasFace = Boolean(photo ?? picked);
-  async function add(source: PhotoSource): Promise<void> {
-    const [uri] = await pickPhotos(source, 1);
-    if (uri) choose(uri);
-  }
   return (
     <Section title={t("profile.face.title")} description={t("profile.face.hint")}>
       <Row gap="xs" flexWrap="wrap">
         {photo && <Face photo={photo} size={SIZE} />}
-        {picked && <RoundPicture uri={picked} size={SIZE} />}
+        {picked && <PickedFace name={picked.name} />}
         {!hasFace && <Avatar icon={UserRound} tone="neutral" size={SIZE} />}
         <Row flexGrow={1} justifyContent="flex-end">
           <AddPhotoButtons
             label={t(hasFace ? "profile.face.replace" : "photos.add")}
-            onAdd={(source) => add(source).catch(toastError)}
+            busy={busy}
+            onAdd={pick}
           />
-          {hasFace && <IconButton icon={Trash} label={t("photos.delete")} onPress={() => choose(null)} />}
+          {hasFace && <IconButton icon={Trash} label={t("photos.delete")} onPress={drop} />}
         </Row>
       </Row>
     </Section>

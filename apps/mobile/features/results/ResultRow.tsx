@@ -74,15 +74,17 @@ function ScorersAndMarks({ entry, marks }: Pick<ResultRowProps, "entry" | "marks
 
 function Occasion({ entry: { match }, marks }: Pick<ResultRowProps, "entry" | "marks">): ReactNode {
   return (
-    <Row columnGap={6} rowGap={3} flexWrap="wrap">
-      <Text variant="tag" color="muted" flexShrink={1} numberOfLines={2}>
-        {occasionText(match)}
-      </Text>
-      {match.placing ? (
-        <Badge tone="warning" icon={Award} {...slim}>
-          {match.placing}
-        </Badge>
-      ) : null}
+    <Row gap={6}>
+      <Row flex={1} columnGap={6} rowGap={3} flexWrap="wrap">
+        <Text variant="tag" color="muted" flexShrink={1} numberOfLines={2}>
+          {occasionText(match)}
+        </Text>
+        {match.placing ? (
+          <Badge tone="warning" icon={Award} {...slim}>
+            {match.placing}
+          </Badge>
+        ) : null}
+      </Row>
       {marks}
     </Row>
   );

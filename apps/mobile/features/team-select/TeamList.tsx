@@ -1,6 +1,6 @@
 import { useAccount, useAccountNews, useAccountState, useTeams, useUser } from "@ysr/client";
 import type { Member } from "@ysr/rules";
-import { Avatar, Badge, Column, EmptyState, ErrorCard, List, ListRow, Loading } from "@ysr/ui";
+import { Avatar, Badge, EmptyState, ErrorCard, List, ListRow, Loading, Row } from "@ysr/ui";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
@@ -31,14 +31,13 @@ export function TeamList({ onEntered }: { onEntered: () => void }): ReactNode {
           title={name}
           subtitle={`${roleIn(members)} · ${t("teams.members", { count: members.length })}`}
           leading={<Avatar icon={Shield} tone="navy" />}
-          trailing={
-            <Column gap="xs" alignItems="flex-end">
-              {id === selected?.id && <Badge tone="accent">{t("teams.current")}</Badge>}
-              <BacklogBadge backlog={backlogs.find(({ teamId }) => teamId === id)} />
-            </Column>
-          }
           onPress={() => account.selectTeam(id).then(onEntered, toastError)}
-        />
+        >
+          <Row gap="xs" flexWrap="wrap">
+            {id === selected?.id && <Badge tone="accent">{t("teams.current")}</Badge>}
+            <BacklogBadge backlog={backlogs.find(({ teamId }) => teamId === id)} />
+          </Row>
+        </ListRow>
       ))}
     </List>
   );

@@ -2,14 +2,11 @@ import { useCanEdit, useLiveLog, useLogEditor, useRecordsUnder } from "@ysr/clie
 import { type Match, timelineOf } from "@ysr/rules";
 import { Button, Card, Column, Text } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, use, useMemo } from "react";
 import { t } from "@/locales";
-import { GoalForm } from "./forms/GoalForm";
-import { LineForm } from "./forms/LineForm";
+import { CorrectContext, newGoal } from "./Corrections";
 import { LineRow } from "./LineRow";
 import { useNames } from "./words";
-
-const newGoal = "new goal";
 
 /** A match's story, with the newest first while it is on. Whoever can edit corrects a line by pressing it. */
 export function Timeline({ match }: { match: Match }): ReactNode {
@@ -18,14 +15,11 @@ export function Timeline({ match }: { match: Match }): ReactNode {
   const names = useNames();
   const { isReady } = useLogEditor(match.id);
   const canCorrect = useCanEdit() && isReady;
-  const [openKey, setOpenKey] = useState<string>();
+  const correct = use(CorrectContext);
   const lines = useMemo(() => {
     const inOrder = timelineOf(log, moments);
     return log.phase === "finished" ? inOrder : inOrder.reverse();
   }, [log, moments]);
-  // An earlier tap from another phone changes a line's key, and must not close its sheet.
-  const opened = lines.find(({ key, taps }) => key === openKey || taps.some(({ id }) => id === openKey));
-  const form = { match, log, onClose: () => setOpenKey(undefined) };
 
   return (
     <Column gap="sm">
@@ -37,7 +31,7 @@ export function Timeline({ match }: { match: Match }): ReactNode {
             <LineRow
               key={line.key}
               {...{ line, match, names }}
-              onPress={canCorrect ? () => setOpenKey(line.key) : undefined}
+              onPress={canCorrect ? () => correct(line.key) : undefined}
             />
           ))}
         </Card>
@@ -48,12 +42,10 @@ export function Timeline({ match }: { match: Match }): ReactNode {
         </Text>
       )}
       {canCorrect && log.periods.length > 0 && (
-        <Button variant="ghost" compact icon={Plus} onPress={() => setOpenKey(newGoal)}>
+        <Button variant="ghost" compact icon={Plus} onPress={() => correct(newGoal)}>
           {t("timeline.form.addGoal")}
         </Button>
       )}
-      {canCorrect && openKey === newGoal && <GoalForm {...form} />}
-      {canCorrect && opened && <LineForm {...form} line={opened} />}
     </Column>
   );
 }

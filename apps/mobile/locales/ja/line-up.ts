@@ -6,7 +6,7 @@ export const lineUp: Translation<"lineUp"> = {
   nameSeparator: "、",
   starters: "先発をタップ（{{total}}人）",
   copyLast: "前の試合の先発をコピー",
-  copyOther: "試合を選んでコピー",
+  copyOther: "ほかの試合から",
   copyTitle: "先発をコピーする試合",
   carryHalf: "前半終了時のメンバーを引き継ぐ",
   carry: "終了時のメンバーを引き継ぐ",

@@ -191,7 +191,8 @@ export class Account {
       ],
     });
     await Promise.all([wiping, this.known.set(this.known.without(teamId)).catch(shownAsNews)]);
-    for (const { file } of team.queue.writes) if (file) await this.platform.photoFiles.remove(file.name);
+    const mayHoldPhotos = [...team.queue.writes, ...team.drafts.all()] as Pick<Write, "file">[];
+    for (const { file } of mayHoldPhotos) if (file) await this.platform.photoFiles.remove(file.name);
     await team.downloads.removeAll();
   }
 

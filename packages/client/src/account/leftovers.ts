@@ -10,10 +10,10 @@ import { backoffMs, sharedRuns } from "../sync/turns";
 /** Removes all that the device holds of an account. */
 export async function wipeAccount({ store, photoFiles }: Platform, userId: string): Promise<void> {
   const layout = accountLayout(userId);
-  const queued = await store.list(layout.queues);
+  const mayHoldPhotos = [...(await store.list(layout.queues)), ...(await store.list(layout.drafts))];
   await store.commit({ deletePrefixes: [layout.all] });
-  for (const [, json] of queued) {
-    const { file } = JSON.parse(json) as Write;
+  for (const [, json] of mayHoldPhotos) {
+    const { file } = JSON.parse(json) as Pick<Write, "file">;
     if (file) await photoFiles.remove(file.name);
   }
   await photoFiles.removeDownloads(() => true);

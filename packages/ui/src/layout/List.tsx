@@ -29,6 +29,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Buttons at the right, outside the pressable part. */
   actions?: ReactNode;
+  /** Badges under the text, where they take no room from a long title. */
+  children?: ReactNode;
   onPress?: () => void;
   danger?: boolean;
   "aria-label"?: string;
@@ -51,6 +53,7 @@ export function ListRow({
   leading,
   trailing,
   actions,
+  children,
   onPress,
   danger = false,
   "aria-label": label,
@@ -68,6 +71,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </Column>
       {typeof trailing === "string" ? (
         <Text variant="small" color="muted" tabular maxWidth="50%" textAlign="right">
