@@ -11,9 +11,11 @@ const wednesday = "2026-05-13T08:00:00Z";
 
 test("the first screen has the next match and four results, and asks for a score from the match's day", async ({
   page,
+  owner,
   team,
   open,
 }) => {
+  await owner.patch(`/account/teams/${team.id}/children`, { add: [(await team.addPlayer()).id] });
   const venue = await team.addVenue();
   const league = { competition: "City League", homeOrAway: "home" };
   for (const day of [2, 3, 9, 10])
@@ -35,6 +37,7 @@ test("the first screen has the next match and four results, and asks for a score
   await open();
 
   await expect(row(page, "Nishi")).toHaveText(/May16SatNishiIn 3 days · 9:30.AM/);
+  await expect(button(page, /Aoi/)).toBeVisible();
   for (const day of [2, 3, 9, 10]) await expect(row(page, `Club ${day}`)).toBeInViewport({ ratio: 1 });
   await expect(button(page, /^Enter score/)).toBeHidden();
   await button(page, "Riverside Open in map").click();

@@ -43,6 +43,8 @@ test("a wrong password is refused, the right one works, and signing out ends it"
   await expect(page.getByRole("alert")).toHaveText("Wrong email or password");
   await page.getByRole("button", { name: "Forgot your password?" }).click();
   await expect(page.getByText("Ask whoever runs your server")).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page).toHaveURL("/sign-in");
   await expectAccessible(page);
 
   await signIn(page, ` ${owner.email.toUpperCase()} `);

@@ -38,7 +38,7 @@ export function MatchesScreen(): ReactNode {
         <>
           <HomeScreenOffer />
           <LeftDrafts />
-          <MyChildrenStrip />
+          {!filters.isOpen && <MyChildrenStrip />}
           {log.length > 0 && filters.fields}
         </>
       }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useClient } from "@ysr/client";
 import { recoverySchema } from "@ysr/rules";
-import { Button, Screen, Text, toast } from "@ysr/ui";
+import { Button, Notice, Screen, Text, toast } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { t } from "@/locales";
@@ -31,6 +31,7 @@ export function RecoverScreen(): ReactNode {
   );
   return (
     <Screen title={t("account.reset.title")} onBack={() => goBack("/sign-in")}>
+      <Notice>{t("auth.forgotHelp")}</Notice>
       <FormText
         control={control}
         name="email"

@@ -1,7 +1,7 @@
 import { useSession } from "@ysr/client";
 import { Button, Notice, Row, Screen, Text } from "@ysr/ui";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { OperatorLinks } from "@/features/plan/OperatorLinks";
 import { AppleSignIn } from "@/features/auth/AppleSignIn";
@@ -10,7 +10,6 @@ import { Welcome } from "@/features/auth/Welcome";
 
 export function SignInScreen(): ReactNode {
   const session = useSession();
-  const [forgot, setForgot] = useState(false);
   return (
     <Screen>
       <Welcome />
@@ -26,20 +25,9 @@ export function SignInScreen(): ReactNode {
           {t("auth.register")}
         </Button>
       </Row>
-      <Button variant="ghost" compact aria-expanded={forgot} onPress={() => setForgot(!forgot)}>
+      <Button variant="ghost" compact onPress={() => router.push("/recover")}>
         {t("auth.forgot")}
       </Button>
-      {forgot && (
-        <Notice
-          actions={
-            <Button compact onPress={() => router.push("/recover")}>
-              {t("account.recovery.use")}
-            </Button>
-          }
-        >
-          {t("auth.forgotHelp")}
-        </Notice>
-      )}
       <OperatorLinks />
     </Screen>
   );

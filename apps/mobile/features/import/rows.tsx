@@ -30,7 +30,7 @@ function Entry({ title, details, trailing, fate = "added", notes = [] }: EntryPr
   return (
     <Column gap="xs" paddingHorizontal="md" paddingVertical="md">
       <Row gap="sm">
-        <Text variant="strong" flex={1}>
+        <Text variant="strong" flex={1} minWidth={0}>
           {title}
         </Text>
         {trailing}
@@ -60,7 +60,9 @@ export function MatchEntry({ match }: { match: PreviewedMatch }): ReactNode {
   const result = resultOf(match.result);
   const trailing = result ? (
     <>
-      <Text variant="strong">{goalsText(result)}</Text>
+      <Text variant="strong" unbroken>
+        {goalsText(result)}
+      </Text>
       <Badge tone={outcomeTones[result.outcome]}>{resultLetter(result)}</Badge>
     </>
   ) : (

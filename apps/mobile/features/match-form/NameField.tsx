@@ -3,8 +3,9 @@ import { isAhead, type LoggedMatch, searchKey, toWallTime } from "@ysr/rules";
 import { Chip, Column, Row, space } from "@ysr/ui";
 import { type ReactNode, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { Dimensions, Keyboard, PixelRatio, ScrollView } from "react-native";
+import { Dimensions, Keyboard, ScrollView } from "react-native";
 import { FormText } from "../common/fields";
+import { forText } from "../common/room";
 import { useNow } from "../common/useNow";
 import { type MatchForm, setValues } from "./values";
 
@@ -27,7 +28,7 @@ export function useKnownNames(namesIn: (log: readonly LoggedMatch[]) => Map<stri
 
 /** On a small phone they keep to one line, so that the score stays in sight. The window's height would change with the keyboard. */
 function Chips({ children }: { children: ReactNode }): ReactNode {
-  const isRoomy = Dimensions.get("screen").height / PixelRatio.getFontScale() >= 740;
+  const isRoomy = Dimensions.get("screen").height >= forText(740);
   return isRoomy ? (
     <Row gap="sm" flexWrap="wrap">
       {children}

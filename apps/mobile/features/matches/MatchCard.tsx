@@ -3,8 +3,8 @@ import { Card, Column, Icon, Tappable, Text } from "@ysr/ui";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { t } from "@/locales";
+import { useIsCramped } from "../common/room";
 import { openInMap } from "../venues/OpenInMap";
 
 interface MatchCardProps {
@@ -16,8 +16,7 @@ interface MatchCardProps {
 /** The navy card of the one match or day that matters now. Its foot names the ground and opens the map. */
 export function MatchCard({ venueId, showsAddress, children }: MatchCardProps): ReactNode {
   const venue = useRecord("venue", venueId);
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / fontScale >= 360;
+  const hasRoom = !useIsCramped();
   return (
     <Card variant="navy" padding={0} gap={0}>
       {children}

@@ -4,6 +4,7 @@ import { Column, List, Row, Tappable, Text } from "@ysr/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { forText } from "../common/room";
 import { SyncBadge } from "../record-status/SyncBadge";
 import { PlayerAvatar } from "../roster/PlayerAvatar";
 
@@ -50,7 +51,7 @@ export function PlayerList({ players, totals }: PlayerListProps): ReactNode {
           onPress={() => router.push(`/player/${player.id}`)}
         >
           <PlayerAvatar player={player} size={40} tone={player.archived ? "neutral" : "accent"} />
-          <Column flexGrow={1} flexBasis={72} alignItems="flex-start">
+          <Column flexGrow={1} flexBasis={forText(72)} alignItems="flex-start">
             <Text variant="strong" maxWidth="100%">
               {player.name}
             </Text>

@@ -5,6 +5,7 @@ import Award from "lucide-react-native/icons/award";
 import Football from "lucide-react-native/icons/football";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { forText } from "../common/room";
 import { useNow } from "../common/useNow";
 import { LiveBadge, useLiveState } from "./live";
 import { useScorers } from "./useScorers";
@@ -35,6 +36,9 @@ interface ResultRowProps {
 const edges = { win: "success-solid", draw: "warning-solid", loss: "danger-solid" } as const;
 const slim = { paddingVertical: 1, paddingHorizontal: 5 } as const;
 
+const hasOccasion = ({ match }: LoggedMatch): boolean =>
+  Boolean(match.competition ?? match.round ?? match.placing);
+
 function NoScore({ entry, isSlim }: { entry: LoggedMatch; isSlim?: boolean }): ReactNode {
   const now = useNow();
   const state = useLiveState(entry.match);
@@ -48,53 +52,55 @@ function NoScore({ entry, isSlim }: { entry: LoggedMatch; isSlim?: boolean }): R
 
 function Score({ result }: { result: Result }): ReactNode {
   return (
-    <>
+    <Row gap="sm">
       <Text variant="heading" tabular unbroken>
         {goalsText(result)}
       </Text>
       <Badge tone={outcomeTones[result.outcome]}>{resultLetter(result)}</Badge>
-    </>
+    </Row>
   );
 }
 
-/** They share what is left of the date's line, or take a line of their own. */
-function ScorersAndMarks({ entry, marks }: Pick<ResultRowProps, "entry" | "marks">): ReactNode {
+/** The scorers take what is left of the date's line. Without them the competition may have it. */
+function ScorersAndOccasion({ entry }: { entry: LoggedMatch }): ReactNode {
+  const { match } = entry;
   const scorers = useScorers(entry);
-  if (scorers === "") return marks;
   return (
-    <Row flexGrow={1} flexShrink={1} flexBasis={marks ? 100 : 64} minWidth={0} gap="xs">
-      <Icon icon={Football} size={13} />
-      <Text variant="caption" color="muted" flex={1} numberOfLines={1}>
-        {scorers}
-      </Text>
-      {marks}
-    </Row>
-  );
-}
-
-function Occasion({ entry: { match }, marks }: Pick<ResultRowProps, "entry" | "marks">): ReactNode {
-  return (
-    <Row gap={6}>
-      <Row flex={1} columnGap={6} rowGap={3} flexWrap="wrap">
-        <Text variant="tag" color="muted" flexShrink={1} numberOfLines={2}>
-          {occasionText(match)}
-        </Text>
-        {match.placing ? (
-          <Badge tone="warning" icon={Award} {...slim}>
-            {match.placing}
-          </Badge>
-        ) : null}
-      </Row>
-      {marks}
-    </Row>
+    <>
+      {scorers !== "" && (
+        <Row flexGrow={1} flexShrink={1} flexBasis={64} minWidth={0} gap="xs">
+          <Icon icon={Football} size={13} />
+          <Text variant="caption" color="muted" flex={1} numberOfLines={1}>
+            {scorers}
+          </Text>
+        </Row>
+      )}
+      {hasOccasion(entry) && (
+        <Row
+          width={scorers === "" ? "auto" : "100%"}
+          maxWidth="100%"
+          columnGap={6}
+          rowGap={3}
+          flexWrap="wrap"
+        >
+          <Text variant="tag" color="muted" flexShrink={1} numberOfLines={2}>
+            {occasionText(match)}
+          </Text>
+          {match.placing ? (
+            <Badge tone="warning" icon={Award} {...slim}>
+              {match.placing}
+            </Badge>
+          ) : null}
+        </Row>
+      )}
+    </>
   );
 }
 
 /** One match in a list, with the result's colour at its edge. */
 export function ResultRow({ entry, when, place, marks, action, children }: ResultRowProps): ReactNode {
   const { match, result } = entry;
-  const hasOccasion = Boolean(match.competition ?? match.round ?? match.placing);
-  const side = !hasOccasion && match.homeOrAway && homeOrAwayName(match.homeOrAway);
+  const side = !hasOccasion(entry) && match.homeOrAway && homeOrAwayName(match.homeOrAway);
   const whenAndWhere = [when, side].filter(Boolean).join(" · ");
   return (
     <JoinedCard place={place}>
@@ -108,28 +114,40 @@ export function ResultRow({ entry, when, place, marks, action, children }: Resul
         backgroundColor="transparent press:track"
         onPress={() => router.push(`/match/${match.id}`)}
       >
-        <Row gap="sm">
+        <Row columnGap="sm" flexWrap="wrap" justifyContent="flex-end">
           <Text
             variant="strong"
             color={match.status && !result ? "muted" : "color"}
-            flex={1}
+            flexGrow={1}
+            flexShrink={1}
+            flexBasis={forText(136)}
             numberOfLines={3}
           >
             {match.opponent}
           </Text>
           {result ? <Score result={result} /> : !action && <NoScore entry={entry} />}
         </Row>
-        <Row columnGap={6} rowGap={3} flexWrap="wrap">
-          {whenAndWhere ? (
-            <Text variant="caption" color="muted" flexShrink={1}>
-              {whenAndWhere}
-            </Text>
-          ) : null}
-          <Badge {...slim}>{typeName(match.type)}</Badge>
-          {action ? <NoScore entry={entry} isSlim /> : null}
-          <ScorersAndMarks entry={entry} marks={!hasOccasion && marks} />
+        <Row columnGap={6} rowGap={3} alignItems="flex-end" flexWrap="wrap">
+          <Row
+            flexGrow={1}
+            flexShrink={1}
+            flexBasis={140}
+            minWidth={0}
+            columnGap={6}
+            rowGap={3}
+            flexWrap="wrap"
+          >
+            {whenAndWhere ? (
+              <Text variant="caption" color="muted" flexShrink={1}>
+                {whenAndWhere}
+              </Text>
+            ) : null}
+            <Badge {...slim}>{typeName(match.type)}</Badge>
+            {action ? <NoScore entry={entry} isSlim /> : null}
+            <ScorersAndOccasion entry={entry} />
+          </Row>
+          {marks}
         </Row>
-        {hasOccasion && <Occasion entry={entry} marks={marks} />}
         {result && (result.extraTime || result.shootOut) ? (
           <Text variant="caption" color="muted">
             {resultInWords(result)}

@@ -2,6 +2,7 @@ import type { LoggedMatch } from "@ysr/rules";
 import { Card, Column, Heading, List, ListRow, Row, Section, StatTile, Text } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { useIsCramped } from "../common/room";
 import { outcomeTones } from "../results/words";
 import type { ShowMatches } from "../results/useMatchesSheet";
 import type { Chapter, Line, Tile } from "./chapters";
@@ -35,14 +36,18 @@ export function ReviewHead({ name, about, tiles }: ReviewHeadProps): ReactNode {
   );
 }
 
+const LONGEST_FIGURE = 4;
+const atTheRight = { maxWidth: "45%", textAlign: "right" } as const;
+
 function LineRow({ line, show }: { line: Line; show: ShowMatches }): ReactNode {
   const { label, value, note, outcome, matches } = line;
   function pick(all: readonly LoggedMatch[]): LoggedMatch[] {
     const ids = new Set(matches?.map(({ match }) => match.id));
     return all.filter(({ match }) => ids.has(match.id));
   }
-  const trailing = value && (
-    <Text variant="strong" color={outcome ? outcomeTones[outcome] : "color"} maxWidth="45%" textAlign="right">
+  const isBelow = useIsCramped() && (value?.length ?? 0) > LONGEST_FIGURE;
+  const text = value && (
+    <Text variant="strong" color={outcome ? outcomeTones[outcome] : "color"} {...(!isBelow && atTheRight)}>
       {value}
     </Text>
   );
@@ -50,9 +55,11 @@ function LineRow({ line, show }: { line: Line; show: ShowMatches }): ReactNode {
     <ListRow
       title={label}
       subtitle={note}
-      trailing={trailing}
+      trailing={!isBelow && text}
       onPress={matches && (() => show(label, pick))}
-    />
+    >
+      {isBelow && text}
+    </ListRow>
   );
 }
 

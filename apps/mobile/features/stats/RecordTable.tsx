@@ -12,7 +12,7 @@ interface RecordTableProps<Row> {
   heading: string;
   rows: readonly Row[];
   nameOf: (row: Row) => string;
-  /** For names that are all short, so that they stay beside their figures on a narrow phone. */
+  /** What the names need. Without that room beside their figures, they go above them. */
   nameWidth?: number | undefined;
   onRowPress: (row: Row) => void;
   /** Makes the columns sortable. */

@@ -84,7 +84,7 @@ export function RenameOpponentSheet({
         onSubmitEditing={submission.submit}
       />
       <Row gap="sm" flexWrap="wrap">
-        {others.slice(0, SUGGESTIONS).map((name) => (
+        {others.slice(0, chosen ? SUGGESTIONS : 0).map((name) => (
           <Chip
             key={name}
             selected={name === typed}

@@ -9,6 +9,7 @@ import Star from "lucide-react-native/icons/star";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { forText, useIsCramped } from "../common/room";
 import { scoreText } from "../results/words";
 import { PlayButton } from "../results/PlayButton";
 import { minuteOfLine, type Names, scorerName, textsOfLine } from "./words";
@@ -61,37 +62,47 @@ export function LineRow({ line, match, names, onPress }: LineRowProps): ReactNod
   const mark = markOf(line);
   const [title, ...notes] = textsOfLine(line, match, names).filter(Boolean);
   const score = "score" in line && line.score;
+  const isCramped = useIsCramped();
   const content = (
     <>
       {mark && (
-        <>
-          <Text variant="label" color="muted" tabular unbroken minWidth={42}>
+        <Row flexDirection={isCramped ? "column" : "row"} columnGap="sm">
+          <Text
+            variant="label"
+            color="muted"
+            tabular
+            unbroken
+            minWidth={42}
+            textAlign={isCramped ? "center" : "left"}
+          >
             {minuteOfLine(line)}
           </Text>
-          <Avatar size={30} {...mark} />
-        </>
+          <Avatar size={isCramped ? 24 : 30} {...mark} />
+        </Row>
       )}
-      <Column flex={1} gap={1}>
-        <Text variant={line.type === "goal" ? "strong" : "label"} color={mark ? "color" : "muted"}>
-          {title}
-        </Text>
-        {notes.map((note) => (
-          <Text key={note} variant="note" color="muted">
-            {note}
+      <Row flex={1} columnGap="sm" flexWrap="wrap">
+        <Column flexGrow={1} flexShrink={1} flexBasis={forText(100)} gap={1}>
+          <Text variant={line.type === "goal" ? "strong" : "label"} color={mark ? "color" : "muted"}>
+            {title}
           </Text>
-        ))}
-        {line.type === "goal" && <GoalBadges goal={line.goal} names={names} />}
-      </Column>
-      {score ? (
-        <Text
-          variant={line.type === "goal" ? "heading" : "label"}
-          color={mark ? "color" : "muted"}
-          tabular
-          unbroken
-        >
-          {scoreText(score)}
-        </Text>
-      ) : null}
+          {notes.map((note) => (
+            <Text key={note} variant="note" color="muted">
+              {note}
+            </Text>
+          ))}
+          {line.type === "goal" && <GoalBadges goal={line.goal} names={names} />}
+        </Column>
+        {score ? (
+          <Text
+            variant={line.type === "goal" ? "heading" : "label"}
+            color={mark ? "color" : "muted"}
+            tabular
+            unbroken
+          >
+            {scoreText(score)}
+          </Text>
+        ) : null}
+      </Row>
     </>
   );
   return (

@@ -27,7 +27,6 @@ export const account = {
     copied: "Code copied",
     copyFailed: "Could not copy. Select the code, or write it down.",
     endsWithPassword: "Your recovery code will stop working. Make a new one afterwards.",
-    use: "Use a recovery code",
     wrong:
       "Wrong email or code, or the code was already used. If you have just set a password with it, sign in with that.",
     used: "Password changed. That code is used up: make a new one under Account.",

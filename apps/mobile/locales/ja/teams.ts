@@ -22,7 +22,7 @@ export const teams: Translation<"teams"> = {
   owner: "オーナー",
   member: "メンバー",
   viewer: "閲覧者",
-  members_other: "メンバー{{count}}人",
+  members_other: "{{count}}人",
   opening: "チームを読み込み中…",
   progress: "チームを読み込み中… {{percent}}%",
   removed: "{{name}}のメンバーではなくなりました",

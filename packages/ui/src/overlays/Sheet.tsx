@@ -42,7 +42,9 @@ function SheetPanel({ title, onClose, toolbar, footer, children }: Omit<SheetPro
         backgroundColor="background"
       >
         <Row gap="sm" paddingLeft="lg" paddingRight="sm" paddingVertical="sm">
-          <Heading flex={1}>{title}</Heading>
+          <Heading flex={1} minWidth={0}>
+            {title}
+          </Heading>
           <IconButton icon={X} label={labels.close} onPress={onClose} />
         </Row>
         {toolbar ? (

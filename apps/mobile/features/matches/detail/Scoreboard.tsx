@@ -32,6 +32,7 @@ interface PartProps {
 
 const stages = ["regulation", "extraTime", "shootOut"] as const;
 const teamName = {
+  maxFontSizeMultiplier: 1.2,
   variant: "strong",
   color: "on-navy",
   flexGrow: 1,

@@ -20,6 +20,8 @@ const everything: Criteria = { query: "", onlyWithVideos: false };
 interface ListFilters {
   criteria: Criteria;
   clear: () => void;
+  /** The search field or the rarer filters are unfolded. */
+  isOpen: boolean;
   /** For the screen's header. */
   icons: ReactNode;
   /** For its toolbar. */
@@ -95,5 +97,5 @@ export function useListFilters(): ListFilters {
       )}
     </>
   );
-  return { criteria, clear: () => setCriteria(everything), icons, fields };
+  return { criteria, clear: () => setCriteria(everything), isOpen: isSearching || isUnfolded, icons, fields };
 }
