@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 import { blankStat, didNotPlay, minutesPlayed } from "@ysr/rules";
 import { clubForFile } from "./support/club";
-import { fixture } from "./support/device";
+import { fixture, noAnswer } from "./support/device";
 
 const club = clubForFile();
 const starter = { start: "starter", end: "full" };
@@ -127,4 +127,43 @@ test("a change of format that waits in the queue does not cut minutes to a lengt
   await coach.sync();
   await parent.reconnect();
   expect((await stored("stats"))[0].periods).toMatchObject([starter, { onMin: 16 }, didNotPlay]);
+});
+
+test("correcting a refused half can also clear the other half, which a teammate entered meanwhile", async () => {
+  const { coach, parent, id, blank, stored, syncAll } = await teamWithMatch();
+  const rowId = await coach.create("stat", { ...blank, goals: 1 });
+  parent.isOnline = true;
+  await syncAll();
+  parent.isOnline = false;
+  const offAt = (offMin) => ({ start: "starter", end: "off", offMin });
+  await parent.edit("stat", rowId, { periods: [offAt(15), didNotPlay] });
+  await coach.edit("match", id, { periodMinutes: 10 });
+  await coach.edit("stat", rowId, { periods: [didNotPlay, starter] });
+  await coach.sync();
+  await parent.reconnect();
+  await parent.edit("stat", rowId, { periods: [offAt(8), didNotPlay] });
+  await parent.sync();
+  expect((await stored("stats"))[0].periods).toMatchObject([offAt(8), didNotPlay]);
+});
+
+test("a teammate's value that an unanswered save covered is not replaced without a notice", async () => {
+  const { coach, parent, id } = await teamWithMatch();
+  parent.isOnline = true;
+  parent.intercept = async (config, send) => {
+    const answer = await send();
+    if (config.method === "post") throw noAnswer(config);
+    return answer;
+  };
+  await parent.edit("match", id, { memo: "First" });
+  await parent.sync();
+  await coach.sync();
+  await coach.edit("match", id, { memo: "The coach's" });
+  await coach.sync();
+  await parent.sync();
+  expect(parent.view("match").get(id).memo).toBe("First");
+
+  await parent.edit("match", id, { memo: "Second" });
+  parent.intercept = (_, send) => send();
+  await parent.sync();
+  expect(parent.team.notices.all()).toMatchObject([{ theirs: { memo: "The coach's" }, replaced: ["memo"] }]);
 });

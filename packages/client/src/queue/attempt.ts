@@ -2,14 +2,16 @@ import { changedFields, clashingFields, type Kind, mergeEdit, type RecordOf, sam
 import { type Attempt, fieldsAfter, isSave, type Notice, type Write } from "./write";
 
 function noticeFor<K extends Kind>(write: Write<K>, theirs: RecordOf<K>, userId: string): Notice<K> | null {
-  if (!isSave(write) || theirs.updatedAt === write.seenVersion) return null;
+  const [isOwn, isSeenVersion] = [theirs.updatedBy === userId, theirs.updatedAt === write.seenVersion];
+  if (!isSave(write) || (isOwn && isSeenVersion)) return null;
   const ours = fieldsAfter(write);
   const stillDiffers = changedFields(write.kind, ours, theirs);
   const changed = changedFields(write.kind, write.seen, theirs).filter((name) => stillDiffers.includes(name));
   const clashing = clashingFields(write.kind, write, theirs);
   const replaced = changed.filter((name) => clashing.includes(name));
-  // After the user's own earlier write, only a replaced value is news.
-  if ((theirs.updatedBy === userId ? replaced : changed).length === 0) return null;
+  // After the user's own earlier write, only a replaced value is news. While that write awaited its answer, it
+  // may also have covered a teammate's value in the very version that the user saw.
+  if ((isOwn || isSeenVersion ? replaced : changed).length === 0) return null;
   const { kind, recordId, seen } = write;
   return { kind, recordId, by: theirs.updatedBy, at: theirs.updatedAt, seen, theirs, changed, replaced };
 }

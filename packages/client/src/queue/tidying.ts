@@ -1,7 +1,7 @@
-import { groupBy } from "@ysr/rules";
+import { groupBy, kinds, mergeEdit } from "@ysr/rules";
 import { deletionOver, heldForMs } from "./deletion";
 import type { QueueChange } from "./queue";
-import { isSave, parentOf, untried, type Write } from "./write";
+import { fieldsAfter, isSave, parentOf, untried, type Write } from "./write";
 
 function corrects(later: Write, refused: Write): boolean {
   if (later.recordId !== refused.recordId || !isSave(later) || later.attempt) return false;
@@ -12,10 +12,16 @@ function corrects(later: Write, refused: Write): boolean {
 function merge(refused: Write, later: Write): Write {
   const changes = { ...refused.changes, ...later.changes };
   if (refused.action === "create") return { ...untried(refused), id: later.id, changes, isCopy: false };
-  const firstSeen = Object.entries(refused.seen).filter(([name]) => name in refused.changes);
+  const firstSeen = Object.fromEntries(
+    Object.entries(refused.seen).filter(([name]) => name in refused.changes),
+  );
+  // A row merges period by period, so only the periods that the refused write set go back to how they first were.
+  const takenBack: object = kinds[refused.kind].row
+    ? mergeEdit(refused.kind, { seen: fieldsAfter(refused), changes: firstSeen }, later.seen)
+    : firstSeen;
   return {
     ...untried(later),
-    seen: { ...later.seen, ...Object.fromEntries(firstSeen) },
+    seen: { ...later.seen, ...takenBack },
     // The refused values covered whatever a teammate has saved in those fields since, so the user has not seen it.
     seenVersion: refused.seenVersion,
     changes,
