@@ -1,4 +1,4 @@
-import { useCanEdit, useMatchLog, useTable } from "@ysr/client";
+import { useCanEdit, useHasLoadedUnder, useMatchLog } from "@ysr/client";
 import type { LoggedMatch } from "@ysr/rules";
 import { Loading } from "@ysr/ui";
 import { Redirect, useLocalSearchParams } from "expo-router";
@@ -7,6 +7,7 @@ import { Finished } from "@/features/live/Finished";
 import { FullTimeSheet } from "@/features/live/FullTimeSheet";
 import { Touchline } from "@/features/live/Touchline";
 import { useRecording } from "@/features/live/useRecording";
+import { useDayGames } from "@/features/matches/day/useDayGames";
 import { MatchGone } from "@/features/matches/MatchGone";
 import { Corrections } from "@/features/timeline/Corrections";
 import { TimelineSheet } from "@/features/timeline/TimelineSheet";
@@ -33,9 +34,9 @@ export function LiveScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const matches = useMatchLog();
   const entry = useMemo(() => matches.find(({ match }) => match.id === id), [matches, id]);
-  const tables = [useTable("moment"), useTable("stat")];
+  const isLoaded = useHasLoadedUnder(useDayGames(entry?.day ?? "").map(({ match }) => match.id));
   const canEdit = useCanEdit();
   if (!entry) return <MatchGone id={id} />;
   if (!canEdit) return <Redirect href={`/match/${id}`} />;
-  return tables.every(({ loaded }) => loaded) ? <LiveMatch key={id} entry={entry} /> : <Loading />;
+  return isLoaded ? <LiveMatch key={id} entry={entry} /> : <Loading />;
 }

@@ -85,3 +85,28 @@ test("a renewed epoch shows in the feed", async () => {
   await renewEpoch(server.parts.db);
   expect((await team.changes()).epoch).not.toBe(epoch);
 });
+
+test("a first sync can leave kinds for last, unless the team is small", async () => {
+  const team = await newTeam(server, { paid: true });
+  const rows = (await times(3, () => team.add("players"))).map(({ id }) => ({ playerId: id }));
+  await team.putStats(await team.add("matches"), rows);
+  await team.add("venues");
+  const ask = (query) => team.api.ok("GET", `${team.at}/changes?defer=moment,stat&${query}`);
+  const whole = await ask("since=0");
+  expect([whole.part, whole.changes.length]).toEqual([undefined, 9]);
+
+  expect(await ask("limit=5")).toMatchObject({ part: "first", revision: 5 });
+  const first = await ask("limit=5&since=5");
+  expect([first.revision, outline(first)]).toEqual([10, ["6 match.updated", "10 venue.updated"]]);
+
+  await team.add("venues");
+  const deferred = await ask("limit=2&deferredUntil=10");
+  expect([deferred.part, outline(deferred)]).toEqual(["deferred", ["7 stat.updated", "8 stat.updated"]]);
+  const last = await ask("limit=2&deferredUntil=10&since=8");
+  expect([last.revision, last.latest, outline(last)]).toEqual([10, 11, ["9 stat.updated"]]);
+
+  const rewound = await ask(`deferredUntil=12&epoch=${last.epoch}`);
+  expect(rewound.epoch).not.toBe(last.epoch);
+  for (const query of ["limit=1", "limit=2001", "deferredUntil=-1"])
+    expect((await team.api.send("GET", `${team.at}/changes?${query}`)).status).toBe(400);
+});

@@ -19,7 +19,8 @@ test("a team of 0.1.0 keeps its code and members, and its devices are sent the n
 
   const parts = await openParts(readSettings({ DATA_DIR: site.dataDir, LOG_LEVEL: "silent" }));
   try {
-    const [{ record }] = (await readChanges(parts, before.id, before.ownerId, before.revision)).changes;
+    const [{ record }] = (await readChanges(parts, before.id, before.ownerId, { since: before.revision }))
+      .changes;
     expect(record.members.map(({ role }) => role)).not.toContain("viewer");
     const codes = [before.shareCode, record.shareSecret, record.viewerCode, record.viewerSecret];
     const invitations = await Promise.all(codes.map((code) => findInvitation(parts.db, code)));

@@ -20,9 +20,10 @@ async function slowStart() {
   const { promise, resolve: finishReading } = Promise.withResolvers();
   const { store } = coach.hardware;
   const list = store.list.bind(store);
+  let readsOfMoments = 0;
   store.list = async (prefix, options) => {
     const entries = await list(prefix, options);
-    if (prefix.includes("moment")) await promise;
+    if (prefix.includes("moment") && ++readsOfMoments === 1) await promise;
     return entries;
   };
   await coach.start();
@@ -58,4 +59,37 @@ test("a match that is deleted meanwhile goes with its moments and rows, and nobo
   await deleting;
   await coach.sync();
   expect([coach.writes, await stored("matches")]).toEqual([[], []]);
+});
+
+test("a match that is asked for is read ahead, whole and with what is queued, while the others show none", async () => {
+  const { coach, matchId, goalIds, finishReading } = await slowStart();
+  const queuedId = await coach.create("moment", {
+    matchId,
+    type: "highlight",
+    phone: "a",
+    period: 1,
+    minute: 3,
+  });
+  expect(coach.view("moment").under(matchId)).toEqual([]);
+
+  await coach.team.loadUnder(matchId);
+  const ids = coach
+    .view("moment")
+    .under(matchId)
+    .map(({ id }) => id);
+  expect(ids.sort()).toEqual([...goalIds, queuedId].sort());
+  expect(coach.view("stat").under(matchId)).toMatchObject([{ goals: 2 }]);
+  expect([coach.view("stat").loaded, coach.view("stat").isWholeUnder("another")]).toEqual([false, false]);
+  finishReading();
+});
+
+test("a moment that is deleted meanwhile leaves its match's entry", async () => {
+  const { coach, parent, matchId, goalIds, finishReading } = await slowStart();
+  await parent.remove("moment", goalIds[1]);
+  await parent.sync();
+  coach.team.wake();
+  await until(() => coach.team.copy.cursor.revision === parent.team.copy.cursor.revision);
+  finishReading();
+  await coach.restartOffline();
+  expect(coach.view("moment").under(matchId)).toMatchObject([{ id: goalIds[0] }]);
 });

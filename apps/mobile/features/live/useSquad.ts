@@ -39,7 +39,7 @@ export function useSquad({ match: { id, startsAt }, day }: LoggedMatch): Squad {
   const players = useAllPlayers();
   const matches = useMatchLog();
   const games = useDayGames(day);
-  const { under } = useTable("stat");
+  const { loaded, under } = useTable("stat");
   return useMemo(() => {
     if (!isPaid) return nobody;
     const others = games.filter(({ match }) => match.id !== id);
@@ -49,7 +49,8 @@ export function useSquad({ match: { id, startsAt }, day }: LoggedMatch): Squad {
       return players.filter((one) => !one.archived && starters.has(one.id)).map((one) => one.id);
     }
     const planned = startersIn(id);
-    const { previous } = nearbyLineUps(matches, id, under);
+    // The screen opens once the day's games have been read, which may be before earlier days are.
+    const { previous } = nearbyLineUps(loaded ? matches : [...games].reverse(), id, under);
     const lastStarters = previous ? startersIn(previous.match.id) : [];
     return {
       children: players.map((player) => ({
@@ -60,5 +61,5 @@ export function useSquad({ match: { id, startsAt }, day }: LoggedMatch): Squad {
       suggested: planned.length === 0 && previous?.day === day ? lastStarters : planned,
       lastStarters,
     };
-  }, [isPaid, players, matches, games, under, id, startsAt, day]);
+  }, [isPaid, players, matches, games, loaded, under, id, startsAt, day]);
 }

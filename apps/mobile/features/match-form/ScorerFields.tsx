@@ -1,4 +1,4 @@
-import { liveLogOf, usePlan, useRecord, useTable } from "@ysr/client";
+import { liveLogOf, usePlan, useHasLoadedUnder, useRecord, useTable } from "@ysr/client";
 import {
   type GoalInput,
   isNamed,
@@ -25,8 +25,9 @@ function useKnownGoals(matchId: string | undefined): KnownGoals | null {
   const match = useRecord("match", matchId);
   const moments = useTable("moment");
   const stats = useTable("stat");
+  const isLoaded = useHasLoadedUnder(match ? [match.id] : []);
   if (!match) return nothingKnown;
-  if (!moments.loaded || !stats.loaded) return null;
+  if (!isLoaded) return null;
   return {
     score: match,
     goals: liveLogOf(match, moments.under(match.id)).goals,

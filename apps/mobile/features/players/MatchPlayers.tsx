@@ -1,4 +1,4 @@
-import { useCanEdit, usePlan, useTable } from "@ysr/client";
+import { useCanEdit, usePlan, useHasLoadedUnder, useRecordsUnder } from "@ysr/client";
 import {
   countsForPlayers,
   hasLineUp,
@@ -44,8 +44,8 @@ export function MatchPlayers({ entry }: { entry: LoggedMatch }): ReactNode {
   const { match } = entry;
   const isPaid = usePlan() === "family";
   const canEdit = useCanEdit();
-  const stats = useTable("stat");
-  const rows = stats.under(match.id).filter(isAppearance);
+  const isLoaded = useHasLoadedUnder([match.id]);
+  const rows = useRecordsUnder("stat", match.id).filter(isAppearance);
   const players = useAllPlayers();
   const lines = linesOf(
     players,
@@ -60,13 +60,13 @@ export function MatchPlayers({ entry }: { entry: LoggedMatch }): ReactNode {
   );
   return (
     <Section title={t("players.stats")} action={edit}>
-      {isPaid && !stats.loaded && <Loading />}
-      {isPaid && stats.loaded && lines.length === 0 && (
+      {isPaid && !isLoaded && <Loading />}
+      {isPaid && isLoaded && lines.length === 0 && (
         <Text variant="small" color="muted">
           {t(canEdit ? "players.noMatchStats" : "players.noMatchStatsYet")}
         </Text>
       )}
-      {stats.loaded && lines.length > 0 && (
+      {isLoaded && lines.length > 0 && (
         <>
           <TotalsTable label={t("players.stats")} lines={lines} figures={figures} blankZeros />
           <LeftOut entry={entry} players={leftOut} />

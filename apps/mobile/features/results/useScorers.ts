@@ -1,4 +1,4 @@
-import { useLiveLog, useRecordsUnder, useTable } from "@ysr/client";
+import { useHasLoadedUnder, useLiveLog, useRecordsUnder, useTable } from "@ysr/client";
 import { type LoggedMatch, scorersOf } from "@ysr/rules";
 import { locale, t } from "@/locales";
 
@@ -6,7 +6,9 @@ import { locale, t } from "@/locales";
 export function useScorers({ match }: LoggedMatch): string {
   const rows = useRecordsUnder("stat", match.id);
   const players = useTable("player");
-  return scorersOf(match, useLiveLog(match), rows)
+  const log = useLiveLog(match);
+  if (!useHasLoadedUnder([match.id])) return "";
+  return scorersOf(match, log, rows)
     .flatMap(({ playerId, goals }) => {
       const name = playerId ? players.get(playerId)?.name : t("timeline.ownGoal");
       return name ? [{ name, goals, rank: playerId ? goals : 0 }] : [];

@@ -3,7 +3,6 @@ import { sql } from "kysely";
 import { giveWay } from "./give-way";
 import {
   type AnyRow,
-  anyTable,
   matching,
   type Query,
   select,
@@ -144,21 +143,9 @@ export async function* idsInPages(
   }
 }
 
-/** The records of a kind whose last change lies in (`since`, `until`]. */
-export async function listChanged<K extends Kind>(
-  db: Db,
-  kind: K,
-  teamId: string,
-  { since, until }: { since: number; until: number },
-): Promise<RecordOf<K>[]> {
-  const changed = anyTable(db)
-    .selectFrom("changes")
-    .select("id")
-    .where("teamId", "=", teamId)
-    .where("revision", ">", since)
-    .where("revision", "<=", until)
-    .where("kind", "=", kind);
-  return toRecords(kind, await select(db, kind, {}).where("id", "in", changed).execute());
+/** In no set order. `ids` must not be empty. */
+export async function findRecords<K extends Kind>(db: Db, kind: K, ids: string[]): Promise<RecordOf<K>[]> {
+  return toRecords(kind, await select(db, kind, { id: ids }).execute());
 }
 
 /** Divides records by their values in some fields, without reading them. Each group comes as a query to select from. */

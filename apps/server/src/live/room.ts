@@ -88,7 +88,7 @@ export class Room {
   }
 
   private async catchUp(since: number): Promise<void> {
-    const page = await readWholeChanges(this.parts, this.teamId, since);
+    const page = await readWholeChanges(this.parts, this.teamId, { since });
     if (page.changes.length === 0) return;
     // Read after the page, so that nothing written after a removal reaches the removed member.
     const members = this.parts.db

@@ -5,7 +5,7 @@ import * as z from "zod";
 import { readJson } from "../middleware/body";
 import { answer, type AppEnv, idParam, memberOf, type Routes } from "../middleware/context";
 import type { Parts } from "../parts";
-import { readChanges } from "../services/feed";
+import { pageSize, readChanges } from "../services/feed";
 import { listAsJson } from "../services/lists";
 import { createRecord, editRecord, removeRecord, requireRecord } from "../services/records/write";
 import { readStatistics } from "../services/statistics";
@@ -14,6 +14,16 @@ import { readPosition } from "./position";
 import { readQuery, wholeNumber } from "./query";
 
 const paging = z.object({ limit: wholeNumber.optional(), offset: wholeNumber.optional() });
+const feedOptions = z.object({
+  limit: wholeNumber.min(2).max(pageSize).optional(),
+  defer: z
+    .string()
+    .max(200)
+    .regex(/^[a-zA-Z,]+$/)
+    .transform((names) => names.split(","))
+    .optional(),
+  deferredUntil: wholeNumber.optional(),
+});
 const matchFilter = z.object({
   type: z.enum(matchTypes).optional(),
   opponent: z.string().optional(),
@@ -49,8 +59,10 @@ export function recordRoutes(parts: Parts): Routes {
     // A full page is a megabyte of JSON, which a weak signal would not bring before the app's timeout.
     .get("/changes", compress(), async (c) => {
       const position = readPosition(c);
-      await noticeRewind(parts, c.get("teamId"), position);
-      const page = await readChanges(parts, c.get("teamId"), c.get("session").userId, position.since);
+      const query = { ...readQuery(c, feedOptions), since: position.since };
+      const reached = Math.max(query.since, query.deferredUntil ?? 0);
+      await noticeRewind(parts, c.get("teamId"), { ...position, since: reached });
+      const page = await readChanges(parts, c.get("teamId"), c.get("session").userId, query);
       return c.json(c.req.query("clock") ? { ...page, now: new Date(parts.clock()).toISOString() } : page);
     })
     .get("/statistics", async (c) =>

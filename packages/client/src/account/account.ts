@@ -286,12 +286,16 @@ export class Account {
   }
 
   private async enter(team: Team): Promise<Team> {
-    await this.known.set([...this.known.without(team.id), team]);
-    await this.news.departures.remove(team.id);
+    // Its first sync gets under way before the screen changes, which keeps the device busy for a while.
+    await this.openTeam(team.id).opened.catch(shownAsNews);
+    await Promise.all([
+      this.known.set([...this.known.without(team.id), team]),
+      this.news.departures.remove(team.id),
+    ]);
     await this.selectTeam(team.id);
     return team;
   }
 }
 
-/** The store has already reported the failed save to `news`, where screens read it. */
+/** The failure has already been put in `news` or in the team's status, where screens read it. */
 function shownAsNews(): void {}

@@ -11,19 +11,17 @@ import {
   type Team,
 } from "@ysr/rules";
 import type { Write } from "../queue/write";
-import type { DeviceStore, Entry } from "../storage/device-store";
+import type { DeviceStore } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
+import { canShow, type Cursor, cursorAfter, firstScreenKinds, lateKinds } from "./cursor";
+import { subjectOf } from "./entries";
+import { upgradeCopy } from "./older-store";
 import { type Author, layOver } from "./overlay";
-import { type Cursor, cursorAfter, readJson, recordsIn, rowKinds, storePage, subjectOf } from "./stored-copy";
+import { Reader } from "./reader";
+import { readJson, storePage } from "./stored-copy";
 import { Table } from "./table";
 
-const entriesPerPage = 1000;
-// Late kinds are read while the app is in use, so a page must not hold up a tap. An entry can hold a match's rows.
-const lateEntriesPerPage = 500;
-const rowEntriesPerPage = 50;
-
-export const firstScreenKinds = kindNames.filter((kind) => !kinds[kind].loadsLate);
-const lateKinds = kindNames.filter((kind) => kinds[kind].loadsLate);
+const rowKinds = kindNames.filter((kind) => kinds[kind].row);
 
 /** A team on this device: the records that the change feed confirmed, with the queue laid over them. */
 export class LocalCopy {
@@ -36,14 +34,27 @@ export class LocalCopy {
   /** What a queued Undo will bring back, shown until the feed has it again. */
   private returning = new Map<string, RecordOf<Kind>>();
   private lateRead: Promise<void> = Promise.resolve();
-  /** The records that the feed has changed while the late kinds are read. A page of the store may be older. */
-  private followedMeanwhile: Set<string> | undefined;
+  private readonly reader: Reader;
 
+  /** `onChange` is called for what changes while no call is waiting for it. */
   constructor(
     private readonly store: DeviceStore,
     private readonly layout: TeamLayout,
     readonly author: Author,
-  ) {}
+    private readonly onChange: () => void,
+  ) {
+    this.reader = new Reader(store, layout, {
+      onRecord: (kind, record) => this.confirm(kind, record.id, record),
+      onKind: () => {
+        this.markLoaded();
+        onChange();
+      },
+      onMatches: (matchIds) => {
+        for (const kind of lateKinds) this.table(kind).markWholeUnder(matchIds);
+        onChange();
+      },
+    });
+  }
 
   /** The account is a viewer, as far as the device has heard. */
   get isReadOnly(): boolean {
@@ -55,37 +66,57 @@ export class LocalCopy {
   }
 
   /** Resolves before the late kinds are read, so that neither the first screen nor a save waits for years of them. */
-  async load(onProgress: () => void): Promise<void> {
-    // The cursor is read first: the feed replays harmlessly whatever another tab stores meanwhile.
-    this.cursor = await readJson<Cursor>(this.store, this.layout.cursor);
-    this.team = await readJson<Team>(this.store, this.layout.team);
-    this.isLost = (await this.store.get(this.layout.lost)) !== undefined;
-    await Promise.all(firstScreenKinds.map((kind) => this.loadKind(kind, entriesPerPage)));
-    this.lateRead = this.loadLateKinds(onProgress);
-    onProgress();
+  async load(): Promise<void> {
+    const { store, layout } = this;
+    // The cursor is asked for first: the feed replays harmlessly whatever another tab stores meanwhile.
+    const [cursor, team, lost] = await Promise.all([
+      readJson<Cursor>(store, layout.cursor),
+      readJson<Team>(store, layout.team),
+      store.get(layout.lost),
+      this.reader.readFirstScreen(),
+    ]);
+    // On a full device the team must still open. The upgrade is tried again before a page is stored.
+    const upgraded = cursor && !cursor.format && (await upgradeCopy(store, layout, cursor).catch(() => {}));
+    this.cursor = upgraded || cursor;
+    this.team = team;
+    this.isLost = lost !== undefined;
+    this.markLoaded();
+    this.lateRead = this.reader.readLate();
   }
 
-  hasRead(needed: readonly Kind[]): boolean {
+  hasLoaded(needed: readonly Kind[]): boolean {
     return needed.every((kind) => this.table(kind).view().loaded);
   }
 
-  /** Resolves once the late kinds have been read too. Call it after `load`. */
+  /** Resolves once the late kinds have been read from the store too. Call it after `load`. */
   whenRead(): Promise<void> {
     return this.lateRead;
   }
 
+  /** Reads a match's records of the late kinds ahead of the rest. It can do nothing during the first sync. */
+  async readUnder(matchId: string): Promise<void> {
+    const isWhole = lateKinds.every((kind) => this.table(kind).view().isWholeUnder(matchId));
+    if (isWhole || !this.cursor?.complete) return;
+    await (this.cursor.format ? this.reader.readAhead(matchId) : this.lateRead);
+  }
+
   /** Only the feed confirms records, so an answer that arrives late can never undo or revive one. */
   async follow(since: number, page: ChangePage): Promise<void> {
-    await storePage(this.store, this.layout, since, page);
-    if (this.cursor?.epoch !== page.epoch) this.forgetConfirmed();
-    for (const change of page.changes) {
-      const { kind, id } = subjectOf(change);
-      const record = "record" in change ? change.record : undefined;
-      this.followedMeanwhile?.add(id);
-      if (kind === "team") this.team = record as Team;
-      else if (isKind(kind)) this.confirm(kind, id, record as RecordOf<Kind> | undefined);
-    }
-    this.cursor = cursorAfter(page, this.cursor);
+    const before = this.cursor;
+    const deleted = this.reader.isDone ? this.deletedBy(page) : undefined;
+    const storing = storePage(this.store, this.layout, { since, page, deleted });
+    // The first screen of a first sync does not wait for the disk, since the server can send it again.
+    const showsFirst =
+      (!before || page.part === "first") && !canShow(before) && canShow(cursorAfter(page, before));
+    if (!showsFirst) await storing;
+    this.take(page);
+    if (!showsFirst) return;
+    this.onChange();
+    await storing.catch((error: unknown) => {
+      this.cursor = before;
+      this.markLoaded();
+      throw error;
+    });
   }
 
   /** Stored, so that neither a lost signal nor a restart hides that this may be the team's only copy. */
@@ -105,7 +136,7 @@ export class LocalCopy {
       for (const one of contents) if (isKind(one.kind)) this.refresh(one.kind, one.record.id);
       this.refresh(kind, recordId);
       for (const rowKind of rowKinds) {
-        for (const row of this.table(rowKind).view().under(recordId)) this.refresh(rowKind, row.id);
+        for (const row of this.table(rowKind).heldUnder(recordId)) this.refresh(rowKind, row.id);
       }
     }
   }
@@ -121,28 +152,32 @@ export class LocalCopy {
     return confirmed && layOver(write.kind, confirmed, earlier, this.author);
   }
 
-  private async loadLateKinds(onProgress: () => void): Promise<void> {
-    this.followedMeanwhile = new Set();
-    for (const kind of lateKinds) {
-      await this.loadKind(kind, kinds[kind].row ? rowEntriesPerPage : lateEntriesPerPage);
-      onProgress();
+  private take(page: ChangePage): void {
+    if (this.cursor?.epoch !== page.epoch) this.forgetConfirmed();
+    for (const change of page.changes) {
+      const { kind, id } = subjectOf(change);
+      const record = "record" in change ? change.record : undefined;
+      this.reader.passOver(id);
+      if (kind === "team") this.team = record as Team;
+      else if (isKind(kind)) this.confirm(kind, id, record as RecordOf<Kind> | undefined);
     }
-    this.followedMeanwhile = undefined;
+    this.cursor = cursorAfter(page, this.cursor);
+    this.markLoaded();
   }
 
-  private async loadKind(kind: Kind, limit: number): Promise<void> {
-    const pageAfter = (after: string | undefined): Promise<Entry[]> =>
-      this.store.list(this.layout.records(kind), { after, limit });
-    for (let next: Promise<Entry[]> | undefined = pageAfter(undefined); next;) {
-      const entries: Entry[] = await next;
-      // The store reads the next page while this one is parsed.
-      next = entries.length < limit ? undefined : pageAfter(entries.at(-1)?.[0]);
-      for (const [, entry] of entries) {
-        for (const record of recordsIn<RecordOf<Kind>>(entry))
-          if (!this.followedMeanwhile?.has(record.id)) this.confirm(kind, record.id, record);
-      }
+  private deletedBy({ changes }: ChangePage): Map<string, RecordOf<Kind>> {
+    const deleted = new Map<string, RecordOf<Kind>>();
+    for (const { kind, id } of changes.filter((change) => !("record" in change)).map(subjectOf)) {
+      const record = isKind(kind) && this.table(kind).confirmed.get(id);
+      if (record) deleted.set(id, record);
     }
-    this.table(kind).markLoaded();
+    return deleted;
+  }
+
+  private markLoaded(): void {
+    for (const kind of firstScreenKinds) this.table(kind).setLoaded(canShow(this.cursor));
+    for (const kind of lateKinds)
+      this.table(kind).setLoaded(this.reader.hasRead(kind) && this.cursor?.complete === true);
   }
 
   private forgetConfirmed(): void {

@@ -11,7 +11,7 @@ import { useMemo } from "react";
 import type { TableView } from "../copy/table";
 import { editLog, settleLog } from "../queue/log-edit";
 import { keys } from "./keys";
-import { useRecordsUnder, useTable } from "./records";
+import { useHasLoadedUnder, useRecordsUnder, useTable } from "./records";
 import { useLocal, useOpenTeam } from "./team";
 
 const logs = new WeakMap<Match, { moments: readonly Moment[]; log: LiveLog }>();
@@ -25,7 +25,7 @@ export function liveLogOf(match: Match, moments: readonly Moment[]): LiveLog {
   return log;
 }
 
-/** Moments are read after the app has opened: until `useTable("moment").loaded`, the log may be incomplete. */
+/** Moments are read after the app has opened: until `useHasLoadedUnder`, the log may be empty. */
 export function useLiveLog(match: Match): LiveLog {
   return liveLogOf(match, useRecordsUnder("moment", match.id));
 }
@@ -56,11 +56,7 @@ export interface LogEditor {
 /** The one way to correct a match's log. */
 export function useLogEditor(matchId: string): LogEditor {
   const team = useOpenTeam();
-  // Rows are read after moments.
-  const isReady = useLocal(
-    (teamId) => keys.table(teamId, "stat"),
-    (table: TableView<"stat">) => table.loaded,
-  );
+  const isReady = useHasLoadedUnder([matchId]);
   return {
     isReady,
     edit: (edit) => editLog(team, matchId, edit),

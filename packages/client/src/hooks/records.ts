@@ -1,4 +1,5 @@
-import { type Kind, type LoggedMatch, type Match, matchLogger, type RecordOf } from "@ysr/rules";
+import { type Kind, kinds, type LoggedMatch, type Match, matchLogger, type RecordOf } from "@ysr/rules";
+import { useEffect } from "react";
 import type { TableView } from "../copy/table";
 import type { OpenTeam } from "../sync/open-team";
 import { keys } from "./keys";
@@ -17,8 +18,29 @@ export function useRecord<K extends Kind>(kind: K, id: string | null | undefined
   );
 }
 
-/** The records under a match or a player, in no set order. */
+/** What is on screen is read from the store ahead of the team's other years. */
+function useReadAhead(matchIds: readonly string[]): void {
+  const { copy } = useOpenTeam();
+  const ids = matchIds.join();
+  useEffect(() => {
+    // A store that fails is reported by the reading of the rest.
+    for (const id of ids.split(",")) if (id) copy.readUnder(id).catch(() => {});
+  }, [copy, ids]);
+}
+
+/** Whether the moments and stats rows of these matches are there to show and to edit. */
+export function useHasLoadedUnder(matchIds: readonly string[]): boolean {
+  useReadAhead(matchIds);
+  // Rows are read after moments.
+  return useLocal(
+    (teamId) => keys.table(teamId, "stat"),
+    (table: TableView<"stat">) => matchIds.every(table.isWholeUnder),
+  );
+}
+
+/** The records under a match or a player, in no set order. Of a late kind, none until it has them all. */
 export function useRecordsUnder<K extends Kind>(kind: K, parentId: string): readonly RecordOf<K>[] {
+  useReadAhead(kinds[kind].loadsLate ? [parentId] : []);
   return useLocal(
     (teamId) => keys.table(teamId, kind),
     (table: TableView<K>) => table.under(parentId),

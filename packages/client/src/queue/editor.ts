@@ -51,6 +51,7 @@ export class Editor {
     private readonly copy: LocalCopy,
     private readonly newId: () => string,
     private readonly onQueued: () => void,
+    private readonly loadUnder: (matchId: string) => Promise<void>,
   ) {}
 
   /** Resolves to the record's id. Rejects with a `PlanLimitError` past a limit of the free plan. */
@@ -76,7 +77,7 @@ export class Editor {
    */
   async remove<K extends Kind>(kind: K, record: RecordOf<K>, undoMs?: number): Promise<Write> {
     // Without the rows and moments under it, the deletion would later take them for a teammate's unseen work.
-    if (!this.copy.hasRead(kindsUnder(kind).map(({ child }) => child))) await this.copy.whenRead();
+    if (!this.copy.hasLoaded(kindsUnder(kind).map(({ child }) => child))) await this.loadUnder(record.id);
     const discardsSome = this.writesWithin(record.id).some(
       (write) => write.file ?? (write.refusal && isSave(write)),
     );

@@ -8,6 +8,7 @@ import { creationOf, writableFields, type Write } from "./write";
  * A photo is left out, as the device has no file to send.
  */
 export async function queueCopy(queue: Queue, copy: LocalCopy, newId: () => string): Promise<void> {
+  await copy.whenRead();
   const queued = new Set(
     queue.writes.filter(({ action }) => action === "create").map((write) => write.recordId),
   );

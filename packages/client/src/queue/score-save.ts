@@ -39,7 +39,7 @@ export async function planScoreSave(
   const keepsGoals = (["goalsFor", "etFor", "goalsAgainst", "etAgainst"] as const).every(
     (name) => match[name] === after[name],
   );
-  if (save.from && (entered || !keepsGoals)) await copy.whenRead();
+  if (save.from && (entered || !keepsGoals)) await team.loadUnder(save.id);
   const moments = copy.table("moment").view().under(match.id);
   const rows = copy.table("stat").view().under(match.id);
   const log = readLiveLog(match, moments);

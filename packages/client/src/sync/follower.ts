@@ -1,6 +1,6 @@
 import type { Change, ChangePage, SocketMessage } from "@ysr/rules";
+import { canShow, type Cursor, cursorAfter, type FeedQuery, queryAfter } from "../copy/cursor";
 import type { LocalCopy } from "../copy/local-copy";
-import { type Cursor, cursorAfter } from "../copy/stored-copy";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/api-error";
 import type { Platform } from "../platform";
@@ -121,29 +121,31 @@ export class Follower {
 
   private async followFeed(): Promise<void> {
     const { copy } = this.parts;
-    let since = copy.cursor?.revision ?? 0;
-    for (let asked = this.askFeed(copy.cursor, since); ;) {
-      const page = await asked;
+    for (let asked = this.askFeed(copy.cursor); ;) {
+      const { query, page } = await asked;
       if (this.stopped) return;
+      const isNewEpoch = page.epoch !== copy.cursor?.epoch;
       // A new epoch empties the copy, and a read of the store that is under way would bring old records back.
-      if (page.epoch !== copy.cursor?.epoch) await copy.whenRead();
+      if (isNewEpoch) await copy.whenRead();
       if (this.stopped) return;
-      if (since > 0 && page.epoch !== copy.cursor?.epoch) {
-        since = 0;
-        asked = this.askFeed(copy.cursor, since);
+      if (isNewEpoch && (query.since > 0 || query.deferredUntil)) {
+        asked = this.askFeed(copy.cursor, queryAfter(undefined));
         continue;
       }
-      const isLast = page.revision >= page.latest;
-      if (!isLast) {
-        // The next page travels while this one is stored. Its failure is met when it is awaited.
-        asked = this.askFeed(cursorAfter(page, copy.cursor), page.revision);
+      const next = cursorAfter(page, copy.cursor);
+      const isLast = next.revision >= page.latest;
+      // The next page travels while this one is stored, unless it would hold up the first screen.
+      const asksEarly = !isLast && canShow(next) === canShow(copy.cursor);
+      if (asksEarly) {
+        asked = this.askFeed(next);
+        // Its failure is met when it is awaited.
         asked.catch(() => {});
       }
-      await copy.follow(since, page);
+      await copy.follow(query.since, page);
       await copy.markLost(false);
       this.latest = page.latest;
       if (isLast) break;
-      since = page.revision;
+      if (!asksEarly) asked = this.askFeed(next);
       this.parts.onChange();
     }
     const wasFailing = this.failure !== null;
@@ -151,15 +153,15 @@ export class Follower {
     if (wasFailing) this.parts.onReconnected();
   }
 
-  private async askFeed(cursor: Cursor | undefined, since: number): Promise<ChangePage> {
+  private async askFeed(
+    cursor: Cursor | undefined,
+    query = queryAfter(cursor),
+  ): Promise<{ query: FeedQuery; page: ChangePage }> {
     const { api, teamId } = this.parts;
     const askedAt = Date.now();
-    const page = await api<ChangePage>(
-      "GET",
-      `/teams/${teamId}/changes?clock=1&${positionQuery(cursor, since)}`,
-    );
+    const page = await api<ChangePage>("GET", `/teams/${teamId}/changes?clock=1&${queryText(cursor, query)}`);
     if (!this.stopped) await this.parts.onServerTime(page.now, askedAt);
-    return page;
+    return { query, page };
   }
 
   private schedulePoll(): void {
@@ -169,9 +171,11 @@ export class Follower {
   }
 }
 
-function positionQuery(cursor: Cursor | undefined, since: number): string {
-  const seen = cursor?.seen ? `&seenRevision=${cursor.seen.revision}&seenAt=${cursor.seen.at}` : "";
-  return `epoch=${cursor?.epoch ?? ""}${seen}&since=${since}`;
+function queryText(cursor: Cursor | undefined, query: FeedQuery): string {
+  const seen = cursor?.seen && { seenRevision: cursor.seen.revision, seenAt: cursor.seen.at };
+  return Object.entries({ epoch: cursor?.epoch ?? "", ...seen, ...query })
+    .map(([name, value]) => `${name}=${value}`)
+    .join("&");
 }
 
 /** `follow` has already put the error in `failure`, where screens read it, and set the next try. */

@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { kindNames, planAt, sameValue, type Team } from "@ysr/rules";
-import { firstScreenKinds, LocalCopy } from "../copy/local-copy";
+import { canShow, firstScreenRevision } from "../copy/cursor";
+import { LocalCopy } from "../copy/local-copy";
 import { keys } from "../hooks/keys";
 import type { Api } from "../http/api";
 import { ApiError } from "../http/api-error";
@@ -20,7 +21,7 @@ import { Recorder } from "./recorder";
 import { Sender } from "./sender";
 
 export interface SyncStatus {
-  /** "opening" while the device's store is read, "firstSync" until the copy is whole. */
+  /** "opening" while the device's store is read, "firstSync" until the copy has all but the late kinds. */
   stage: "opening" | "firstSync" | "ready";
   /** From 0 to 1, during the first sync. */
   progress: number;
@@ -61,11 +62,13 @@ export class OpenTeam {
   readonly downloads: Downloads;
   readonly recorder: Recorder;
   readonly myChildren: MyChildren;
+  /** Resolves once the store has been read, but for the late kinds. */
+  readonly opened: Promise<void>;
   private readonly childMarks: Shelf<ChildMark>;
   private readonly follower: Follower;
   private readonly sender: Sender;
-  private readonly opened: Promise<void>;
   private readonly stopWatching: () => void;
+  private isRead = false;
   private closed = false;
   private wasFamily = false;
   private wasReadOnly = false;
@@ -80,9 +83,11 @@ export class OpenTeam {
     const onChange = (): void => this.publish();
     const send = (): void => this.whenOpen(() => this.sender.send());
 
-    this.copy = new LocalCopy(store, layout, { teamId: id, userId });
+    this.copy = new LocalCopy(store, layout, { teamId: id, userId }, onChange);
     this.queue = new Queue(store, layout.queue, (touched) => this.showQueue(touched));
-    this.editor = new Editor(this.queue, this.copy, platform.newId, send);
+    this.editor = new Editor(this.queue, this.copy, platform.newId, send, (matchId) =>
+      this.loadUnder(matchId),
+    );
     this.notices = new Shelf(store, layout.notices, onChange);
     this.acknowledged = new Shelf(store, layout.acknowledged);
     this.preferences = new Shelf(store, layout.preferences);
@@ -122,8 +127,15 @@ export class OpenTeam {
       copy,
       notices,
       request: (writes) =>
-        request(api, id, writes, platform.photoFiles, (upload) => isWithdrawn(upload, queue.writes)),
+        request(
+          api,
+          id,
+          writes,
+          platform.photoFiles,
+          (upload) => this.closed || isWithdrawn(upload, queue.writes),
+        ),
       catchUp: () => this.follower.catchUp(),
+      loadAll: () => this.finishFirstSync().then(() => copy.whenRead()),
       onChange,
     });
 
@@ -165,6 +177,12 @@ export class OpenTeam {
     await this.follower.catchUp();
   }
 
+  /** Resolves once the copy has the match's moments and rows. Rejects if they need a server that is out of reach. */
+  async loadUnder(matchId: string): Promise<void> {
+    await this.finishFirstSync();
+    await this.copy.readUnder(matchId);
+  }
+
   /** Puts back into a cleared store what only this device has. The next start fetches the copy again. */
   async storeAgain(): Promise<void> {
     await Promise.all([
@@ -186,6 +204,7 @@ export class OpenTeam {
 
   private async load(): Promise<void> {
     await Promise.all([
+      this.copy.load(),
       this.queue.load(),
       this.notices.load(),
       this.acknowledged.load(),
@@ -194,7 +213,13 @@ export class OpenTeam {
       this.drafts.load(),
       this.recorder.load(),
     ]);
-    await this.copy.load(() => this.publish());
+    this.isRead = true;
+    this.publish();
+  }
+
+  private async finishFirstSync(): Promise<void> {
+    await this.opened;
+    if (!this.copy.cursor?.complete) await this.follower.catchUp();
   }
 
   private whenOpen(action: () => Promise<void>): void {
@@ -223,11 +248,10 @@ export class OpenTeam {
   private status(): SyncStatus {
     const { cursor } = this.copy;
     const { failure, latest } = this.follower;
-    const isRead = this.copy.hasRead(firstScreenKinds);
-    const syncStage = cursor?.complete ? "ready" : "firstSync";
+    const syncStage = canShow(cursor) ? "ready" : "firstSync";
     return {
-      stage: isRead ? syncStage : "opening",
-      progress: cursor?.complete ? 1 : Math.min(1, (cursor?.revision ?? 0) / (latest || Infinity)),
+      stage: this.isRead ? syncStage : "opening",
+      progress: canShow(cursor) ? 1 : Math.min(1, firstScreenRevision(cursor) / (latest || Infinity)),
       failure,
       sendFailure: this.sendFailure,
       isLost: this.copy.isLost,
@@ -255,6 +279,7 @@ export class OpenTeam {
     set(keys.myChildren(this.id), this.myChildren.ids(), sameValue);
     set(keys.status(this.id), this.status(), sameValue);
     this.context.onBacklog();
+    if (!this.isRead) return;
     this.retryAfterUpgrade();
     this.retryAfterRestore();
     this.sendAfterPromotion();

@@ -30,6 +30,8 @@ export interface SenderParts {
   /** Null when there turned out to be nothing to send. */
   request(writes: readonly Write[]): Promise<Receipt | null>;
   catchUp(): Promise<void>;
+  /** Resolves once the copy is whole. A write that was aimed at a part could replace a value with no notice. */
+  loadAll(): Promise<void>;
   onChange(): void;
 }
 
@@ -109,7 +111,7 @@ export class Sender {
 
       if (tidying) await queue.change(tidying);
       else if (batch.length === 0) return;
-      else if (!copy.hasRead(batch.flatMap(kindsReadFor))) await copy.whenRead();
+      else if (!copy.hasLoaded(batch.flatMap(kindsReadFor))) await this.parts.loadAll();
       else if (unprepared.length > 0) await this.prepare(unprepared);
       else await this.deliver(batch);
     }

@@ -17,8 +17,8 @@ export class Network {
   writesServed = 0;
 
   /** `onWrite` is awaited with the device, after each of its requests that may have changed the server. */
-  constructor({ server, random, onWrite, hasProxy, deliver = carry }) {
-    Object.assign(this, { server, random, onWrite, hasProxy, deliver });
+  constructor({ server, random, onWrite, hasProxy, pageLimit, deliver = carry }) {
+    Object.assign(this, { server, random, onWrite, hasProxy, pageLimit, deliver });
   }
 
   adapterFor = (device) => (config) =>
@@ -92,7 +92,9 @@ export class Network {
 
   async serve(call) {
     const { config, device } = call;
-    const response = await this.deliver(this.server.url, config);
+    const isPaged = this.pageLimit && config.url.includes("/changes?");
+    const sent = isPaged ? { ...config, url: `${config.url}&limit=${this.pageLimit}` } : config;
+    const response = await this.deliver(this.server.url, sent);
     if (isRead(call)) return response;
     this.writesServed += 1;
     await this.onWrite(device);

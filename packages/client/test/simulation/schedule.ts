@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { canShow, lateKinds } from "../../src/copy/cursor";
 import { subjects } from "./edits";
 import { Ledger } from "./ledger";
 import { Network, quiet } from "./network";
@@ -27,10 +28,16 @@ function drawSetting(random) {
     plan,
     edits: chosen.flatMap((name) => subjects[name]),
     hasProxy: random.chance(0.4),
+    // Short pages make a first sync come in parts, as a large team's does.
+    pageLimit: random.chance(0.3) ? 4 + random.below(8) : undefined,
     backUpAt,
     restoreAt: backUpAt + 1 + random.below(steps / 2),
   };
 }
+
+/** What screens offer only once the first sync has brought the moments and rows. */
+const needsLateKinds = (action) =>
+  lateKinds.includes(action?.kind) || (action?.deletes && action.kind === "match");
 
 class Schedule {
   ledger = new Ledger();
@@ -43,7 +50,14 @@ class Schedule {
     const onWrite = async (device) => this.ledger.serverChanged(await team.newChanges(), device);
     const writeIds = () => this.ledger.actions.flatMap((action) => action.writeIds);
     const deliver = withoutIdempotency ? carryUnderNewKeys(writeIds) : undefined;
-    const network = new Network({ server, random, onWrite, hasProxy: setting.hasProxy, deliver });
+    const network = new Network({
+      server,
+      random,
+      onWrite,
+      hasProxy: setting.hasProxy,
+      pageLimit: setting.pageLimit,
+      deliver,
+    });
     const devices = sessions.map(() => new SimulatedDevice(server));
     Object.assign(this, { sessions, random, setting, team, network, devices });
   }
@@ -76,7 +90,8 @@ class Schedule {
       else if (roll < 352) {
         network.dropSockets();
         await this.team.restartServer();
-      } else await network.step(faultRate);
+      } else if (roll < 365 && setting.pageLimit) await device.bootWithoutCopy(network);
+      else await network.step(faultRate);
       await quiet();
     }
     await this.heal();
@@ -84,6 +99,7 @@ class Schedule {
 
   async edit(device) {
     const { random, ledger, setting } = this;
+    if (!canShow(device.team.copy.cursor)) return;
     const view = (kind) => device.view(kind);
     // In the order of their making, because ids differ from run to run.
     const rank = ({ id }) => ledger.actions.findIndex((action) => action.id === id && !action.from);
@@ -103,6 +119,7 @@ class Schedule {
       n: ++this.editsTried,
     });
 
+    if (!view("stat").loaded && (chosen?.together ?? [chosen].flat()).some(needsLateKinds)) return;
     if (chosen?.inBin) return this.visitBin(chosen.inBin);
     if (chosen?.together) return this.saveTogether(device, chosen.together);
     for (const action of [chosen].flat().filter(Boolean)) {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { kinds } from "@ysr/rules";
 import { Client, PlanLimitError } from "../../src";
+import { teamLayout } from "../../src/storage/layout";
 import { addPhoto, Device } from "../support/device";
 import { quiet } from "./network";
 
@@ -15,6 +16,14 @@ export class SimulatedDevice extends Device {
     this.client = new Client({ ...this.hardware, ...connection, serverUrl: this.server.url });
     await this.client.start();
     await quiet();
+  }
+
+  /** As after the browser has cleared the store: the queue was put back, and the copy is fetched again. */
+  async bootWithoutCopy(network) {
+    const { copy } = teamLayout(this.account.session.user.id, this.team.id);
+    this.client.stop();
+    await this.hardware.store.commit({ deletePrefixes: [copy] });
+    await this.boot(network);
   }
 
   /** Resolves to the record's id, or to null when the Paywall opens instead. */

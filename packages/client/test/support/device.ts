@@ -124,6 +124,13 @@ export class Device {
     return this.team.editor.remove(kind, this.view(kind).get(id));
   }
 
+  /** Whatever the device then holds came from its own store. */
+  async restartOffline() {
+    this.isOnline = false;
+    await this.start();
+    await this.sync().catch(() => {});
+  }
+
   async reconnect() {
     this.isOnline = true;
     await this.sync();

@@ -18,6 +18,8 @@ export interface ChangePage {
   latest: number;
   /** The server's time, by which devices correct their own. Given when asked for with `clock=1`. */
   now?: string;
+  /** Set when kinds were deferred: the page has all the other kinds, or only those. */
+  part?: "first" | "deferred";
   /** The last change of each record, oldest first. */
   changes: Change[];
 }

@@ -113,7 +113,7 @@ export interface KindRules<K extends Kind> {
 
   /** It is made by uploading a file, and never edited. */
   isUpload?: boolean;
-  /** A team has many and the first screen needs none, so a device reads them after it has opened. */
+  /** A match has many and the first screen needs none, so a device fetches and reads them after it has opened. */
   loadsLate?: boolean;
   /** For rows that a match is taken to have from the start: two people can begin the same one, and none is deleted. */
   row?: {
