@@ -108,6 +108,17 @@ test.describe(() => {
     expect(await owner.get(path)).toHaveLength(1);
     await expectAccessible(page);
     await saveScreenshots(page, "bin-asks");
+    await button(page, "Keep it").click();
+    await expect(page.getByText("Everything is saved")).toBeVisible();
+    const [kept] = await owner.get(path);
+
+    await page.goto(`/match/${id}`);
+    await expect(page.getByText("3–0")).toBeVisible();
+    await context.setOffline(true);
+    await confirmDelete(page, "Delete match");
+    await owner.patch(`${path}/${id}`, { updatedAt: kept.updatedAt, memo: "A good day" });
+    await context.setOffline(false);
+    await button(page, "1 not saved. Tap to fix.").click();
     await button(page, "Delete anyway").click();
     await expect.poll(() => owner.get(path)).toEqual([]);
   });

@@ -14,7 +14,20 @@ async function dragDown(page: Page, distance: number, steps: number) {
   await touch("touchEnd");
 }
 
-test("a photo zooms on a double tap, closes on a swipe down, and is saved whole", async ({
+/** Spreads two fingers to three times their distance. */
+async function spread(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, gap) =>
+    browser.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: gap ? [195 - gap, 195 + gap].map((x, id) => ({ id, x, y: 420 })) : [],
+    });
+  await touch("touchStart", 40);
+  for (let gap = 50; gap <= 120; gap += 10) await touch("touchMove", gap);
+  await touch("touchEnd", 0);
+}
+
+test("a photo zooms on a double tap or a pinch, closes on a swipe down, and is saved whole", async ({
   page,
   team,
   open,
@@ -48,4 +61,8 @@ test("a photo zooms on a double tap, closes on a swipe down, and is saved whole"
   await view();
   await dragDown(page, 200, 60);
   await expect(viewer).toBeHidden();
+
+  await view();
+  await spread(page);
+  await width.toBeGreaterThan(1.5 * 390);
 });

@@ -21,6 +21,7 @@ test("check 12: a non-video link shows Invalid link and saves nothing", async ({
   await open(`/match/${match.id}`);
   await addLink(page, "https://example.com/match-report");
   await expect(page.getByText("Invalid link")).toBeVisible();
+  await expect(page.getByRole("dialog").getByText("YouTube, Vimeo, Veo or Hudl")).toBeVisible();
   await expectAccessible(page);
   await page.reload();
   await button(page, "Add video link").click();

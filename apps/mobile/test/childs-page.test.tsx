@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { statId } from "@ysr/rules";
-import { aRecord, openApp, press } from "./support/app";
+import { aRecord, aTeam, openApp, press } from "./support/app";
 
 const match = aRecord("match", { goalsFor: 3, goalsAgainst: 0 });
 const aoi = aRecord("player", { number: 7 });
@@ -30,4 +30,12 @@ test("a child marked with no signal is on the first screen, which leads to their
   expect(await screen.findByRole("button", { name: "Watch Latest on video · 4′ Goal" })).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: /^2 goals/ })).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: /^Hat-trick/ })).toBeOnTheScreen();
+});
+
+test("a tapped goal that the player's stats lack says so", async () => {
+  await openApp(`/player/${aoi.id}`, {
+    team: aTeam("family"),
+    records: records.filter(({ kind }) => kind !== "stat"),
+  });
+  expect(await screen.findByText(/Not in the totals/)).toBeOnTheScreen();
 });

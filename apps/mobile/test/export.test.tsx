@@ -1,11 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 import { openURL } from "expo-linking";
-import { shareWorkbook } from "@/platform/share-workbook";
+import { shareAsync } from "expo-sharing";
 import { aRecord, aTeam, openApp, press, user } from "./support/app";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
 jest.mock("@/platform/server-address", () => ({ serverAddress: () => "http://127.0.0.1" }));
-jest.mock("@/platform/share-workbook", () => ({ shareWorkbook: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 test("a child's record is handed to the phone's browser, once there is a signal", async () => {
   const player = aRecord("player");
@@ -27,7 +28,7 @@ test("a child's record is handed to the phone's browser, once there is a signal"
   });
 });
 
-test("a viewer shares the matches as a workbook, and is not offered the ZIP", async () => {
+test("a viewer shares the matches as a workbook or as CSV, and is not offered the ZIP", async () => {
   const members = [{ userId: user.id, role: "viewer", displayName: user.displayName }];
   await openApp("/stats", {
     team: aTeam("free", { ownerId: "someone else", members, shareCode: null, shareSecret: null }),
@@ -36,9 +37,14 @@ test("a viewer shares the matches as a workbook, and is not offered the ZIP", as
   });
   await press("Export");
   await press(/^Excel workbook/);
-  await waitFor(() => expect(shareWorkbook).toHaveBeenCalled());
-  const [name, bytes] = jest.mocked(shareWorkbook).mock.calls[0];
-  expect([name, ...bytes]).toEqual(["Blue-U10-matches.xlsx", 0x50, 0x4b, 0xff]);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const workbook = new File(shareAsync.mock.lastCall[0]);
+  expect([workbook.name, ...(await workbook.bytes())]).toEqual(["Blue-U10-matches.xlsx", 0x50, 0x4b, 0xff]);
+
+  await press("Export");
+  await press(/^CSV file/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  expect(await new File(shareAsync.mock.lastCall[0]).text()).toContain("Red FC");
 
   await press("Team", "tab");
   expect(await screen.findByText("Recently deleted")).toBeOnTheScreen();

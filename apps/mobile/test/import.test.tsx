@@ -52,6 +52,18 @@ test("a picked file is sent by its address, and the picker's copy is discarded a
   expect(discardPicked).toHaveBeenCalledWith(file.uri);
 });
 
+test("a long import shows how far it has got", async () => {
+  const running = {
+    id: "first",
+    state: "saving",
+    percent: 40,
+    createdAt: new Date().toISOString(),
+    added: {},
+  };
+  await openApp("/import", { answers: { [`GET ${imports}`]: [200, [running]] } });
+  expect(await screen.findByText(/Importing… 40%/)).toBeOnTheScreen();
+});
+
 test("a file that is too large or has a password says so", async () => {
   await openApp("/import", {
     answers: {

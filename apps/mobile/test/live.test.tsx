@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { didNotPlay, statId } from "@ysr/rules";
+import { useKeepAwake } from "expo-keep-awake";
 import { useBench } from "@/features/live/useBench";
 import { buzzForTap, buzzForTimeUp } from "@/platform/haptics";
 import { aRecord, aTeam, openApp, press, user } from "./support/app";
 
 jest.mock("@/platform/haptics");
+jest.mock("expo-keep-awake", () => ({ ...jest.requireActual("expo-keep-awake"), useKeepAwake: jest.fn() }));
 // The whole screen calls this hook each time it is drawn.
 jest.mock("@/features/live/useBench", () => {
   const actual = jest.requireActual("@/features/live/useBench");
@@ -64,6 +66,19 @@ test("a tick draws only the clock and the minutes, and the phone buzzes once whe
   await sees("Is this period over?");
   await taps("End it");
   await sees("First half over");
+});
+
+test("the last match's starters are one tap away, the screen stays on, and the recorder can carry on", async () => {
+  const last = aRecord("match", { goalsFor: 1, goalsAgainst: 0 });
+  await openLive(today(), [
+    last,
+    aRow(last, ben, { periods: [{ ...didNotPlay, start: "starter" }, didNotPlay] }),
+  ]);
+  expect(useKeepAwake).toHaveBeenCalled();
+  await taps("Same starters as last match", "Kick off", "Back", "Carry on recording");
+  await passes(3 * 60);
+  expect(child("Ben")).toHaveTextContent(/3′/);
+  expect(child("Aoi")).toHaveTextContent(/0′/);
 });
 
 test("starters can be named after the kick-off, and an unanswered goal stands", async () => {
@@ -165,4 +180,23 @@ test.each([
   await passes(1);
   expect(screen.queryByText(/^LIVE|^Our goal$/, { includeHiddenElements: true })).toBeNull();
   expect(screen.getByLabelText(/^Minute/)).toHaveDisplayValue("7");
+});
+
+test("a line that is removed under its sheet comes back without the sheet", async () => {
+  const match = today();
+  const tap = { matchId: match.id, phone: "other", at: match.startsAt };
+  const goal = aRecord("moment", { ...tap, type: "goal", side: "against" });
+  const { client } = await openLive(
+    match,
+    [aRecord("moment", { ...tap, type: "start", period: 1 }), goal],
+    aTeam(),
+  );
+  await press(/Goal for Red FC/);
+  await screen.findByLabelText(/^Minute/);
+  const { editor } = client.account.state.getState().selected;
+  await act(() => editor.remove("moment", goal));
+  await passes(1);
+  await act(() => editor.discard(client.account.unsentWrites()));
+  await sees("Goal for Red FC");
+  expect(screen.queryByLabelText(/^Minute/)).toBeNull();
 });

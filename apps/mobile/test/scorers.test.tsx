@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { statId } from "@ysr/rules";
 import { aRecord, aTeam, openApp, press } from "./support/app";
 
@@ -22,6 +22,16 @@ test("a goal from the stats editor shows, and naming the other one leaves it alo
     ["moment", { type: "goal", place: 2, at: null, playerId: ben.id }],
     ["stat", { goals: 1 }],
   ]);
+});
+
+test("saving asks before it drops a scorer who was deleted meanwhile", async () => {
+  const app = await openApp(`/match/${match.id}/edit`, { team: aTeam("family"), records });
+  await press("Ben", "checkbox");
+  await act(() => app.client.account.state.getState().selected.editor.remove("player", ben));
+  await press("Save");
+  expect(await screen.findByText("• The entries for a player who was deleted")).toBeOnTheScreen();
+  await press("Remove and save");
+  expect(await saved(app)).toMatchObject([["player", {}]]);
 });
 
 test("without the family plan a lower score leaves the players' goals as they are", async () => {

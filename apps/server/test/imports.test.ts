@@ -216,6 +216,19 @@ test.each([
   ]);
 });
 
+test("a hidden sheet is passed over", async () => {
+  const sheet = (opponent, hidden) => ({
+    name: opponent,
+    hidden,
+    rows: [
+      ["Date", "Opponent"],
+      ["2025-05-04", opponent],
+    ],
+  });
+  const file = await writeXlsx({ sheets: [sheet("Kita", false), sheet("Nishi", true)] });
+  expect((await (await importingTeam()).preview(file)).body.matches).toMatchObject([{ opponent: "Kita" }]);
+});
+
 /** Each sheet is within the limit on cells, with a wide first row and one cell far below it. */
 function sparseSheets() {
   const rows = [Array.from({ length: 100 }, () => "a"), ...Array.from({ length: 39_000 }, () => []), ["z"]];

@@ -204,6 +204,7 @@ test("whatever the chapters, the text keeps YouTube's rules", () => {
       const times = lines.map(([, time]) => readVideoTime(time));
       expect(times[0]).toBe(0);
       expect(times.length).toBeGreaterThanOrEqual(3);
+      expect(times.length).toBeLessThanOrEqual(150);
       expect(times.slice(1).every((time, index) => time - times[index] >= 10)).toBe(true);
       expect(lines.some(([, , words]) => /[<>]|\d:\d/.test(words))).toBe(false);
       expect(Buffer.byteLength(text)).toBeLessThanOrEqual(5000);

@@ -7,3 +7,8 @@ export const forText = (width: number): number => width * PixelRatio.getFontScal
 export function useIsCramped(): boolean {
   return useWindowDimensions().width < forText(360);
 }
+
+/** In letters, and at least six. Japanese breaks anywhere, so only Latin words count. */
+export function longestWord(text: string): number {
+  return (text.match(/[a-zà-ž]+/gi) ?? []).reduce((most, word) => Math.max(most, word.length), 6);
+}

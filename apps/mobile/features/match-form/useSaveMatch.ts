@@ -48,9 +48,18 @@ export function useSaveMatch(
     return { ...entered, goals: Object.fromEntries(goals) };
   }
 
+  function namesDeletedPlayer({ kicks }: MatchFields): boolean {
+    const goals = Object.values(form.getValues("scorers")?.goals ?? {});
+    const named = [
+      ...goals.flatMap((goal) => [goal.playerId, goal.assistId]),
+      ...kicks.map((kick) => kick.playerId),
+    ];
+    return named.some((id) => id && !players.get(id));
+  }
+
   return async (typed) => {
     const refused = from && editor.refusedSaves("match", from.id)[0];
-    const to = from && !refused ? typed : asShown(typed);
+    const to = from && !refused ? { ...asShown(typed), venueId: typed.venueId } : asShown(typed);
     const after = from && current ? afterSave(from, to, current) : to;
     // A shortening that the server refused has cut nothing yet.
     const before = refused?.seen ?? current ?? after;
@@ -86,6 +95,7 @@ export function useSaveMatch(
       ...minutesLost(rows, (row) => nameOf(row.playerId), before, after),
       ...goalsLost(withScorers?.lost ?? [], nameOf),
       ...(entered && !isPaid ? [t("matches.losses.scorers")] : []),
+      ...(namesDeletedPlayer(typed) ? [t("lineUp.deletedLoss")] : []),
     ];
     if (losses.length > 0 && !(await confirmLosses(losses))) return null;
     await (withScorers ? withScorers.run() : editor.save(save));

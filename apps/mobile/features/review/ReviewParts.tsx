@@ -47,7 +47,11 @@ function LineRow({ line, show }: { line: Line; show: ShowMatches }): ReactNode {
   }
   const isBelow = useIsCramped() && (value?.length ?? 0) > LONGEST_FIGURE;
   const text = value && (
-    <Text variant="strong" color={outcome ? outcomeTones[outcome] : "color"} {...(!isBelow && atTheRight)}>
+    <Text
+      variant="strong"
+      color={outcome ? outcomeTones[outcome] : isBelow ? "muted" : "color"}
+      {...(!isBelow && atTheRight)}
+    >
       {value}
     </Text>
   );

@@ -2,14 +2,9 @@ import { filterLog, isPlayed, opponentRecords } from "@ysr/rules";
 import { Section } from "@ysr/ui";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { longestWord } from "../common/room";
 import { RecordTable } from "./RecordTable";
 import type { StatsPartProps } from "../results/useMatchesSheet";
-
-/** Room for the longest word, which must not break in the middle. */
-function widthOf(names: Iterable<string>): number {
-  const words = [...names].join(" ").match(/[a-zà-ž]+/gi) ?? [];
-  return words.reduce((most, word) => Math.max(most, 13 + 8.5 * word.length), 96);
-}
 
 export function ByOpponent({
   matches,
@@ -23,7 +18,7 @@ export function ByOpponent({
         heading={t("stats.opponent")}
         rows={opponentRecords(matches, names)}
         nameOf={(row) => row.opponent}
-        nameWidth={widthOf(names.values())}
+        nameWidth={Math.max(96, 13 + 8.5 * longestWord([...names.values()].join(" ")))}
         initialSort={{ key: "played", descending: true }}
         onRowPress={({ opponent }) => show(opponent, (all) => filterLog(all, { opponent }).filter(isPlayed))}
       />

@@ -1,6 +1,6 @@
 import { useCanEdit, useLiveLog, useRecordsUnder } from "@ysr/client";
 import { type Match, timelineOf } from "@ysr/rules";
-import { createContext, type ReactNode, useState } from "react";
+import { createContext, type ReactNode, useEffect, useState } from "react";
 import type { FormProps } from "./forms/CorrectionSheet";
 import { GoalForm } from "./forms/GoalForm";
 import { LineForm } from "./forms/LineForm";
@@ -13,12 +13,18 @@ export const CorrectContext = createContext<(key: string) => void>(() => {});
 function OpenForm({ openKey, ...props }: Omit<FormProps, "log"> & { openKey: string }): ReactNode {
   const log = useLiveLog(props.match);
   const moments = useRecordsUnder("moment", props.match.id);
-  if (openKey === newGoal) return <GoalForm {...props} log={log} />;
   // An earlier tap from another phone changes a line's key, and must not close its sheet.
   const line = timelineOf(log, moments).find(
     ({ key, taps }) => key === openKey || taps.some(({ id }) => id === openKey),
   );
-  return line && <LineForm {...props} {...{ log, line }} />;
+  const isGone = !line && openKey !== newGoal;
+  const { onClose } = props;
+  // Or a teammate's Undo would bring the sheet back with the line.
+  useEffect(() => {
+    if (isGone) onClose();
+  }, [isGone, onClose]);
+  if (isGone) return null;
+  return line ? <LineForm {...props} {...{ log, line }} /> : <GoalForm {...props} log={log} />;
 }
 
 /** Holds the open sheet above the timeline, which moves or goes when someone finishes the match. */

@@ -1,6 +1,6 @@
 import { useCanEdit, useSyncMarks, useTable } from "@ysr/client";
 import type { Venue } from "@ysr/rules";
-import { Button, EmptyState, List, ListRow, Section } from "@ysr/ui";
+import { Button, EmptyState, List, ListRow, Row, Section } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { locale, t } from "@/locales";
@@ -36,10 +36,13 @@ export function VenueSection(): ReactNode {
               key={venue.id}
               title={venue.name}
               subtitle={venue.address}
-              trailing={<SyncBadge mark={marks.get(venue.id)} />}
               onPress={canEdit ? () => setSheet({ venue }) : undefined}
               actions={<OpenInMap venue={venue} />}
-            />
+            >
+              <Row>
+                <SyncBadge mark={marks.get(venue.id)} />
+              </Row>
+            </ListRow>
           ))}
         </List>
       )}

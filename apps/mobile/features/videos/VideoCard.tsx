@@ -163,7 +163,11 @@ export function VideoCard(props: VideoCardProps): ReactNode {
         </IfCanEdit>
       )}
       {video.memo !== "" && <TimedMemo memo={video.memo} urlAt={link?.urlAt ?? null} action={pinButton} />}
-      <SyncBadge mark={mark} />
+      {mark && (
+        <Row>
+          <SyncBadge mark={mark} />
+        </Row>
+      )}
       <Row justifyContent="flex-end" flexWrap="wrap">
         {marks !== "" && link?.site === "youtube" && link.urlAt && (
           <Button

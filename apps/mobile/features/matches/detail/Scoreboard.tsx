@@ -4,6 +4,7 @@ import { Avatar, Badge, Column, Heading, Icon, readAsOne, Row, StatTile, Text } 
 import Football from "lucide-react-native/icons/football";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { longestWord } from "../../common/room";
 import { useNow } from "../../common/useNow";
 import { LiveBadge, useLiveState } from "../../results/live";
 import { useScorers } from "../../results/useScorers";
@@ -37,8 +38,12 @@ const teamName = {
   color: "on-navy",
   flexGrow: 1,
   flexShrink: 1,
-  minWidth: "44%",
 } as const;
+
+/** The two names share their line by their longest words, so that neither breaks in the middle. */
+function shareOf(name: string, other: string): `${number}%` {
+  return `${Math.round((88 * longestWord(name)) / (longestWord(name) + longestWord(other)))}%`;
+}
 
 function Occasion({ entry: { match, timeZone } }: PartProps): ReactNode {
   const competition = competitionText(match);
@@ -167,8 +172,10 @@ export function Scoreboard({ entry }: PartProps): ReactNode {
             <Crest name={match.opponent} />
           </Row>
           <Row gap="lg" alignItems="flex-start">
-            <Text {...teamName}>{team.name}</Text>
-            <Heading {...teamName} textAlign="right">
+            <Text {...teamName} minWidth={shareOf(team.name, match.opponent)}>
+              {team.name}
+            </Text>
+            <Heading {...teamName} minWidth={shareOf(match.opponent, team.name)} textAlign="right">
               {match.opponent}
             </Heading>
           </Row>
