@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { appFolder, root, run } from "./run.mjs";
-import { precompress, writeServiceWorker } from "./web-assets.mjs";
+import { compileAhead, precompress, writeServiceWorker } from "./web-assets.mjs";
 
 const dist = join(appFolder, "dist");
 const stampFile = join(dist, ".sources");
@@ -40,6 +40,7 @@ export async function buildWeb({ quick = false } = {}) {
     cwd: appFolder,
     env: quick ? {} : { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" },
   });
+  await compileAhead(dist);
   console.log("Preparing its files for offline use.");
   await writeServiceWorker(dist);
   if (!quick) await precompress(dist);

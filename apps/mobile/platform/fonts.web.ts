@@ -6,11 +6,13 @@ const subsets = [
   [latin, "U+0000-00FF, U+0131, U+0152-0153, U+2000-206F, U+20AC, U+2122, U+2191, U+2193, U+2212"],
 ];
 
-/** The browser fetches a subset when a page first needs it, so nothing waits here. */
+/** Asks for the letters that every screen has. The rest come when a page needs them, and nothing waits. */
 export async function loadFonts(): Promise<void> {
   for (const [address, unicodeRange] of subsets) {
     document.fonts.add(
       new FontFace("Montserrat", `url("${address}")`, { weight: "100 900", display: "swap", unicodeRange }),
     );
   }
+  // With no signal the system's font stands in.
+  document.fonts.load("1em Montserrat", "a").catch(() => undefined);
 }
