@@ -60,7 +60,10 @@ test.describe("with a service worker", () => {
     // The server no longer has it.
     expect(await page.evaluate((url) => fetch(url).then(({ ok }) => ok), oldPart)).toBe(true);
 
+    // A request that is under way as the page unloads gets past the route.
+    const turnedBack = page.context().waitForEvent("requestfailed", (sent) => sent.url().endsWith("/writes"));
     await page.getByRole("button", { name: "Save venue" }).click();
+    await turnedBack;
     await expect(page.getByLabel("Venue name")).toBeHidden();
     await setHidden(page, true);
     await expectBuild(page, 2);
