@@ -62,7 +62,7 @@ test("a tab that was covered during a change shows it on return, and the keyboar
   });
   await expect(card(page, "Red FC")).toBeVisible();
 
-  const covered = page.getByLabel(/^Win rate: /);
+  const covered = page.locator('[aria-label^="Win rate: "]');
   expect(await covered.evaluate((tile) => (tile.focus(), tile === document.activeElement))).toBe(false);
 
   await page.getByRole("tab", { name: "Stats" }).click();

@@ -1,5 +1,6 @@
 import { test as base, type BrowserContext, expect, type Page } from "@playwright/test";
 import { type Account, createAccount, createTeam, type Team } from "./api";
+import { findOnOpenScreen } from "./open-screen";
 
 export { expect };
 export { expectAccessible } from "./looks";
@@ -31,6 +32,10 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  async page({ page }, provide) {
+    findOnOpenScreen(page);
+    await provide(page);
+  },
   owner: async ({ request }, provide) => provide(await createAccount(request, "Coach")),
   team: async ({ owner }, provide) => provide(await createTeam(owner)),
   open: ({ page, owner, team }, provide) => provide((path) => openApp(page, owner, team, path)),

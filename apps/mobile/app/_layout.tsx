@@ -1,11 +1,10 @@
 import { ClientProvider } from "@ysr/client";
-import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { AppProviders } from "@/features/shell/AppProviders";
 import { RouteGate } from "@/features/shell/RouteGate";
 import { useStartup } from "@/features/shell/useStartup";
 import { SyncFrame } from "@/features/sync/SyncFrame";
-import { stackOptions } from "@/platform/screen-frame";
+import { ScreenStack } from "@/platform/navigators";
 
 export { CrashScreen as ErrorBoundary } from "@/features/shell/CrashScreen";
 
@@ -16,8 +15,7 @@ export default function RootLayout(): ReactNode {
     <ClientProvider client={client}>
       <AppProviders>
         <SyncFrame>
-          <Stack
-            screenOptions={stackOptions}
+          <ScreenStack
             screenLayout={({ route, children }) => <RouteGate route={route.name}>{children}</RouteGate>}
           />
         </SyncFrame>

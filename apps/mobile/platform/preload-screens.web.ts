@@ -1,7 +1,12 @@
+import { create } from "zustand";
+
 // Metro gives these the same downloads as the router's own list of the routes.
 const routes = require.context("../app", true, /\.tsx$/, "lazy");
 
-const FIRST_SCREEN_MS = 1000;
+const FIRST_SCREEN_MS = 500;
+
+/** Until then no screen is drawn ahead of its opening, since one that fails to arrive shows an error. */
+export const useHasEveryScreen = create(() => false);
 
 let preloading: ReturnType<typeof setTimeout> | undefined;
 
@@ -16,7 +21,11 @@ async function keepForOffline(): Promise<void> {
 export function preloadOtherScreens(): void {
   preloading ??= setTimeout(async () => {
     // A screen that fails to arrive now is asked for again when it is opened.
-    await Promise.allSettled(routes.keys().map((file) => routes(file)));
-    await Promise.allSettled([import("@/features/charts/Bars"), keepForOffline()]);
+    const downloads = await Promise.allSettled([
+      ...routes.keys().map((file) => routes(file)),
+      import("@/features/charts/Bars"),
+    ]);
+    useHasEveryScreen.setState(downloads.every(({ status }) => status === "fulfilled"));
+    await keepForOffline();
   }, FIRST_SCREEN_MS);
 }

@@ -1,10 +1,10 @@
 import { useCanEdit, useMatchLog, useTeam } from "@ysr/client";
 import { groupBy, toWallTime } from "@ysr/rules";
 import { Button, Column, EmptyState, Heading, Screen } from "@ysr/ui";
-import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { t } from "@/locales";
+import { opens } from "@/features/common/navigation";
 import { deviceTimeZone, formatDay } from "@/features/common/dates";
 import { MatchCards } from "@/features/results/MatchCards";
 import { useNow } from "@/features/common/useNow";
@@ -33,7 +33,7 @@ export function CalendarScreen(): ReactNode {
 
   const dayToAdd = day ?? (month === monthOf(today) ? today : `${month}-01`);
   const add = canEdit && (
-    <Button variant="secondary" onPress={() => router.push(`/match/new?day=${dayToAdd}`)}>
+    <Button variant="secondary" onPress={opens(`/match/new?day=${dayToAdd}`)}>
       {t("matches.add")}
     </Button>
   );

@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
-import { goBack } from "@/features/common/navigation";
+import { goBack, opens } from "@/features/common/navigation";
 import { ShareButton } from "@/features/common/ShareButton";
 import { PhotoSection } from "@/features/photos/PhotoSection";
 import { MatchMilestones } from "@/features/players/MatchMilestones";
@@ -39,7 +39,7 @@ function MatchDetail({ entry }: { entry: LoggedMatch }): ReactNode {
           variant="accent"
           icon={Pencil}
           label={t("matches.detail.edit")}
-          onPress={() => router.push(`/match/${id}/edit`)}
+          onPress={opens(`/match/${id}/edit`)}
         />
       )}
     </>
@@ -54,7 +54,7 @@ function MatchDetail({ entry }: { entry: LoggedMatch }): ReactNode {
       <VideoSection match={match} />
       <MemoSection match={match} />
       {!isInPlay && (
-        <InTurn>
+        <InTurn first>
           <TimelineSection match={match} />
         </InTurn>
       )}

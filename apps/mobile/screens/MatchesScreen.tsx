@@ -1,9 +1,9 @@
 import { useCanEdit, useMatchLog, usePlan, useTeam } from "@ysr/client";
 import { Button, EmptyState, Fab, Screen } from "@ysr/ui";
-import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "@/features/common/navigation";
 import { HomeScreenOffer } from "@/features/common/HomeScreenOffer";
 import { PlanBanner } from "@/features/plan/PlanBanner";
 import { MyChildrenStrip } from "@/features/players/MyChildrenStrip";
@@ -42,7 +42,7 @@ export function MatchesScreen(): ReactNode {
           {log.length > 0 && filters.fields}
         </>
       }
-      fab={canEdit && <Fab label={t("matches.add")} onPress={() => router.push("/match/new")} />}
+      fab={canEdit && <Fab label={t("matches.add")} onPress={opens("/match/new")} />}
       footer={plan === "free" ? <PlanBanner /> : undefined}
     >
       {log.length === 0 ? (

@@ -7,7 +7,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { toastError } from "@/features/common/errors";
-import { goBack } from "@/features/common/navigation";
+import { goBack, opens } from "@/features/common/navigation";
 import { ProfileSection } from "@/features/profile/ProfileSection";
 import { LastEdited } from "@/features/record-status/LastEdited";
 import { PlayerCard } from "@/features/players/PlayerCard";
@@ -38,7 +38,7 @@ export function PlayerDetailScreen({ player }: { player: Player }): ReactNode {
       icon={Pencil}
       variant="accent"
       label={t("players.edit")}
-      onPress={() => router.push(`/player/${player.id}/edit`)}
+      onPress={opens(`/player/${player.id}/edit`)}
     />
   );
   return (

@@ -1,9 +1,9 @@
 import { useCanEdit, usePlan, useTeam } from "@ysr/client";
 import { seasonOf } from "@ysr/rules";
 import { Button, Fab, Screen, Section, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { opens } from "@/features/common/navigation";
 import { useNow } from "@/features/common/useNow";
 import { PlayerList } from "@/features/players/PlayerList";
 import { useSeasonTotals } from "@/features/players/totals/usePlayerTotals";
@@ -33,7 +33,7 @@ export function PlayersScreen(): ReactNode {
     <Screen
       title={t("players.title")}
       subtitle={roster.length > 0 ? subtitle : undefined}
-      fab={canEdit && <Fab label={t("players.add")} onPress={() => router.push("/player/new")} />}
+      fab={canEdit && <Fab label={t("players.add")} onPress={opens("/player/new")} />}
     >
       {mine.length > 0 && (
         <Section title={t("players.mine.title", { count: mine.length })}>

@@ -1,11 +1,11 @@
 import { useMatchLog, useTeam } from "@ysr/client";
 import { filterLog, isPlayed, type MatchFilter, nameKey, opponentNames } from "@ysr/rules";
 import { Button, EmptyState, IconButton, Screen, type ScrollRef, ViewTabs } from "@ysr/ui";
-import { router } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import { t } from "@/locales";
+import { opens } from "@/features/common/navigation";
 import { IfCanEdit } from "@/features/common/IfCanEdit";
 import { usePreference } from "@/features/common/usePreference";
 import { PlayerStats } from "@/features/players/PlayerStats";
@@ -28,7 +28,7 @@ function NoResults({ filter, onClear }: { filter: MatchFilter; onClear: () => vo
   ) : (
     <EmptyState icon={ChartColumn} title={t("stats.empty.title")} message={t("stats.empty.message")}>
       <IfCanEdit>
-        <Button onPress={() => router.push("/match/new")}>{t("stats.empty.add")}</Button>
+        <Button onPress={opens("/match/new")}>{t("stats.empty.add")}</Button>
       </IfCanEdit>
     </EmptyState>
   );

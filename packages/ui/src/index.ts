@@ -2,7 +2,7 @@ export { Button, type ButtonProps } from "./controls/Button";
 export { Chip } from "./controls/Chip";
 export { Fab, IconButton } from "./controls/IconButton";
 export { TabBar } from "./controls/TabBar";
-export { Tappable } from "./controls/Tappable";
+export { type PressHandler, Tappable } from "./controls/Tappable";
 export { ViewTabs } from "./controls/ViewTabs";
 export { Avatar, Badge } from "./display/Badge";
 export { figureWidth } from "./display/figureWidth";

@@ -1,5 +1,4 @@
 import { TabBar } from "@ysr/ui";
-import { Tabs } from "expo-router/js-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Shield from "lucide-react-native/icons/shield";
@@ -10,7 +9,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { useReturnToPicking } from "@/features/photos/interrupted";
 import { useReportPurchases } from "@/features/plan/useReportPurchases";
 import { Coverable } from "@/features/shell/Coverable";
+import { DrawAhead } from "@/features/shell/DrawAhead";
 import { t } from "@/locales";
+import { ScreenTabs } from "@/platform/navigators";
 import { openInNewBuild } from "@/platform/new-build";
 
 function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
@@ -35,23 +36,22 @@ export default function TabsLayout(): ReactNode {
     { key: "team", label: t("common.tabs.team"), icon: Shield },
   ];
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-      tabBar={({ state, navigateToTab }) => (
-        <TabBar
-          tabs={tabs}
-          active={state.routes[state.index]?.name}
-          onSelect={(name) => {
-            navigateToTab(state.routes.find((route) => route.name === name)?.key ?? name);
-            openInNewBuild(name === "index" ? "/" : `/${name}`);
-          }}
-        />
-      )}
-    >
-      {tabs.map(({ key }) => (
-        <Tabs.Screen key={key} name={key} />
-      ))}
-    </Tabs>
+    <>
+      <DrawAhead />
+      <ScreenTabs
+        names={tabs.map(({ key }) => key)}
+        screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+        bar={(active, open) => (
+          <TabBar
+            tabs={tabs}
+            active={active}
+            onSelect={(name) => {
+              open(name);
+              openInNewBuild(name === "index" ? "/" : `/${name}`);
+            }}
+          />
+        )}
+      />
+    </>
   );
 }

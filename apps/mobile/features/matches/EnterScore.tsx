@@ -1,9 +1,9 @@
 import { useCanEdit } from "@ysr/client";
 import { awaitsScore, type LoggedMatch } from "@ysr/rules";
 import { Button, type ButtonProps } from "@ysr/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 import { useNow } from "../common/useNow";
 import { useLiveState } from "../results/live";
 
@@ -23,7 +23,7 @@ export function EnterScore({
       variant="secondary"
       compact
       aria-label={t("matches.enterScoreAgainst", { opponent: match.opponent })}
-      onPress={() => router.push(`/match/${match.id}/edit`)}
+      onPress={opens(`/match/${match.id}/edit`)}
       {...look}
     >
       {t("matches.enterScore")}

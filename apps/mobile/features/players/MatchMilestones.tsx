@@ -1,9 +1,9 @@
 import { useMatchLog, useTable } from "@ysr/client";
 import { groupBy, milestonesOfMatch } from "@ysr/rules";
 import { List, Row, Section, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 import { useNow } from "../common/useNow";
 import { playerLabel, useAllPlayers } from "../roster/useRoster";
 import { MilestoneBadge } from "./MilestoneBadge";
@@ -38,7 +38,7 @@ export function MatchMilestones({ matchId }: { matchId: string }): ReactNode {
             paddingHorizontal="md"
             paddingVertical="sm"
             backgroundColor="transparent press:track"
-            onPress={() => router.push(`/player/${player.id}`)}
+            onPress={opens(`/player/${player.id}`)}
           >
             <Row gap={6} flexWrap="wrap">
               <Text variant="label" flexGrow={1} flexShrink={1}>

@@ -9,10 +9,10 @@ import {
   totalsInMatch,
 } from "@ysr/rules";
 import { Button, Card, Loading, Row, Section, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 import { useNow } from "../common/useNow";
 import { UpsellCard } from "../plan/UpsellCard";
 import { GoalTally } from "../roster/GoalTally";
@@ -54,7 +54,7 @@ export function MatchPlayers({ entry }: { entry: LoggedMatch }): ReactNode {
   const squad = hasLineUp(rows) ? squadOf(players, match.startsAt, rows) : [];
   const leftOut = squad.filter(({ id }) => !rows.some((row) => row.playerId === id));
   const edit = isPaid && canEdit && (
-    <Button variant="ghost" compact icon={Pencil} onPress={() => router.push(`/match/${match.id}/stats`)}>
+    <Button variant="ghost" compact icon={Pencil} onPress={opens(`/match/${match.id}/stats`)}>
       {t("players.editStats")}
     </Button>
   );

@@ -1,11 +1,11 @@
 import { useTeam } from "@ysr/client";
 import { type Player, type PlayerTotals, seasonOf } from "@ysr/rules";
 import { Column, Icon, space, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { ScrollView, type ViewStyle } from "react-native";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 import { useNow } from "../common/useNow";
 import { PlayerAvatar } from "../roster/PlayerAvatar";
 import { useSeasonTotals } from "./totals/usePlayerTotals";
@@ -42,7 +42,7 @@ function Children({ players }: { players: readonly Player[] }): ReactNode {
           borderWidth={1}
           borderColor="border"
           backgroundColor="surface press:track"
-          onPress={() => router.push(`/player/${player.id}`)}
+          onPress={opens(`/player/${player.id}`)}
         >
           <PlayerAvatar player={player} size={32} tone="accent" />
           <Column flex={1}>

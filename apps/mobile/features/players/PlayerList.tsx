@@ -1,10 +1,10 @@
 import { useSyncMarks } from "@ysr/client";
 import { noTotals, type Player, type PlayerTotals } from "@ysr/rules";
 import { Column, List, Row, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { forText } from "../common/room";
+import { opens } from "../common/navigation";
 import { SyncBadge } from "../record-status/SyncBadge";
 import { PlayerAvatar } from "../roster/PlayerAvatar";
 
@@ -48,7 +48,7 @@ export function PlayerList({ players, totals }: PlayerListProps): ReactNode {
           padding={10}
           borderRadius="md"
           backgroundColor="transparent press:track"
-          onPress={() => router.push(`/player/${player.id}`)}
+          onPress={opens(`/player/${player.id}`)}
         >
           <PlayerAvatar player={player} size={40} tone={player.archived ? "neutral" : "accent"} />
           <Column flexGrow={1} flexBasis={forText(72)} alignItems="flex-start">

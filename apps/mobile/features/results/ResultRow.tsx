@@ -1,11 +1,11 @@
 import type { LoggedMatch, Result } from "@ysr/rules";
 import { Badge, Column, Icon, JoinedCard, type Place, Row, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import Award from "lucide-react-native/icons/award";
 import Football from "lucide-react-native/icons/football";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
 import { forText } from "../common/room";
+import { opens } from "../common/navigation";
 import { useNow } from "../common/useNow";
 import { LiveBadge, useLiveState } from "./live";
 import { useScorers } from "./useScorers";
@@ -112,7 +112,7 @@ export function ResultRow({ entry, when, place, marks, action, children }: Resul
         paddingVertical="sm"
         paddingHorizontal={11}
         backgroundColor="transparent press:track"
-        onPress={() => router.push(`/match/${match.id}`)}
+        onPress={opens(`/match/${match.id}`)}
       >
         <Row columnGap="sm" flexWrap="wrap" justifyContent="flex-end">
           <Text

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import Shirt from "lucide-react-native/icons/shirt";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 
 export function NoPlayers(): ReactNode {
   const canEdit = useCanEdit();
@@ -13,7 +14,7 @@ export function NoPlayers(): ReactNode {
       title={t("players.empty")}
       message={canEdit ? t("players.emptyHint") : undefined}
     >
-      {canEdit && <Button onPress={() => router.push("/player/new")}>{t("players.addFirst")}</Button>}
+      {canEdit && <Button onPress={opens("/player/new")}>{t("players.addFirst")}</Button>}
       {canEdit && (
         <Button variant="ghost" onPress={() => router.push("/import")}>
           {t("common.import")}

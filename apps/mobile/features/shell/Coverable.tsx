@@ -2,16 +2,11 @@ import { PauseWhile } from "@ysr/client";
 import { declineQuestions } from "@ysr/ui";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { ScreenFrame } from "@/platform/screen-frame";
 
 /** A screen that costs nothing while another lies on top of it. */
 export function Coverable({ children }: { children: ReactNode }): ReactNode {
   const covered = !useIsFocused();
   // A question must not outlive the screen that asked it, as it would after the browser's Back.
   useEffect(() => (covered ? undefined : declineQuestions), [covered]);
-  return (
-    <ScreenFrame covered={covered}>
-      <PauseWhile paused={covered}>{children}</PauseWhile>
-    </ScreenFrame>
-  );
+  return <PauseWhile paused={covered}>{children}</PauseWhile>;
 }

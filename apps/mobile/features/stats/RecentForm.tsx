@@ -1,8 +1,8 @@
 import { type LoggedMatch, recentForm } from "@ysr/rules";
 import { Badge, Row, Section, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 import { formatDay } from "../common/dates";
 import { goalsText, outcomeTones, resultLetter, resultName } from "../results/words";
 
@@ -30,7 +30,7 @@ export function RecentForm({ matches }: { matches: readonly LoggedMatch[] }): Re
             minWidth="20%"
             gap="xs"
             paddingHorizontal={2}
-            onPress={() => router.push(`/match/${match.id}`)}
+            onPress={opens(`/match/${match.id}`)}
           >
             <Badge tone={outcomeTones[result.outcome]} minHeight={32} paddingHorizontal={2}>
               {resultLetter(result)}

@@ -1,8 +1,8 @@
 import { parentOf, useEditor, useRecord, type Write } from "@ysr/client";
 import { Button, Card, Row, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../common/navigation";
 import { toastError } from "../common/errors";
 import { useDelete } from "../common/useDelete";
 import { kindWords } from "../record-status/kind-words";
@@ -32,7 +32,7 @@ export function OvertakenDeletion({ write }: { write: Write }): ReactNode {
       </Text>
       <Row gap="sm" flexWrap="wrap" justifyContent="flex-end">
         {matchId && (
-          <Button variant="ghost" compact onPress={() => router.push(`/match/${matchId}`)}>
+          <Button variant="ghost" compact onPress={opens(`/match/${matchId}`)}>
             {t("bin.look")}
           </Button>
         )}

@@ -1,12 +1,14 @@
 import { useCanEdit, useLiveLog, useLogEditor, useRecordsUnder } from "@ysr/client";
 import { type Match, timelineOf } from "@ysr/rules";
-import { Button, Card, Column, Text } from "@ysr/ui";
+import { Button, Card, Column, InTurn, Text } from "@ysr/ui";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, use, useMemo } from "react";
 import { t } from "@/locales";
 import { CorrectContext, newGoal } from "./Corrections";
 import { LineRow } from "./LineRow";
 import { useNames } from "./words";
+
+const LINES_IN_SIGHT = 5;
 
 /** A match's story, with the newest first while it is on. Whoever can edit corrects a line by pressing it. */
 export function Timeline({ match }: { match: Match }): ReactNode {
@@ -20,6 +22,13 @@ export function Timeline({ match }: { match: Match }): ReactNode {
     const inOrder = timelineOf(log, moments);
     return log.phase === "finished" ? inOrder : inOrder.reverse();
   }, [log, moments]);
+  const rows = lines.map((line) => (
+    <LineRow
+      key={line.key}
+      {...{ line, match, names }}
+      onPress={canCorrect ? () => correct(line.key) : undefined}
+    />
+  ));
 
   return (
     <Column gap="sm">
@@ -27,13 +36,8 @@ export function Timeline({ match }: { match: Match }): ReactNode {
         <Text color="muted">{t("timeline.empty")}</Text>
       ) : (
         <Card role="list" aria-label={t("timeline.title")} padding={0} gap={0} overflow="hidden">
-          {lines.map((line) => (
-            <LineRow
-              key={line.key}
-              {...{ line, match, names }}
-              onPress={canCorrect ? () => correct(line.key) : undefined}
-            />
-          ))}
+          {rows.slice(0, LINES_IN_SIGHT)}
+          <InTurn>{rows.slice(LINES_IN_SIGHT)}</InTurn>
         </Card>
       )}
       {canCorrect && lines.length > 0 && (

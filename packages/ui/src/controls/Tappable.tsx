@@ -18,6 +18,9 @@ export const TappableFrame = styled(Frame, {
 
 const FlatTappable = flattened(TappableFrame);
 
+/** An `onPress` whose work can begin early. The web calls `prepare` as the finger comes down. */
+export type PressHandler = (() => void) & { prepare?: () => void };
+
 export type TappableProps = GetProps<typeof TappableFrame>;
 
 export function Tappable(props: TappableProps): ReactNode {

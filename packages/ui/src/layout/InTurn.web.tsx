@@ -3,6 +3,7 @@ import {
   type RefObject,
   useCallback,
   useDeferredValue,
+  useEffect,
   useRef,
   useSyncExternalStore,
 } from "react";
@@ -30,6 +31,10 @@ export function InTurn({ first = false, children }: InTurnProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
   const inSight = useInSight(frame, first);
   const later = useDeferredValue<ReactNode>(children, first ? children : <div className="awaiting-turn" />);
+  useEffect(() => {
+    // Measuring lays it out, which on a screen drawn ahead would otherwise wait for the tap.
+    if (frame.current?.closest("[data-covered]")) frame.current.firstElementChild?.getBoundingClientRect();
+  }, [later]);
   return (
     <div ref={frame} className="in-turn">
       {inSight ? children : later}

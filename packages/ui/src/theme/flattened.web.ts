@@ -5,7 +5,14 @@ import {
   type StaticConfig,
   type TamaguiComponentState,
 } from "@tamagui/core";
-import { type ComponentType, createElement, type MouseEvent, type ReactNode } from "react";
+import {
+  type ComponentType,
+  createElement,
+  type DOMAttributes,
+  type MouseEventHandler,
+  type ReactNode,
+} from "react";
+import type { PressHandler } from "../controls/Tappable";
 import { config } from "./config";
 
 type Props = Record<string, unknown>;
@@ -52,10 +59,13 @@ function resolve(staticConfig: StaticConfig, props: Props): NonNullable<Looks["e
   return { tag, attributes: { ...split?.viewProps } };
 }
 
-function pressing(onPress: unknown): (event: MouseEvent) => void {
-  return (event) => {
-    event.stopPropagation();
-    (onPress as (event: MouseEvent) => void)(event);
+function pressing(onPress: PressHandler & MouseEventHandler): DOMAttributes<Element> {
+  return {
+    onPointerDown: onPress.prepare,
+    onClick(event) {
+      event.stopPropagation();
+      onPress(event);
+    },
   };
 }
 
@@ -73,8 +83,9 @@ export function flattened(component: Styled): ComponentType<Props> {
     for (const name in props) {
       const value = props[name];
       if (isContent(name)) content[name] = value;
-      else if (name === "onPress") content.onClick = value && !props.disabled ? pressing(value) : undefined;
-      else if (typeof value === "object" || typeof value === "function")
+      else if (name === "onPress") {
+        if (value && !props.disabled) Object.assign(content, pressing(value as PressHandler));
+      } else if (typeof value === "object" || typeof value === "function")
         return createElement(component, props);
       else looks = branch(branch(looks, name), value);
     }

@@ -1,10 +1,10 @@
 import type { LoggedMatch } from "@ysr/rules";
 import { List, ListRow } from "@ysr/ui";
-import { router } from "expo-router";
 import Calendar from "lucide-react-native/icons/calendar";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../../common/navigation";
 import { lengthText } from "../../results/words";
 import { useDayGames } from "../day/useDayGames";
 import { dayInWords } from "../day/words";
@@ -20,7 +20,7 @@ export function MatchFacts({ entry: { match, day } }: { entry: LoggedMatch }): R
           icon={Calendar}
           title={t("matchDay.wholeDay")}
           subtitle={dayInWords(games)}
-          onPress={() => router.push(`/day/${day}`)}
+          onPress={opens(`/day/${day}`)}
         />
       )}
       <ListRow icon={Timer} title={lengthText(match)} subtitle={extraTime} />

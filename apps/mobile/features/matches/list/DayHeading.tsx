@@ -1,9 +1,9 @@
 import { useCanEdit } from "@ysr/client";
 import type { LoggedMatch } from "@ysr/rules";
 import { Icon, JoinedCard, Row, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
+import { opens } from "../../common/navigation";
 import { NextGame } from "../day/NextGame";
 import { dayInWords } from "../day/words";
 
@@ -19,7 +19,7 @@ export function DayHeading({ day, date, games }: DayHeadingProps): ReactNode {
   return (
     <JoinedCard place="first">
       <Row flex={1} backgroundColor="track">
-        <Tappable flex={1} paddingLeft={15} paddingVertical={6} onPress={() => router.push(`/day/${day}`)}>
+        <Tappable flex={1} paddingLeft={15} paddingVertical={6} onPress={opens(`/day/${day}`)}>
           <Row gap={2}>
             <Text variant="label" fontWeight="700" flexShrink={1}>
               {date}

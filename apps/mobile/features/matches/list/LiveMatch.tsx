@@ -1,9 +1,9 @@
 import { type SyncMark, useLiveLog } from "@ysr/client";
 import { type LoggedMatch, scoreOfGoals } from "@ysr/rules";
 import { Column, Icon, Row, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import Football from "lucide-react-native/icons/football";
 import { memo, type ReactNode } from "react";
+import { opens } from "../../common/navigation";
 import { SyncBadge } from "../../record-status/SyncBadge";
 import { LiveBadge } from "../../results/live";
 import { useScorers } from "../../results/useScorers";
@@ -27,7 +27,7 @@ export const LiveMatch = memo(function LiveMatch({ entry, mark }: LiveMatchProps
         padding="md"
         borderRadius="lg"
         scale="press:0.98"
-        onPress={() => router.push(`/match/${match.id}`)}
+        onPress={opens(`/match/${match.id}`)}
       >
         <Row columnGap="sm" rowGap={3} flexWrap="wrap">
           <LiveBadge match={match} />

@@ -31,6 +31,9 @@ const kindOf = (item: ListItem): string => item.kind;
 // By default the list would hold still and leave a newly added match out of sight above it.
 const showsNewRows = { disabled: true };
 
+// Each batch of the first drawing is measured, so a window of rows comes in one.
+const firstBatch = { initialDrawBatchSize: 10 };
+
 export function MatchList({ criteria, empty }: MatchListProps): ReactNode {
   const log = useMatchLog();
   const now = useNow();
@@ -73,6 +76,7 @@ export function MatchList({ criteria, empty }: MatchListProps): ReactNode {
       maintainVisibleContentPosition={showsNewRows}
       onEndReached={hasMore ? () => setScrolled({ criteria, rows: 2 * rows }) : undefined}
       drawDistance={drawDistance}
+      overrideProps={firstBatch}
       onEndReachedThreshold={4}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"

@@ -1,9 +1,9 @@
 import type { SyncMark } from "@ysr/client";
 import { dayMs, type LoggedMatch } from "@ysr/rules";
 import { Badge, Column, Row, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../../common/navigation";
 import { formatDay, formatTime } from "../../common/dates";
 import { SyncBadge } from "../../record-status/SyncBadge";
 import { occasionText, typeName } from "../../results/words";
@@ -54,7 +54,7 @@ export const NextMatch = memo(function NextMatch({ entry, today, mark, found }: 
         padding="md"
         borderRadius="lg"
         scale="press:0.98"
-        onPress={() => router.push(`/match/${match.id}`)}
+        onPress={opens(`/match/${match.id}`)}
       >
         <DateTile day={day} />
         <Column flex={1} gap={3}>

@@ -7,6 +7,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../../common/navigation";
 import { ImportRow } from "../../common/ImportRow";
 
 function FirstSteps(): ReactNode {
@@ -25,7 +26,7 @@ function FirstSteps(): ReactNode {
         trailing={hasRoster && done}
         onPress={() => router.navigate(hasRoster ? "/players" : "/player/new")}
       />
-      <ListRow icon={Trophy} title={t("matches.list.addFirst")} onPress={() => router.push("/match/new")} />
+      <ListRow icon={Trophy} title={t("matches.list.addFirst")} onPress={opens("/match/new")} />
       <ImportRow />
       <ListRow
         icon={UserPlus}

@@ -1,9 +1,9 @@
 import type { Milestone } from "@ysr/rules";
 import { Avatar, List, ListRow, Section } from "@ysr/ui";
-import { router } from "expo-router";
 import Medal from "lucide-react-native/icons/medal";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../../common/navigation";
 import { milestoneName } from "../milestones";
 import { usePaging } from "../usePaging";
 import { matchInWords } from "./words";
@@ -21,7 +21,7 @@ export function Milestones({ milestones }: { milestones: readonly Milestone[] })
             leading={<Avatar size={32} icon={Medal} tone="warning" />}
             title={milestoneName(milestone)}
             subtitle={matchInWords(milestone.entry)}
-            onPress={() => router.push(`/match/${milestone.entry.match.id}`)}
+            onPress={opens(`/match/${milestone.entry.match.id}`)}
           />
         ))}
         {more(milestones.length)}

@@ -1,8 +1,8 @@
 import { type Appearance, matchesWith, type Milestone } from "@ysr/rules";
 import { Badge, Button, List, Row, Section, Tappable, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/locales";
+import { opens } from "../../common/navigation";
 import { formatDay } from "../../common/dates";
 import { goalsText, outcomeTones, resultLetter } from "../../results/words";
 import { MilestoneBadge } from "../MilestoneBadge";
@@ -24,7 +24,7 @@ function RecentMatch({ entry, totals, milestones }: RecentMatchProps): ReactNode
       paddingHorizontal="md"
       paddingVertical={10}
       backgroundColor="transparent press:track"
-      onPress={() => router.push(`/match/${match.id}`)}
+      onPress={opens(`/match/${match.id}`)}
     >
       <Row gap="sm">
         <Text variant="strong" flex={1} numberOfLines={2}>

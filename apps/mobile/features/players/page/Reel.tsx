@@ -1,12 +1,12 @@
 import { useCanEdit } from "@ysr/client";
 import type { ReelItem } from "@ysr/rules";
 import { Avatar, Chip, Column, List, ListRow, Row, Section, Text } from "@ysr/ui";
-import { router } from "expo-router";
 import Football from "lucide-react-native/icons/football";
 import Star from "lucide-react-native/icons/star";
 import Video from "lucide-react-native/icons/video";
 import { type ReactNode, useState } from "react";
 import { t } from "@/locales";
+import { opens } from "../../common/navigation";
 import { SeasonFilter, TypeFilter } from "../../results/filters";
 import { PlayButton } from "../../results/PlayButton";
 import { usePaging } from "../usePaging";
@@ -27,7 +27,7 @@ function ReelRow({ item }: { item: ReelItem }): ReactNode {
       subtitle={[matchInWords(entry), isUncounted && t("players.reel.notCounted")]
         .filter(Boolean)
         .join(" · ")}
-      onPress={() => router.push(`/match/${entry.match.id}`)}
+      onPress={opens(`/match/${entry.match.id}`)}
       actions={<PlayButton taps={taps} time={time} name={`${name} ${matchInWords(entry)}`} />}
     />
   );
