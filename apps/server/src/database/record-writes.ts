@@ -1,6 +1,6 @@
 import type { Kind, RecordOf } from "@ysr/rules";
 import { sql } from "kysely";
-import { anyTable, matching, statementsOf, storage, toRow, type Where } from "./record-rows";
+import { type AnyRow, anyTable, matching, statementsOf, storage, toRow, type Where } from "./record-rows";
 import type { Db } from "./tables";
 
 const rowsPerStatement = 500;
@@ -31,9 +31,10 @@ export async function updateRecord<K extends Kind>(
   before: RecordOf<K>,
   after: RecordOf<K>,
 ): Promise<void> {
-  const stored = toRow(kind, before);
-  const changed = Object.entries(toRow(kind, after)).filter(([column, value]) => value !== stored[column]);
-  await statementsOf(kind).update(db, { ...Object.fromEntries(changed), id: before.id });
+  const [stored, row] = [toRow(kind, before), toRow(kind, after)];
+  const changed: AnyRow = { id: before.id };
+  for (const column in row) if (row[column] !== stored[column]) changed[column] = row[column];
+  await statementsOf(kind).update(db, changed);
 }
 
 /**

@@ -28,7 +28,7 @@ export interface Paging {
   offset?: number | undefined;
 }
 
-function inListOrder(unsorted: Query, kind: Kind, { limit, offset }: Paging): Query {
+export function inListOrder(unsorted: Query, kind: Kind, { limit, offset }: Paging): Query {
   const { orderBy = [], direction } = storage[kind];
   let query = unsorted;
   for (const column of [...orderBy, "createdAt", "id"]) query = query.orderBy(column, direction);
@@ -87,22 +87,6 @@ export async function someRecord<K extends Kind>(
   const sample = toRecords(kind, await all.limit(sampleSize).execute());
   if (sample.some(test)) return true;
   return sample.length === sampleSize && toRecords(kind, await all.execute()).some(test);
-}
-
-/** For each record of a list, a text that changes whenever the record does: by a write, or when an account is deleted. */
-export async function listVersions(
-  db: Db,
-  kind: Kind,
-  where: Where,
-  paging: Paging,
-): Promise<{ id: string; version: string }[]> {
-  const parts = ["updatedAt", "updatedBy", ...(kind === "match" ? ["createdBy"] : [])];
-  const version = sql.join(
-    parts.map((column) => sql`coalesce(${sql.ref(column)}, '-')`),
-    sql` || `,
-  );
-  const query = matching(db, kind, where).select(["id", version.as("version")]);
-  return (await inListOrder(query, kind, paging).execute()) as { id: string; version: string }[];
 }
 
 export async function listIds(db: Db, kind: Kind, where: Where, paging: Paging = {}): Promise<string[]> {

@@ -13,6 +13,8 @@ import {
 } from "kysely";
 
 const mostCachedStatements = 500;
+const checkpointEveryMs = 500;
+const checkpointPauseMs = 50;
 
 function prepare(database: Database, sql: string): SqliteStatement {
   const statement = database.prepare<unknown, SQLQueryBindings[]>(sql);
@@ -21,6 +23,28 @@ function prepare(database: Database, sql: string): SqliteStatement {
     all: (values) => statement.all(...(values as SQLQueryBindings[])),
     run: (values) => statement.run(...(values as SQLQueryBindings[])),
     iterate: (values) => statement.iterate(...(values as SQLQueryBindings[])),
+  };
+}
+
+/**
+ * Copies the write-ahead log into the database. Left to SQLite, that is part of the commit that fills the log,
+ * so a large write would hold up the server for both in a row. Returns how to stop.
+ */
+function keepCheckpointing(database: Database): () => void {
+  let pause: Timer | undefined;
+  function checkpoint(): void {
+    try {
+      if (!database.inTransaction) database.run("pragma wal_checkpoint(passive)");
+    } catch {
+      // The log keeps everything, and the next write reports a disk that is full or failing.
+    }
+  }
+  // The interval falls due as a long write ends. The pause lets in the requests that waited for that.
+  const timer = setInterval(() => (pause = setTimeout(checkpoint, checkpointPauseMs)), checkpointEveryMs);
+  timer.unref();
+  return () => {
+    clearInterval(timer);
+    clearTimeout(pause);
   };
 }
 
@@ -33,8 +57,13 @@ function openFile(path: string): SqliteDatabase {
     "foreign_keys = on",
     // Overwrites what is deleted, which would otherwise stay readable in the file's free space.
     "secure_delete = on",
+    // In KB. A write that outgrows the cache puts the same page into the log again and again.
+    "cache_size = -16000",
+    // In pages, and only a backstop: see `keepCheckpointing`.
+    "wal_autocheckpoint = 10000",
   ];
   for (const pragma of pragmas) database.run(`pragma ${pragma}`);
+  const stopCheckpointing = keepCheckpointing(database);
   const statements = new Map<string, SqliteStatement>();
   return {
     get inTransaction(): boolean {
@@ -46,7 +75,10 @@ function openFile(path: string): SqliteDatabase {
       statements.set(sql, statement);
       return statement;
     },
-    close: () => database.close(),
+    close(): void {
+      stopCheckpointing();
+      database.close();
+    },
   };
 }
 

@@ -1,7 +1,8 @@
 import type { Kind } from "@ysr/rules";
 import { LRUCache } from "lru-cache";
-import { idsInPages, listRecords, listVersions, type Paging } from "../database/records";
+import { findRecords, idsInPages, listRecords, type Paging } from "../database/records";
 import type { Db } from "../database/tables";
+import { joinVersions, listVersions } from "../database/versions";
 import { streamOf } from "./stream";
 import { readTeamRow } from "./teams/read";
 
@@ -9,29 +10,28 @@ const pageSize = 500;
 const encoder = new TextEncoder();
 
 /** Reading a record's thirty columns and writing them as JSON is most of a list's cost, and few change between calls. */
-const written = new LRUCache<string, { version: string; json: Uint8Array }>({
+const written = new LRUCache<string, Uint8Array>({
   maxSize: 8_000_000,
-  sizeCalculation: ({ json }) => json.length,
+  sizeCalculation: (json, version) => json.length + version.length,
+});
+
+/** Whole answers, by the versions of their records. */
+const answered = new LRUCache<string, Uint8Array<ArrayBuffer>>({
+  maxSize: 4_000_000,
+  sizeCalculation: (json, versions) => json.length + versions.length,
 });
 
 /** A record that changes between the two reads is kept under its older version, which is never asked for again. */
-async function pageAsJson(
-  db: Db,
-  kind: Kind,
-  page: readonly { id: string; version: string }[],
-): Promise<Uint8Array<ArrayBuffer>> {
-  const texts = page.map(({ id, version }) => {
-    const known = written.get(id);
-    return known?.version === version ? known.json : undefined;
-  });
-  const missing = new Map(
-    page.flatMap((one, place) => (texts[place] ? [] : [[one.id, { ...one, place }] as const])),
-  );
-  for (const record of missing.size > 0 ? await listRecords(db, kind, { id: [...missing.keys()] }) : []) {
+async function pageAsJson(db: Db, kind: Kind, versions: readonly string[]): Promise<Uint8Array<ArrayBuffer>> {
+  const texts = versions.map((version) => written.peek(version));
+  const missing = new Map<string, { version: string; place: number }>();
+  for (const [place, version] of versions.entries())
+    if (!texts[place]) missing.set(version.slice(0, version.indexOf(" ")), { version, place });
+  for (const record of missing.size > 0 ? await findRecords(db, kind, [...missing.keys()]) : []) {
     const { version = "", place = 0 } = missing.get(record.id) ?? {};
     const json = encoder.encode(`,${JSON.stringify(record)}`);
     texts[place] = json;
-    written.set(record.id, { version, json });
+    written.set(version, json);
   }
   // Each begins with a comma, which the first must lose.
   const [first = new Uint8Array(), ...rest] = texts.filter((json) => json !== undefined);
@@ -60,7 +60,12 @@ export async function listAsJson(
   paging: Paging,
 ): Promise<Uint8Array<ArrayBuffer> | ReadableStream> {
   const limit = Math.min(paging.limit ?? Infinity, pageSize + 1);
-  const versions = await listVersions(db, kind, { teamId }, { ...paging, limit });
-  if (versions.length <= pageSize) return pageAsJson(db, kind, versions);
-  return streamOf(jsonInPages(db, teamId, kind, paging));
+  const page = { teamId, limit, offset: paging.offset ?? 0 };
+  const known = answered.get(await joinVersions(db, kind, page));
+  if (known) return known;
+  const versions = await listVersions(db, kind, page);
+  if (versions.length > pageSize) return streamOf(jsonInPages(db, teamId, kind, paging));
+  const json = await pageAsJson(db, kind, versions);
+  answered.set(versions.join(), json);
+  return json;
 }

@@ -1,4 +1,5 @@
 import { fieldNames, type Fields, type Kind, kinds, problemsByField, readField } from "@ysr/rules";
+import * as z from "zod";
 import { invalid } from "../../errors";
 
 export type Input = Record<string, unknown>;
@@ -11,9 +12,16 @@ export interface Candidate<K extends Kind> {
   requireValid: () => Fields[K];
 }
 
+const compiled = new Map<Kind, z.ZodType>();
+
+/** Uncompiled, a match's schema takes a tenth of a save. */
+function schemaOf<K extends Kind>(kind: K): z.ZodType<Fields[K]> {
+  if (!compiled.has(kind)) compiled.set(kind, z.compile(kinds[kind].schema));
+  return compiled.get(kind) as z.ZodType<Fields[K]>;
+}
+
 export function readCandidate<K extends Kind>(kind: K, input: Input): Candidate<K> {
-  const { schema } = kinds[kind];
-  const whole = schema.safeParse(input);
+  const whole = schemaOf(kind).safeParse(input);
   if (whole.success) return { readable: whole.data, requireValid: () => whole.data };
   const fields = fieldNames(kind).map((name) => [name, readField(kind, name, input[name])]);
   return {
