@@ -65,6 +65,11 @@ export class LocalCopy {
     return this.tables.get(kind) as Table<K>;
   }
 
+  /** Whether the feed has confirmed a record of any kind with this id, and not deleted it. */
+  holds(id: string): boolean {
+    return kindNames.some((kind) => this.table(kind).confirmed.has(id));
+  }
+
   /** Resolves before the late kinds are read, so that neither the first screen nor a save waits for years of them. */
   async load(): Promise<void> {
     const { store, layout } = this;

@@ -1,4 +1,4 @@
-import { changedFields, type Kind, type KindedRecord, kindsUnder, type RecordOf } from "@ysr/rules";
+import { changedFields, type Kind, type KindedRecord, kinds, kindsUnder, type RecordOf } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
 import { type Attempt, isWithin, type Write } from "./write";
 
@@ -11,6 +11,12 @@ export function shownUnder(copy: LocalCopy, kind: Kind, id: string): KindedRecor
       .under(id)
       .map((record) => ({ kind: child, record })),
   );
+}
+
+/** The record as the server leaves it when a venue or a player that it names is deleted, which is nobody's edit. */
+function withoutDeleted<K extends Kind>(copy: LocalCopy, kind: K, record: RecordOf<K>): RecordOf<K> {
+  const gone = new Set<unknown>(kinds[kind].needs?.(record).filter((id) => id !== null && !copy.holds(id)));
+  return JSON.parse(JSON.stringify(record), (_, value: unknown) => (gone.has(value) ? null : value)) as RecordOf<K>;
 }
 
 /**
@@ -30,7 +36,9 @@ export function planDeletion(write: Write, copy: LocalCopy): Attempt | null {
   });
   const isUnseen = ({ kind, record }: KindedRecord): boolean => {
     const known = seen.get(record.id);
-    return !known || changedFields(kind, known, record).length > 0;
+    if (!known) return true;
+    const differs = (version: RecordOf<Kind>): boolean => changedFields(kind, version, record).length > 0;
+    return differs(known) && differs(withoutDeleted(copy, kind, known));
   };
   if (current && [{ kind: write.kind, record: current }, ...under].some(isUnseen)) return null;
   return {

@@ -1,4 +1,4 @@
-import { kindNames, kinds, parentOfRecord } from "@ysr/rules";
+import { kinds, parentOfRecord } from "@ysr/rules";
 import type { LocalCopy } from "../copy/local-copy";
 import { needsOf, type Refusal, type Write } from "./write";
 
@@ -9,7 +9,7 @@ export function isAboutDeleted({ code, problems }: Refusal): boolean {
 /** The deleted record that a write was refused for: its parent, its own, or the player of a stats row. */
 export function missingFor(write: Write, refusal: Refusal, copy: LocalCopy): Refusal["missing"] {
   const { kind, recordId, action } = write;
-  const isGone = (id: string): boolean => !kindNames.some((any) => copy.table(any).confirmed.has(id));
+  const isGone = (id: string): boolean => !copy.holds(id);
   const parent = parentOfRecord(kind, write.seen);
   if (refusal.code === "not_found") {
     if (parent && isGone(parent.id)) return parent;

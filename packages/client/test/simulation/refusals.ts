@@ -20,8 +20,8 @@ const fairReasons = [
     const seen = JSON.stringify(contents);
     const touchesIt = (other) => {
       const isTheirs = other.device !== device && (other.to ?? other.from).matchId === recordId;
-      // Deleting or restoring a venue or a player changes the matches that name it, whoever does it.
-      const isNamed = (other.deletes || other.restores) && ["venue", "player"].includes(other.kind);
+      // Restoring a venue or a player changes the matches that name it, whoever does it.
+      const isNamed = other.restores && ["venue", "player"].includes(other.kind);
       return isTheirs || isNamed || (other.device !== device && seen.includes(other.id));
     };
     return action === "delete" && (ledger.wasRestored || ledger.actions.some(touchesIt));
