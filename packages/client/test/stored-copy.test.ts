@@ -86,3 +86,27 @@ test("what a tab of 0.1.0 does to moments after the upgrade is put right from th
   await parent.restartOffline();
   expect([await keys(), shownIds()]).toEqual([[`${prefix}moment/${matchId}`], [goalIds[1], added].sort()]);
 });
+
+test("a tab that never saw a moment removes it, though it has drawn level with the tab that stored it", async () => {
+  const { coach, parent, team, matchId, addGoal, goalIds, shownIds } = await matchWithGoals();
+  const otherTab = await club.device({ hardware: parent.hardware });
+  parent.isOnline = false;
+  const undone = await addGoal(3);
+  await coach.edit("match", matchId, { memo: "Level" });
+  await coach.sync();
+  await otherTab.sync();
+  otherTab.client.stop();
+  await coach.remove("moment", undone);
+  await coach.sync();
+
+  const { revision } = parent.team.copy.cursor;
+  const page = await coach.account.api("GET", `/teams/${team.id}/changes?since=${revision}`);
+  await parent.team.copy.follow(revision, {
+    ...page,
+    revision: revision + 2,
+    changes: page.changes.slice(0, 1),
+  });
+  await parent.reconnect();
+  await parent.restartOffline();
+  expect(shownIds()).toEqual(goalIds.toSorted());
+});

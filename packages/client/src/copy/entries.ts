@@ -3,7 +3,6 @@ import { type Change, isKind, type Kind, kinds, parentOfRecord, type RecordOf } 
 import type { DeviceStore, Entry } from "../storage/device-store";
 import type { TeamLayout } from "../storage/layout";
 
-const entriesPerPage = 1000;
 // Late kinds are read while the app is in use, so a page must not hold up a tap.
 const sharedEntriesPerPage = 30;
 
@@ -36,14 +35,19 @@ export function entryAfter(entry: string | undefined, changes: readonly Change[]
   return Array.from(records.values(), (record) => JSON.stringify(record)).join("\n");
 }
 
-/** Hands over each stored entry of a kind, a page at a time. */
+/** Hands over each stored entry of a kind. */
 export async function readEntries(
   store: DeviceStore,
   layout: TeamLayout,
   kind: Kind,
   take: (entry: string) => void,
 ): Promise<void> {
-  const limit = sharesEntries(kind) ? sharedEntriesPerPage : entriesPerPage;
+  // Each page waits for a turn of the main thread, which is busy at a start, so the first screen's kinds take one.
+  if (!sharesEntries(kind)) {
+    for (const [, entry] of await store.list(layout.records(kind))) take(entry);
+    return;
+  }
+  const limit = sharedEntriesPerPage;
   const pageAfter = (after: string | undefined): Promise<Entry[]> =>
     store.list(layout.records(kind), { after, limit });
   for (let next: Promise<Entry[]> | undefined = pageAfter(undefined); next;) {

@@ -18,7 +18,7 @@ import { subjectOf } from "./entries";
 import { upgradeCopy } from "./older-store";
 import { type Author, layOver } from "./overlay";
 import { Reader } from "./reader";
-import { readJson, storePage } from "./stored-copy";
+import { type Memory, readJson, storePage } from "./stored-copy";
 import { Table } from "./table";
 
 const rowKinds = kindNames.filter((kind) => kinds[kind].row);
@@ -34,6 +34,9 @@ export class LocalCopy {
   /** What a queued Undo will bring back, shown until the feed has it again. */
   private returning = new Map<string, RecordOf<Kind>>();
   private lateRead: Promise<void> = Promise.resolve();
+  /** The pages that have been taken and are still on their way to the disk. */
+  private storing: Promise<void> = Promise.resolve();
+  private hasOtherTab = false;
   private readonly reader: Reader;
 
   /** `onChange` is called for what changes while no call is waiting for it. */
@@ -108,20 +111,19 @@ export class LocalCopy {
   /** Only the feed confirms records, so an answer that arrives late can never undo or revive one. */
   async follow(since: number, page: ChangePage): Promise<void> {
     const before = this.cursor;
-    const deleted = this.reader.isDone ? this.deletedBy(page) : undefined;
-    const storing = storePage(this.store, this.layout, { since, page, deleted });
-    // The first screen of a first sync does not wait for the disk, since the server can send it again.
-    const showsFirst =
-      (!before || page.part === "first") && !canShow(before) && canShow(cursorAfter(page, before));
-    if (!showsFirst) await storing;
+    if (canShow(before) || (before && page.part !== "first")) {
+      await this.finishStoring();
+      await this.storePage(since, page);
+      return this.take(page);
+    }
+    // The first screen does not wait for the disk, since the server can send it again.
+    this.storing = this.storing.then(() => this.storePage(since, page));
+    // Its failure is met in `finishStoring`.
+    this.storing.catch(() => {});
     this.take(page);
-    if (!showsFirst) return;
+    if (!canShow(this.cursor)) return;
     this.onChange();
-    await storing.catch((error: unknown) => {
-      this.cursor = before;
-      this.markLoaded();
-      throw error;
-    });
+    await this.finishStoring();
   }
 
   /** Stored, so that neither a lost signal nor a restart hides that this may be the team's only copy. */
@@ -157,6 +159,18 @@ export class LocalCopy {
     return confirmed && layOver(write.kind, confirmed, earlier, this.author);
   }
 
+  /** If pages that were taken ahead of the disk could not be stored, the first sync begins again. */
+  private async finishStoring(): Promise<void> {
+    try {
+      await this.storing;
+    } catch (error) {
+      this.storing = Promise.resolve();
+      this.cursor = undefined;
+      this.markLoaded();
+      throw error;
+    }
+  }
+
   private take(page: ChangePage): void {
     if (this.cursor?.epoch !== page.epoch) this.forgetConfirmed();
     for (const change of page.changes) {
@@ -170,13 +184,14 @@ export class LocalCopy {
     this.markLoaded();
   }
 
-  private deletedBy({ changes }: ChangePage): Map<string, RecordOf<Kind>> {
-    const deleted = new Map<string, RecordOf<Kind>>();
-    for (const { kind, id } of changes.filter((change) => !("record" in change)).map(subjectOf)) {
-      const record = isKind(kind) && this.table(kind).confirmed.get(id);
-      if (record) deleted.set(id, record);
-    }
-    return deleted;
+  private async storePage(since: number, page: ChangePage): Promise<void> {
+    const memory: Memory = {
+      isWhole: this.reader.isDone && !this.hasOtherTab,
+      find: (kind, id) => this.table(kind).confirmed.get(id),
+      // A queued deletion hides a confirmed record.
+      mayHoldUnder: (kind, matchId) => this.queued.size > 0 || this.table(kind).heldUnder(matchId).length > 0,
+    };
+    if (await storePage(this.store, this.layout, { since, page }, memory)) this.hasOtherTab = true;
   }
 
   private markLoaded(): void {

@@ -10,12 +10,18 @@ export async function readJson<Value>(store: DeviceStore, key: string): Promise<
   return json === undefined ? undefined : (JSON.parse(json) as Value);
 }
 
-export interface FollowedPage {
+/** What a tab has in memory, which spares it looking in the store. */
+export interface Memory {
+  /** The store has no record that memory lacks: it has all been read, and no other tab has added to it. */
+  isWhole: boolean;
+  find(kind: Kind, id: string): RecordOf<Kind> | undefined;
+  mayHoldUnder(kind: Kind, matchId: string): boolean;
+}
+
+interface FollowedPage {
   /** The revision that the page was asked from. */
   since: number;
   page: ChangePage;
-  /** The records that it deletes, as of `since`. Undefined while the store is still being read. */
-  deleted: ReadonlyMap<string, RecordOf<Kind>> | undefined;
 }
 
 /** The page's changes less those that another tab has stored. Undefined if it adds nothing, or would leave a gap. */
@@ -29,44 +35,66 @@ function unstored({ since, page }: FollowedPage, cursor: Cursor | undefined): Ch
   );
 }
 
-/** A deletion names no match, so for a kind whose id does not hold one it is looked for in the store. */
-async function findDeleted(
+/** The match of each changed record that shares an entry. A deletion does not name it, so it may be looked for. */
+async function matchIdsOf(
   store: DeviceStore,
   layout: TeamLayout,
   changes: readonly Change[],
-): Promise<Map<string, RecordOf<Kind>>> {
-  const deletions = changes.filter((change) => !("record" in change)).map(subjectOf);
-  const ids = new Set(deletions.map(({ id }) => id));
-  const found = new Map<string, RecordOf<Kind>>();
-  for (const kind of new Set(deletions.map((one) => one.kind))) {
-    if (!sharesEntries(kind) || kinds[kind].row) continue;
+  memory: Memory,
+): Promise<Map<string, string>> {
+  const matchIds = new Map<string, string>();
+  const toSearch = new Set<Kind>();
+  for (const change of changes) {
+    const { kind, id } = subjectOf(change);
+    if (!sharesEntries(kind)) continue;
+    // The socket may bring a record's creation and its deletion together.
+    if (matchIds.has(id)) continue;
+    const record = "record" in change ? (change.record as RecordOf<Kind>) : memory.find(kind, id);
+    const matchId = record ? matchIdOf(kind, record) : kinds[kind].row?.matchIdOf(id);
+    if (matchId) matchIds.set(id, matchId);
+    else if (!memory.isWhole) toSearch.add(kind);
+  }
+  for (const kind of toSearch) {
     await readEntries(store, layout, kind, (entry) => {
-      for (const record of recordsIn(entry)) if (ids.has(record.id)) found.set(record.id, record);
+      for (const record of recordsIn(entry)) matchIds.set(record.id, matchIdOf(kind, record));
     });
   }
-  return found;
+  return matchIds;
 }
 
 /** A record of an unknown kind is stored like any other, where the app finds it after its update. */
-function keyOf(layout: TeamLayout, change: Change, deleted: ReadonlyMap<string, RecordOf<Kind>>): string {
-  const { kind, id } = subjectOf(change);
-  if (kind === "team") return layout.team;
-  if (!sharesEntries(kind)) return layout.records(kind as Kind) + id;
-  const record = "record" in change ? (change.record as RecordOf<Kind>) : deleted.get(id);
-  return layout.records(kind) + (record ? matchIdOf(kind, record) : (kinds[kind].row?.matchIdOf(id) ?? id));
+async function entriesAfter(
+  store: DeviceStore,
+  layout: TeamLayout,
+  changes: readonly Change[],
+  memory: Memory,
+): Promise<Entry[]> {
+  const matchIds = await matchIdsOf(store, layout, changes, memory);
+  const mayHoldOthers = new Set<string>();
+  const byKey = groupBy(changes, (change) => {
+    const { kind, id } = subjectOf(change);
+    const matchId = matchIds.get(id);
+    const key = kind === "team" ? layout.team : layout.records(kind as Kind) + (matchId ?? id);
+    if (matchId && (!memory.isWhole || memory.mayHoldUnder(kind as Kind, matchId))) mayHoldOthers.add(key);
+    return key;
+  });
+  return Promise.all(
+    Array.from(byKey, async ([key, ofEntry]): Promise<Entry> => [
+      key,
+      entryAfter(mayHoldOthers.has(key) ? await store.get(key) : undefined, ofEntry),
+    ]),
+  );
 }
 
-/** The last change of each record. The socket may bring a record's creation and its deletion together. */
-function lastOfEach(changes: readonly Change[]): Change[] {
-  return [...new Map(changes.map((change) => [subjectOf(change).id, change])).values()];
-}
+const nothingStored: Memory = { isWhole: true, find: () => undefined, mayHoldUnder: () => false };
 
-/** Stores a page of the feed, less whatever another tab has stored already. */
+/** Stores a page of the feed, less whatever another tab has stored already. Resolves to whether one had. */
 export async function storePage(
   store: DeviceStore,
   layout: TeamLayout,
   followed: FollowedPage,
-): Promise<void> {
+  memory: Memory,
+): Promise<boolean> {
   const { since, page } = followed;
   for (;;) {
     const stored = await readJson<Cursor>(store, layout.cursor);
@@ -76,20 +104,11 @@ export async function storePage(
       continue;
     }
     const changes = unstored(followed, cursor);
-    if (!changes) return;
+    const isOvertaken = page.part !== "first" && (cursor?.revision ?? 0) !== since;
+    if (!changes) return isOvertaken;
 
-    const known = (cursor?.revision ?? 0) === since ? followed.deleted : undefined;
-    const deleted = known ?? (await findDeleted(store, layout, changes));
-    const entries = await Promise.all(
-      Array.from(
-        groupBy(lastOfEach(changes), (change) => keyOf(layout, change, deleted)),
-        async ([key, ofEntry]): Promise<Entry> => {
-          const mayHoldOthers = cursor && ofEntry.some((change) => sharesEntries(subjectOf(change).kind));
-          return [key, entryAfter(mayHoldOthers ? await store.get(key) : undefined, ofEntry)];
-        },
-      ),
-    );
-
+    const known = cursor ? { ...memory, isWhole: memory.isWhole && !isOvertaken } : nothingStored;
+    const entries = await entriesAfter(store, layout, changes, known);
     const isStored = await store.commit({
       expect: [[layout.cursor, stored && JSON.stringify(stored)]],
       deletePrefixes: cursor ? [] : [layout.copy],
@@ -99,6 +118,6 @@ export async function storePage(
         ...entries.filter(([, entry]) => entry !== ""),
       ],
     });
-    if (isStored) return;
+    if (isStored) return isOvertaken;
   }
 }

@@ -16,7 +16,9 @@ export function shownUnder(copy: LocalCopy, kind: Kind, id: string): KindedRecor
 /** The record as the server leaves it when a venue or a player that it names is deleted, which is nobody's edit. */
 function withoutDeleted<K extends Kind>(copy: LocalCopy, kind: K, record: RecordOf<K>): RecordOf<K> {
   const gone = new Set<unknown>(kinds[kind].needs?.(record).filter((id) => id !== null && !copy.holds(id)));
-  return JSON.parse(JSON.stringify(record), (_, value: unknown) => (gone.has(value) ? null : value)) as RecordOf<K>;
+  return JSON.parse(JSON.stringify(record), (_, value: unknown) =>
+    gone.has(value) ? null : value,
+  ) as RecordOf<K>;
 }
 
 /**
