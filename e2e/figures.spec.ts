@@ -104,3 +104,11 @@ test("a merge keeps the other opponent's spelling, and the CSV has one spelling 
   ]);
   for (const row of rows) expect(row).toMatch(/^2026-05-10,10:00,.*,"'4-4-2",,,,,,2,20$/);
 });
+
+test("long recent opponents leave the score in sight on the smallest phone", async ({ page, team, open }) => {
+  for (const side of "ABCDE") await team.addMatch({ opponent: `Wolverhampton Wanderers Academy ${side}` });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open("/match/new");
+  await expect(page.getByRole("checkbox", { name: /^Wolverhampton/ })).toHaveCount(5);
+  await expect(page.getByRole("button", { name: "Increase Our goals" })).toBeInViewport({ ratio: 1 });
+});

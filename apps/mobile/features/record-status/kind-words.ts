@@ -26,6 +26,8 @@ export interface FieldWords<K extends Kind> {
   items?: (fields: Fields[K], other: Fields[K]) => Line[];
   /** It travels with other fields and is mostly empty, so it is then left out of a list of values. */
   isQuiet?: boolean;
+  /** Another field says as much, so it is left out of such a list too. */
+  isImplied?: (fields: Fields[K]) => boolean;
 }
 
 interface KindWords<K extends Kind> {
@@ -64,6 +66,7 @@ export const kindWords: { [K in Kind]: KindWords<K> } = {
       recordResult: {
         label: "matches.form.recordResult",
         value: ({ recordResult }) => t(recordResult ? "sync.yes" : "sync.no"),
+        isImplied: ({ goalsFor }) => goalsFor !== null,
       },
       goalsFor: { label: "sync.fields.result", value: resultText },
       goalsAgainst: "goalsFor",

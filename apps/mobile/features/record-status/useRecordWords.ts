@@ -63,7 +63,7 @@ export function useRecordWords(deletedMatch?: Fields["match"]): RecordWords {
 
   function linesOf<K extends Kind>(kind: K, fields: Fields[K], names: readonly string[]): string[] {
     return wordedFields(kind, names)
-      .filter((words) => !words.isQuiet || textOf(words, fields))
+      .filter((words) => !words.isImplied?.(fields) && (!words.isQuiet || textOf(words, fields)))
       .map((words) => t("sync.kept", { ...lineOf(words, fields) }));
   }
 

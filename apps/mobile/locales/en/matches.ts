@@ -76,7 +76,7 @@ export const matches = {
       "The match against {{opponent}} is deleted for everyone, with its photos, video links and player stats.",
     deleted: "Match deleted",
     gone: "This match no longer exists",
-    goneHint: "Someone in the team may have deleted it.",
+    goneHint: "Someone in the team may have deleted it, or it belongs to another team.",
     notCounted: "Not counted in the team's record",
     halves: "2 halves of {{minutes}} min",
     single: "1 period of {{minutes}} min",

@@ -8,7 +8,7 @@ export const lineUp: Translation<"lineUp"> = {
   copyLast: "前の試合の先発をコピー",
   copyOther: "ほかの試合から",
   copyTitle: "先発をコピーする試合",
-  carryHalf: "前半終了時のメンバーを引き継ぐ",
+  carryHalf: "前半から引き継ぐ",
   carry: "終了時のメンバーを引き継ぐ",
   everyone: "全員",
   satOut: "休んでいた選手",

@@ -66,7 +66,7 @@ export const matches: Translation<"matches"> = {
     deleteMessage: "{{opponent}}戦を、写真・動画リンク・選手の記録とともに全員の端末から削除します。",
     deleted: "試合を削除しました",
     gone: "この試合はもうありません",
-    goneHint: "チームの誰かが削除した可能性があります。",
+    goneHint: "チームの誰かが削除したか、別のチームの試合の可能性があります。",
     notCounted: "チームの成績には含まれません",
     halves: "{{minutes}}分ハーフ",
     single: "{{minutes}}分1本",
