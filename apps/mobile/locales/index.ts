@@ -33,29 +33,31 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const plainTexts = new Map<unknown, unknown>();
+const MOST_TEXTS_KEPT = 2000;
+const texts = new Map<string, unknown>();
 
 /**
- * The language follows the device and is fixed while the app runs, so no hook is needed. Text without
- * options is remembered, because a lookup takes long enough to be felt in a list.
+ * The language follows the device and is fixed while the app runs, so no hook is needed. Each text is
+ * remembered, because a lookup takes long enough to be felt in a list.
  */
 export const t = new Proxy(i18n.t, {
   apply(translate, self, args: unknown[]): unknown {
-    if (args.length > 1) return Reflect.apply(translate, self, args);
-    if (!plainTexts.has(args[0])) plainTexts.set(args[0], Reflect.apply(translate, self, args));
-    return plainTexts.get(args[0]);
+    const call = args.length > 1 ? JSON.stringify(args) : String(args[0]);
+    if (texts.size > MOST_TEXTS_KEPT) texts.clear();
+    if (!texts.has(call)) texts.set(call, Reflect.apply(translate, self, args));
+    return texts.get(call);
   },
 });
 
 /** A screen that is seldom opened brings its own text, which keeps that out of the first download. */
-export function addScreenTexts(section: keyof ScreenTexts, texts: Record<typeof language, object>): void {
-  i18n.addResourceBundle(language, "translation", { [section]: texts[language] });
+export function addScreenTexts(section: keyof ScreenTexts, own: Record<typeof language, object>): void {
+  i18n.addResourceBundle(language, "translation", { [section]: own[language] });
 }
 
 export async function loadLanguage(): Promise<void> {
   if (language !== "ja") return;
   const { ja } = await import("./ja");
   i18n.addResourceBundle("ja", "translation", ja);
-  plainTexts.clear();
+  texts.clear();
   globalThis.document?.documentElement.setAttribute("lang", language);
 }

@@ -16,11 +16,11 @@ export { PauseWhile, usePause } from "./hooks/pause";
 export * from "./hooks/queue";
 export * from "./hooks/records";
 export * from "./hooks/session";
+export { useOpenTeam } from "./hooks/session";
 export {
   useCanEdit,
   useEditor,
   useMyChildIds,
-  useOpenTeam,
   usePlan,
   useRevision,
   useSyncStatus,

@@ -1,19 +1,10 @@
 import { useOpenTeam } from "@ysr/client";
 import { useSyncExternalStore } from "react";
+import { metronome } from "./metronome";
 
 const LOOK_EVERY_MS = 200;
 
-const watchers = new Set<() => void>();
-let timer: ReturnType<typeof setInterval> | undefined;
-
-function watch(look: () => void): () => void {
-  if (watchers.size === 0) timer = setInterval(() => watchers.forEach((each) => each()), LOOK_EVERY_MS);
-  watchers.add(look);
-  return () => {
-    watchers.delete(look);
-    if (watchers.size === 0) clearInterval(timer);
-  };
-}
+const watch = metronome(LOOK_EVERY_MS);
 
 /** A value that follows the server's time. Only the caller is drawn again, and only when the value changes. */
 export function useTick<Value extends number | boolean | string>(valueAt: (now: number) => Value): Value {

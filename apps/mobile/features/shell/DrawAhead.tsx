@@ -1,4 +1,4 @@
-import { useMatchLog } from "@ysr/client";
+import { useMatchLog, useTable } from "@ysr/client";
 import { isPlayed } from "@ysr/rules";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -6,6 +6,7 @@ import { drawEarly } from "@/platform/draw-early";
 import { useHasEveryScreen } from "@/platform/preload-screens";
 
 const PAUSE_MS = 200;
+const STEPS_WITHOUT_STATS = 3;
 
 /** Draws the likeliest screens out of sight, one at a time, and never under another such as the live match. */
 export function DrawAhead(): null {
@@ -21,7 +22,9 @@ export function DrawAhead(): null {
   ];
   const [done, setDone] = useState(0);
   const hasEveryScreen = useHasEveryScreen();
-  const isDue = useIsFocused() && hasEveryScreen && done < steps.length;
+  const { loaded } = useTable("stat");
+  const ready = loaded ? steps.length : STEPS_WITHOUT_STATS;
+  const isDue = useIsFocused() && hasEveryScreen && done < ready;
   const takeStep = useEffectEvent((step: number) => {
     steps[step]?.();
     setDone(step + 1);

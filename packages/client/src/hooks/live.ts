@@ -12,7 +12,8 @@ import type { TableView } from "../copy/table";
 import { editLog, settleLog } from "../queue/log-edit";
 import { keys } from "./keys";
 import { useHasLoadedUnder, useRecordsUnder, useTable } from "./records";
-import { useLocal, useOpenTeam } from "./team";
+import { useOpenTeam } from "./session";
+import { useLocal } from "./team";
 
 const logs = new WeakMap<Match, { moments: readonly Moment[]; log: LiveLog }>();
 

@@ -3,7 +3,8 @@ import { useEffect } from "react";
 import type { TableView } from "../copy/table";
 import type { OpenTeam } from "../sync/open-team";
 import { keys } from "./keys";
-import { useLocal, useOpenTeam, useTeam } from "./team";
+import { useOpenTeam } from "./session";
+import { useLocal, useTeam } from "./team";
 
 /** Draws again when any record of the kind changes. */
 export function useTable<K extends Kind>(kind: K): TableView<K> {

@@ -2,15 +2,11 @@ import { hashKey, type QueryKey, useQueryClient } from "@tanstack/react-query";
 import { isViewer, type Plan, planAt, type Team } from "@ysr/rules";
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 import type { Editor } from "../queue/editor";
-import type { OpenTeam, SyncStatus } from "../sync/open-team";
+import type { SyncStatus } from "../sync/open-team";
 import { keys } from "./keys";
 import { usePause } from "./pause";
 import { useRequired } from "./required";
-import { useAccountState, useUser } from "./session";
-
-export function useOpenTeam(): OpenTeam {
-  return useRequired(useAccountState().selected ?? undefined, "a selected team");
-}
+import { useOpenTeam, useUser } from "./session";
 
 /** Reads what the sync has published for the selected team, and draws again when `select`'s result changes. */
 export function useLocal<Data, Selected = Data>(
