@@ -1,6 +1,5 @@
 import { isWeb, TamaguiProvider } from "@tamagui/core";
 import type { ReactNode } from "react";
-import { useColorScheme } from "react-native";
 import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "../layout/stacks";
 import { Prompts } from "../overlays/Prompts";
@@ -8,6 +7,7 @@ import { TapShield } from "../overlays/TapShield";
 import { config } from "./config";
 import { type KitLabels, LabelsContext, PaletteContext, WindowInsetsContext } from "./context";
 import { palettes } from "./palette";
+import { useIsDark } from "./useIsDark";
 import "./web.css";
 
 interface KitProps {
@@ -16,7 +16,7 @@ interface KitProps {
 }
 
 function Themed({ labels, children }: KitProps): ReactNode {
-  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = useIsDark() ? "dark" : "light";
   const insets = useSafeAreaInsets();
   return (
     <TamaguiProvider config={config} defaultTheme={scheme}>
