@@ -49,3 +49,15 @@ test("a form drawn under a finger that slid off lends nothing to the next one", 
   await enterScore.last().press("Enter");
   await expect(page.getByRole("textbox", { name: "Opponent" })).toHaveValue("Gold FC");
 });
+
+test("a save opens the match that was saved, and not the one drawn ahead", async ({ page, team, open }) => {
+  await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
+  await open();
+  await expect(outOfSight(page, "Players")).toBeAttached();
+  await page.getByRole("button", { name: "Add match" }).click();
+  await page.getByRole("textbox", { name: "Opponent" }).fill("Green FC");
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(page.getByRole("button", { name: "Edit match" })).toBeVisible();
+  await expect(page.getByText("Green FC").first()).toBeVisible();
+  await expect(page.getByText("Red FC")).toHaveCount(0);
+});

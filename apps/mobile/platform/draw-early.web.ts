@@ -2,26 +2,23 @@ import { router } from "expo-router";
 import { create } from "zustand";
 import { useHasEveryScreen } from "./preload-screens.web";
 
-const LONGEST_TAP_MS = 2000;
+const KEPT_MS = 5000;
 
-/** The only prefetched screen that is kept drawn. Any other would open with an old draft or old defaults. */
+/** The one prefetched screen that is kept drawn. An older one would open with old defaults or an old draft. */
 export const useEarlyHref = create<string | null>(() => null);
 
 let giveUp: ReturnType<typeof setTimeout> | undefined;
 
-function forget(): void {
-  clearTimeout(giveUp);
-  useEarlyHref.setState(null);
-}
+const forget = (): void => useEarlyHref.setState(null);
 
-// The touch has turned into a scroll, or something else is being pressed.
-for (const type of ["pointercancel", "pointerdown", "keydown"]) addEventListener(type, forget, true);
+// The touch has turned into a scroll.
+addEventListener("pointercancel", forget, true);
 
-/** Draws a screen out of sight while a finger is still down on what opens it. */
+/** Draws a screen out of sight, for a moment, so that opening it has little left to do. */
 export function drawEarly(href: string): void {
   if (!useHasEveryScreen.getState()) return;
   clearTimeout(giveUp);
+  giveUp = setTimeout(forget, KEPT_MS);
   useEarlyHref.setState(href);
-  giveUp = setTimeout(forget, LONGEST_TAP_MS);
   router.prefetch(href);
 }

@@ -1,7 +1,9 @@
 // The router's own navigators hide a screen with `inert` or `display: none`. Either makes the browser work out
 // every style in it again, and a FlashList whose rows have no height draws every row that it has.
+import { sameValue } from "@ysr/rules";
 import {
   createStandardRouterNavigator,
+  extendRouterActions,
   type NavigatorContentProps,
   StackRouter,
   TabRouter,
@@ -76,7 +78,17 @@ function TabsContent({ state, descriptors, actions, bar }: TabsContentProps): Re
   );
 }
 
-const Stack = createStandardRouterNavigator(StackContent, StackRouter);
+/** The router's own would open a prefetched route in place of any of its name, even for another match. */
+const ExactStackRouter = extendRouterActions(StackRouter, (state, action, { baseRouter }) => {
+  const routes = state.routes.filter(
+    ({ name, params }, index) =>
+      index <= state.index ||
+      (action.type === "PUSH" && action.payload.name === name && sameValue(action.payload.params, params)),
+  );
+  return baseRouter.getStateForAction({ ...state, routes }, action);
+});
+
+const Stack = createStandardRouterNavigator(StackContent, ExactStackRouter);
 const Tabs = createStandardRouterNavigator(TabsContent, TabRouter);
 
 export function ScreenStack({ screenLayout }: ScreenStackProps): ReactNode {
