@@ -8,41 +8,14 @@ import {
   StackRouter,
   TabRouter,
 } from "expo-router";
-import { Activity, type ReactNode, useLayoutEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { useEarlyHref } from "./draw-early.web";
 import type { ScreenStackProps, ScreenTabsProps } from "./navigators";
+import { ScreenFrame } from "./screen-frame.web";
 
 const pile = { position: "relative", flex: 1, minHeight: 0 } as const;
-const fill = { position: "absolute", inset: 0, display: "flex", flexDirection: "column" } as const;
 
-/** A covered screen keeps its layout and scroll position, out of reach of the keyboard and screen readers. */
-function ScreenFrame({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
-  const frame = useRef<HTMLDivElement>(null);
-  useLayoutEffect(() => {
-    // With the focus left inside, the browser works out the styles of the whole hidden screen.
-    if (covered) frame.current?.querySelector<HTMLElement>(":focus")?.blur();
-  }, [covered]);
-  useLayoutEffect(() => {
-    // Measuring lays out a screen that was drawn covered, so that showing it needs only paint.
-    if (frame.current?.hasAttribute("data-covered")) frame.current.firstElementChild?.getBoundingClientRect();
-  }, []);
-  return (
-    <div
-      ref={frame}
-      data-covered={covered ? "" : undefined}
-      style={{
-        ...fill,
-        contain: "strict",
-        contentVisibility: covered ? "hidden" : "visible",
-        zIndex: covered ? 0 : 1,
-      }}
-    >
-      {children}
-    </div>
-  );
-}
-
-/** Routes past the open one were prefetched. Their effects wait until they are opened. */
+/** Routes past the open one were prefetched. */
 function StackContent({ state, descriptors }: NavigatorContentProps<object>): ReactNode {
   const early = useEarlyHref();
   return (
@@ -50,10 +23,8 @@ function StackContent({ state, descriptors }: NavigatorContentProps<object>): Re
       {state.routes.map(
         ({ key, href }, index) =>
           (index <= state.index || href === early) && (
-            <ScreenFrame key={key} covered={index !== state.index}>
-              <Activity mode={index > state.index ? "hidden" : "visible"}>
-                {descriptors[key]?.render()}
-              </Activity>
+            <ScreenFrame key={key} covered={index !== state.index} isWaiting={index > state.index}>
+              {descriptors[key]?.render()}
             </ScreenFrame>
           ),
       )}
