@@ -29,6 +29,27 @@ test("a double tap on a sheet's Save presses nothing under it, and a quick tap e
   await expect(problem).toBeVisible();
 });
 
+test("a double tap on Back leaves one screen", async ({ page, team, open }) => {
+  await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
+  await page.clock.install();
+  await open();
+  await page.getByRole("button", { name: /Red FC/ }).click();
+  await page.getByRole("button", { name: "Edit match" }).click();
+  await expect(page.getByRole("heading", { name: "Edit match" })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).hover();
+
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(page.getByRole("button", { name: "Edit match" })).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await page.getByRole("button", { name: "Edit match" }).click();
+  await expect(page.getByRole("textbox", { name: "Opponent" })).toHaveValue("Red FC");
+});
+
 test("the browser's Back withdraws an open question", async ({ page, team, open }) => {
   await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
   await open();

@@ -1,5 +1,5 @@
 import { useAccountState, useSession } from "@ysr/client";
-import { Loading } from "@ysr/ui";
+import { Loading, useTapShield } from "@ysr/ui";
 import { type Href, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { startAt } from "../common/navigation";
@@ -28,6 +28,7 @@ function TeamGate({ children }: { children: ReactNode }): ReactNode {
  */
 export function RouteGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const { status } = useSession();
+  useTapShield();
   const signedIn = status === "signedIn";
   const screen = <Coverable>{children}</Coverable>;
   if (route.startsWith("(public)") || route === "+not-found") return screen;
