@@ -7,8 +7,10 @@ import {
   type NavigatorContentProps,
   StackRouter,
   TabRouter,
+  unstable_useIsNavigating,
 } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { create } from "zustand";
 import { useEarlyHref } from "./draw-early.web";
 import type { ScreenStackProps, ScreenTabsProps } from "./navigators";
 import { ScreenFrame } from "./screen-frame.web";
@@ -62,8 +64,28 @@ const ExactStackRouter = extendRouterActions(StackRouter, (state, action, { base
 const Stack = createStandardRouterNavigator(StackContent, ExactStackRouter);
 const Tabs = createStandardRouterNavigator(TabsContent, TabRouter);
 
+const useNudges = create(() => 0);
+
+/**
+ * The router carries out a navigation in an ordinary update, which the browser lets wait for a frame after a
+ * tap. A store's update is drawn at once, and React takes the navigation along with it.
+ */
+function Hurry(): null {
+  const isNavigating = unstable_useIsNavigating();
+  useNudges();
+  useEffect(() => {
+    if (isNavigating) useNudges.setState((count) => count + 1);
+  }, [isNavigating]);
+  return null;
+}
+
 export function ScreenStack({ screenLayout }: ScreenStackProps): ReactNode {
-  return <Stack screenLayout={screenLayout} />;
+  return (
+    <>
+      <Stack screenLayout={screenLayout} />
+      <Hurry />
+    </>
+  );
 }
 
 export function ScreenTabs({ names, bar, screenLayout }: ScreenTabsProps): ReactNode {
