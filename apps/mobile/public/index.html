@@ -11,6 +11,7 @@
     <title>Youth Soccer Record</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <script src="/warm-up.js" async></script>
     <style>
       html,
       body,
