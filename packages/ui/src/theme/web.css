@@ -53,3 +53,10 @@ textarea {
 .awaiting-turn {
   height: 300px;
 }
+
+/* Safari before 18 has no content-visibility, with which a covered screen is otherwise hidden. */
+@supports not (content-visibility: hidden) {
+  [data-covered] {
+    visibility: hidden;
+  }
+}
