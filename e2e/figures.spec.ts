@@ -11,6 +11,7 @@ function spoiltFigures(page: Page) {
     const figures = [];
     while (walker.nextNode()) {
       const { textContent: text, parentElement } = walker.currentNode;
+      if (parentElement.closest("[data-covered]")) continue;
       const range = document.createRange();
       range.selectNode(walker.currentNode);
       const [box, ...moreLines] = range.getClientRects();

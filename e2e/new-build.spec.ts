@@ -99,3 +99,19 @@ test("without one, a part that has gone brings the new build, and so does a chan
   await expectBuild(page, 3);
   await expect(page).toHaveURL(/calendar$/);
 });
+
+test("a form that was only drawn early does not hold back a new build", async ({
+  page,
+  open,
+  deployment,
+}) => {
+  await open();
+  await expect(page.locator("[data-covered]", { hasText: "No players yet" })).toBeAttached();
+  deployment.replaceBuild(2);
+  await comeBack(page);
+  await page.getByRole("button", { name: "Add match" }).last().hover();
+  await page.mouse.down();
+  await expect(page.locator("[data-waiting] input[type=date]")).toBeAttached();
+  await setHidden(page, true);
+  await expectBuild(page, 2);
+});

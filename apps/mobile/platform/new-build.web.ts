@@ -37,10 +37,10 @@ async function downloadNewBuild(): Promise<void> {
 const openDialog = "[aria-modal]";
 const dialogWithChoices = `${openDialog} :is(input, textarea, [aria-checked], [aria-valuenow])`;
 
-/** A dialog is open or a field has text, perhaps on a screen that lies under this one. */
+/** A dialog is open or a field has text, perhaps on a screen that lies under this one, but not on one drawn early. */
 function holdsInput(dialog: string = openDialog): boolean {
   const fields = document.querySelectorAll<HTMLInputElement>(
-    "textarea, input:not([type=checkbox], [type=radio])",
+    ":is(textarea, input):not([type=checkbox], [type=radio], [data-waiting] *)",
   );
   return document.querySelector(dialog) !== null || [...fields].some(({ value }) => value !== "");
 }

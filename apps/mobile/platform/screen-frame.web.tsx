@@ -38,6 +38,7 @@ export function ScreenFrame({ covered, isWaiting = false, children }: ScreenFram
     <div
       ref={frame}
       data-covered={covered ? "" : undefined}
+      data-waiting={isWaiting ? "" : undefined}
       style={{
         ...fill,
         contain: "strict",
