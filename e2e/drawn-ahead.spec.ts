@@ -61,3 +61,25 @@ test("a save opens the match that was saved, and not the one drawn ahead", async
   await expect(page.getByText("Green FC").first()).toBeVisible();
   await expect(page.getByText("Red FC")).toHaveCount(0);
 });
+
+test("on a slow phone, taps among the early drawings lose neither input nor the way back", async ({
+  page,
+  team,
+  open,
+}) => {
+  await team.addMatch({ goalsFor: 1, goalsAgainst: 0 });
+  await open();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 4 });
+  const visits = await page.evaluate(() => history.length);
+  for (let round = 0; round < 4; round++) {
+    await page.getByRole("tab", { name: "Stats" }).click();
+    await page.getByRole("tab", { name: "Matches" }).click();
+    await page.getByRole("button", { name: "Add match" }).click();
+    await page.getByRole("textbox", { name: "Opponent" }).fill("Green FC");
+    await page.getByRole("button", { name: "Back" }).click();
+    await page.getByRole("button", { name: "Discard" }).click();
+    await expect(page).toHaveURL("/");
+  }
+  expect(await page.evaluate(() => history.length)).toBe(visits + 1);
+});

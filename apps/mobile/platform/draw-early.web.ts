@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import { create } from "zustand";
+import { prefetch } from "./prefetch";
 import { useHasEveryScreen } from "./preload-screens.web";
 
 const KEPT_MS = 5000;
@@ -20,5 +20,5 @@ export function drawEarly(href: string): void {
   clearTimeout(giveUp);
   giveUp = setTimeout(forget, KEPT_MS);
   useEarlyHref.setState(href);
-  router.prefetch(href);
+  prefetch(href);
 }

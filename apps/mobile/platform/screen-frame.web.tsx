@@ -25,15 +25,16 @@ export function ScreenFrame({ covered, isWaiting = false, children }: ScreenFram
     // With the focus left inside, the browser works out the styles of the whole hidden screen.
     if (covered) frame.current?.querySelector<HTMLElement>(":focus")?.blur();
   }, [covered]);
+  const wasShown = useRef(false);
   useLayoutEffect(() => {
     const element = frame.current;
-    if (!element?.hasAttribute("data-covered")) return undefined;
-    layOut(element);
-    // React draws a waiting screen later than its frame.
+    wasShown.current ||= !covered;
+    if (!element || wasShown.current) return undefined;
+    // React draws such a screen later than its frame, and in parts.
     const arrival = new MutationObserver(() => layOut(element));
-    arrival.observe(element, { childList: true });
+    arrival.observe(element, { childList: true, subtree: true });
     return () => arrival.disconnect();
-  }, []);
+  }, [covered]);
   return (
     <div
       ref={frame}

@@ -1,8 +1,9 @@
 import { useMatchLog, useTable } from "@ysr/client";
 import { isPlayed } from "@ysr/rules";
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { drawEarly } from "@/platform/draw-early";
+import { prefetch } from "@/platform/prefetch";
 import { useHasEveryScreen } from "@/platform/preload-screens";
 
 const PAUSE_MS = 200;
@@ -15,10 +16,10 @@ export function DrawAhead(): null {
   // again: drawing them once leaves their code compiled and their styles known.
   const steps = [
     () => drawEarly("/match/new"),
-    () => router.prefetch("/calendar"),
-    () => router.prefetch("/stats"),
+    () => prefetch("/calendar"),
+    () => prefetch("/stats"),
     () => latest && drawEarly(`/match/${latest}`),
-    () => router.prefetch("/players"),
+    () => prefetch("/players"),
   ];
   const [done, setDone] = useState(0);
   const hasEveryScreen = useHasEveryScreen();
